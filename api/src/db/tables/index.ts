@@ -1,0 +1,3 @@
+import type { GuardTables } from './guard';
+
+export type Tables = GuardTables;

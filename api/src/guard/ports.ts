@@ -1,0 +1,59 @@
+import type { NewsEvent } from '@risk-guardian/core/market';
+import type { Instant } from '@risk-guardian/core/values';
+import type { Logger } from 'pino';
+import type { Bridge } from '../bridge/bridge';
+import type { Database, Queries } from '../db/database';
+import type { Clock } from '../time/clock';
+
+/** Answers from memory, since orders and timers ask it. */
+export interface Calendar {
+  /** Edges included, oldest first. `from` is at most two days past, and `until` at most eight days ahead. */
+  highImpactBetween(from: Instant, until: Instant): readonly NewsEvent[];
+  /** Whether it holds any event in the 7 days after `now`. */
+  isKnownAt(now: Instant): boolean;
+}
+
+export interface Alert {
+  userId: string;
+  accountId: string;
+  kind:
+    | 'autoClose'
+    | 'closeFailing'
+    | 'breach'
+    | 'lockout'
+    | 'coolOff'
+    | 'orderCancelled'
+    | 'ruleBreak'
+    | 'limitNear'
+    | 'resetRisk'
+    | 'unprotected'
+    | 'protectionRestored';
+  title: string;
+  body: string;
+  at: Instant;
+  /** Whether it goes by e-mail too. */
+  isUrgent: boolean;
+}
+
+export interface AlertOutbox {
+  /** Part of the caller's write, so that an alert and its cause are stored together. */
+  addAlert(queries: Queries, alert: Alert): Promise<void>;
+  /** Called after that write has committed. */
+  wake(): void;
+}
+
+export interface GuardServices {
+  clock: Clock;
+  db: Database;
+  bridge: Bridge;
+  calendar: Calendar;
+  outbox: AlertOutbox;
+  log: Logger;
+}
+
+export interface GuardedAccount {
+  id: string;
+  userId: string;
+  /** How alerts name it, such as "MT5 700001". */
+  label: string;
+}

@@ -1,0 +1,3 @@
+export * from './limits';
+export * from './lockout';
+export * from './trading-day';

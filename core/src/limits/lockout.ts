@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { type Instant, instant } from '../values';
+
+export const lockoutCause = z.enum(['cooldown', 'dailyLoss', 'drawdown', 'coolOff', 'maxTrades', 'green']);
+export type LockoutCause = z.output<typeof lockoutCause>;
+
+export const lockout = z.object({ cause: lockoutCause, since: instant, until: instant });
+export type Lockout = z.output<typeof lockout>;
+
+export const LOCKOUT_REASONS: Record<LockoutCause, string> = {
+  cooldown: 'You are in a cooldown after a losing trade.',
+  dailyLoss: 'Auto-protect stopped trading for today, near your daily loss limit.',
+  drawdown: 'Auto-protect stopped trading for today, near your maximum drawdown.',
+  coolOff: 'The coach has started a cooling-off period.',
+  maxTrades: 'You have used all of today’s trades.',
+  green: 'You have reached today’s profit target.',
+};
+
+export function activeLockouts(lockouts: readonly Lockout[], now: Instant): Lockout[] {
+  return lockouts.filter(({ since, until }) => since <= now && now < until);
+}
+
+/** The lockout that refuses an order first: the one that ends last. The other two causes have checks of their own. */
+export function blockingLockout(lockouts: readonly Lockout[], now: Instant): Lockout | undefined {
+  return activeLockouts(lockouts, now)
+    .filter(({ cause }) => cause !== 'maxTrades' && cause !== 'green')
+    .sort((first, second) => second.until - first.until)[0];
+}

@@ -1,0 +1,5 @@
+export * from './deal';
+export * from './news-event';
+export * from './position';
+export * from './symbol';
+export * from './trade';

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { limits, lockout } from '../limits';
+import { accountMode, newsEvent, orderType, quote, side, symbolSpec } from '../market';
+import { ruleSet } from '../rules';
+import { decimal, instant, positiveDecimal } from '../values';
+
+export const order = z.strictObject({
+  symbol: z.string().min(1).max(64),
+  side,
+  type: orderType,
+  volume: positiveDecimal,
+  price: positiveDecimal.nullish(),
+  sl: positiveDecimal.nullish(),
+  tp: positiveDecimal.nullish(),
+});
+export type Order = z.output<typeof order>;
+
+/** Everything needed to judge an order in one symbol. The server builds it; the ticket runs the same checks on it. */
+export const orderContext = z.object({
+  now: instant,
+  rules: ruleSet,
+  mode: accountMode,
+  currency: z.string(),
+  symbol: symbolSpec,
+  /** Null without a live price. */
+  quote: quote.nullable(),
+  /** What one lot loses on one tick: the broker's figure, or ours where theirs is too small. */
+  tickValue: decimal,
+  isTickValueDerived: z.boolean(),
+  commissionPerLot: decimal,
+  equity: decimal,
+  /** Equity if every position, pending order and order in flight were stopped out. */
+  equityAtStops: decimal,
+  hasPositionWithoutStop: z.boolean(),
+  limits,
+  lockouts: z.array(lockout),
+  resetsAt: instant,
+  /** Today's trades, pending orders and orders in flight. */
+  slotsUsed: z.number(),
+  /** The session that is open or opens next; null when trading is allowed at any time. */
+  session: z.object({ from: instant, until: instant }).nullable(),
+  /** High-impact events around now, in the symbol's currencies. */
+  news: z.array(newsEvent),
+  isCalendarKnown: z.boolean(),
+  /** On a netting account, the position that an opposite market order would reduce, less exits in flight. */
+  netted: z.object({ side, volume: decimal }).nullable(),
+});
+export type OrderContext = z.output<typeof orderContext>;

@@ -1,0 +1,3 @@
+export * from './decimal';
+export * from './time';
+export * from './wall-time';

@@ -1,0 +1,27 @@
+import { tzOffset } from '@date-fns/tz';
+import { DAY_MS, type Instant, MINUTE_MS, minutesOfDay } from './time';
+
+function offsetMs(at: Instant, zone: string): number {
+  return tzOffset(zone, new Date(at)) * MINUTE_MS;
+}
+
+/** The calendar date in `zone`, as days since 1970-01-01. */
+export function localDay(at: Instant, zone: string): number {
+  return Math.floor((at + offsetMs(at, zone)) / DAY_MS);
+}
+
+/** Monday is 1; 1970-01-01 was a Thursday. */
+export function isoWeekday(day: number): number {
+  return ((((day + 3) % 7) + 7) % 7) + 1;
+}
+
+/** A time that comes twice means its first occurrence; one that daylight saving skips moves on by the gap. */
+export function wallTimeInstant(day: number, time: string, zone: string): Instant {
+  const wall = day * DAY_MS + minutesOfDay(time) * MINUTE_MS;
+  const byEarlierOffset = wall - offsetMs(wall - DAY_MS, zone);
+  const byLaterOffset = wall - offsetMs(wall + DAY_MS, zone);
+  const shows = (at: Instant): boolean => at + offsetMs(at, zone) === wall;
+  return byEarlierOffset === byLaterOffset || shows(byEarlierOffset) || !shows(byLaterOffset)
+    ? byEarlierOffset
+    : byLaterOffset;
+}
