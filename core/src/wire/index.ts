@@ -5,3 +5,6 @@ export * from './events';
 export * from './guard-view';
 export * from './rules';
 export * from './trading';
+export * from './auth';
+export * from './notifications';
+export * from './users';
