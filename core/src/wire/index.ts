@@ -8,3 +8,6 @@ export * from './trading';
 export * from './auth';
 export * from './notifications';
 export * from './users';
+export * from './accounts';
+export * from './billing';
+export * from './socket';
