@@ -11,3 +11,4 @@ export * from './users';
 export * from './accounts';
 export * from './billing';
 export * from './socket';
+export * from './sandbox';
