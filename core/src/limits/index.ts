@@ -1,3 +1,5 @@
 export * from './limits';
 export * from './lockout';
 export * from './trading-day';
+export * from './balance-history';
+export * from './loosening';

@@ -5,3 +5,5 @@ export * from './position';
 export * from './symbol';
 export * from './trade';
 export * from './trades-from-deals';
+export * from './market-hours';
+export * from './pricing';

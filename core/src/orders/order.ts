@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits, lockout } from '../limits';
-import { accountMode, newsEvent, orderType, quote, side, symbolSpec } from '../market';
+import { accountMode, newsEvent, orderType, position, quote, side, symbolSpec } from '../market';
 import { ruleSet } from '../rules';
 import { decimal, instant, positiveDecimal } from '../values';
 
@@ -37,12 +37,12 @@ export const orderContext = z.object({
   resetsAt: instant,
   /** Today's trades, pending orders and orders in flight. */
   slotsUsed: z.number(),
-  /** The session that is open or opens next; null when trading is allowed at any time. */
-  session: z.object({ from: instant, until: instant }).nullable(),
+  /** Null while trading is allowed. */
+  sessionOpensAt: instant.nullable(),
   /** High-impact events around now, in the symbol's currencies. */
   news: z.array(newsEvent),
   isCalendarKnown: z.boolean(),
-  /** On a netting account, the position that an opposite market order would reduce, less exits in flight. */
-  netted: z.object({ side, volume: decimal }).nullable(),
+  /** On a netting account, the position that this symbol's orders add to or reduce, less exits in flight. */
+  netted: position.pick({ side: true, volume: true, openPrice: true, sl: true }).nullable(),
 });
 export type OrderContext = z.output<typeof orderContext>;

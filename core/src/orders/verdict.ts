@@ -73,3 +73,21 @@ export function plainVerdict(
 ): Verdict {
   return { result, reason, message, maxAllowedVolume: null, warnings: [] };
 }
+
+export function invalid(problem: string): Verdict {
+  return plainVerdict('refused', 'invalid', problem);
+}
+
+export function guardUnavailable(cause: string): Verdict {
+  return plainVerdict('refused', 'guardUnavailable', `Guard unavailable: ${cause}`);
+}
+
+export function noLivePrice(symbol: string): Verdict {
+  return guardUnavailable(`there is no live price for ${symbol}. Its market may be closed.`);
+}
+
+export const MONITOR_ONLY: Verdict = plainVerdict(
+  'refused',
+  'monitorMode',
+  'This account is connected with an investor password, which can only watch.',
+);

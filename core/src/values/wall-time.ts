@@ -5,9 +5,14 @@ function offsetMs(at: Instant, zone: string): number {
   return tzOffset(zone, new Date(at)) * MINUTE_MS;
 }
 
+/** What clocks in `zone` show, counted as if it were UTC. */
+export function wallClock(at: Instant, zone: string): number {
+  return at + offsetMs(at, zone);
+}
+
 /** The calendar date in `zone`, as days since 1970-01-01. */
 export function localDay(at: Instant, zone: string): number {
-  return Math.floor((at + offsetMs(at, zone)) / DAY_MS);
+  return Math.floor(wallClock(at, zone) / DAY_MS);
 }
 
 /** Monday is 1; 1970-01-01 was a Thursday. */
@@ -20,7 +25,7 @@ export function wallTimeInstant(day: number, time: string, zone: string): Instan
   const wall = day * DAY_MS + minutesOfDay(time) * MINUTE_MS;
   const byEarlierOffset = wall - offsetMs(wall - DAY_MS, zone);
   const byLaterOffset = wall - offsetMs(wall + DAY_MS, zone);
-  const shows = (at: Instant): boolean => at + offsetMs(at, zone) === wall;
+  const shows = (at: Instant): boolean => wallClock(at, zone) === wall;
   return byEarlierOffset === byLaterOffset || shows(byEarlierOffset) || !shows(byLaterOffset)
     ? byEarlierOffset
     : byLaterOffset;

@@ -1,0 +1,74 @@
+import { type Big, type Decimal, big } from '../values';
+import type { Side } from './position';
+import type { Quote, SymbolSpec } from './symbol';
+
+export function openingPrice(side: Side, { bid, ask }: Quote): Decimal {
+  return side === 'buy' ? ask : bid;
+}
+
+export function closingPrice(side: Side, { bid, ask }: Quote): Decimal {
+  return side === 'buy' ? bid : ask;
+}
+
+/** How far the price has gone in the trade's favour. */
+export function favourableMove(side: Side, from: Decimal, to: Decimal): Big {
+  return side === 'buy' ? big(to).minus(from) : big(from).minus(to);
+}
+
+/** What a price move is worth on one lot. */
+export function valuePerLot(move: Big, tickSize: Decimal, tickValue: Decimal): Big {
+  return move.times(tickValue).dividedBy(tickSize);
+}
+
+export function isCurrencyPair({ baseCurrency, profitCurrency }: SymbolSpec): boolean {
+  return baseCurrency !== '' && baseCurrency !== profitCurrency;
+}
+
+/** The symbol whose price turns this one's profit into the account's currency, where one is needed and offered. */
+export function conversionSymbol(
+  symbol: SymbolSpec,
+  currency: string,
+  offered: Iterable<SymbolSpec>,
+): SymbolSpec | null {
+  if (!isCurrencyPair(symbol) || symbol.profitCurrency === currency) return null;
+  if (symbol.baseCurrency === currency) return symbol;
+  let best: SymbolSpec | null = null;
+  for (const other of offered) {
+    const pair = [other.baseCurrency, other.profitCurrency];
+    // Indices and shares may carry two currencies too; a true pair has the largest contract.
+    const isBetter = !best || big(other.contractSize).gt(best.contractSize);
+    if (pair.includes(currency) && pair.includes(symbol.profitCurrency) && isBetter) best = other;
+  }
+  return best;
+}
+
+export interface TickValue {
+  tickValue: Decimal;
+  isTickValueDerived: boolean;
+}
+
+const TOLERATED_SHARE = '0.95';
+const TICK_VALUE_PLACES = 10;
+const ROUND_UP = 0;
+
+/** Some brokers report a tick value far too small, which would inflate the largest size. */
+export function trustedTickValue(
+  symbol: SymbolSpec,
+  reported: Decimal,
+  currency: string,
+  conversion: { symbol: SymbolSpec; quote: Quote } | null,
+): TickValue {
+  const asReported = { tickValue: reported, isTickValueDerived: false };
+  if (!isCurrencyPair(symbol)) return asReported;
+  let derived = big(symbol.contractSize).times(symbol.tickSize);
+  if (symbol.profitCurrency !== currency) {
+    if (!conversion) return asReported;
+    const { bid, ask } = conversion.quote;
+    derived = conversion.symbol.profitCurrency === currency ? derived.times(ask) : derived.dividedBy(bid);
+  }
+  if (derived.times(TOLERATED_SHARE).lte(reported)) return asReported;
+  return {
+    tickValue: derived.decimalPlaces(TICK_VALUE_PLACES, ROUND_UP).toFixed(),
+    isTickValueDerived: true,
+  };
+}

@@ -1,0 +1,20 @@
+import type { Big } from '../../values';
+import type { Measures } from '../measure';
+import type { OrderContext } from '../order';
+import type { Refusal } from '../verdict';
+
+/** A check of whether the trader may enter at all just now, whatever the order's size and stops. */
+export type TimingCheck = (context: TimingContext) => Refusal | null;
+export type TimingContext = Pick<
+  OrderContext,
+  'now' | 'rules' | 'lockouts' | 'sessionOpensAt' | 'news' | 'slotsUsed' | 'resetsAt'
+>;
+
+export type SizeCheck = (context: OrderContext, measures: Measures) => Refusal | null;
+
+export function largestSizeSentence(largestSize: Big | null): string {
+  if (!largestSize) return '';
+  return largestSize.isZero()
+    ? ' No size is allowed with this stop.'
+    : ` The largest size allowed is ${largestSize.toFixed()} lots.`;
+}

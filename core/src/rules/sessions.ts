@@ -1,0 +1,63 @@
+import {
+  DAY_MS,
+  type Instant,
+  MINUTE_MS,
+  isoWeekday,
+  minutesOfDay,
+  wallClock,
+  wallTimeInstant,
+} from '../values';
+import type { RuleSet, Session } from './rule-set';
+
+const DAY_MINUTES = 1440;
+const WEEK_MINUTES = 7 * DAY_MINUTES;
+
+/** A session that ends when it starts lasts a whole day. */
+function lengthMinutes({ start, end }: Session): number {
+  return (minutesOfDay(end) - minutesOfDay(start) + DAY_MINUTES) % DAY_MINUTES || DAY_MINUTES;
+}
+
+function allows(sessions: readonly Session[], minuteOfWeek: number): boolean {
+  if (sessions.length === 0) return true;
+  return sessions.some((session) =>
+    session.days.some((day) => {
+      const start = (day - 1) * DAY_MINUTES + minutesOfDay(session.start);
+      return (minuteOfWeek - start + WEEK_MINUTES) % WEEK_MINUTES < lengthMinutes(session);
+    }),
+  );
+}
+
+export function allowsMoreTime(before: readonly Session[], after: readonly Session[]): boolean {
+  // Allowed time can newly begin only where a new session starts or an old one ends.
+  const edges = (sessions: readonly Session[], offset: (session: Session) => number): number[] =>
+    sessions.flatMap((session) =>
+      session.days.map(
+        (day) => ((day - 1) * DAY_MINUTES + minutesOfDay(session.start) + offset(session)) % WEEK_MINUTES,
+      ),
+    );
+  return [...edges(after, () => 0), ...edges(before, lengthMinutes)].some(
+    (minute) => allows(after, minute) && !allows(before, minute),
+  );
+}
+
+/** When trading is next allowed; null while it is. */
+export function sessionOpensAt(
+  now: Instant,
+  { sessions, sessionTimezone, resetTimezone }: RuleSet,
+): Instant | null {
+  if (sessions.length === 0) return null;
+  const zone = sessionTimezone ?? resetTimezone;
+  const wall = wallClock(now, zone);
+  const today = Math.floor(wall / DAY_MS);
+  const minute = Math.floor((wall % DAY_MS) / MINUTE_MS);
+  if (allows(sessions, (isoWeekday(today) - 1) * DAY_MINUTES + minute)) return null;
+
+  for (let day = today; ; day += 1) {
+    const [start] = sessions
+      .filter((session) => session.days.includes(isoWeekday(day)))
+      .map((session) => session.start)
+      .filter((time) => day > today || minutesOfDay(time) > minute)
+      .sort();
+    if (start) return Math.max(now, wallTimeInstant(day, start, zone));
+  }
+}
