@@ -12,3 +12,8 @@ export * from './accounts';
 export * from './billing';
 export * from './socket';
 export * from './sandbox';
+export * from './coach';
+export * from './discipline';
+export * from './journal';
+export * from './partner';
+export * from './presets';

@@ -1,0 +1,3 @@
+export * from './bundled';
+export * from './catalogue';
+export * from './preset';
