@@ -1,0 +1,35 @@
+import { test as base, expect } from '@playwright/test';
+
+import { Server } from './server';
+import { START, World } from './world';
+
+/** Each worker has a scripted server of its own, which `world` empties before each test. */
+export const test = base.extend<{ world: World }, { server: Server }>({
+  server: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const server = await Server.launch({ TRG_SCRIPTED: '1' });
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 90_000 },
+  ],
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  world: async ({ server, page }, use) => {
+    const world = new World(server.url, page);
+    await world.request('POST', '/sandbox/reset', { now: START });
+    await use(world);
+  },
+
+  page: async ({ page }, use) => {
+    const crashes: string[] = [];
+    page.on('pageerror', (error) => crashes.push(error.message));
+    await use(page);
+    expect(crashes, 'uncaught errors in the app').toEqual([]);
+  },
+});
+
+export { expect };
+export { BROKER, EMAIL, EURUSD, INVESTOR_PASSWORD, PASSWORD, START } from './world';

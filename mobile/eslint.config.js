@@ -1,0 +1,23 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+module.exports = defineConfig([
+  expo,
+  {
+    rules: {
+      // The compiler already checks these, and reads package exports correctly.
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: ['lucide-react-native', 'heroui-native'].map((name) => ({
+            name,
+            allowTypeImports: true,
+            message: 'Import by subpath: the root bundles the whole library.',
+          })),
+        },
+      ],
+    },
+  },
+]);

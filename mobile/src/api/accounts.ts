@@ -1,0 +1,53 @@
+import { listAccounts, type AccountView } from '@risk-guardian/core/wire';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { storeStorage } from '@/storage';
+
+import { patchAnswer, useRead } from './hooks';
+import { onSessionEnd } from './session';
+
+const useChoice = create(
+  persist(() => ({ accountId: null as string | null }), { name: 'chosen-account', storage: storeStorage() }),
+);
+
+export function selectAccount(accountId: string | null): void {
+  useChoice.setState({ accountId });
+}
+
+onSessionEnd(() => selectAccount(null));
+
+/** Every account of the user. The socket keeps the selected one live. */
+export function useAccounts(): UseQueryResult<AccountView[]> {
+  return useRead(listAccounts, {}, { select: ({ accounts }) => accounts });
+}
+
+function useSelected<Part>(pick: (account: AccountView) => Part): Part | undefined {
+  const chosenId = useChoice((choice) => choice.accountId);
+  const select = ({ accounts }: { accounts: AccountView[] }): Part | undefined => {
+    const account = accounts.find(({ id }) => id === chosenId) ?? accounts[0];
+    return account && pick(account);
+  };
+  return useRead(listAccounts, {}, { select }).data;
+}
+
+/** The selected account, which changes several times a second while prices move. */
+export function useAccount(): AccountView | undefined {
+  return useSelected((account) => account);
+}
+
+export function useAccountId(): string | undefined {
+  return useSelected((account) => account.id);
+}
+
+export function patchAccount(accountId: string, change: Partial<AccountView>): void {
+  patchAnswer(listAccounts, {}, ({ accounts }) => ({
+    accounts: accounts.map((account) => (account.id === accountId ? { ...account, ...change } : account)),
+  }));
+}
+
+/** How an account is named wherever it is listed. */
+export function accountLabel({ firm, server, login }: AccountView): string {
+  return `${firm?.name ?? server} · ${login}`;
+}

@@ -1,0 +1,100 @@
+import {
+  getMe,
+  listAccounts,
+  listEvents,
+  listNotifications,
+  type SocketEventName,
+} from '@risk-guardian/core/wire';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { noteServerTime } from '@/lib/server-clock';
+
+import { patchAccount, useAccountId } from './accounts';
+import { queryClient } from './cache';
+import { keyOf, refresh } from './hooks';
+import { forgetQuotes, noteQuotes } from './quotes';
+import { useReachability } from './reachability';
+import { endSession, useSession } from './session';
+import { openLink, type Heard, type LiveLink, type SocketListener } from './socket';
+
+const subscribers = new Set<(event: Heard) => void>();
+
+function applyToCache(event: Heard): void {
+  switch (event.name) {
+    case 'quotes':
+      return noteQuotes(event.quotes);
+    case 'equity':
+      noteServerTime(event.figures.serverTime);
+      return patchAccount(event.accountId, event.figures);
+    case 'guardEvent':
+      return void refresh(listEvents);
+    case 'notification':
+      return void refresh(listNotifications, getMe);
+    case 'accountRemoved':
+      return void refresh(listAccounts);
+    case 'account':
+      noteServerTime(event.account.serverTime);
+      patchAccount(event.accountId, event.account);
+      break;
+    case 'position':
+      patchAccount(event.accountId, { positions: event.positions, orders: event.orders });
+      break;
+    case 'lockout':
+      patchAccount(event.accountId, { lockouts: event.lockouts });
+      break;
+    case 'news':
+      patchAccount(event.accountId, { nextBlackout: event.nextBlackout });
+  }
+  // An answer already on its way may be older than this event, and would undo it.
+  if (queryClient.isFetching({ queryKey: keyOf(listAccounts) })) void refresh(listAccounts);
+}
+
+const listener: SocketListener = {
+  onEvent(event) {
+    applyToCache(event);
+    for (const subscriber of subscribers) subscriber(event);
+  },
+  onGap() {
+    forgetQuotes();
+    void queryClient.invalidateQueries();
+  },
+  onLink: (isUp) => useReachability.setState({ socketDown: !isUp }),
+  onUnauthorized: () => endSession({ expired: true }),
+};
+
+/** Keeps the cache in step with the server for as long as a user is signed in. */
+export function useLiveUpdates(): void {
+  const token = useSession((session) => session.token);
+  const accountId = useAccountId();
+  const link = useRef<LiveLink>(null);
+
+  useEffect(() => {
+    if (token === null) return;
+    const opened = openLink(token, listener);
+    link.current = opened;
+    return () => {
+      opened.close();
+      useReachability.setState({ socketDown: false });
+    };
+  }, [token]);
+
+  useEffect(() => {
+    forgetQuotes();
+    link.current?.follow(accountId);
+  }, [token, accountId]);
+}
+
+/** Calls back on each socket event of that name, after the cache has taken it in. */
+export function useSocketEvent<Name extends SocketEventName>(
+  name: Name,
+  handle: (event: Extract<Heard, { name: Name }>) => void,
+): void {
+  const onEvent = useEffectEvent((event: Heard) => {
+    if (event.name === name) handle(event as Extract<Heard, { name: Name }>);
+  });
+  useEffect(() => {
+    const subscriber = (event: Heard): void => onEvent(event);
+    subscribers.add(subscriber);
+    return () => void subscribers.delete(subscriber);
+  }, []);
+}

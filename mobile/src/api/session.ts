@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+import { savedToken } from '@/storage/token';
+
+interface Session {
+  token: string | null;
+  /** The server ended the last session, so the app opens on Sign in and says why. */
+  expired: boolean;
+}
+
+export const useSession = create<Session>(() => ({ token: savedToken.read(), expired: false }));
+
+export function beginSession(token: string): void {
+  savedToken.write(token);
+  useSession.setState({ token, expired: false });
+}
+
+export function endSession({ expired = false } = {}): void {
+  savedToken.erase();
+  useSession.setState({ token: null, expired });
+}
+
+/** For whatever is kept per user and must not be shown to the next one. */
+export function onSessionEnd(forget: () => void): void {
+  useSession.subscribe(({ token }) => {
+    if (token === null) forget();
+  });
+}

@@ -1,0 +1,26 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactElement } from 'react';
+
+import { useAccount } from '@/api';
+import { Banner, Button } from '@/components/ui';
+
+export function MonitorBanner(): ReactElement | null {
+  if (useAccount()?.mode !== 'monitor') return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={Eye}
+      title={t`Monitor only`}
+      message={t`With the investor password the guard can alert you, but cannot place orders or close positions.`}
+    >
+      <Button
+        small
+        variant="secondary"
+        label={t`Enter the master password`}
+        onPress={() => router.push('/connection')}
+      />
+    </Banner>
+  );
+}

@@ -1,0 +1,46 @@
+import { t } from '@lingui/core/macro';
+import type { AccountView } from '@risk-guardian/core/wire';
+import { router } from 'expo-router';
+import Link2 from 'lucide-react-native/icons/link-2';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+
+import { useAccount, useAccounts } from '@/api';
+import { Button, EmptyState, ErrorState, Skeleton } from '@/components/ui';
+
+import { describeStatus } from './account-status';
+
+/** An account that the broker has been read for at least once. */
+export type KnownAccount = AccountView & { currency: string };
+
+/** Shows its content for the selected account, or what stands in the way. Switching account starts it afresh. */
+export function WithAccount({ children }: { children: (account: KnownAccount) => ReactNode }): ReactElement {
+  const { data: accounts, error, refetch } = useAccounts();
+  const account = useAccount();
+
+  if (!accounts) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={140} />;
+  if (!account) {
+    return (
+      <EmptyState
+        icon={Link2}
+        title={t`No account yet`}
+        message={t`Connect your MT4 or MT5 account, and the guard can start watching its limits.`}
+      >
+        <Button label={t`Connect account`} onPress={() => router.push('/connect')} />
+      </EmptyState>
+    );
+  }
+  if (account.currency === null) {
+    const { label, tone } = describeStatus(account.status);
+    return (
+      <EmptyState
+        icon={Link2}
+        tone={tone}
+        title={label}
+        message={account.failure?.message ?? t`This account is not protected until the broker has been read.`}
+      >
+        <Button label={t`View connection`} onPress={() => router.push('/connection')} />
+      </EmptyState>
+    );
+  }
+  return <Fragment key={account.id}>{children(account as KnownAccount)}</Fragment>;
+}

@@ -1,0 +1,81 @@
+import { t } from '@lingui/core/macro';
+import { forgotPassword, resetPassword, signIn, signUp, verifyCode } from '@risk-guardian/core/wire';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { call } from '@/api';
+import { useSession } from '@/api/session';
+import { Banner, Button } from '@/components/ui';
+import { deviceTimezone } from '@/lib/format';
+
+import type { Attempt } from './code-step';
+import { CredentialsFlow } from './credentials-flow';
+
+function verify({ email, attemptId, code }: Attempt & { code: string }): Promise<{ token: string }> {
+  return call(verifyCode, { body: { email, attemptId, code } });
+}
+
+export function SignUpScreen(): ReactElement {
+  return (
+    <CredentialsFlow
+      title={t`Sign up`}
+      subtitle={t`We mail you a code to confirm the address.`}
+      passwordLabel={t`Password`}
+      isNewPassword
+      submitLabel={t`Create account`}
+      askForCode={(credentials) =>
+        call(signUp, { body: { ...credentials, resetTimezone: deviceTimezone() } })
+      }
+      redeemCode={verify}
+    >
+      <Button
+        label={t`I already have an account`}
+        variant="ghost"
+        onPress={() => router.replace('/sign-in')}
+      />
+    </CredentialsFlow>
+  );
+}
+
+export function SignInScreen(): ReactElement {
+  const expired = useSession((session) => session.expired);
+  return (
+    <CredentialsFlow
+      title={t`Sign in`}
+      subtitle={t`Your password first, then a code by e-mail.`}
+      passwordLabel={t`Password`}
+      isNewPassword={false}
+      submitLabel={t`Continue`}
+      askForCode={(body) => call(signIn, { body })}
+      redeemCode={verify}
+      notice={
+        expired && (
+          <Banner
+            title={t`Your session has ended`}
+            message={t`Signing out does not stop the guard. Sign in to see it again.`}
+          />
+        )
+      }
+    >
+      <Button
+        label={t`I forgot my password`}
+        variant="ghost"
+        onPress={() => router.push('/forgot-password')}
+      />
+    </CredentialsFlow>
+  );
+}
+
+export function ForgotPasswordScreen(): ReactElement {
+  return (
+    <CredentialsFlow
+      title={t`Reset password`}
+      subtitle={t`The new password takes effect once you enter the code we mail you. Other devices are signed out.`}
+      passwordLabel={t`New password`}
+      isNewPassword
+      submitLabel={t`Send code`}
+      askForCode={({ email }) => call(forgotPassword, { body: { email } })}
+      redeemCode={(body) => call(resetPassword, { body })}
+    />
+  );
+}

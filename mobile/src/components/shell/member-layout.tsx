@@ -1,0 +1,35 @@
+import { t } from '@lingui/core/macro';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { leaveSession, useMe } from '@/api';
+import { useLiveUpdates } from '@/api/live';
+import { Button, ErrorState, Screen, Skeleton, useColor } from '@/components/ui';
+
+import { gateScreen } from './entitlement-gate';
+import { StaleStrip } from './strips';
+
+export function MemberLayout(): ReactElement {
+  const me = useMe();
+  const backgroundColor = useColor('background');
+  useLiveUpdates();
+
+  if (!me.data) {
+    return (
+      <Screen footer={me.error && <Button label={t`Sign out`} variant="ghost" onPress={leaveSession} />}>
+        {me.error ? <ErrorState error={me.error} onRetry={me.refetch} /> : <Skeleton height={140} />}
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <StaleStrip />
+      <Stack
+        screenLayout={gateScreen}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+      >
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHeartbeat } from '@/api/heartbeat';
+import { useSession } from '@/api/session';
+import { useColor } from '@/components/ui';
+
+import { Providers } from './providers';
+import { SimulatedStrip } from './strips';
+
+export function RootLayout(): ReactElement {
+  return (
+    <Providers>
+      <StatusBar style="auto" />
+      <RootStack />
+    </Providers>
+  );
+}
+
+function RootStack(): ReactElement | null {
+  const signedIn = useSession((session) => session.token !== null);
+  const insets = useSafeAreaInsets();
+  const backgroundColor = useColor('background');
+  useHeartbeat();
+  if (useIsRestoring()) return null;
+  return (
+    <View className="flex-1" style={{ paddingTop: insets.top }}>
+      <SimulatedStrip />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(member)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="(guest)/welcome" />
+          <Stack.Screen name="(guest)/sign-up" />
+          <Stack.Screen name="(guest)/sign-in" />
+          <Stack.Screen name="(guest)/forgot-password" />
+        </Stack.Protected>
+      </Stack>
+    </View>
+  );
+}

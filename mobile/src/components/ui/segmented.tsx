@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { haptics } from '@/lib/haptics';
+
+import { Text } from './text';
+import { washTone, type Tone } from './theme';
+
+interface SegmentedProps<Value> {
+  /** Read aloud as the name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string; tone?: Tone; disabled?: boolean }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+  className?: string;
+}
+
+export function Segmented<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  className,
+}: SegmentedProps<Value>): ReactElement {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={twMerge('flex-row rounded-control bg-fill', className)}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const isOff = disabled || option.disabled;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            disabled={isOff}
+            onPress={() => {
+              haptics.select();
+              onChange(option.value);
+            }}
+            className={twMerge('min-h-11 flex-1 p-0.75 active:opacity-70', isOff && 'opacity-50')}
+          >
+            <View
+              className={twMerge(
+                'grow items-center justify-center rounded-[9px] px-1',
+                chosen && (option.tone ? washTone[option.tone] : 'bg-segment'),
+              )}
+            >
+              <Text
+                variant="small"
+                tone={chosen ? option.tone : 'muted'}
+                className="text-center font-semibold"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { t } from '@lingui/core/macro';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './button';
+import { Text } from './text';
+import { useColor } from './theme';
+
+const TOP_GAP = 28;
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} />;
+}
+
+export interface SheetProps {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content, which scrolls once it fills the screen. */
+export function Sheet({ open, onClose, title, children }: SheetProps): ReactElement {
+  const modal = useRef<BottomSheetModal>(null);
+  // Dismissing a modal that is not showing leaves it unable to open again.
+  const showing = useRef(false);
+  const insets = useSafeAreaInsets();
+  const surface = useColor('surface');
+  const handle = useColor('border');
+
+  useEffect(() => {
+    if (open) modal.current?.present();
+    else if (showing.current) modal.current?.dismiss();
+    showing.current = open;
+  }, [open]);
+
+  useEffect(() => {
+    if (!open || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => listener.remove();
+  }, [open, onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      onDismiss={() => {
+        if (!showing.current) return;
+        showing.current = false;
+        onClose();
+      }}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + TOP_GAP}
+      enableContentPanningGesture={false}
+      keyboardBlurBehavior="restore"
+      animationConfigs={{ duration: 220 }}
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: surface, borderRadius: 22 }}
+      handleIndicatorStyle={{ backgroundColor: handle }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          className="gap-3 px-4"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          <View className="flex-row items-center gap-3">
+            <Text variant="heading" role="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon={X} label={t`Dismiss`} tone="muted" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

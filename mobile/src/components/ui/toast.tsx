@@ -1,0 +1,60 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { toneIcon } from './banner';
+import { IconDisc } from './icon';
+import { Text } from './text';
+import type { Tone } from './theme';
+
+interface Toast {
+  title: string;
+  message?: string;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+const useToast = create<{ shown: Toast | null }>(() => ({ shown: null }));
+
+const hide = (): void => useToast.setState({ shown: null });
+
+/** A passing message at the top of the screen. A newer one takes its place. */
+export function toast(shown: Toast): void {
+  useToast.setState({ shown });
+  AccessibilityInfo.announceForAccessibility(`${shown.title}. ${shown.message ?? ''}`);
+}
+
+export function ToastHost(): ReactElement | null {
+  const shown = useToast((state) => state.shown);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!shown) return;
+    const timer = setTimeout(hide, shown.message ? 6000 : 2500);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  if (!shown) return null;
+  const tone = shown.tone ?? 'success';
+  return (
+    <View className="absolute inset-x-3" style={{ top: insets.top + 6 }}>
+      <Pressable
+        role="status"
+        onPress={() => {
+          hide();
+          shown.onPress?.();
+        }}
+        className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-3 shadow-lg active:opacity-80"
+      >
+        <IconDisc icon={toneIcon[tone]} tone={tone} size={32} />
+        <View className="flex-1">
+          <Text variant="small" className="font-semibold">
+            {shown.title}
+          </Text>
+          {shown.message !== undefined && <Text variant="caption">{shown.message}</Text>}
+        </View>
+      </Pressable>
+    </View>
+  );
+}

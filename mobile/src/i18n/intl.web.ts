@@ -1,0 +1,2 @@
+// Browsers need no Intl polyfill.
+export {};

@@ -1,0 +1,66 @@
+import { TZDate } from '@date-fns/tz';
+import { t } from '@lingui/core/macro';
+import { big, type Decimal } from '@risk-guardian/core/values';
+import { format } from 'date-fns/format';
+import { getCalendars } from 'expo-localization';
+
+const CURRENCY_SIGNS: Record<string, string> = { USD: '$', EUR: '€', GBP: '£', JPY: '¥' };
+
+export function deviceTimezone(): string {
+  return getCalendars()[0].timeZone ?? 'UTC';
+}
+
+interface MoneyStyle {
+  /** Puts a plus before a gain. */
+  signed?: boolean;
+  /** Leaves out the cents. */
+  whole?: boolean;
+}
+
+export function formatMoney(amount: Decimal, currency: string, { signed, whole }: MoneyStyle = {}): string {
+  const places = whole || currency === 'JPY' ? 0 : 2;
+  const value = big(amount).decimalPlaces(places);
+  const sign = value.lt(0) ? '-' : signed && value.gt(0) ? '+' : '';
+  const digits = value.abs().toFormat(places);
+  const currencySign = CURRENCY_SIGNS[currency];
+  return currencySign ? `${sign}${currencySign}${digits}` : `${sign}${digits} ${currency}`;
+}
+
+/** An instant in a date-fns pattern. Times are shown in the phone's zone unless another is named. */
+export function formatInstant(at: number, pattern: string, zone = deviceTimezone()): string {
+  return format(new TZDate(at, zone), pattern);
+}
+
+/** 14:05 */
+export function formatTime(at: number, zone?: string): string {
+  return formatInstant(at, 'HH:mm', zone);
+}
+
+/** Tue 5 Jan */
+export function formatDay(at: number, zone?: string): string {
+  return formatInstant(at, 'EEE d MMM', zone);
+}
+
+/** Tue 5 Jan, 14:05 */
+export function formatDateTime(at: number, zone?: string): string {
+  return formatInstant(at, 'EEE d MMM, HH:mm', zone);
+}
+
+/** 29:59, or 3:04:05 from an hour up. */
+export function formatCountdown(leftMs: number): string {
+  const seconds = Math.max(0, Math.ceil(leftMs / 1000));
+  const hours = Math.floor(seconds / 3600);
+  const rest = [Math.floor(seconds / 60) % 60, seconds % 60].map((part) => String(part).padStart(2, '0'));
+  return (hours > 0 ? [hours, ...rest] : rest).join(':');
+}
+
+/** A length of time in its two largest units: 45 s, 12 min, 3 h 5 min, 2 d 4 h. */
+export function formatDuration(durationMs: number): string {
+  const seconds = Math.max(0, Math.floor(durationMs / 1000));
+  const minutes = Math.floor(seconds / 60) % 60;
+  const hours = Math.floor(seconds / 3600) % 24;
+  const days = Math.floor(seconds / 86_400);
+  if (days > 0) return hours > 0 ? t`${days} d ${hours} h` : t`${days} d`;
+  if (hours > 0) return minutes > 0 ? t`${hours} h ${minutes} min` : t`${hours} h`;
+  return minutes > 0 ? t`${minutes} min` : t`${seconds} s`;
+}

@@ -1,0 +1,41 @@
+import { getMe, getServer, listAccounts, listNotifications } from '@risk-guardian/core/wire';
+import { act, cleanup } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { useReachability } from '@/api/reachability';
+import { beginSession, endSession } from '@/api/session';
+
+import { fakeServer } from './fake-server';
+import { anAccount, aUser, NOW } from './fixtures';
+
+/** Opens the real routes at `url`, signed in unless told. Set a screen's own answers with `fakeServer.on` first. */
+export async function renderApp(
+  url: string,
+  { user = aUser(), accounts = [anAccount()], signedIn = true } = {},
+) {
+  fakeServer.on(getServer, () => ({ mode: 'sandbox', version: '0.1.0', serverTime: NOW }));
+  fakeServer.on(getMe, () => user);
+  fakeServer.on(listAccounts, () => ({ accounts }));
+  if (signedIn) beginSession('test-token');
+  const app = renderRouter('./src/app', { initialUrl: url });
+  await settle();
+  return app;
+}
+
+/** Lets answers arrive and timers run. */
+export async function settle(durationMs = 100) {
+  for (let step = 0; step < 4; step++) await act(() => jest.advanceTimersByTimeAsync(durationMs / 4));
+}
+
+beforeEach(() => {
+  fakeServer.reset();
+  fakeServer.on(listNotifications, () => ({ notifications: [], unseenCount: 0, nextCursor: null }));
+});
+
+afterEach(async () => {
+  cleanup();
+  endSession();
+  useReachability.setState({ requestsFail: false, socketDown: false });
+  // The cache is saved on a timer, which must not carry one test's answers into the next.
+  await jest.advanceTimersByTimeAsync(5000);
+});
