@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS, MINUTE_MS } from '@risk-guardian/core/values';
+import { RequestError } from '@risk-guardian/core/wire';
+import type { Selectable } from 'kysely';
+import type { Database, Queries } from '../db/database';
+import type { Tables } from '../db/tables';
+import type { Clock } from '../time/clock';
+import { ALREADY_REGISTERED_MAIL, CODE_LIFETIME_MINUTES, codeMail, type Purpose } from './code-mail';
+import { fingerprint, newCode } from './secrets';
+
+export type Attempt = Tables['auth_attempts'];
+type User = Selectable<Tables['users']>;
+
+export interface CodeEntry {
+  email: string;
+  code: string;
+  attemptId?: string | undefined;
+}
+
+export interface CodePost {
+  addMail(
+    queries: Queries,
+    mail: { userId: string | null; to: string; subject: string; text: string; lifetimeMs: number },
+  ): Promise<void>;
+  wake(): void;
+}
+
+const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
+const ATTEMPT_LIFETIME_MS = HOUR_MS;
+/** Over an attempt's whole life, so that resending buys no guesses. */
+const MOST_TRIES = 5;
+
+export function userByEmail(queries: Queries, email: string): Promise<User | undefined> {
+  return queries.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+/**
+ * Requests that wait for a mailed code. One that cannot succeed, such as signing up with an address in use, is stored
+ * and answered like any other, so only the mailbox's owner learns whether the address is registered.
+ */
+export class Attempts {
+  readonly #db: Database;
+  readonly #clock: Clock;
+  readonly #outbox: CodePost;
+
+  constructor(services: { db: Database; clock: Clock; outbox: CodePost }) {
+    this.#db = services.db;
+    this.#clock = services.clock;
+    this.#outbox = services.outbox;
+  }
+
+  /** Returns the attempt's id. */
+  async begin(
+    request: Pick<Attempt, 'purpose' | 'email' | 'password_hash' | 'reset_timezone'>,
+  ): Promise<string> {
+    const now = this.#clock.now();
+    const attempt = { ...request, id: randomUUID(), tries: 0, started_at: now };
+    await this.#db.write(async (queries) => {
+      await queries
+        .deleteFrom('auth_attempts')
+        .where('started_at', '<', now - ATTEMPT_LIFETIME_MS - CODE_LIFETIME_MS)
+        .execute();
+      const code = await this.#mailCode(queries, attempt);
+      await queries
+        .insertInto('auth_attempts')
+        .values({ ...attempt, ...code })
+        .execute();
+    });
+    this.#outbox.wake();
+    return attempt.id;
+  }
+
+  async resend(email: string, attemptId: string): Promise<void> {
+    const isOpen = await this.#db.write(async (queries) => {
+      const attempt = await queries
+        .selectFrom('auth_attempts')
+        .selectAll()
+        .where((row) => row.and({ id: attemptId, email }))
+        .where('tries', '<', MOST_TRIES)
+        .where('started_at', '>', this.#clock.now() - ATTEMPT_LIFETIME_MS)
+        .executeTakeFirst();
+      if (!attempt) return false;
+      const code = await this.#mailCode(queries, attempt);
+      await queries.updateTable('auth_attempts').set(code).where('id', '=', attemptId).execute();
+      return true;
+    });
+    if (!isOpen)
+      throw new RequestError(
+        'invalid',
+        'This request has expired or had too many wrong codes. Go back and start again.',
+      );
+    this.#outbox.wake();
+  }
+
+  /** Uses the code up if it is right, and counts a try if not. The caller's write must commit either way. */
+  async redeem(
+    queries: Queries,
+    { email, code, attemptId }: CodeEntry,
+    purposes: readonly Purpose[],
+  ): Promise<{ attempt: Attempt; user: User | undefined } | undefined> {
+    const open = await queries
+      .updateTable('auth_attempts')
+      .set((row) => ({ tries: row('tries', '+', 1) }))
+      .where((row) => row.and({ email, id: attemptId }))
+      .where('purpose', 'in', purposes)
+      .where('tries', '<', MOST_TRIES)
+      .where('expires_at', '>', this.#clock.now())
+      .returningAll()
+      .execute();
+    const user = await userByEmail(queries, email);
+    const attempt = open.find((one) => one.code_hash === codeHash(one.id, code) && canSucceed(one, user));
+    if (!attempt) return undefined;
+    await queries.deleteFrom('auth_attempts').where('id', '=', attempt.id).execute();
+    return { attempt, user };
+  }
+
+  async #mailCode(
+    queries: Queries,
+    attempt: Omit<Attempt, 'code_hash' | 'expires_at'>,
+  ): Promise<Pick<Attempt, 'code_hash' | 'expires_at'>> {
+    const code = newCode();
+    const user = await userByEmail(queries, attempt.email);
+    const envelope = { userId: user?.id ?? null, to: attempt.email, lifetimeMs: CODE_LIFETIME_MS };
+    if (canSucceed(attempt, user))
+      await this.#outbox.addMail(queries, { ...envelope, ...codeMail(attempt.purpose, code) });
+    else if (attempt.purpose === 'signUp')
+      await this.#outbox.addMail(queries, { ...envelope, ...ALREADY_REGISTERED_MAIL });
+    return { code_hash: codeHash(attempt.id, code), expires_at: this.#clock.now() + CODE_LIFETIME_MS };
+  }
+}
+
+/** A change of password voids every code that was asked for under the old one. */
+function canSucceed(attempt: Pick<Attempt, 'purpose' | 'password_hash'>, user: User | undefined): boolean {
+  return attempt.purpose === 'signUp' ? !user : user?.password_hash === attempt.password_hash;
+}
+
+function codeHash(attemptId: string, code: string): string {
+  return fingerprint(`${attemptId}:${code}`);
+}

@@ -1,0 +1,83 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  type Driver,
+  type SqliteDatabase,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
+
+export const IN_MEMORY = ':memory:';
+const MOST_STATEMENTS = 500;
+
+export function sqliteDialect(path: string): Dialect {
+  const connection = openFile(path, { timeout: 1000 });
+  connection.pragma('journal_mode = WAL');
+  // A reopened WAL file falls back to NORMAL, which can lose acknowledged commits in a power cut.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  // A checkpoint runs inside a commit, so small and frequent ones keep the event loop free.
+  connection.pragma('wal_autocheckpoint = 200');
+  const config = { database: withStatementCache(connection) };
+  return new (class extends SqliteDialect {
+    override createDriver(): Driver {
+      return new QueuedDriver(config);
+    }
+  })(config);
+}
+
+/** The folder holds password hashes and trading records, so only its owner may enter it. */
+export function openFile(path: string, options: Sqlite.Options): Sqlite.Database {
+  if (path !== IN_MEMORY) mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  return new Sqlite(path, options);
+}
+
+function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+    close: () => void connection.close(),
+    prepare(sql) {
+      let statement = statements.get(sql);
+      if (!statement) {
+        if (statements.size >= MOST_STATEMENTS) statements.clear();
+        statement = connection.prepare(sql);
+        statements.set(sql, statement);
+      }
+      return statement;
+    },
+  };
+}
+
+const BEGIN = CompiledQuery.raw('begin immediate');
+
+/** Kysely's own lock wakes every waiter at each release, which is quadratic when a thousand accounts read at once. */
+class QueuedDriver extends SqliteDriver {
+  #lastTurn: Promise<void> = Promise.resolve();
+  #endTurn = (): void => {};
+
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const previous = this.#lastTurn;
+    let endTurn!: () => void;
+    this.#lastTurn = new Promise((resolve) => (endTurn = resolve));
+    await previous;
+    this.#endTurn = endTurn;
+    return super.acquireConnection();
+  }
+
+  override async releaseConnection(): Promise<void> {
+    await super.releaseConnection();
+    this.#endTurn();
+  }
+
+  /** Takes the write lock at once, so that an operator's command in another process cannot fail it halfway. */
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(BEGIN);
+  }
+}
