@@ -1,3 +1,6 @@
 export * from './plans';
 export * from './habits';
 export * from './tilt';
+export * from './closed-trades';
+export * from './insights';
+export * from './review';

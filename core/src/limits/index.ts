@@ -3,3 +3,4 @@ export * from './lockout';
 export * from './trading-day';
 export * from './balance-history';
 export * from './loosening';
+export * from './day-finder';

@@ -1,3 +1,4 @@
 export * from './decimal';
 export * from './time';
 export * from './wall-time';
+export * from './lists';

@@ -1,0 +1,4 @@
+export * from './conduct';
+export * from './days';
+export * from './summary';
+export * from './weeks';
