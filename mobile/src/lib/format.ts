@@ -31,6 +31,11 @@ export function formatInstant(at: number, pattern: string, zone = deviceTimezone
   return format(new TZDate(at, zone), pattern);
 }
 
+/** A calendar date (YYYY-MM-DD), which belongs to no zone, in a date-fns pattern. */
+export function formatDate(date: string, pattern = 'EEE d MMM yyyy'): string {
+  return formatInstant(Date.parse(date), pattern, 'UTC');
+}
+
 /** 14:05 */
 export function formatTime(at: number, zone?: string): string {
   return formatInstant(at, 'HH:mm', zone);

@@ -18,3 +18,5 @@ export { Checkbox, Switch } from './switch';
 export { Text } from './text';
 export { useColor, type Tone } from './theme';
 export { toast, ToastHost } from './toast';
+export { useLeaveGuard } from './leave-guard';
+export { ZoneField, zoneLabel, ZoneSheet } from './zone-picker';

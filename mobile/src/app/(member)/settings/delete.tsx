@@ -1,0 +1,1 @@
+export { DeleteUserScreen as default } from '@/components/settings/delete-user-screen';

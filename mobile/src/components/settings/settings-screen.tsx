@@ -1,0 +1,49 @@
+import { t } from '@lingui/core/macro';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { leaveSession, useMe } from '@/api';
+import { confirm, Row, RowGroup, Screen, Text } from '@/components/ui';
+
+import { AccountRows } from './account-rows';
+import { NotificationRows } from './notification-rows';
+import { SubscriptionRows } from './subscription-rows';
+import { TimezoneRows } from './timezone-rows';
+
+async function askToSignOut(): Promise<void> {
+  const signsOut = await confirm({
+    title: t`Sign out?`,
+    message: t`The server keeps guarding your accounts. This phone forgets your data and unsaved notes, and gets no more alerts.`,
+    confirmLabel: t`Sign out`,
+  });
+  if (signsOut) leaveSession();
+}
+
+export function SettingsScreen(): ReactElement | null {
+  const me = useMe().data;
+  if (!me) return null;
+  const version = Constants.expoConfig?.version ?? '';
+  return (
+    <Screen title={t`Settings`} subtitle={me.email}>
+      <AccountRows />
+      <NotificationRows me={me} />
+      <TimezoneRows zone={me.resetTimezone} />
+      <SubscriptionRows />
+      <RowGroup label={t`Your sign-in`}>
+        <Row icon={LogOut} title={t`Sign out`} trailing={null} onPress={askToSignOut} />
+        <Row
+          icon={Trash}
+          tone="danger"
+          title={t`Delete account`}
+          onPress={() => router.push('/settings/delete')}
+        />
+      </RowGroup>
+      <Text variant="caption" className="px-4 pt-2 text-center">
+        {t`Trading Risk Guardian ${version} is a risk and discipline tool. It gives no advice or signals, is not a broker and holds no funds.`}
+      </Text>
+    </Screen>
+  );
+}

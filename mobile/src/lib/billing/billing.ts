@@ -1,0 +1,36 @@
+import type { AnswerOf, Entitlement, listPlans, PlanId } from '@risk-guardian/core/wire';
+
+import { describeError } from '@/api';
+
+export interface TrialLength {
+  count: number;
+  unit: 'day' | 'week' | 'month' | 'year';
+}
+
+/** A plan as this buyer would get it. */
+export interface Offer {
+  planId: PlanId;
+  /** For one period, written as the seller writes it. */
+  price: string;
+  trial: TrialLength | null;
+  /** Local billing takes no money. */
+  isSimulated: boolean;
+}
+
+/** The server holds the entitlement, so a purchase that it has not accepted changes nothing. */
+export interface Billing {
+  getPlans(): Promise<Offer[]>;
+  buy(planId: PlanId): Promise<Entitlement>;
+  restore(): Promise<Entitlement>;
+  getEntitlement(): Promise<Entitlement>;
+}
+
+/** What the server has on sale, and how it is paid for. */
+export type Catalogue = AnswerOf<typeof listPlans>;
+
+/** A purchase that did not go through, with a reason meant for the trader. */
+export class BillingError extends Error {}
+
+export function describeBillingError(error: unknown): string {
+  return error instanceof BillingError ? error.message : describeError(error);
+}
