@@ -6,7 +6,7 @@ import { accountParams, emptyAnswer, endpoint, id } from './endpoint';
 import { guardView } from './guard-view';
 
 /**
- * `connecting`: its terminal is being made. `deployed`: the terminal runs, and the account has not been read yet.
+ * `connecting`: its terminal is being made. `deployed`: the terminal exists, and the account has not been read yet.
  * `disconnected`: the link is down and comes back by itself, or protection ended with the subscription.
  * `failed`: it stays down until the trader acts.
  */
@@ -14,7 +14,7 @@ export const accountStatus = z.enum(['connecting', 'deployed', 'connected', 'fai
 export type AccountStatus = z.output<typeof accountStatus>;
 
 const explainedFailure = z.object({
-  code: connectionFailure.shape.code,
+  code: z.enum([...connectionFailure.shape.code.options, 'masterPasswordNeeded']),
   message: z.string(),
   nextStep: z.string(),
   /** Server names like the one given, for `unknownServer`. */

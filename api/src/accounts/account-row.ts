@@ -1,0 +1,33 @@
+import type { ExplainedFailure } from '@risk-guardian/core/wire';
+import type { Credentials } from '../bridge/bridge';
+import type { AccountTables } from '../db/tables/accounts';
+
+export type AccountRow = AccountTables['accounts'];
+
+export interface Failure {
+  code: ExplainedFailure['code'];
+  suggestions?: string[];
+}
+
+/** One name for a broker account, however its server and login were typed. */
+export function identityOf({ server, login }: Pick<Credentials, 'server' | 'login'>): string {
+  const foldedServer = server.normalize('NFKC').toLowerCase().replace(/\s/gu, '');
+  return `${BigInt(login)}@${foldedServer}`;
+}
+
+export function labelOf({ platform, login }: AccountRow): string {
+  return `${platform} ${login}`;
+}
+
+export function failureOf(row: AccountRow): Failure | null {
+  return row.failure === null ? null : (JSON.parse(row.failure) as Failure);
+}
+
+export function isBeingConnected({ phase }: AccountRow): boolean {
+  return phase === 'provisioning' || phase === 'deploying';
+}
+
+/** Whether a master password takes the claim from this holder, which closes no trades for anyone. */
+export function yieldsClaim({ mode, phase }: AccountRow): boolean {
+  return mode === 'monitor' || phase === 'failed' || phase === 'suspended';
+}

@@ -1,0 +1,44 @@
+import { firmById, needsAcknowledgement } from '@risk-guardian/core/presets';
+import { type ConnectionRequest, RequestError } from '@risk-guardian/core/wire';
+import type { AccountGuard } from '../guard/account-guard';
+import { type AccountRow, yieldsClaim } from './account-row';
+import { failureSentences } from './failure-text';
+
+export function checkFirm({ firmId, acknowledgesHostedAccess }: ConnectionRequest): void {
+  if (!firmId) return;
+  const firm = firmById(firmId);
+  if (!firm) throw new RequestError('invalid', 'That firm is not in our list.', ['firmId']);
+  if (needsAcknowledgement(firm) && !acknowledgesHostedAccess) {
+    throw new RequestError(
+      'invalid',
+      `Connecting could break ${firm.name}’s rule on hosted access and cost you the account. Read the rule and acknowledge it first.`,
+      ['acknowledgesHostedAccess'],
+    );
+  }
+}
+
+/** Only the broker can tell whether a password outranks a holder that yields, so such an attempt goes ahead. */
+export function checkUnclaimed(holder: AccountRow | undefined, userId: string): void {
+  if (holder && holder.user_id !== userId && !yieldsClaim(holder)) {
+    throw new RequestError('alreadyConnected', failureSentences('alreadyConnected'));
+  }
+}
+
+export function checkRemovable(guard: AccountGuard | undefined): void {
+  if (!guard?.isLocked) return;
+  throw new RequestError(
+    'rulesLocked',
+    'This account’s rules are locked. It can be removed after the next reset.',
+  );
+}
+
+/** A wrong password would stop the terminal, so under a lock a new one is taken only once the old has stopped working. */
+export function checkPasswordMayChange(row: AccountRow, guard: AccountGuard): void {
+  const mayStillWork = guard.isLive || (row.phase === 'running' && !guard.isUnprotected);
+  if (guard.isLocked && row.mode === 'trade' && mayStillWork) {
+    throw new RequestError(
+      'rulesLocked',
+      'This account’s rules are locked and its password still works, so it can be changed after the next reset. If you have just changed it at the broker, enter it once the account shows as unprotected.',
+    );
+  }
+}
