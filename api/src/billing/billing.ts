@@ -76,7 +76,7 @@ export class Billing {
   async restore(userId: string, receipts: readonly StoreReceipt[]): Promise<Entitlement> {
     const known = this.entitlements
       .subscriptionsOf(userId)
-      .filter(({ source }) => source in this.#services.stores);
+      .filter(({ source, check_at: checkAt }) => source in this.#services.stores && checkAt !== null);
     await Promise.all(known.map((subscription) => this.#renewals.recheck(subscription)));
     const outcomes = await Promise.allSettled(receipts.map((receipt) => this.#redeem(userId, receipt)));
     const refusal = outcomes.find((outcome) => outcome.status === 'rejected');

@@ -25,7 +25,7 @@ export interface SocketServices extends RoomSources {
     events: { on(name: 'notified', listener: (userId: string, sent: Notification) => void): unknown };
   };
   /** The web origins that may connect besides our own. */
-  corsOrigins: readonly string[];
+  corsOrigins: readonly (string | RegExp)[];
 }
 
 const userGroup = (userId: string): string => `user ${userId}`;
