@@ -118,8 +118,10 @@ export class World {
     await this.request('PUT', '/sandbox/clock', { now });
   }
 
-  /** Opens the app at `path`, signed in as the trader. */
-  async open(path = '/'): Promise<void> {
+  /** Opens the app at `path`, signed in as the trader, with earlier alerts seen unless told. */
+  async open(path = '/', { missedAlerts = false } = {}): Promise<void> {
+    const [newest] = (await this.request('GET', '/notifications')).notifications;
+    if (newest && !missedAlerts) await this.request('POST', '/notifications/seen', { upToId: newest.id });
     await this.page.goto('/healthz');
     await this.page.evaluate(
       (token) => localStorage.setItem('risk-guardian\\session-token', token),

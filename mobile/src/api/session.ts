@@ -6,13 +6,15 @@ interface Session {
   token: string | null;
   /** The server ended the last session, so the app opens on Sign in and says why. */
   expired: boolean;
+  /** The user has only just signed in, and has not been led anywhere yet. */
+  isNew: boolean;
 }
 
-export const useSession = create<Session>(() => ({ token: savedToken.read(), expired: false }));
+export const useSession = create<Session>(() => ({ token: savedToken.read(), expired: false, isNew: false }));
 
 export function beginSession(token: string): void {
   savedToken.write(token);
-  useSession.setState({ token, expired: false });
+  useSession.setState({ token, expired: false, isNew: true });
 }
 
 export function endSession({ expired = false } = {}): void {

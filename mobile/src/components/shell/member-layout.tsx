@@ -4,15 +4,18 @@ import type { ReactElement } from 'react';
 
 import { leaveSession, useMe } from '@/api';
 import { useLiveUpdates } from '@/api/live';
+import { AlertHost } from '@/components/alerts/alert-host';
 import { Button, ErrorState, Screen, Skeleton, useColor } from '@/components/ui';
 
 import { gateScreen } from './entitlement-gate';
+import { useFirstStop } from './first-stop';
 import { StaleStrip } from './strips';
 
 export function MemberLayout(): ReactElement {
   const me = useMe();
   const backgroundColor = useColor('background');
   useLiveUpdates();
+  useFirstStop();
 
   if (!me.data) {
     return (
@@ -30,6 +33,7 @@ export function MemberLayout(): ReactElement {
       >
         <Stack.Screen name="(tabs)" />
       </Stack>
+      <AlertHost />
     </>
   );
 }

@@ -12,6 +12,8 @@ interface Toast {
   title: string;
   message?: string;
   tone?: Tone;
+  /** An urgent message gives way only to another urgent one. */
+  isUrgent?: boolean;
   onPress?: () => void;
 }
 
@@ -21,7 +23,7 @@ const hide = (): void => useToast.setState({ shown: null });
 
 /** A passing message at the top of the screen. A newer one takes its place. */
 export function toast(shown: Toast): void {
-  useToast.setState({ shown });
+  if (shown.isUrgent || !useToast.getState().shown?.isUrgent) useToast.setState({ shown });
   AccessibilityInfo.announceForAccessibility(`${shown.title}. ${shown.message ?? ''}`);
 }
 

@@ -1,0 +1,39 @@
+import { t } from '@lingui/core/macro';
+import type { GuardEvent } from '@risk-guardian/core/wire';
+import type { ReactElement } from 'react';
+
+import { Card, Detail, Sheet, Text } from '@/components/ui';
+import { formatDateTime, formatInstant } from '@/lib/format';
+
+import { describeKind } from './kinds';
+import { ReceiptCards } from './receipt-cards';
+
+interface EventSheetProps {
+  event: GuardEvent;
+  currency: string;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function EventSheet({ event, currency, ...sheet }: EventSheetProps): ReactElement {
+  const { order, maxAllowedVolume, until, receipt } = event.detail;
+  return (
+    <Sheet title={describeKind(event.kind).title} {...sheet}>
+      <Text>{event.message}</Text>
+      <Detail label={t`When`}>{formatInstant(event.at, 'EEE d MMM yyyy, HH:mm:ss')}</Detail>
+      {until !== undefined && <Detail label={t`Until`}>{formatDateTime(until)}</Detail>}
+      {order && (
+        <Card label={t`The order`} className="gap-2 bg-fill">
+          <Detail label={order.side === 'buy' ? t`Buy` : t`Sell`}>{`${order.volume} ${order.symbol}`}</Detail>
+          <Detail label={t`Price`}>{order.price ?? t`Market`}</Detail>
+          <Detail label={t`Stop-loss`}>{order.sl ?? t`None`}</Detail>
+          <Detail label={t`Take-profit`}>{order.tp ?? t`None`}</Detail>
+          {typeof maxAllowedVolume === 'string' && (
+            <Detail label={t`Largest size allowed`}>{t`${maxAllowedVolume} lots`}</Detail>
+          )}
+        </Card>
+      )}
+      {receipt && <ReceiptCards receipt={receipt} currency={currency} />}
+    </Sheet>
+  );
+}

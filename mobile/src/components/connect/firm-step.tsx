@@ -1,0 +1,81 @@
+import { t } from '@lingui/core/macro';
+import { getCatalogue, needsAcknowledgement, type Firm } from '@risk-guardian/core/wire';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useRead } from '@/api';
+import { Banner, Button, Checkbox, ErrorState, PickerField, Skeleton, Text } from '@/components/ui';
+
+const NO_FIRM = 'none';
+
+export interface FirmChoice {
+  firmId: string | null;
+  acknowledgesHostedAccess: boolean;
+}
+
+interface FirmStepProps {
+  choice: FirmChoice | undefined;
+  onChange: (choice: FirmChoice) => void;
+  onDone: () => void;
+}
+
+export function FirmStep({ choice, onChange, onDone }: FirmStepProps): ReactElement {
+  const { data: catalogue, error, refetch } = useRead(getCatalogue, {});
+  if (!catalogue) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton count={2} />;
+
+  const firms = catalogue.firms.filter(({ hostedAccess }) => hostedAccess !== null);
+  const firm = firms.find(({ id }) => id === choice?.firmId);
+  const mustAcknowledge = firm !== undefined && needsAcknowledgement(firm);
+  const options = [
+    { value: NO_FIRM, label: t`Another firm, or none` },
+    ...firms
+      .map(({ id, name }) => ({ value: id, label: name }))
+      .sort((a, b) => a.label.localeCompare(b.label)),
+  ];
+
+  return (
+    <View className="gap-4 pt-2">
+      <PickerField
+        label={t`Firm`}
+        placeholder={t`Choose your firm`}
+        options={options}
+        value={choice && (choice.firmId ?? NO_FIRM)}
+        onChange={(id) => onChange({ firmId: id === NO_FIRM ? null : id, acknowledgesHostedAccess: false })}
+      />
+      {choice && <HostedAccessRule firm={firm} />}
+      <Text variant="caption">
+        {t`To guard the account while your phone is off, our server stays logged in to it through a hosted MetaTrader terminal. Some firms forbid that. Their rules change, so check the current terms.`}
+      </Text>
+      {mustAcknowledge && choice && (
+        <Checkbox
+          label={t`I have read this rule, and accept that connecting could cost me the account.`}
+          value={choice.acknowledgesHostedAccess}
+          onChange={(acknowledgesHostedAccess) => onChange({ ...choice, acknowledgesHostedAccess })}
+        />
+      )}
+      <Button
+        label={t`Continue`}
+        disabled={!choice || (mustAcknowledge && !choice.acknowledgesHostedAccess)}
+        onPress={onDone}
+      />
+    </View>
+  );
+}
+
+function HostedAccessRule({ firm }: { firm: Firm | undefined }): ReactElement {
+  if (!firm?.hostedAccess) {
+    return (
+      <Banner
+        title={t`Ask your firm first`}
+        message={t`If this account belongs to a prop firm, ask whether a third party’s server may log in to it.`}
+      />
+    );
+  }
+  const { name, hostedAccess } = firm;
+  const { tone, title } = {
+    banned: { tone: 'danger' as const, title: t`${name} forbids hosted access` },
+    restricted: { tone: 'warning' as const, title: t`${name} restricts hosted access` },
+    unknown: { tone: 'accent' as const, title: t`Ask ${name} first` },
+  }[hostedAccess.status];
+  return <Banner tone={tone} title={title} message={hostedAccess.note} />;
+}
