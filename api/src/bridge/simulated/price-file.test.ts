@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+import { parsePrices } from './price-file';
+
+const PRICES = [
+  { at: Date.parse('2013-02-01T09:00:00Z'), bid: '91.715', ask: '91.717' },
+  { at: Date.parse('2013-02-01T09:01:00.5Z'), bid: '91.6', ask: '91.655' },
+];
+
+test.each([
+  'time,bid,ask\n2013-02-01T09:00:00Z,91.715,91.717\n2013-02-01T09:01:00.500Z,91.6,91.655\n',
+  '\uFEFFUSDJPY, February\r\n\r\nTime;Bid;Ask\r\n2013-02-01 9:00;91,715;91,717\r\n;;\r\n2013.02.01 09:01:00.5;91,6;91,655',
+  'ASK\tVolume\tBID\tTimestamp\n91.655\t3\t91.6\t1359709260500\n91.717\t2\t9.1715E+01\t2013-02-01T10:00:00+01:00',
+])('reads %j', (text) => {
+  expect(parsePrices(text)).toEqual(PRICES);
+});
+
+test.each([
+  ['', 'header'],
+  ['time,bid,ask\n2013-02-01 09:00,"41,000","41,000.5"', 'line 2 has the price "41,000.5"'],
+  ['time,bid,ask\n', 'no prices'],
+  ['time,bid,ask\n01/02/2013 09:00,1.1,1.2', 'line 2 has the time "01/02/2013 09:00"'],
+  ['time,bid,ask\n2013-02-30 09:00,1.1,1.2', 'line 2 has the time'],
+  ['time,bid,ask\n2013-02-01 09:00,1,1,1,2', 'line 2 has more values'],
+  ['time,bid,ask\n2013-02-01 09:00,1.1,', 'line 2 has the price ""'],
+])('refuses %j', (text, message) => {
+  expect(() => parsePrices(text)).toThrow(message);
+});

@@ -1,0 +1,90 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { timeframe } from '@risk-guardian/core/market';
+import { MINUTE_MS } from '@risk-guardian/core/values';
+import { expect, onTestFinished, test } from 'vitest';
+import { ManualClock, nextTurn } from '../../time/manual-clock';
+import { RecordingListener } from '../testing/recording-listener';
+import { openSandboxBridge } from './sandbox-bridge';
+
+const MONDAY = Date.parse('2027-01-11T10:00:20Z');
+
+function folder() {
+  const dataDir = mkdtempSync(join(tmpdir(), 'sandbox-'));
+  onTestFinished(() => rmSync(dataDir, { recursive: true }));
+  return dataDir;
+}
+
+async function start(dataDir, now, replay) {
+  const clock = new ManualClock(now);
+  const bridge = await openSandboxBridge(clock, { dataDir, replay });
+  onTestFinished(() => bridge.close());
+  const { market } = bridge.broker;
+  const soon = async (work) => (await Promise.all([work, clock.advanceBy(1000)]))[0];
+  return { clock, bridge, market, soon, bid: (symbol) => market.listing(symbol).quote.bid };
+}
+
+test('accounts, terminals and prices are there after a stop without warning', async () => {
+  const dataDir = folder();
+  const first = await start(dataDir, MONDAY);
+  const credentials = { platform: 'MT5', server: 'Sandbox', login: '7', password: 'a' };
+  const account = first.bridge.broker.openAccount({ ...credentials, investorPassword: 'b' });
+  const { terminalId } = await first.soon(first.bridge.provision('t', credentials));
+  await first.soon(first.bridge.deploy(terminalId));
+  account.execute({
+    type: 'open',
+    clientId: null,
+    symbol: 'XAUUSD',
+    side: 'buy',
+    orderType: 'market',
+    volume: '1',
+    price: null,
+    sl: null,
+    tp: null,
+  });
+
+  const listener = new RecordingListener();
+  (await start(dataDir, first.clock.now())).bridge.connect(terminalId, listener);
+  await nextTurn();
+  expect(listener.latest).toMatchObject({
+    equity: account.equity(),
+    positions: account.positions(),
+    deals: account.dealsFrom(0),
+  });
+  expect(listener.latest.positions).toHaveLength(1);
+});
+
+test.each(timeframe.options)('%s candles skip the weekend and end at the price now', async (frame) => {
+  const { clock, market, bid } = await start(folder(), MONDAY);
+  await clock.advanceBy(2 * MINUTE_MS);
+  const candles = market.candles('EURUSD', frame, clock.now() + 1, 1000);
+  expect(new Set(candles.map(({ at }) => at)).size).toBe(1000);
+  expect(candles.at(-1).close).toBe(bid('EURUSD'));
+  expect(candles.filter(({ at }) => new Date(at).getUTCDay() === 6)).toEqual([]);
+  expect(
+    candles.filter(
+      ({ open, high, low, close }) => +low > Math.min(open, close) || +high < Math.max(open, close),
+    ),
+  ).toEqual([]);
+  expect(market.candles('EURUSD', frame, candles[500].at, 3)).toEqual(candles.slice(497, 500));
+});
+
+test('a recording plays at its own pace, skips long pauses, and goes on after a restart', async () => {
+  const dataDir = folder();
+  const file = join(dataDir, 'prices.csv');
+  const rows = [
+    '2013-02-01 00:00:00,91.1,91.2',
+    '2013-02-01 00:00:10,92.1,92.2',
+    '2013-02-04 00:00:00,93.1,93.2',
+  ];
+  writeFileSync(file, ['time,bid,ask', ...rows].join('\n'));
+  const { clock, bid, market } = await start(dataDir, MONDAY, `usdjpy=${file}`);
+  await clock.advanceBy(9500);
+  expect(market.listing('USDJPY').quote).toMatchObject({ bid: '91.1', at: clock.now() });
+  await clock.advanceBy(500);
+  expect(bid('USDJPY')).toBe('92.1');
+  expect((await start(dataDir, MONDAY + 70_000, `usdjpy=${file}`)).bid('USDJPY')).toBe('93.1');
+  await expect(start(dataDir, MONDAY, `NOPE=${file}`)).rejects.toThrow('offers EURUSD');
+  await expect(start(dataDir, MONDAY, file)).rejects.toThrow('SYMBOL=FILE');
+});

@@ -1,0 +1,283 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import { tradesFromDeals } from '@risk-guardian/core/market';
+import { DAY_MS, MINUTE_MS } from '@risk-guardian/core/values';
+import { SANDBOX_SERVER } from '@risk-guardian/core/wire';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import type { Clock } from '../../time/clock';
+import type { Bridge, TradeCommand } from '../bridge';
+import type { AccountTerms, Broker } from '../simulated/broker';
+import { LISTED_INSTRUMENTS, roundTheClock } from '../simulated/instruments';
+import { Market } from '../simulated/market';
+import { RecordingListener } from './recording-listener';
+
+/** A bridge, and the simulated broker behind it on server `Sandbox`. One world may serve every test. */
+export interface BridgeWorld {
+  bridge: Bridge;
+  broker: Broker;
+  clock: Clock;
+  /** Cuts or restores the line between the bridge and one account's broker. */
+  setLine(login: string, isUp: boolean): void | Promise<void>;
+}
+
+const CLIENT_ID = 'a1B2c3D4e5F6g7H8';
+const BUY = {
+  type: 'open',
+  clientId: CLIENT_ID,
+  symbol: 'EURUSD',
+  side: 'buy',
+  orderType: 'market',
+  volume: '1',
+  price: null,
+  sl: null,
+  tp: null,
+} satisfies TradeCommand;
+
+const until = <T>(check: () => T): Promise<T> => vi.waitFor(check, { timeout: 20_000, interval: 5 });
+const transactionId = (): string => randomBytes(16).toString('hex');
+/** A decimal, however many zeros follow it. */
+const decimal = (value: number): unknown =>
+  expect.toSatisfy((text: unknown) => typeof text === 'string' && Number(text) === value);
+
+/** What the guard relies on in any bridge. */
+export function describeBridgeContract(name: string, world: () => BridgeWorld | Promise<BridgeWorld>): void {
+  async function opened(terms: Partial<AccountTerms> = {}) {
+    const { bridge, broker, clock, setLine } = await world();
+    const login = String(randomInt(1e8, 1e9));
+    const market = new Market(clock, LISTED_INSTRUMENTS.map(roundTheClock));
+    const account = broker.openAccount({
+      login,
+      password: 'master',
+      investorPassword: 'investor',
+      market,
+      ...terms,
+    });
+    const credentials = {
+      platform: account.record.platform,
+      server: SANDBOX_SERVER,
+      login,
+      password: 'master',
+    };
+    const price = (bid: string): void => market.setPrices([{ symbol: 'EURUSD', bid, ask: bid }]);
+    price('1.1');
+    return { bridge, clock, account, credentials, price, setLine: (isUp: boolean) => setLine(login, isUp) };
+  }
+
+  async function connected(
+    terms: Partial<AccountTerms> = {},
+    password = 'master',
+    listener = new RecordingListener(),
+  ) {
+    const parts = await opened(terms);
+    const { bridge, credentials } = parts;
+    const provisioned = await bridge.provision(transactionId(), { ...credentials, password });
+    if ('failure' in provisioned) throw new Error(provisioned.failure.code);
+    expect(await bridge.deploy(provisioned.terminalId)).toBeNull();
+    const link = bridge.connect(provisioned.terminalId, listener);
+    onTestFinished(() => link.close());
+    expect(listener.sequences).toEqual([]);
+    await until(() => expect(listener.snapshots).not.toEqual([]));
+    const held = (count: number) =>
+      until(() => {
+        expect(listener.latest?.positions).toHaveLength(count);
+        return listener.latest?.positions[0]?.id ?? '';
+      });
+    return { ...parts, ...provisioned, link, listener, held };
+  }
+
+  describe(`${name} keeps the bridge contract`, () => {
+    test('a wrong password and an unknown server each have their reason', async () => {
+      const { bridge, credentials } = await opened();
+      expect(await bridge.provision(transactionId(), { ...credentials, password: 'wrong' })).toMatchObject({
+        failure: { code: 'badCredentials' },
+      });
+      expect(await bridge.provision(transactionId(), { ...credentials, server: 'Sandbx' })).toEqual({
+        failure: { code: 'unknownServer', suggestions: [SANDBOX_SERVER] },
+      });
+    });
+
+    test('one transaction makes one terminal, which may be removed twice', async () => {
+      const { bridge, credentials } = await opened();
+      const id = transactionId();
+      const first = await bridge.provision(id, credentials);
+      expect(first).toEqual({ terminalId: expect.any(String) });
+      expect(await bridge.provision(id, credentials)).toEqual(first);
+      const { terminalId } = first as { terminalId: string };
+      await bridge.remove(terminalId);
+      await expect(bridge.remove(terminalId)).resolves.toBeUndefined();
+      await expect(bridge.undeploy(terminalId)).resolves.toBeUndefined();
+    });
+
+    test('a snapshot holds the account, its symbols and the history asked for', async () => {
+      const now = (await world()).clock.now();
+      const trade = {
+        symbol: 'EURUSD',
+        side: 'buy',
+        volume: '1',
+        profit: '100',
+        commission: '-7',
+        swap: '-2.07',
+      } as const;
+      const history = [
+        { ...trade, openAt: now - 2 * DAY_MS, closeAt: now - DAY_MS },
+        { amount: '-500', at: now - MINUTE_MS },
+      ];
+      const listener = Object.assign(new RecordingListener(), { from: now - 3 * DAY_MS });
+      await connected({ history, isNetting: true }, 'master', listener);
+      const [snapshot] = listener.snapshots;
+      expect(snapshot).toMatchObject({
+        mode: 'trade',
+        currency: 'USD',
+        isNetting: true,
+        balance: decimal(99_590.93),
+        positions: [],
+      });
+      expect(snapshot?.symbols.get('USDJPY')).toMatchObject({
+        baseCurrency: 'USD',
+        profitCurrency: 'JPY',
+        tickSize: decimal(0.001),
+        minDistance: decimal(0.01),
+        volumeStep: decimal(0.01),
+      });
+      expect(snapshot?.deals.map(({ kind }) => kind)).toEqual(['trade', 'trade', 'cash']);
+      expect(tradesFromDeals(snapshot?.deals ?? [])).toMatchObject([{ net: '90.93', closeAt: now - DAY_MS }]);
+    });
+
+    test('an order comes back with its client id, in one update with its deal, and is then quoted', async () => {
+      const { link, listener, held, price } = await connected();
+      const outcome = await link.send({ ...BUY, sl: '1.09' });
+      await held(1);
+      expect(listener.readings.find(({ positions }) => positions.length > 0)).toMatchObject({
+        balance: decimal(99_995),
+        positions: [{ clientId: CLIENT_ID, side: 'buy', volume: decimal(1), sl: decimal(1.09), tp: null }],
+        deals: [{ entry: 'in', clientId: CLIENT_ID, commission: decimal(-5) }],
+      });
+      expect(outcome).toEqual({
+        status: 'done',
+        orderId: tradesFromDeals(listener.newDeals)[0]?.entries[0]?.orderId,
+      });
+      await until(() => {
+        price('1.099');
+        expect(listener.equity).toEqual(decimal(99_895));
+        expect(listener.quotes.get('EURUSD')).toMatchObject({ bid: decimal(1.099), tickValue: decimal(1) });
+      });
+      expect(listener.sequences).toEqual(
+        [...new Set(listener.sequences)].sort((first, second) => first - second),
+      );
+    });
+
+    test.each([
+      ['MT5', true],
+      ['MT4', true],
+      ['MT4', false],
+    ] as const)(
+      'a position closed in two parts is one trade on %s (remainders booked: %s)',
+      async (platform, booksRemainders) => {
+        const { link, listener, held, price } = await connected({ platform, booksRemainders });
+        await link.send(BUY);
+        price('1.101');
+        await link.send({ type: 'close', positionId: await held(1), volume: '0.4' });
+        await until(() => expect(listener.latest?.positions).toMatchObject([{ volume: decimal(0.6) }]));
+        expect(tradesFromDeals(listener.newDeals)).toMatchObject([{ closeAt: null }]);
+        const positionId = await held(1);
+        await link.send({ type: 'close', positionId, volume: null });
+        await held(0);
+        expect(tradesFromDeals(listener.newDeals)).toMatchObject([
+          { volume: '1', net: '95', closeAt: expect.any(Number) },
+        ]);
+        expect(new Set(listener.newDeals.map(({ id }) => id)).size).toBe(listener.newDeals.length);
+        expect(await link.send({ type: 'close', positionId, volume: null })).toMatchObject({
+          status: 'refused',
+          cause: 'gone',
+        });
+      },
+    );
+
+    test('stops can be moved and removed, and a pending order changed and cancelled', async () => {
+      const { link, listener, held } = await connected();
+      await link.send({ ...BUY, sl: '1.09', tp: '1.2' });
+      await link.send({ type: 'modifyPosition', positionId: await held(1), sl: '1.095', tp: null });
+      const { orderId } = (await link.send({ ...BUY, orderType: 'limit', price: '1.08' })) as {
+        orderId: string;
+      };
+      await link.send({ type: 'modifyOrder', orderId, price: '1.07', sl: '1.06', tp: null });
+      await until(() =>
+        expect(listener.latest).toMatchObject({
+          positions: [{ sl: decimal(1.095), tp: null }],
+          orders: [
+            { id: orderId, type: 'limit', clientId: CLIENT_ID, price: decimal(1.07), sl: decimal(1.06) },
+          ],
+        }),
+      );
+      await link.send({ type: 'cancel', orderId });
+      await until(() => expect(listener.latest?.orders).toEqual([]));
+    });
+
+    test('refusals name their cause', async () => {
+      const { link, listener, account, held } = await connected({ isFifo: true });
+      await link.send(BUY);
+      await link.send(BUY);
+      await held(2);
+      const newer = {
+        type: 'close',
+        positionId: listener.latest?.positions[1]?.id ?? '',
+        volume: null,
+      } as const;
+      expect(await link.send(newer)).toMatchObject({ status: 'refused', cause: 'oldestFirst' });
+      expect(await link.send({ ...BUY, sl: '1.2' })).toMatchObject({ status: 'refused', cause: 'other' });
+      account.market.setHalted('EURUSD', true);
+      expect(await link.send(BUY)).toMatchObject({ status: 'refused', cause: 'marketClosed' });
+    });
+
+    test('an investor password only watches', async () => {
+      const { link, listener, account, held } = await connected({}, 'investor');
+      expect(listener.snapshots[0]?.mode).toBe('monitor');
+      expect(await link.send(BUY)).toMatchObject({ status: 'refused' });
+      account.execute({ ...BUY, clientId: null });
+      await held(1);
+      expect(listener.latest?.positions).toMatchObject([{ clientId: null }]);
+    });
+
+    test('a watched symbol ticks, a read is fresh, and candles come oldest first', async () => {
+      const { link, listener, account, clock } = await connected();
+      await link.watch(['XAUUSD']);
+      await until(() => {
+        account.market.setPrices([{ symbol: 'XAUUSD', bid: '2401', ask: '2401.5' }]);
+        expect(listener.quotes.get('XAUUSD')).toMatchObject({ bid: decimal(2401), ask: decimal(2401.5) });
+      });
+      account.transfer('-800');
+      expect(await link.read(clock.now() - DAY_MS)).toMatchObject({
+        balance: decimal(99_200),
+        deals: [{ kind: 'cash', profit: decimal(-800) }],
+      });
+      const starts = (await link.candles('XAUUSD', '1m', clock.now() + 1, 5)).map(({ at }) => at);
+      expect(starts.length).toBeGreaterThan(0);
+      expect(starts.length).toBeLessThanOrEqual(5);
+      expect(starts).toEqual([...new Set(starts)].sort((first, second) => first - second));
+    });
+
+    test('a cut line is reported, sends nothing later, and syncs what was missed', async () => {
+      const { link, listener, account, held, setLine } = await connected();
+      await link.send(BUY);
+      const positionId = await held(1);
+      await setLine(false);
+      await until(() => expect(listener.losses).not.toEqual([]));
+      expect((await link.send(BUY)).status).not.toBe('done');
+      await expect(link.read(0)).rejects.toBeInstanceOf(Error);
+      account.execute({ type: 'close', positionId, volume: null });
+      await setLine(true);
+      await held(0);
+      expect(tradesFromDeals(listener.snapshots.at(-1)?.deals ?? [])).toMatchObject([
+        { closeAt: expect.any(Number) },
+      ]);
+      expect(account.positions()).toEqual([]);
+    });
+
+    test('a closed link reports nothing more', async () => {
+      const [closed, open] = [await connected(), await connected()];
+      closed.link.close();
+      for (const { account } of [closed, open]) account.execute(BUY);
+      await open.held(1);
+      expect(closed.listener.latest?.positions).toEqual([]);
+    });
+  });
+}
