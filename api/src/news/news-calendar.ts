@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import type { Database } from '../db/database';
 import type { Calendar } from '../guard/ports';
 import type { Clock } from '../time/clock';
-import { repeat } from '../time/repeat';
+import { type Repeating, repeat } from '../time/repeat';
 import { distinctEvents } from './import-news';
 import { madeUpNews } from './made-up-news';
 import { newsRevision, storeNews, storedNews } from './news-store';
@@ -30,7 +30,7 @@ export class NewsCalendar implements Calendar {
   readonly #options: NewsCalendarOptions;
   #stored: readonly NewsEvent[] = [];
   #revision = -1;
-  #stopWatching: (() => Promise<void>) | undefined;
+  #watch: Repeating | undefined;
 
   private constructor(options: NewsCalendarOptions) {
     this.#options = options;
@@ -40,7 +40,7 @@ export class NewsCalendar implements Calendar {
     const calendar = new NewsCalendar(options);
     await calendar.#refresh();
     if (options.mode !== 'scripted') {
-      calendar.#stopWatching = repeat(
+      calendar.#watch = repeat(
         options.clock,
         LOOK_FOR_IMPORTS_MS,
         () => calendar.#refresh(),
@@ -72,7 +72,7 @@ export class NewsCalendar implements Calendar {
   }
 
   async close(): Promise<void> {
-    await this.#stopWatching?.();
+    await this.#watch?.stop();
   }
 
   #isMadeUp(): boolean {

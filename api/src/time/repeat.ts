@@ -1,15 +1,21 @@
 import type { Clock } from './clock';
 
-/** Runs `work` again `pauseMs` after each run ends. The function it returns stops that, and waits for a run under way. */
+export interface Repeating {
+  /** Waits for a run under way. */
+  idle(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Runs `work` at once, and again `pauseMs` after each run ends. */
 export function repeat(
   clock: Clock,
   pauseMs: number,
   work: (stopped: AbortSignal) => Promise<void>,
   onFailure: (error: unknown) => void,
-): () => Promise<void> {
+): Repeating {
   const stop = new AbortController();
   let running = Promise.resolve();
-  let cancel = clock.after(pauseMs, run);
+  let cancel = clock.after(0, run);
 
   function run(): void {
     running = work(stop.signal)
@@ -19,9 +25,12 @@ export function repeat(
       });
   }
 
-  return () => {
-    stop.abort();
-    cancel();
-    return running;
+  return {
+    idle: () => running,
+    stop() {
+      stop.abort();
+      cancel();
+      return running;
+    },
   };
 }

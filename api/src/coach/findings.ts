@@ -1,0 +1,63 @@
+import {
+  type ClosedTrade,
+  PatternFinder,
+  TRADES_FOR_INSIGHTS,
+  reviewSession,
+} from '@risk-guardian/core/coach';
+import { conductOf } from '@risk-guardian/core/discipline';
+import {
+  type AnswerOf,
+  RequestError,
+  type SessionReview,
+  type listInsights,
+  type listReviews,
+} from '@risk-guardian/core/wire';
+import type { Database } from '../db/database';
+import { closedByDay, closedTrades, conductEventsByDate } from '../db/history';
+import type { AccountGuard } from '../guard/account-guard';
+import { pacer } from '../time/pacer';
+
+const REVIEWS_A_PAGE = 7;
+/** Habits change, so insights follow the latest trades. */
+const MOST_TRADES_READ = 2000;
+
+export async function reviewsPage(
+  db: Database,
+  guard: AccountGuard,
+  { cursor, limit = REVIEWS_A_PAGE }: { cursor?: string | undefined; limit?: number | undefined },
+): Promise<AnswerOf<typeof listReviews>> {
+  if (cursor !== undefined && !/^\d{1,15}$/.test(cursor)) {
+    throw new RequestError('invalid', 'cursor must be the nextCursor of an earlier page', ['cursor']);
+  }
+  const { id } = guard.account;
+  const { rules, currency, serverTime } = guard.view();
+  const reviews: SessionReview[] = [];
+  const span = cursor === undefined ? {} : { until: Number(cursor) };
+  for await (const { day, trades } of closedByDay(db, id, rules, span)) {
+    if (reviews.length === limit) return { reviews, nextCursor: String(day.resetsAt) };
+    const events = await conductEventsByDate(db, id, rules, { from: day.startsAt, until: day.resetsAt });
+    const conduct = conductOf(events.get(day.date) ?? []);
+    const session = { date: day.date, isOngoing: serverTime < day.resetsAt, trades, conduct };
+    reviews.push(reviewSession(session, rules, currency ?? ''));
+  }
+  return { reviews, nextCursor: null };
+}
+
+export async function insightsOf(db: Database, guard: AccountGuard): Promise<AnswerOf<typeof listInsights>> {
+  const { rules, currency } = guard.view();
+  const trades: ClosedTrade[] = [];
+  for await (const trade of closedTrades(db, guard.account.id)) {
+    if (trades.push(trade) === MOST_TRADES_READ) break;
+  }
+  const finder = new PatternFinder(trades.reverse(), rules);
+  const pause = pacer();
+  for (const trade of finder.inOrderOfEntry) {
+    finder.count(trade);
+    await pause();
+  }
+  return {
+    insights: finder.insights(currency ?? ''),
+    tradesRead: trades.length,
+    tradesNeeded: TRADES_FOR_INSIGHTS,
+  };
+}

@@ -1,0 +1,25 @@
+import { editTradeNotes, getTrade, listTrades } from '@risk-guardian/core/wire';
+import type { FastifyInstance } from 'fastify';
+import type { Database } from '../db/database';
+import type { Guards } from '../guard/guards';
+import { route } from '../http/route';
+import { journalEntry, journalPage, saveNotes } from './journal';
+
+export function registerJournalRoutes(
+  app: FastifyInstance,
+  { db, guards }: { db: Database; guards: Guards },
+): void {
+  route(app, listTrades, async ({ userId, params: { accountId }, query }) => {
+    const guard = guards.owned(userId, accountId);
+    await guard.flush();
+    return journalPage(db, accountId, guard.rules, query);
+  });
+
+  route(app, getTrade, async ({ userId, params: { accountId, tradeId } }) => ({
+    trade: await journalEntry(db.read, accountId, guards.owned(userId, accountId).rules, tradeId),
+  }));
+
+  route(app, editTradeNotes, async ({ userId, params: { accountId, tradeId }, body }) => ({
+    trade: await saveNotes(db, accountId, guards.owned(userId, accountId).rules, tradeId, body),
+  }));
+}
