@@ -72,7 +72,7 @@ export class NewsCalendar implements Calendar {
   }
 
   async close(): Promise<void> {
-    await this.#watch?.stop();
+    await this.#watch?.close();
   }
 
   #isMadeUp(): boolean {

@@ -17,7 +17,7 @@ export async function newLink(queries: Queries, partnerId: string, publicUrl: st
     .insertInto('partner_links')
     .values({ token_hash: hashOf(token), partner_id: partnerId })
     .execute();
-  return `${publicUrl.replace(/\/$/, '')}${LINK_PATH}/${token}`;
+  return `${publicUrl}${LINK_PATH}/${token}`;
 }
 
 export function partnerBehind(queries: Queries, token: string): Promise<LinkedPartner | undefined> {

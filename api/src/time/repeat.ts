@@ -3,7 +3,7 @@ import type { Clock } from './clock';
 export interface Repeating {
   /** Waits for a run under way. */
   idle(): Promise<void>;
-  stop(): Promise<void>;
+  close(): Promise<void>;
 }
 
 /** Runs `work` at once, and again `pauseMs` after each run ends. */
@@ -27,7 +27,7 @@ export function repeat(
 
   return {
     idle: () => running,
-    stop() {
+    close() {
       stop.abort();
       cancel();
       return running;
