@@ -75,14 +75,10 @@ export class Sessions {
     this.#forget([sessionId]);
   }
 
-  /** Ends all of a user's sessions, in one write with `alongside`. */
-  async endAll(userId: string, alongside: (queries: Queries) => Promise<void>): Promise<void> {
-    const ended = await this.#db.write(async (queries) => {
-      const ids = await endOldest(queries, userId, 0);
-      await alongside(queries);
-      return ids;
-    });
-    this.#forget(ended);
+  /** For a user who has been deleted, and their stored sessions with them. */
+  forgetUser(userId: string): void {
+    const callers = [...this.#byId.values()].map(({ caller }) => caller);
+    this.#forget(callers.filter((caller) => caller.userId === userId).map(({ sessionId }) => sessionId));
   }
 
   #remember(sessionId: string, userId: string, expiresAt: Instant): void {

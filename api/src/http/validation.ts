@@ -49,7 +49,10 @@ function refusal(issues: readonly z.core.$ZodIssue[], whole: string): RequestErr
     .slice(0, MOST_PROBLEMS_NAMED)
     .map(({ path, cause }) => ({ field: path.join('.').slice(0, LONGEST_NAME_SHOWN), cause }));
   const fields = [...new Set(problems.map(({ field }) => field).filter(Boolean))];
-  const message = problems.map(({ field, cause }) => `${field || whole} ${cause}`).join('; ');
+  // A schema may give a whole sentence in place of words that follow the field's name.
+  const message = problems
+    .map(({ field, cause }) => `${field || whole}${/^[A-Z]/.test(cause) ? ':' : ''} ${cause}`)
+    .join('; ');
   return new RequestError('invalid', message, fields.length > 0 ? fields : undefined);
 }
 

@@ -15,7 +15,7 @@ const LONGEST_RETRY_MS = 10 * MINUTE_MS;
 
 /** Delivers one channel of the outbox, at least once and soonest to expire first. No channel waits for another. */
 export class Courier {
-  readonly #channel: Channel;
+  readonly channel: Channel;
   readonly #deliver: (row: OutboxRow) => Promise<void>;
   readonly #services: { db: Database; clock: Clock; log: Logger };
   /** Delivered but not yet deleted, so that a database that cannot be written repeats no message. */
@@ -30,7 +30,7 @@ export class Courier {
     deliver: (row: OutboxRow) => Promise<void>,
     services: { db: Database; clock: Clock; log: Logger },
   ) {
-    this.#channel = channel;
+    this.channel = channel;
     this.#deliver = deliver;
     this.#services = services;
   }
@@ -43,6 +43,15 @@ export class Courier {
 
   async idle(): Promise<void> {
     while (this.#round) await this.#round;
+  }
+
+  async depth(): Promise<number> {
+    const { count } = await this.#services.db.read
+      .selectFrom('outbox')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where('channel', '=', this.channel)
+      .executeTakeFirstOrThrow();
+    return count;
   }
 
   async close(): Promise<void> {
@@ -60,7 +69,7 @@ export class Courier {
       try {
         waitMs = await this.#deliverBatch();
       } catch (error) {
-        log.error({ err: error, channel: this.#channel }, 'the outbox cannot use the database');
+        log.error({ err: error, channel: this.channel }, 'the outbox cannot use the database');
         waitMs = FIRST_RETRY_MS;
       }
     } while ((this.#isAwaited || waitMs === 0) && !this.#isClosed);
@@ -72,7 +81,7 @@ export class Courier {
   /** Returns how long until more is due, or null when nothing is left. */
   async #deliverBatch(): Promise<number | null> {
     const { db, clock } = this.#services;
-    const waiting = db.read.selectFrom('outbox').where('channel', '=', this.#channel);
+    const waiting = db.read.selectFrom('outbox').where('channel', '=', this.channel);
     const due = await waiting
       .selectAll()
       .where('due_at', '<=', clock.now())
@@ -114,7 +123,7 @@ export class Courier {
     } catch (error) {
       const isFinal = error instanceof Undeliverable;
       if (isFinal) this.#finished.add(row.id);
-      const context = { channel: this.#channel, userId: row.user_id, attempts: row.attempts + 1 };
+      const context = { channel: this.channel, userId: row.user_id, attempts: row.attempts + 1 };
       log.warn(
         { ...context, cause: (error as Error).message },
         isFinal ? 'message dropped' : 'delivery failed',

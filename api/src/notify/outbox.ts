@@ -131,11 +131,9 @@ export class Outbox {
   }
 
   depth(): Promise<{ channel: Channel; count: number }[]> {
-    return this.#services.db.read
-      .selectFrom('outbox')
-      .select(({ fn }) => ['channel', fn.countAll<number>().as('count')])
-      .groupBy('channel')
-      .execute();
+    return Promise.all(
+      this.#couriers.map(async (courier) => ({ channel: courier.channel, count: await courier.depth() })),
+    );
   }
 
   async close(): Promise<void> {

@@ -12,10 +12,9 @@ type User = Selectable<Tables['users']>;
 export interface UserServices {
   db: Database;
   isPassword(password: string, passwordHash: string): Promise<boolean>;
-  sessions: { endAll(userId: string, alongside: (queries: Queries) => Promise<void>): Promise<void> };
   guardsOf(userId: string): readonly ZonedGuard[];
-  /** Removes each of the user's accounts, locked or not, and queues its terminal's removal at the provider. */
-  disconnectAccounts(userId: string): Promise<void>;
+  /** Removes each of the user's accounts, locked or not, and queues its terminal's removal, in one write with `alongside`. */
+  removeAccounts(userId: string, alongside: (queries: Queries) => Promise<void>): Promise<void>;
   /** Drops what is held in memory about a deleted user. */
   forget(userId: string): void;
 }
@@ -71,8 +70,7 @@ export function registerUserRoutes(app: FastifyInstance, services: UserServices)
       if (!(await services.isPassword(body.password, password_hash))) {
         throw new RequestError('wrongPassword', 'The password is wrong.', ['password']);
       }
-      await services.disconnectAccounts(userId);
-      await services.sessions.endAll(userId, async (queries) => {
+      await services.removeAccounts(userId, async (queries) => {
         await queries.deleteFrom('auth_attempts').where('email', '=', email).execute();
         await queries.deleteFrom('users').where('id', '=', userId).execute();
       });

@@ -1,0 +1,69 @@
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import { openSandboxBridge } from '../bridge/simulated/sandbox-bridge';
+import type { Database } from '../db/database';
+import { claimMode } from '../db/migrate';
+import { openDatabase } from '../db/open';
+import { lockDatabase } from '../db/server-lock';
+import { smtpMailer, terminalMailer } from '../notify/mailer';
+import { registerSimulatedAccountRoutes } from '../sandbox/simulated-account-routes';
+import { systemClock as clock } from '../time/clock';
+import { assembleServer } from './assemble';
+import { listenAsSet } from './listen';
+import { databaseUrlOf, type LiveSettings, type Settings } from './settings';
+import type { Teardown } from './teardown';
+
+export interface Run {
+  log: Logger;
+  teardown: Teardown;
+  onDatabaseTaken(reason: Error): void;
+}
+
+/** Returns the address it listens on. */
+export async function startSandbox(settings: Settings, run: Run): Promise<string> {
+  const { log, teardown } = run;
+  const db = await openOwnDatabase('sandbox', settings, run);
+  const bridge = teardown.closes(
+    await openSandboxBridge(clock, { dataDir: settings.TRG_DATA_DIR, replay: settings.TRG_SANDBOX_REPLAY }),
+  );
+  const mailer = terminalMailer(console.log);
+  let url = '';
+  const publicUrl = (): string => settings.TRG_PUBLIC_URL ?? url;
+  const { app } = await assembleServer(
+    { mode: 'sandbox', settings, log, clock, db, bridge, mailer, stores: {}, hasRateLimits: true, publicUrl },
+    teardown,
+  );
+  registerSimulatedAccountRoutes(app, { clock, broker: bridge.broker, isScripted: false });
+  url = await listen(app, settings);
+  return url;
+}
+
+/** Returns the address it listens on. */
+export async function startLive(settings: LiveSettings, run: Run): Promise<string> {
+  const { log, teardown } = run;
+  const db = await openOwnDatabase('live', settings, run);
+  const { MetaApiBridge } = await import('../bridge/metaapi/metaapi-bridge');
+  const { TRG_METAAPI_TOKEN: token, TRG_METAAPI_DOMAIN: domain, TRG_METAAPI_REGION: region } = settings;
+  const bridge = teardown.closes(new MetaApiBridge({ token, domain, region, clock, log }));
+  const mailer = teardown.closes(smtpMailer(settings.TRG_SMTP_URL, settings.TRG_MAIL_FROM));
+  const stores = {};
+  const publicUrl = (): string => settings.TRG_PUBLIC_URL;
+  const { app } = await assembleServer(
+    { mode: 'live', settings, log, clock, db, bridge, mailer, stores, hasRateLimits: true, publicUrl },
+    teardown,
+  );
+  return listen(app, settings);
+}
+
+async function openOwnDatabase(mode: 'sandbox' | 'live', settings: Settings, run: Run): Promise<Database> {
+  const url = databaseUrlOf(settings);
+  const lock = await lockDatabase(url, run.onDatabaseTaken);
+  run.teardown.add(() => lock.release());
+  const db = run.teardown.closes(await openDatabase(url));
+  await claimMode(db, mode);
+  return db;
+}
+
+function listen(app: FastifyInstance, settings: Settings): Promise<string> {
+  return listenAsSet(settings, app.server, (address) => app.listen(address));
+}

@@ -1,0 +1,64 @@
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
+import type { Guards } from '../guard/guards';
+
+export interface OutboxDepth {
+  depth(): Promise<{ channel: string; count: number }[]>;
+}
+
+export function collectMetrics(guards: Guards, outbox: OutboxDepth): Registry {
+  const registry = new Registry();
+  const registers = [registry];
+  collectDefaultMetrics({ register: registry });
+
+  const accountGauge = (
+    name: string,
+    help: string,
+    counts: (guard: { isLive: boolean; isUnprotected: boolean }) => boolean,
+  ) =>
+    new Gauge({
+      name,
+      help,
+      registers,
+      collect() {
+        this.set([...guards.all()].filter(counts).length);
+      },
+    });
+  accountGauge('trg_accounts', 'Broker accounts, whatever their state', () => true);
+  accountGauge('trg_accounts_guarded', 'Accounts in sync with their broker', (guard) => guard.isLive);
+  accountGauge(
+    'trg_accounts_unprotected',
+    'Accounts whose link or feed has been lost for 30 s',
+    (guard) => guard.isUnprotected,
+  );
+
+  const tickToClose = new Histogram({
+    name: 'trg_tick_to_close_seconds',
+    help: 'From the tick that trips auto-protect to its closes being sent',
+    buckets: [0.0005, 0.001, 0.0025, 0.005, 0.01, 0.025, 0.1, 0.5, 1, 2.5],
+    registers,
+  });
+  guards.events.on('closesSent', (_guard, afterMs) => tickToClose.observe(afterMs / 1000));
+
+  const verdicts = new Counter({
+    name: 'trg_verdicts_total',
+    help: 'Orders judged, by result and reason',
+    labelNames: ['result', 'reason'],
+    registers,
+  });
+  guards.events.on('judged', (_guard, { result, reason }) => verdicts.inc({ result, reason: reason ?? '' }));
+
+  registry.registerMetric(
+    new Gauge({
+      name: 'trg_outbox_depth',
+      help: 'Messages waiting to be delivered; absent while the database cannot be read',
+      labelNames: ['channel'],
+      registers: [],
+      async collect() {
+        const depths = await outbox.depth().catch(() => []);
+        this.reset();
+        for (const { channel, count } of depths) this.set({ channel }, count);
+      },
+    }),
+  );
+  return registry;
+}

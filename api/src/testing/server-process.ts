@@ -1,0 +1,69 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { ApiClient, eventually } from './api-client';
+
+const FROM_SOURCE = [
+  process.execPath,
+  '--import',
+  import.meta.resolve?.('tsx') ?? 'tsx',
+  fileURLToPath(new URL('../cli/main.ts', import.meta.url)),
+];
+const START_LIMIT_MS = 90_000;
+
+/** A developer's own settings could point a test at their database. */
+function environmentWith(settings) {
+  const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('TRG_'));
+  return { ...Object.fromEntries(inherited), TRG_PORT: '0', ...settings };
+}
+
+/** Runs a `risk-guardian` command to its end, and gives `{code, output}`. */
+export function runCommand(args, env = {}, [file, ...first] = FROM_SOURCE) {
+  return new Promise((resolve) => {
+    execFile(
+      file,
+      [...first, ...args],
+      { env: environmentWith(env), timeout: START_LIMIT_MS },
+      (error, out, err) => resolve({ code: error?.code ?? 0, output: out + err }),
+    );
+  });
+}
+
+/** `risk-guardian serve` as a process of its own, and a client of it without a token. The caller stops it. */
+export class ServerProcess extends ApiClient {
+  output = '';
+
+  static async start(env, { args = [], command: [file, ...first] = FROM_SOURCE, cwd } = {}) {
+    const server = new ServerProcess();
+    const child = spawn(file, [...first, 'serve', ...args], { env: environmentWith(env), cwd });
+    server.child = child;
+    server.exited = once(child, 'close');
+    for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (server.output += text));
+    const address = () => {
+      if (child.exitCode !== null) throw new Error(`The server did not start:\n${server.output}`);
+      return /(?:is at |"url":")(http:\/\/[\d.]+:\d+)["\n]/.exec(server.output)?.[1];
+    };
+    server.url = await eventually('the server to listen', address, START_LIMIT_MS).catch((error) => {
+      child.kill('SIGKILL');
+      throw error;
+    });
+    return server;
+  }
+
+  /** For the sandbox, which prints its mail. */
+  signUp(options) {
+    const codeFor = (email) =>
+      this.output
+        .split(`Mail to ${email}:`)
+        .slice(1)
+        .at(-1)
+        ?.match(/code is (\d{6})/)?.[1];
+    return this.signUpWith(codeFor, options);
+  }
+
+  /** Gives the exit code. */
+  async stop(signal = 'SIGTERM') {
+    this.child.kill(signal);
+    return (await this.exited)[0];
+  }
+}
