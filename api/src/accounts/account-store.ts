@@ -88,11 +88,12 @@ export class AccountStore {
   }
 
   /** Deletes the accounts with all their records, keeping only their terminals' ids until those are removed. */
-  async remove(rows: readonly AccountRow[]): Promise<void> {
+  async remove(rows: readonly AccountRow[], alongside?: Effects['write']): Promise<void> {
     const stored = await this.#services.db.write(async (queries) => {
       const chores = rows.flatMap((row) => removalOf(row) ?? []);
       for (const chore of chores) await storeChore(queries, chore);
       for (const { id } of rows) await queries.deleteFrom('accounts').where('id', '=', id).execute();
+      await alongside?.(queries);
       return chores;
     });
     for (const chore of stored) this.#chores.begin(chore);

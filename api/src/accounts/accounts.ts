@@ -3,7 +3,7 @@ import { type AccountView, type ConnectionRequest, RequestError } from '@risk-gu
 import type { Credentials } from '../bridge/bridge';
 import type { AccountGuard } from '../guard/account-guard';
 import { type AccountRow, identityOf } from './account-row';
-import { type AccountEvents, AccountStore } from './account-store';
+import { type AccountEvents, AccountStore, type Effects } from './account-store';
 import { accountViewOf } from './account-view';
 import { checkFirm, checkPasswordMayChange, checkRemovable, checkUnclaimed } from './admission';
 import { checkAttemptAllowed } from './attempt-limits';
@@ -151,9 +151,9 @@ export class Accounts {
     });
   }
 
-  /** For deleting a user, which no lock prevents. */
-  removeAllOf(userId: string): Promise<void> {
-    return this.#inTurn(userId, () => this.#delete(this.#store.ofUser(userId)));
+  /** For deleting a user, which no lock prevents. `alongside` runs in the same commit. */
+  removeAllOf(userId: string, alongside?: Effects['write']): Promise<void> {
+    return this.#inTurn(userId, () => this.#delete(this.#store.ofUser(userId), alongside));
   }
 
   /** One user's changes run one at a time, so that a double tap makes one account and no limit is raced past. */
@@ -201,10 +201,10 @@ export class Accounts {
     };
   }
 
-  async #delete(rows: readonly AccountRow[]): Promise<void> {
+  async #delete(rows: readonly AccountRow[], alongside?: Effects['write']): Promise<void> {
     for (const row of rows) this.#services.guards.remove(row.id);
     try {
-      await this.#store.remove(rows);
+      await this.#store.remove(rows, alongside);
     } catch (error) {
       // The accounts are still there, so they must still be guarded.
       await this.#opener.open(rows);

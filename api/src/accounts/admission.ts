@@ -33,9 +33,13 @@ export function checkRemovable(guard: AccountGuard | undefined): void {
 }
 
 /** A wrong password would stop the terminal, so under a lock a new one is taken only once the old has stopped working. */
-export function checkPasswordMayChange(row: AccountRow, guard: AccountGuard): void {
+export function lockKeepsPassword(row: AccountRow, guard: AccountGuard): boolean {
   const mayStillWork = guard.isLive || (row.phase === 'running' && !guard.isUnprotected);
-  if (guard.isLocked && row.mode === 'trade' && mayStillWork) {
+  return guard.isLocked && row.mode === 'trade' && mayStillWork;
+}
+
+export function checkPasswordMayChange(row: AccountRow, guard: AccountGuard): void {
+  if (lockKeepsPassword(row, guard)) {
     throw new RequestError(
       'rulesLocked',
       'This account’s rules are locked and its password still works, so it can be changed after the next reset. If you have just changed it at the broker, enter it once the account shows as unprotected.',

@@ -8,6 +8,7 @@ import {
   yieldsClaim,
 } from './account-row';
 import { type AccountStore, type Effects, removalOf } from './account-store';
+import { lockKeepsPassword } from './admission';
 import { storeFailedAttempt } from './attempt-limits';
 import { failureSentences } from './failure-text';
 import type { PasswordVault } from './password-vault';
@@ -129,6 +130,10 @@ export class Connector {
       const answer = await bridge.provision(row.transaction_id, { platform, server, login, password });
       if ('failure' in answer) return answer.failure;
       terminalId = answer.terminalId;
+    } else if (this.#isHeldByLock(row)) {
+      const calledOff = { sealed_password: null, transaction_id: null, attempt_hash: null };
+      this.#store.note(row, { ...calledOff, phase: 'running' });
+      return null;
     } else {
       const failure = await bridge.changePassword(terminalId, password);
       if (failure) return failure;
@@ -141,6 +146,12 @@ export class Connector {
       this.#store.discard({ terminal_id: terminalId, chore: 'remove' });
     }
     return null;
+  }
+
+  /** A change that had to wait for the provider must not outlive the start of a lock. */
+  #isHeldByLock(row: AccountRow): boolean {
+    const guard = this.#services.guards.get(row.id);
+    return guard !== undefined && lockKeepsPassword(row, guard);
   }
 
   async #deploy(row: AccountRow): Promise<Failure | null> {

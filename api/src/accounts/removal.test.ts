@@ -1,0 +1,58 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@risk-guardian/core/values';
+import { expect, test, vi } from 'vitest';
+import { PASSWORD } from '../testing/api-client';
+import { holdAnswer, rowsOf, shows, withTrader } from './testing/connections';
+
+test('removal is refused while locked, and after the reset deletes records and terminal', async () => {
+  const { server, provider, trader } = await withTrader();
+  const account = await trader.connect({ rules: {} });
+  await account.lock();
+  await expect(trader.ok('DELETE', account.path)).rejects.toMatchObject({ status: 409, code: 'rulesLocked' });
+  await server.advance(DAY_MS);
+  await trader.ok('DELETE', account.path);
+
+  await expect(account.view()).rejects.toMatchObject({ status: 404 });
+  expect(provider.remove.mock.calls).toEqual(provider.deploy.mock.calls);
+  expect([...server.parts.guards.all()]).toEqual([]);
+  for (const table of ['accounts', 'guards', 'guard_events', 'terminal_chores']) {
+    expect(await rowsOf(server, table)).toEqual([]);
+  }
+});
+
+test('of a deleted user only the terminal’s id is kept, until the provider confirms, across a restart', async () => {
+  const { server, provider, trader } = await withTrader();
+  await (await trader.connect({ rules: {} })).lock();
+  const [terminalId] = provider.deploy.mock.calls[0];
+  provider.remove.mockRejectedValue(new Error('provider down'));
+  await trader.ok('POST', '/me/delete', { password: PASSWORD });
+  await server.advance(HOUR_MS);
+  expect(provider.remove.mock.calls.length).toBeLessThan(25);
+  expect(await rowsOf(server, 'accounts')).toEqual([]);
+  expect(await rowsOf(server, 'terminal_chores')).toEqual([{ terminal_id: terminalId, chore: 'remove' }]);
+
+  await server.restart();
+  provider.remove.mockReset();
+  await server.advance(MINUTE_MS);
+  expect(provider.remove.mock.calls).toEqual([[terminalId]]);
+  expect(await rowsOf(server, 'terminal_chores')).toEqual([]);
+});
+
+test('a terminal that arrives after its account was removed is removed too', async () => {
+  const { server, provider, trader, credentials } = await withTrader();
+  const provisioned = holdAnswer(server.bridge, provider.provision, 'provision');
+  const { id } = await trader.ok('POST', '/accounts', credentials);
+  await trader.ok('DELETE', `/accounts/${id}`);
+  provisioned();
+  const { terminalId } = await provider.provision.mock.results[0].value;
+  await vi.waitFor(() => expect(provider.remove).toHaveBeenCalledWith(terminalId));
+  expect(provider.deploy).not.toHaveBeenCalled();
+});
+
+test('a removal that cannot be stored leaves the account guarded', async () => {
+  const { server, provider, trader } = await withTrader();
+  const account = await trader.connect({ rules: { dailyLossLimit: '500' } });
+  vi.spyOn(server.db, 'write').mockRejectedValueOnce(new Error('disk full'));
+  await expect(trader.ok('DELETE', account.path)).rejects.toMatchObject({ status: 500 });
+  await shows(trader, account.id, { status: 'connected', protection: 'protected' });
+  expect(provider.remove).not.toHaveBeenCalled();
+});
