@@ -9,7 +9,7 @@ import { systemClock } from '../time/clock';
 import type { Surroundings } from './surroundings';
 import type { Teardown } from './teardown';
 
-/** Outside live mode it guards only the simulated broker's passwords. */
+/** Only scripted mode has no key, and it keeps its database in memory. */
 const SIMULATION_KEY = 'not a secret: simulated accounts only';
 
 export interface Services {

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
+import { openStores } from '../billing/open-stores';
 import { openSandboxBridge } from '../bridge/simulated/sandbox-bridge';
 import type { Database } from '../db/database';
 import { claimMode } from '../db/migrate';
@@ -10,7 +11,9 @@ import { registerSimulatedAccountRoutes } from '../sandbox/simulated-account-rou
 import { systemClock as clock } from '../time/clock';
 import { assembleServer } from './assemble';
 import { listenAsSet } from './listen';
+import { sandboxKey } from './sandbox-key';
 import { databaseUrlOf, type LiveSettings, type Settings } from './settings';
+import { storeSettingsOf } from './store-settings';
 import type { Teardown } from './teardown';
 
 export interface Run {
@@ -26,6 +29,7 @@ export async function startSandbox(settings: Settings, run: Run): Promise<string
   const bridge = teardown.closes(
     await openSandboxBridge(clock, { dataDir: settings.TRG_DATA_DIR, replay: settings.TRG_SANDBOX_REPLAY }),
   );
+  settings.TRG_ENCRYPTION_KEY ??= await sandboxKey(settings.TRG_DATA_DIR);
   const mailer = terminalMailer(console.log);
   let url = '';
   const publicUrl = (): string => settings.TRG_PUBLIC_URL ?? url;
@@ -46,7 +50,7 @@ export async function startLive(settings: LiveSettings, run: Run): Promise<strin
   const { TRG_METAAPI_TOKEN: token, TRG_METAAPI_DOMAIN: domain, TRG_METAAPI_REGION: region } = settings;
   const bridge = teardown.closes(new MetaApiBridge({ token, domain, region, clock, log }));
   const mailer = teardown.closes(smtpMailer(settings.TRG_SMTP_URL, settings.TRG_MAIL_FROM));
-  const stores = {};
+  const stores = await openStores(storeSettingsOf(settings), clock);
   const publicUrl = (): string => settings.TRG_PUBLIC_URL;
   const { app } = await assembleServer(
     { mode: 'live', settings, log, clock, db, bridge, mailer, stores, hasRateLimits: true, publicUrl },
