@@ -1,5 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { WEEK_MS } from '@risk-guardian/core/values';
 import { getMe } from '@risk-guardian/core/wire';
@@ -29,6 +35,10 @@ export const queryClient: QueryClient = new QueryClient({
 
 const persister = createAsyncStoragePersister({ storage: deviceStorage, throttleTime: 2000 });
 
+export function firstPageOf<Page>({ pages, pageParams }: InfiniteData<Page>): InfiniteData<Page> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,
   maxAge: WEEK_MS,
@@ -38,6 +48,8 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     // A failed refresh keeps its earlier data, and that is what is needed offline.
     shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
     shouldDehydrateMutation: () => false,
+    // However far a list was scrolled, what is saved stays small.
+    serializeData: (data) => (data?.pageParams ? firstPageOf(data) : data),
   },
 };
 

@@ -43,13 +43,17 @@ export function useRead<E extends Endpoint, Data = AnswerOf<E>>(
   });
 }
 
+export function pagesKeyOf(endpoint: Endpoint, input: object): QueryKey {
+  return [...keyOf(endpoint, input), 'pages'];
+}
+
 /** Reads a list whose answers carry `nextCursor`. */
 export function usePages<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E> & { query: object },
 ): UseInfiniteQueryResult<InfiniteData<AnswerOf<E>>> {
   return useInfiniteQuery({
-    queryKey: [...keyOf(endpoint, input), 'pages'],
+    queryKey: pagesKeyOf(endpoint, input),
     queryFn: ({ pageParam }) =>
       callWith(endpoint, { ...input, query: { ...input.query, cursor: pageParam } }),
     initialPageParam: undefined as string | undefined,

@@ -7,3 +7,4 @@ export { useQuote } from './quotes';
 export { useOnline } from './reachability';
 export { endSession, onSessionEnd } from './session';
 export { leaveSession, useEntitled, useMe, useServerMode, useSimulated } from './user';
+export { useRefreshOnChange } from './use-refresh-on-change';

@@ -15,6 +15,7 @@ import { billing, describeBillingError } from '@/lib/billing';
 import { LapseNotice } from './lapse-notice';
 import { PlanOption } from './plan-option';
 import { termsText } from './plan-text';
+import { StillOpen } from './still-open';
 import { applyEntitlement, useEntitlement, useOffers } from './use-subscription';
 
 export function PaywallScreen(): ReactElement {
@@ -73,6 +74,7 @@ function Paywall(): ReactElement {
   return (
     <Screen title={t`Choose a plan`} footer={footer}>
       {hasLapsed ? <LapseNotice protectionEndsBy={entitlement.protectionEndsBy} /> : <Benefits />}
+      <StillOpen />
       {offers.isPending && <Skeleton count={2} height={66} />}
       {offers.error && !offers.data && (
         <Banner tone="warning" title={t`No plans to show`} message={describeBillingError(offers.error)}>

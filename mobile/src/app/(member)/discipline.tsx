@@ -1,0 +1,1 @@
+export { DisciplineScreen as default } from '@/components/discipline/discipline-screen';

@@ -1,0 +1,1 @@
+export { JournalTradeScreen as default } from '@/components/journal/trade-screen';

@@ -1,0 +1,46 @@
+import { t } from '@lingui/core/macro';
+import { getCoach, listInsights, listReviews } from '@risk-guardian/core/wire';
+import { useState, type ReactElement } from 'react';
+
+import { useRefreshOnChange } from '@/api';
+import { AccountSwitcher, WithAccount, type KnownAccount } from '@/components/accounts';
+import { Screen, Segmented } from '@/components/ui';
+
+import { Insights } from './insights';
+import { Plans } from './plans';
+import { Reviews } from './reviews';
+import { TiltCard } from './tilt-card';
+
+export function CoachScreen(): ReactElement {
+  return (
+    <Screen title={t`Coach`} actions={<AccountSwitcher />}>
+      <WithAccount>{(account) => <Coach account={account} />}</WithAccount>
+    </Screen>
+  );
+}
+
+function Coach({ account }: { account: KnownAccount }): ReactElement {
+  const { id, currency, balance, tradesToday, lockouts, rules, resetsAt } = account;
+  const [section, setSection] = useState<'reviews' | 'plans' | 'patterns'>('reviews');
+  const mark = JSON.stringify([balance, tradesToday, lockouts, rules, resetsAt]);
+  useRefreshOnChange(mark, getCoach, listReviews, listInsights);
+
+  return (
+    <>
+      <TiltCard accountId={id} />
+      <Segmented
+        label={t`Section`}
+        value={section}
+        onChange={setSection}
+        options={[
+          { value: 'reviews', label: t`Reviews` },
+          { value: 'plans', label: t`Plans` },
+          { value: 'patterns', label: t`Patterns` },
+        ]}
+      />
+      {section === 'reviews' && <Reviews accountId={id} currency={currency} />}
+      {section === 'plans' && <Plans />}
+      {section === 'patterns' && <Insights accountId={id} currency={currency} />}
+    </>
+  );
+}

@@ -1,0 +1,139 @@
+import { t } from '@lingui/core/macro';
+import {
+  getPartner,
+  invitePartner,
+  partnerInvitation,
+  removePartner,
+  type Partner,
+} from '@risk-guardian/core/wire';
+import { useForm } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { describeError, useRead, useWrite } from '@/api';
+import {
+  Badge,
+  Banner,
+  Button,
+  Card,
+  confirm,
+  ErrorState,
+  FormField,
+  Skeleton,
+  Text,
+  toast,
+  type Tone,
+} from '@/components/ui';
+import { formatDay } from '@/lib/format';
+
+function describePartner({ status, invitedAt, lastCheckInAt }: Partner): {
+  label: string;
+  tone: Tone;
+  detail: string;
+} {
+  const invited = formatDay(invitedAt);
+  const last = lastCheckInAt === null ? null : formatDay(lastCheckInAt);
+  switch (status) {
+    case 'invited':
+      return {
+        label: t`Invited`,
+        tone: 'warning',
+        detail: t`Invited on ${invited}. Check-ins start once they accept.`,
+      };
+    case 'accepted':
+      return {
+        label: t`Accepted`,
+        tone: 'success',
+        detail: last
+          ? t`Their last check-in was sent on ${last}.`
+          : t`They get a check-in at the end of each week.`,
+      };
+    case 'declined':
+      return {
+        label: t`Declined`,
+        tone: 'muted',
+        detail: t`They get no more e-mails. Remove them to invite someone else.`,
+      };
+  }
+}
+
+export function PartnerCard(): ReactElement {
+  const { data, error, refetch } = useRead(getPartner, {});
+  if (!data)
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton count={1} height={160} />;
+  return data.partner ? <CurrentPartner partner={data.partner} /> : <Invitation />;
+}
+
+function CurrentPartner({ partner }: { partner: Partner }): ReactElement {
+  const { label, tone, detail } = describePartner(partner);
+  const { email } = partner;
+  const removal = useWrite(removePartner, { refreshes: [getPartner] });
+
+  async function askToRemove(): Promise<void> {
+    const removes = await confirm({
+      title: t`Remove your partner?`,
+      message: t`${email} gets no more check-ins, and their link stops working.`,
+      confirmLabel: t`Remove`,
+      destructive: true,
+    });
+    if (removes) removal.mutate({});
+  }
+
+  return (
+    <Card label={t`Accountability partner`} accessory={<Badge label={label} tone={tone} />}>
+      <View>
+        <Text variant="strong">{email}</Text>
+        <Text variant="caption">{detail}</Text>
+      </View>
+      {removal.error && <Banner tone="danger" message={describeError(removal.error)} />}
+      <Button
+        small
+        variant="dangerSoft"
+        label={t`Remove partner`}
+        loading={removal.isPending}
+        onPress={askToRemove}
+      />
+    </Card>
+  );
+}
+
+function Invitation(): ReactElement {
+  const invitation = useWrite(invitePartner, {
+    refreshes: [getPartner],
+    onSuccess: () => toast({ title: t`Invitation sent` }),
+  });
+  const form = useForm({
+    defaultValues: { email: '' },
+    validators: { onSubmit: partnerInvitation },
+    listeners: { onChange: () => invitation.reset() },
+    onSubmit: ({ value }) => invitation.mutate({ body: partnerInvitation.parse(value) }),
+  });
+  const submit = (): void => void form.handleSubmit();
+  return (
+    <Card label={t`Accountability partner`}>
+      <Text variant="small" tone="muted">
+        {t`Someone you trust gets your streak and grade by e-mail each week. They need no account, and never see money amounts.`}
+      </Text>
+      <form.Field name="email">
+        {(field) => (
+          <FormField
+            field={field}
+            label={t`Partner’s e-mail`}
+            error={invitation.error && describeError(invitation.error)}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="send"
+            onSubmitEditing={submit}
+          />
+        )}
+      </form.Field>
+      <Button
+        variant="secondary"
+        label={t`Send invitation`}
+        loading={invitation.isPending}
+        onPress={submit}
+      />
+    </Card>
+  );
+}

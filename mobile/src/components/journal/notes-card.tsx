@@ -1,0 +1,120 @@
+import { t } from '@lingui/core/macro';
+import { editTradeNotes, getTrade, tradeNotes, type JournalTrade } from '@risk-guardian/core/wire';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { describeError, useWrite } from '@/api';
+import { queryClient } from '@/api/cache';
+import { keyOf } from '@/api/hooks';
+import { Banner, Button, Card, Chip, confirm, Field, IconButton, Text, toast } from '@/components/ui';
+
+import { replaceListedTrade } from './journal-pages';
+import { allTags, setNoteDraft, settleNoteDraft, useNoteDraft, type NoteDraft } from './note-drafts';
+
+export function NotesCard({ accountId, trade }: { accountId: string; trade: JournalTrade }): ReactElement {
+  const params = { accountId, tradeId: trade.id };
+  const draft = useNoteDraft(accountId, trade.id);
+  const shown = draft ?? { note: trade.note, tags: trade.tags, typedTag: '' };
+  const body = { note: shown.note, tags: allTags(shown) };
+  const issues = tradeNotes.safeParse(body).error?.issues ?? [];
+  const noteIssue = issues.find(({ path }) => path[0] === 'note')?.message;
+  const tagIssue = issues.find(({ path }) => path[0] === 'tags')?.message;
+
+  const write = useWrite(editTradeNotes);
+
+  function change(part: Partial<NoteDraft>): void {
+    const next = { ...shown, ...part };
+    const isAsSaved =
+      next.note === trade.note && next.typedTag === '' && next.tags.join('\n') === trade.tags.join('\n');
+    setNoteDraft(accountId, trade.id, isAsSaved ? undefined : next);
+  }
+
+  function addTag(): void {
+    if (!tagIssue) change({ tags: body.tags, typedTag: '' });
+  }
+
+  // The promise, unlike `mutate`'s callbacks, also settles after the screen has been left.
+  async function save(): Promise<void> {
+    const answer = await write.mutateAsync({ params, body }).catch(() => null);
+    if (!answer) return;
+    queryClient.setQueryData(keyOf(getTrade, { params }), answer);
+    replaceListedTrade(accountId, answer.trade);
+    settleNoteDraft(accountId, trade.id, shown);
+    toast({ title: t`Note saved` });
+  }
+
+  async function discard(): Promise<void> {
+    const discards = await confirm({
+      title: t`Discard your changes?`,
+      message: t`The note and tags go back to what was last saved.`,
+      confirmLabel: t`Discard`,
+      cancelLabel: t`Keep editing`,
+      destructive: true,
+    });
+    if (!discards) return;
+    setNoteDraft(accountId, trade.id, undefined);
+    write.reset();
+  }
+
+  return (
+    <Card>
+      <Field
+        multiline
+        label={t`Note`}
+        placeholder={t`Why did you take it, and how did it go?`}
+        value={shown.note}
+        onChangeText={(note) => change({ note })}
+        error={noteIssue && t`The note ${noteIssue}.`}
+      />
+      <Field
+        label={t`Tags`}
+        placeholder={t`Breakout, early exit`}
+        autoCapitalize="none"
+        returnKeyType="done"
+        submitBehavior="submit"
+        value={shown.typedTag}
+        onChangeText={(typedTag) => change({ typedTag })}
+        onSubmitEditing={addTag}
+        error={tagIssue && t`Tags ${tagIssue}.`}
+        suffix={
+          <IconButton
+            icon={Plus}
+            label={t`Add tag`}
+            tone="accent"
+            className="bg-transparent"
+            onPress={addTag}
+          />
+        }
+      />
+      {shown.tags.length > 0 && (
+        <View className="-my-1.5 flex-row flex-wrap gap-x-2">
+          {shown.tags.map((tag) => (
+            <Chip
+              key={tag}
+              label={tag}
+              icon={X}
+              accessibilityLabel={t`Remove tag ${tag}`}
+              onPress={() => change({ tags: shown.tags.filter((other) => other !== tag) })}
+            />
+          ))}
+        </View>
+      )}
+      {draft && write.error && (
+        <Banner tone="danger" title={t`Not saved`} message={describeError(write.error)} />
+      )}
+      <View className="flex-row gap-2">
+        {draft && <Button label={t`Discard`} variant="secondary" className="flex-1" onPress={discard} />}
+        <Button
+          label={t`Save`}
+          className="flex-1"
+          disabled={!draft || issues.length > 0}
+          loading={write.isPending}
+          onPress={save}
+        />
+      </View>
+      {draft && <Text variant="caption">{t`Your changes stay on this phone until you save them.`}</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import { t } from '@lingui/core/macro';
+import { getTrade, type JournalTrade } from '@risk-guardian/core/wire';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useRead } from '@/api';
+import { WithAccount } from '@/components/accounts';
+import { Card, Detail, ErrorState, Money, Screen, Skeleton, Stat, Text } from '@/components/ui';
+import { formatDuration, formatInstant } from '@/lib/format';
+
+import { listedTrade } from './journal-pages';
+import { NotesCard } from './notes-card';
+import { SideBadge } from './trade-row';
+
+const WHEN = 'd MMM yyyy, HH:mm';
+
+export function JournalTradeScreen(): ReactElement {
+  const { tradeId } = useLocalSearchParams<{ tradeId: string }>();
+  return (
+    <Screen back>
+      <WithAccount>
+        {({ id, currency }) => <Entry accountId={id} currency={currency} tradeId={tradeId} />}
+      </WithAccount>
+    </Screen>
+  );
+}
+
+function Entry({
+  accountId,
+  tradeId,
+  currency,
+}: Record<'accountId' | 'tradeId' | 'currency', string>): ReactElement {
+  const { data, error, refetch } = useRead(getTrade, { params: { accountId, tradeId } }, { persist: false });
+  const trade = data?.trade ?? listedTrade(accountId, tradeId);
+  if (!trade) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={160} />;
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <Text variant="title" role="heading" className="shrink">
+          {trade.symbol}
+        </Text>
+        <SideBadge side={trade.side} />
+      </View>
+      <Card label={t`Net P&L`} className="gap-2">
+        <Money pnl variant="hero" amount={trade.net} currency={currency} />
+        <View className="flex-row gap-2">
+          {[
+            { label: t`Gross`, amount: trade.profit },
+            { label: t`Commission`, amount: trade.commission },
+            { label: t`Swap`, amount: trade.swap },
+          ].map(({ label, amount }) => (
+            <Stat key={label} label={label}>
+              <Money variant="strong" amount={amount} currency={currency} />
+            </Stat>
+          ))}
+        </View>
+      </Card>
+      <Execution trade={trade} />
+      <NotesCard accountId={accountId} trade={trade} />
+    </>
+  );
+}
+
+function Execution({ trade }: { trade: JournalTrade }): ReactElement {
+  const { volume, openAt, openPrice, closeAt, closePrice, sl, tp } = trade;
+  return (
+    <Card label={t`Execution`} className="gap-2">
+      <Detail label={t`Size`}>{t`${volume} lots`}</Detail>
+      <Detail label={t`Opened`}>{`${openPrice} · ${formatInstant(openAt, WHEN)}`}</Detail>
+      {closeAt !== null && (
+        <>
+          <Detail label={t`Closed`}>{`${closePrice} · ${formatInstant(closeAt, WHEN)}`}</Detail>
+          <Detail label={t`Held for`}>{formatDuration(closeAt - openAt)}</Detail>
+        </>
+      )}
+      <Detail label={t`Stop-loss`}>{sl ?? t`None`}</Detail>
+      <Detail label={t`Take-profit`}>{tp ?? t`None`}</Detail>
+      <Detail label={t`Ticket`}>{trade.ticket}</Detail>
+    </Card>
+  );
+}
