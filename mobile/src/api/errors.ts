@@ -31,3 +31,8 @@ export function describeError(error: unknown): string {
   if (error instanceof ApiError && error.code !== 'internal') return error.message;
   return t`Something went wrong on our side. Try again in a moment.`;
 }
+
+/** Whether a write that failed this way may have been carried out all the same. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return !(error instanceof ApiError) || error.code === 'offline' || error.code === 'internal';
+}

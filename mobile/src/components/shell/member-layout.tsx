@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { leaveSession, useMe } from '@/api';
 import { useLiveUpdates } from '@/api/live';
+import { useRuleQueue } from '@/components/rules/use-rule-queue';
 import { AlertHost } from '@/components/alerts/alert-host';
 import { Button, ErrorState, Screen, Skeleton, useColor } from '@/components/ui';
 
@@ -15,6 +16,7 @@ export function MemberLayout(): ReactElement {
   const me = useMe();
   const backgroundColor = useColor('background');
   useLiveUpdates();
+  useRuleQueue();
   useFirstStop();
 
   if (!me.data) {

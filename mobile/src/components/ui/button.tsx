@@ -13,6 +13,7 @@ const variants = {
   ghost: { base: 'ghost', ground: '', ink: 'accent' },
   danger: { base: 'danger', ground: '', ink: 'danger-foreground' },
   dangerSoft: { base: 'ghost', ground: 'bg-danger-wash', ink: 'danger' },
+  successSoft: { base: 'ghost', ground: 'bg-success-wash', ink: 'success' },
 } as const;
 
 interface ButtonProps {

@@ -4,6 +4,7 @@ export { Card, Detail, Stat } from './card';
 export { Badge, Chip, ChipBar } from './chip';
 export { confirm, ConfirmHost } from './confirm';
 export { Countdown, CountdownRing } from './countdown';
+export { DecimalField } from './decimal-field';
 export { Field, FormField } from './field';
 export { Gauge } from './gauge';
 export { Icon, IconDisc } from './icon';

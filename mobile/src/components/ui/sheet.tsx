@@ -15,6 +15,7 @@ import { Text } from './text';
 import { useColor } from './theme';
 
 const TOP_GAP = 28;
+const FULL_HEIGHT = ['100%'];
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} />;
@@ -27,8 +28,15 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+interface Layout {
+  /** Fills the screen, so that nothing moves under a finger when the content grows or shrinks. */
+  tall?: boolean;
+  /** Stays at the foot of a tall sheet. */
+  footer?: ReactNode;
+}
+
 /** A bottom sheet as tall as its content, which scrolls once it fills the screen. */
-export function Sheet({ open, onClose, title, children }: SheetProps): ReactElement {
+export function Sheet({ open, onClose, title, tall, footer, children }: SheetProps & Layout): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not showing leaves it unable to open again.
   const showing = useRef(false);
@@ -51,9 +59,21 @@ export function Sheet({ open, onClose, title, children }: SheetProps): ReactElem
     return () => listener.remove();
   }, [open, onClose]);
 
+  const dialog = { role: 'dialog', 'aria-label': title, 'aria-modal': true } as const;
+  const heading = (
+    <View className="flex-row items-center gap-3">
+      <Text variant="heading" role="heading" className="flex-1">
+        {title}
+      </Text>
+      <IconButton icon={X} label={t`Dismiss`} tone="muted" onPress={onClose} />
+    </View>
+  );
+
   return (
     <BottomSheetModal
       ref={modal}
+      enableDynamicSizing={!tall}
+      snapPoints={tall ? FULL_HEIGHT : undefined}
       onDismiss={() => {
         if (!showing.current) return;
         showing.current = false;
@@ -71,23 +91,22 @@ export function Sheet({ open, onClose, title, children }: SheetProps): ReactElem
       backgroundStyle={{ backgroundColor: surface, borderRadius: 22 }}
       handleIndicatorStyle={{ backgroundColor: handle }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-modal
-          className="gap-3 px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          <View className="flex-row items-center gap-3">
-            <Text variant="heading" role="heading" className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon={X} label={t`Dismiss`} tone="muted" onPress={onClose} />
-          </View>
-          {children}
+      {tall ? (
+        <View {...dialog} className="flex-1" style={{ paddingBottom: insets.bottom }}>
+          <View className="px-4 pb-2">{heading}</View>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
+            <View className="gap-3 px-4 pb-3">{children}</View>
+          </BottomSheetScrollView>
+          {footer && <View className="gap-2 border-t border-separator px-4 pt-2 pb-3">{footer}</View>}
         </View>
-      </BottomSheetScrollView>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View {...dialog} className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
+            {heading}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
 }

@@ -1,0 +1,81 @@
+import { foldQuote, type Candle, type Timeframe } from '@risk-guardian/core/market';
+import type { OrderContext } from '@risk-guardian/core/orders';
+import { MINUTE_MS } from '@risk-guardian/core/values';
+import { getOrderContext, listCandles, type AccountView, type InputOf } from '@risk-guardian/core/wire';
+import { useEffect } from 'react';
+
+import { useServerNow } from '@/lib/server-clock';
+import { liveContext } from '@/lib/trade/live-context';
+
+import { patchAnswer, useRead } from './hooks';
+import { useSocketEvent } from './live';
+import { useQuote } from './quotes';
+
+const CONTEXT_INTERVAL_MS = 4000;
+const CANDLES_KEPT = 500;
+
+interface Reading<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => void;
+}
+
+/** All that is needed to judge an order in one symbol without asking the server. It is read only while `isActive`. */
+export function useLiveContext(
+  account: AccountView,
+  symbol: string,
+  isActive: boolean,
+): Reading<OrderContext> {
+  const { data, error, refetch } = useRead(
+    getOrderContext,
+    { params: { accountId: account.id }, query: { symbol } },
+    { enabled: isActive, staleTime: 0, refetchInterval: CONTEXT_INTERVAL_MS },
+  );
+  const readAgain = (): void => {
+    if (isActive) void refetch();
+  };
+  useSocketEvent('position', readAgain);
+  useSocketEvent('lockout', readAgain);
+  useSocketEvent('account', readAgain);
+  useSocketEvent('news', readAgain);
+
+  const quote = useQuote(symbol);
+  const now = useServerNow();
+  return { data: data && liveContext(data, account, quote, now), error, refetch: readAgain };
+}
+
+/** A symbol's candles, oldest first, with each streamed quote folded in. */
+export function useCandles(
+  accountId: string,
+  symbol: string,
+  timeframe: Timeframe,
+  isActive: boolean,
+): Reading<Candle[]> {
+  const input: InputOf<typeof listCandles> = {
+    params: { accountId },
+    query: { symbol, timeframe, limit: CANDLES_KEPT },
+  };
+  const { data, error, refetch } = useRead(listCandles, input, {
+    enabled: isActive,
+    persist: false,
+    staleTime: 0,
+  });
+
+  // The socket skips ticks, so true highs and lows are read again. `refetchInterval` would be put off by every quote.
+  useEffect(() => {
+    if (!isActive) return;
+    const timer = setInterval(() => void refetch(), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [isActive, refetch]);
+
+  useSocketEvent('quotes', ({ quotes }) => {
+    const quote = quotes.find((quoted) => quoted.symbol === symbol);
+    if (!quote || !isActive) return;
+    patchAnswer(listCandles, input, (answer) => {
+      const candles = [...answer.candles];
+      foldQuote(candles, quote, timeframe, CANDLES_KEPT);
+      return { candles };
+    });
+  });
+  return { data: data?.candles, error, refetch: () => void refetch() };
+}

@@ -1,0 +1,92 @@
+import type { RulePatch } from '@risk-guardian/core/rules';
+import { editRules } from '@risk-guardian/core/wire';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { storeStorage } from '@/storage';
+
+import { patchAccount } from './accounts';
+import { call } from './call';
+import { describeError, hasErrorCode, isOutcomeUnknown } from './errors';
+import { onSessionEnd } from './session';
+
+const REFUSALS_KEPT = 10;
+
+export interface QueuedEdit {
+  accountId: string;
+  patch: RulePatch;
+  /** The edit in words. */
+  text: string;
+}
+
+export type RefusedEdit = QueuedEdit & { why: string };
+
+interface RuleQueue {
+  /** Tightening edits made offline, oldest first. A newer edit of a field replaces the older, which bounds the list. */
+  waiting: QueuedEdit[];
+  /** Kept until the trader has seen them. */
+  refused: RefusedEdit[];
+}
+
+const EMPTY: RuleQueue = { waiting: [], refused: [] };
+
+export const useQueuedEdits = create(persist(() => EMPTY, { name: 'rule-queue', storage: storeStorage() }));
+
+onSessionEnd(() => useQueuedEdits.setState(EMPTY));
+
+function dropWaiting(isDropped: (edit: QueuedEdit) => boolean): void {
+  useQueuedEdits.setState(({ waiting }) => ({ waiting: waiting.filter((edit) => !isDropped(edit)) }));
+}
+
+/** Drops what a later edit of the same fields has overtaken. */
+export function supersedeEdits(accountId: string, patch: RulePatch): void {
+  dropWaiting(
+    (edit) => edit.accountId === accountId && Object.keys(edit.patch).some((field) => field in patch),
+  );
+}
+
+export function queueEdit(edit: QueuedEdit): void {
+  supersedeEdits(edit.accountId, edit.patch);
+  useQueuedEdits.setState(({ waiting }) => ({ waiting: [...waiting, edit] }));
+}
+
+export function discardWaitingEdits(accountId: string): void {
+  dropWaiting((edit) => edit.accountId === accountId);
+}
+
+export function dismissRefusedEdits(accountId: string): void {
+  useQueuedEdits.setState(({ refused }) => ({
+    refused: refused.filter((edit) => edit.accountId !== accountId),
+  }));
+}
+
+let isSending = false;
+
+/** Sends what waits, in order, for the server to judge against the rules then in force. It stops at the first silence. */
+export async function sendQueuedEdits(): Promise<{ saved: QueuedEdit[]; refused: RefusedEdit[] }> {
+  const outcome = { saved: [] as QueuedEdit[], refused: [] as RefusedEdit[] };
+  if (isSending) return outcome;
+  isSending = true;
+  for (const edit of useQueuedEdits.getState().waiting) {
+    if (!useQueuedEdits.getState().waiting.includes(edit)) continue;
+    const { accountId, patch } = edit;
+    try {
+      const { rules } = await call(editRules, {
+        params: { accountId },
+        query: { only: 'tighten' },
+        body: patch,
+      });
+      patchAccount(accountId, { rules });
+      outcome.saved.push(edit);
+    } catch (error) {
+      const codes = ['rateLimited', 'unavailable', 'unauthorized'] as const;
+      if (isOutcomeUnknown(error) || codes.some((code) => hasErrorCode(error, code))) break;
+      const refusal = { ...edit, why: describeError(error) };
+      outcome.refused.push(refusal);
+      useQueuedEdits.setState(({ refused }) => ({ refused: [...refused, refusal].slice(-REFUSALS_KEPT) }));
+    }
+    dropWaiting((waiting) => waiting === edit);
+  }
+  isSending = false;
+  return outcome;
+}

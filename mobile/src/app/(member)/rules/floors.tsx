@@ -1,0 +1,1 @@
+export { FloorsScreen as default } from '@/components/rules/floors-screen';

@@ -1,0 +1,1 @@
+export { PresetScreen as default } from '@/components/presets/preset-screen';

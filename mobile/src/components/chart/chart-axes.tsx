@@ -1,0 +1,114 @@
+import { TIMEFRAME_MS, type Timeframe } from '@risk-guardian/core/market';
+import { HOUR_MS } from '@risk-guardian/core/values';
+import type { ReactElement } from 'react';
+import { G, Line, Path, Text as SvgText } from 'react-native-svg';
+
+import { useColor } from '@/components/ui';
+import {
+  clamp,
+  gridPrices,
+  timeMarks,
+  yOf,
+  type PlacedCandle,
+  type Plot,
+  type PriceRange,
+} from '@/lib/chart/geometry';
+import { formatInstant } from '@/lib/format';
+
+import { FONT_SIZE, PriceTag, TAG_HEIGHT } from './price-tag';
+
+const GRID_GAP = 36;
+const TIME_GAP = 76;
+const HALF_TIME_LABEL = 26;
+
+interface AxisProps {
+  range: PriceRange;
+  plot: Plot;
+  digits: number;
+  last: number;
+}
+
+export function PriceGrid({ range, plot, digits, last }: AxisProps): ReactElement {
+  const rule = useColor('separator');
+  const muted = useColor('muted');
+  const lastY = clamp(yOf(last, range, plot.height), 0, plot.height);
+  const rows = gridPrices(range, Math.floor(plot.height / GRID_GAP)).map((price) => ({
+    text: price.toFixed(digits),
+    y: Math.round(yOf(price, range, plot.height)) + 0.5,
+  }));
+  return (
+    <G>
+      <Path d={rows.map(({ y }) => `M0 ${y}H${plot.width}`).join('')} stroke={rule} strokeDasharray="3 4" />
+      {rows
+        .filter(({ y }) => y > FONT_SIZE / 2 && Math.abs(y - lastY) > TAG_HEIGHT - 2)
+        .map(({ text, y }) => (
+          <SvgText key={text} x={plot.width + 4} y={y + 4} fontSize={FONT_SIZE} fill={muted}>
+            {text}
+          </SvgText>
+        ))}
+    </G>
+  );
+}
+
+export function LastPrice({ range, plot, digits, last }: AxisProps): ReactElement {
+  const ground = useColor('foreground');
+  const ink = useColor('surface');
+  const y = yOf(last, range, plot.height);
+  const centreY = clamp(y, TAG_HEIGHT / 2, plot.height - TAG_HEIGHT / 2);
+  return (
+    <G>
+      {y === centreY && (
+        <Line
+          x1={0}
+          x2={plot.width}
+          y1={y}
+          y2={y}
+          stroke={ground}
+          strokeOpacity={0.45}
+          strokeDasharray="1 3"
+        />
+      )}
+      <PriceTag text={last.toFixed(digits)} x={plot.width} centreY={centreY} ground={ground} ink={ink} />
+    </G>
+  );
+}
+
+function TimeLabel({
+  at,
+  pattern,
+  x,
+  y,
+}: {
+  at: number;
+  pattern: string;
+  x: number;
+  y: number;
+}): ReactElement {
+  const muted = useColor('muted');
+  return (
+    <SvgText x={x} y={y} textAnchor="middle" fontSize={FONT_SIZE} fill={muted}>
+      {formatInstant(at, pattern)}
+    </SvgText>
+  );
+}
+
+interface TimeAxisProps {
+  inView: readonly PlacedCandle[];
+  timeframe: Timeframe;
+  pitch: number;
+  plot: Plot;
+}
+
+export function TimeAxis({ inView, timeframe, pitch, plot }: TimeAxisProps): ReactElement {
+  const lengthMs = TIMEFRAME_MS[timeframe];
+  const pattern = lengthMs > HOUR_MS ? 'd MMM' : lengthMs === HOUR_MS ? 'EEE HH:mm' : 'HH:mm';
+  return (
+    <G>
+      {timeMarks(inView, lengthMs, pitch, TIME_GAP)
+        .filter(({ x }) => x > HALF_TIME_LABEL)
+        .map(({ candle, x }) => (
+          <TimeLabel key={candle.at} at={candle.at} pattern={pattern} x={x} y={plot.height + 15} />
+        ))}
+    </G>
+  );
+}

@@ -1,0 +1,192 @@
+import { t } from '@lingui/core/macro';
+import {
+  accountSize,
+  editRules,
+  listAccounts,
+  offeredSizes,
+  presetChoiceOf,
+  presetFor,
+  type Catalogue,
+  type Firm,
+  type PresetChoice,
+} from '@risk-guardian/core/wire';
+import { useMutation } from '@tanstack/react-query';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { call, describeError, refresh, useOnline } from '@/api';
+import { supersedeEdits } from '@/api/rule-queue';
+import type { KnownAccount } from '@/components/accounts';
+import { AccountScreen } from '@/components/rules/account-screen';
+import { useRuleEditing, withCloseQuestion } from '@/components/rules/use-rule-editing';
+import {
+  Banner,
+  Button,
+  Card,
+  Chip,
+  confirm,
+  DecimalField,
+  ErrorState,
+  PickerField,
+  Screen,
+  Segmented,
+  Skeleton,
+  Text,
+} from '@/components/ui';
+import { formatMoney } from '@/lib/format';
+import { haptics } from '@/lib/haptics';
+import { presetDoubts, suggestedSize } from '@/lib/rules/preset-fit';
+import { parseTyped } from '@/lib/typed-decimal';
+
+import { PresetChanges, PresetNotes, programmeSummary } from './preset-details';
+import { useCatalogue } from './use-catalogue';
+
+export function PresetScreen(): ReactElement {
+  const { firmId } = useLocalSearchParams<{ firmId: string }>();
+  const { data: catalogue, error, refetch } = useCatalogue();
+  if (!catalogue) {
+    return (
+      <Screen back title={t`Preset`}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+      </Screen>
+    );
+  }
+  const firm = catalogue.firms.find(({ id }) => id === firmId);
+  if (!firm) return <Redirect href="/rules/presets" />;
+  return (
+    <AccountScreen title={firm.name}>
+      {(account) => <PresetForm account={account} catalogue={catalogue} firm={firm} />}
+    </AccountScreen>
+  );
+}
+
+async function applyPreset(account: KnownAccount, choice: PresetChoice): Promise<void> {
+  const doubts = presetDoubts(choice, account);
+  const question = {
+    title: t`Is this the right size?`,
+    message: doubts.join(' '),
+    confirmLabel: t`Apply anyway`,
+  };
+  if (doubts.length > 0 && !(await confirm(question))) return;
+
+  const { id: presetId, values } = presetFor(choice);
+  const answer = await withCloseQuestion((confirmClose) =>
+    call(editRules, { params: { accountId: account.id }, query: {}, body: { presetId, confirmClose } }),
+  );
+  if (!answer) return;
+  supersedeEdits(account.id, values);
+  await refresh(listAccounts);
+  haptics.success();
+  router.replace('/rules/floors');
+}
+
+interface PresetFormProps {
+  account: KnownAccount;
+  catalogue: Catalogue;
+  firm: Firm;
+}
+
+function PresetForm({ account, catalogue, firm }: PresetFormProps): ReactElement | null {
+  const { rules, currency } = account;
+  const inForce = rules.presetId ? presetChoiceOf(catalogue, rules.presetId) : undefined;
+  const [programmeId, setProgrammeId] = useState(inForce?.programme.id);
+  const [phaseId, setPhaseId] = useState(inForce?.phase.id);
+  const [sizeText, setSizeText] = useState<string | null>(null);
+  const isOnline = useOnline();
+  const { whyNot } = useRuleEditing(account);
+  const apply = useMutation({ mutationFn: (chosen: PresetChoice) => applyPreset(account, chosen) });
+
+  const programme = firm.programmes.find(({ id }) => id === programmeId) ?? firm.programmes[0];
+  const phase = programme?.phases.find(({ id }) => id === phaseId) ?? programme?.phases[0];
+  if (!programme || !phase) return null;
+
+  const suggested = suggestedSize(programme, account);
+  const typed = parseTyped(sizeText ?? suggested ?? '', { isMoney: true, near: account.balance });
+  const size = accountSize.safeParse(typed.value).data;
+  const choice = size ? { firm, programme, phase, size } : null;
+  const balance = formatMoney(account.balance ?? '0', currency);
+  const refusal = isOnline
+    ? choice && whyNot(presetFor(choice).values)
+    : t`Applying a preset needs a connection.`;
+  const problem = refusal ?? (apply.error && describeError(apply.error));
+
+  return (
+    <Screen
+      back
+      title={firm.name}
+      actions={
+        <Button
+          small
+          variant="ghost"
+          label={t`Other firms`}
+          onPress={() => router.dismissTo('/rules/presets')}
+        />
+      }
+      footer={
+        <>
+          {problem && <Banner tone={refusal ? 'warning' : 'danger'} message={problem} />}
+          <Button
+            label={t`Apply preset`}
+            loading={apply.isPending}
+            disabled={!choice || refusal !== null}
+            onPress={() => choice && apply.mutate(choice)}
+          />
+        </>
+      }
+    >
+      <Card>
+        <PickerField
+          label={t`Programme`}
+          value={programme.id}
+          onChange={setProgrammeId}
+          options={firm.programmes.map((option) => ({
+            value: option.id,
+            label: option.name,
+            description: programmeSummary(option),
+          }))}
+          hint={programmeSummary(programme)}
+        />
+        {programme.phases.length > 1 && (
+          <Segmented
+            label={t`Phase`}
+            value={phase.id}
+            onChange={setPhaseId}
+            options={programme.phases.map(({ id, name }) => ({ value: id, label: name }))}
+          />
+        )}
+        <DecimalField
+          label={t`Account size`}
+          suffix={currency}
+          placeholder={t`Pick one, or type any size`}
+          value={sizeText ?? suggested ?? ''}
+          onChangeText={setSizeText}
+          error={typed.problem ?? (typed.value && !size ? t`Enter an amount, such as 100000.` : null)}
+          hint={
+            size && size === suggested
+              ? t`Suggested from your balance of ${balance}.`
+              : t`Your balance is ${balance}.`
+          }
+        />
+        <View className="-my-2 flex-row flex-wrap gap-x-2">
+          {offeredSizes(programme).map((offered) => (
+            <Chip
+              key={offered}
+              label={`${Number(offered) / 1000}k`}
+              selected={offered === size}
+              onPress={() => setSizeText(offered)}
+            />
+          ))}
+        </View>
+      </Card>
+      {choice &&
+        presetDoubts(choice, account).map((doubt) => <Banner key={doubt} tone="warning" message={doubt} />)}
+      {choice ? (
+        <PresetChanges choice={choice} account={account} />
+      ) : (
+        <Text tone="muted" className="px-1">{t`Choose a size to see what will change.`}</Text>
+      )}
+      <PresetNotes firm={firm} programme={programme} phase={phase} />
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { t } from '@lingui/core/macro';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon, Switch, Text, type Tone } from '@/components/ui';
+
+interface RuleRowProps {
+  title: string;
+  explanation: string;
+  /** The value that waits in the offline queue. */
+  queued: string | undefined;
+  /** Why the row cannot be used. */
+  barred: string | null;
+}
+
+function Note({ icon, tone, text }: { icon: LucideIcon; tone: Tone; text: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1 pt-0.5">
+      <Icon icon={icon} tone={tone} size={13} />
+      <Text variant="caption" tone={tone} className="flex-1 font-medium">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function Notes({ explanation, queued, barred }: Omit<RuleRowProps, 'title'>): ReactElement {
+  return (
+    <>
+      <Text variant="caption">{explanation}</Text>
+      {barred && <Note icon={Lock} tone="accent" text={barred} />}
+      {queued && <Note icon={Clock} tone="warning" text={t`Not yet in force: ${queued}`} />}
+    </>
+  );
+}
+
+type ValueRowProps = RuleRowProps & { value: string; isOff: boolean; onPress: () => void };
+
+export function RuleRow({
+  title,
+  value,
+  isOff,
+  onPress,
+  explanation,
+  queued,
+  barred,
+}: ValueRowProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={barred !== null}
+      onPress={onPress}
+      className="gap-0.5 py-3 pr-3 pl-4 active:bg-fill"
+    >
+      <View className="flex-row items-center gap-1">
+        <Text className="flex-1">{title}</Text>
+        <Text
+          variant={isOff ? 'body' : 'strong'}
+          tone={isOff || barred ? 'muted' : 'default'}
+          className="max-w-[55%] pl-2 text-right tabular-nums"
+        >
+          {value}
+        </Text>
+        {barred ? <View className="w-0" /> : <Icon icon={ChevronRight} tone="muted" size={18} />}
+      </View>
+      <View className="pr-5">
+        <Notes explanation={explanation} queued={queued} barred={barred} />
+      </View>
+    </Pressable>
+  );
+}
+
+type SwitchRowProps = RuleRowProps & { value: boolean; onChange: (value: boolean) => void };
+
+export function SwitchRow({
+  title,
+  value,
+  onChange,
+  explanation,
+  queued,
+  barred,
+}: SwitchRowProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-3">
+      <View className="flex-1 gap-0.5">
+        <Text>{title}</Text>
+        <Notes explanation={explanation} queued={queued} barred={barred} />
+      </View>
+      <Switch label={title} value={value} disabled={barred !== null} onChange={onChange} />
+    </View>
+  );
+}

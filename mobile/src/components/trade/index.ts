@@ -1,0 +1,1 @@
+export { OpenPositions } from './open-positions';

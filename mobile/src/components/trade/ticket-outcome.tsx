@@ -1,0 +1,151 @@
+import { t } from '@lingui/core/macro';
+import { plansFor } from '@risk-guardian/core/coach';
+import { isBlock, type Order, type Verdict } from '@risk-guardian/core/orders';
+import { listIfThenPlans } from '@risk-guardian/core/wire';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Compass from 'lucide-react-native/icons/compass';
+import ShieldX from 'lucide-react-native/icons/shield-x';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useRead } from '@/api';
+import { forgetUnsettledOrder } from '@/api/orders';
+import { Badge, Banner, Button, confirm, CountdownRing, IconDisc, Text } from '@/components/ui';
+import { formatDateTime } from '@/lib/format';
+import { sizeOnOffer } from '@/lib/trade/draft';
+import { orderLabel, reasonLabel } from '@/lib/trade/labels';
+
+import { OrderFigures } from './ticket-form';
+import { clearLevels, closeTicket, editDraft, submitOrder } from './ticket-state';
+import { OfferButton } from './verdict-notice';
+
+interface OutcomeProps {
+  picture: ReactNode;
+  title: string;
+  order: Order;
+  message: string;
+  badge?: ReactNode;
+}
+
+function Outcome({ picture, title, order, message, badge }: OutcomeProps): ReactElement {
+  return (
+    <View role="alert" className="items-center gap-2 px-2 pt-6 pb-2">
+      {picture}
+      <Text variant="heading" role="heading" className="pt-2 text-center">
+        {title}
+      </Text>
+      <Text variant="small" tone="muted" className="text-center tabular-nums">
+        {orderLabel(order)}
+      </Text>
+      {badge}
+      <Text className="pt-1 text-center">{message}</Text>
+    </View>
+  );
+}
+
+export function Refusal({
+  order,
+  verdict,
+  currency,
+}: {
+  order: Order;
+  verdict: Verdict;
+  currency: string;
+}): ReactElement {
+  const plans = useRead(listIfThenPlans, {}).data?.plans ?? [];
+  const { until, lockout, message, risk } = verdict;
+  const end = until === undefined ? undefined : formatDateTime(until);
+  return (
+    <>
+      <Outcome
+        picture={
+          until === undefined ? (
+            <IconDisc icon={ShieldX} tone="danger" size={72} />
+          ) : (
+            <CountdownRing until={until} since={lockout?.since} size={96} />
+          )
+        }
+        title={verdict.result === 'refused' ? t`Order refused` : t`Order not placed`}
+        order={order}
+        badge={<Badge tone="danger" label={reasonLabel(verdict)} />}
+        message={message}
+      />
+      {end !== undefined && (
+        <Text variant="small" tone="muted" className="text-center">{t`Until ${end}`}</Text>
+      )}
+      {risk && until === undefined && (
+        <View className="rounded-card bg-fill p-3">
+          <OrderFigures verdict={verdict} currency={currency} />
+        </View>
+      )}
+      {plansFor(plans, verdict).map((plan) => (
+        <Banner key={plan.id} icon={Compass} title={t`Your plan for this`} message={plan.action} />
+      ))}
+      {isBlock(verdict.reason) && (
+        <Text variant="caption" className="text-center">
+          {t`Nothing reached the broker. This is in your activity log.`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function RefusalFooter({ verdict }: { verdict: Verdict }): ReactElement {
+  const offered = sizeOnOffer(verdict);
+  return (
+    <>
+      {offered && <OfferButton volume={offered} />}
+      {verdict.until === undefined ? (
+        <Button
+          label={t`Change the order`}
+          variant={offered ? 'secondary' : 'primary'}
+          onPress={() => editDraft({})}
+        />
+      ) : (
+        <Button label={t`Done`} onPress={closeTicket} />
+      )}
+    </>
+  );
+}
+
+export function Unsettled({ order }: { order: Order }): ReactElement {
+  return (
+    <Outcome
+      picture={<IconDisc icon={CircleQuestionMark} tone="warning" size={72} />}
+      title={t`No answer yet`}
+      order={order}
+      message={t`This order may or may not have been placed. Asking again cannot double it: you get its outcome or, if it never arrived, it is judged and sent now.`}
+    />
+  );
+}
+
+interface UnsettledFooterProps {
+  accountId: string;
+  order: Order;
+  isSending: boolean;
+}
+
+export function UnsettledFooter({ accountId, order, isSending }: UnsettledFooterProps): ReactElement {
+  const stopAsking = async (): Promise<void> => {
+    const isSure = await confirm({
+      title: t`Stop asking?`,
+      message: t`This does not cancel the order. Look at your positions before you send another, or you may end up with two.`,
+      confirmLabel: t`Stop asking`,
+    });
+    if (!isSure) return;
+    closeTicket();
+    clearLevels();
+    forgetUnsettledOrder(accountId);
+  };
+  return (
+    <>
+      <Button label={t`Ask again`} loading={isSending} onPress={() => void submitOrder(accountId, order)} />
+      <Button
+        label={t`Leave it`}
+        variant="secondary"
+        disabled={isSending}
+        onPress={() => void stopAsking()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { t } from '@lingui/core/macro';
+import { activeLockouts, LOCKOUT_REASONS } from '@risk-guardian/core/limits';
+import type { AccountView } from '@risk-guardian/core/wire';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+
+import { useOrderInDoubt } from '@/api/orders';
+import { MonitorBanner } from '@/components/accounts';
+import { Banner, Button } from '@/components/ui';
+import { useServerNow } from '@/lib/server-clock';
+import { orderLabel } from '@/lib/trade/labels';
+
+import { openTicket } from './ticket-state';
+import { EndsIn } from './verdict-notice';
+
+/** What stands between the trader and a new order, said before they type one. */
+export function TradeNotices({ account }: { account: AccountView }): ReactElement {
+  const now = Math.max(useServerNow(), account.serverTime);
+  const unsettled = useOrderInDoubt(account.id);
+  const [longest] = activeLockouts(account.lockouts, now).sort((one, other) => other.until - one.until);
+  return (
+    <>
+      <MonitorBanner />
+      {unsettled && (
+        <Banner tone="warning" title={t`An order has had no answer`} message={orderLabel(unsettled)}>
+          <Button small variant="secondary" label={t`Find out what happened`} onPress={() => openTicket()} />
+        </Banner>
+      )}
+      {!account.isLive && (
+        <Banner
+          tone="warning"
+          title={t`The link to your broker is down`}
+          message={t`New orders are refused until it is back. Closes are still tried.`}
+        />
+      )}
+      {longest && account.rules.armed && (
+        <Banner tone="warning" icon={Timer} title={LOCKOUT_REASONS[longest.cause]}>
+          <EndsIn until={longest.until} />
+        </Banner>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { t } from '@lingui/core/macro';
+import type { PendingOrder, Position } from '@risk-guardian/core/market';
+import { autoProtectPrice, entryPrice, type OrderContext } from '@risk-guardian/core/orders';
+import type { Decimal } from '@risk-guardian/core/values';
+
+import type { DraftReading } from '../trade/draft';
+import { sideLabel } from '../trade/labels';
+import { formatLots } from '../trade/levels';
+
+export interface PriceLine {
+  id: string;
+  kind: 'entry' | 'sl' | 'tp' | 'autoProtect';
+  label: string;
+  price: Decimal;
+  /** Dashed: not at the broker yet, or not a position yet. */
+  isPlanned: boolean;
+}
+
+type Held = { positions: readonly Position[]; orders: readonly PendingOrder[] };
+
+function linesOf(
+  id: string,
+  label: string,
+  prices: { entry: Decimal | null; sl: Decimal | null; tp: Decimal | null },
+  isPlanned: boolean,
+): PriceLine[] {
+  const labels = { entry: label, sl: t`SL`, tp: t`TP` };
+  return (['entry', 'sl', 'tp'] as const).flatMap((kind) => {
+    const price = prices[kind];
+    return price ? [{ id: `${id}:${kind}`, kind, label: labels[kind], price, isPlanned }] : [];
+  });
+}
+
+/** What is drawn across one symbol's chart: what is held, what is being typed, and where auto-protect would fire. */
+export function priceLines(
+  { positions, orders }: Held,
+  draft: DraftReading | null,
+  context: OrderContext,
+): PriceLine[] {
+  const isHere = ({ symbol }: { symbol: string }): boolean => symbol === context.symbol.name;
+  const lines = [
+    ...positions
+      .filter(isHere)
+      .flatMap(({ id, side, volume, openPrice, sl, tp }) =>
+        linesOf(id, `${sideLabel(side)} ${formatLots(volume)}`, { entry: openPrice, sl, tp }, false),
+      ),
+    ...orders
+      .filter(isHere)
+      .flatMap(({ id, side, type, volume, price, sl, tp }) =>
+        linesOf(
+          `order:${id}`,
+          `${sideLabel(side, type)} ${formatLots(volume)}`,
+          { entry: price, sl, tp },
+          true,
+        ),
+      ),
+  ];
+  if (draft) {
+    const { order, price, sl, tp } = draft;
+    const entry = order && context.quote ? entryPrice(order, context.quote) : price.value;
+    lines.push(...linesOf('draft', t`Entry`, { entry, sl: sl.value, tp: tp.value }, true));
+  }
+  const firesAt = autoProtectPrice(positions, draft?.order ?? null, context);
+  if (firesAt) {
+    lines.push({
+      id: 'autoProtect',
+      kind: 'autoProtect',
+      label: t`Auto-protect`,
+      price: firesAt,
+      isPlanned: true,
+    });
+  }
+  return lines;
+}
