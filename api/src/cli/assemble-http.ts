@@ -10,6 +10,10 @@ import { registerMetricsRoute, registerStatusRoutes } from '../ops/routes';
 import { registerPresetRoutes } from '../presets/routes';
 import { registerSocket } from '../realtime/socket-server';
 import { systemClock } from '../time/clock';
+import { registerActivityRoutes } from '../trading/activity-routes';
+import { registerMarketRoutes } from '../trading/market-routes';
+import { registerOrderRoutes } from '../trading/order-routes';
+import { registerRuleRoutes } from '../trading/rule-routes';
 import { registerUserRoutes } from '../users/routes';
 import type { Services } from './assemble-services';
 import { VERSION } from './installation';
@@ -61,6 +65,10 @@ export async function assembleHttp(
   registerBillingRoutes(app, billing);
   registerPresetRoutes(app);
   registerAccountRoutes(app, accounts);
+  registerRuleRoutes(app, guards);
+  registerOrderRoutes(app, guards);
+  registerMarketRoutes(app, guards);
+  registerActivityRoutes(app, guards, db);
   registerSocket(app, { realClock: systemClock, log, guards, accounts, sessions, outbox, corsOrigins });
   return app;
 }

@@ -1,0 +1,199 @@
+import type { Candle, SymbolSpec, Timeframe } from '@risk-guardian/core/market';
+import type { Order, OrderContext, Verdict } from '@risk-guardian/core/orders';
+import { type RuleSet, isLocked } from '@risk-guardian/core/rules';
+import type { Decimal, Instant } from '@risk-guardian/core/values';
+import {
+  type BaselineCorrection,
+  type Figures,
+  type GuardEvent,
+  type GuardView,
+  RequestError,
+  type RuleEdit,
+} from '@risk-guardian/core/wire';
+import { Account } from './account/account';
+import { type CoachState, coachState } from './conduct/cool-off';
+import { type StopsChange, editOrder, moveStops } from './orders/changes';
+import { isVerdict, orderContext, quoteSymbol } from './orders/context';
+import type { Desk } from './orders/desk';
+import { isExitOrder, placeOrder, previewOrder } from './orders/entries';
+import { cancelOrder, closeAll, closePosition } from './orders/exits';
+import type { GuardServices, GuardedAccount } from './ports';
+import type { GuardState } from './records/state';
+import { correctBaseline } from './rules/corrections';
+import { type EditOptions, editRules, lockRules } from './rules/rule-editor';
+import { figuresOf, viewOf } from './view';
+import { Watch, type WatchEvents } from './watch';
+
+export interface GuardEvents extends WatchEvents {
+  /** After it is stored. An auto-close comes again, under the same id, as its receipt fills. */
+  logged: [event: GuardEvent];
+  judged: [verdict: Verdict];
+}
+
+type Announce = (guard: AccountGuard, name: keyof GuardEvents, ...details: unknown[]) => void;
+
+/** One account's guard, as the rest of the server sees it. Only it sends trades to the bridge. */
+export class AccountGuard {
+  readonly #live: Account;
+  readonly #watch: Watch;
+  readonly #desk: Desk;
+  #lastEdit: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    services: GuardServices,
+    readonly account: GuardedAccount,
+    { rules, state }: { rules: RuleSet; state: GuardState },
+    private readonly announce: Announce,
+  ) {
+    // No reply will come to what an earlier process sent.
+    for (const intent of state.intents) if (intent.reply === 'awaited') intent.reply = 'unknown';
+    this.#live = new Account(services, account, rules, state, (event) => announce(this, 'logged', event));
+    this.#watch = new Watch(this.#live, (name, ...details) => announce(this, name, ...details));
+    this.#desk = { account: this.#live, review: this.#watch.review, working: new Map() };
+  }
+
+  get rules(): RuleSet {
+    return this.#live.rules;
+  }
+
+  get isLocked(): boolean {
+    return isLocked(this.rules, this.#live.now());
+  }
+
+  get isLive(): boolean {
+    return this.#live.isLive;
+  }
+
+  get isUnprotected(): boolean {
+    return this.#live.state.isUnprotected;
+  }
+
+  attach(terminalId: string): void {
+    this.#watch.attach(terminalId);
+  }
+
+  detach(): void {
+    this.#watch.detach();
+  }
+
+  review(): void {
+    this.#watch.review();
+  }
+
+  /** For a removed account, what is not yet written is dropped. */
+  async stop(keepsRecords: boolean): Promise<void> {
+    this.#watch.stop();
+    if (keepsRecords) await this.flush();
+    this.#live.recorder.stop();
+  }
+
+  /** Resolves once all that has been shown is durable, or its write has failed. */
+  async flush(): Promise<void> {
+    await this.#live.recorder.flush();
+  }
+
+  view(): GuardView {
+    return viewOf(this.#live);
+  }
+
+  figures(): Figures {
+    return figuresOf(this.#live);
+  }
+
+  coachState(): CoachState {
+    return coachState(this.#live);
+  }
+
+  symbols(): SymbolSpec[] {
+    return [...this.#live.prices.symbols.values()];
+  }
+
+  async orderContext(symbol: string): Promise<OrderContext> {
+    await quoteSymbol(this.#live, symbol);
+    const context = orderContext(this.#live, symbol);
+    if (isVerdict(context))
+      throw new RequestError(context.reason === 'invalid' ? 'notFound' : 'unavailable', context.message);
+    return context;
+  }
+
+  async candles(
+    symbol: string,
+    timeframe: Timeframe,
+    before: Instant | undefined,
+    limit: number,
+  ): Promise<Candle[]> {
+    const { link, prices, holdings } = this.#live;
+    if (holdings && !prices.symbols.has(symbol))
+      throw new RequestError('notFound', `Your broker has no symbol named ${symbol}.`);
+    const candles =
+      holdings &&
+      (await link?.candles(symbol, timeframe, before ?? this.#live.now() + 1, limit).catch(() => null));
+    if (!candles) throw new RequestError('unavailable', 'Candles cannot be read from your broker just now.');
+    return candles;
+  }
+
+  isExit(order: Order): boolean {
+    return isExitOrder(this.#live, order);
+  }
+
+  previewOrder(order: Order): Promise<Verdict> {
+    return previewOrder(this.#desk, order);
+  }
+
+  async placeOrder(id: string, order: Order): Promise<Verdict> {
+    const verdict = await placeOrder(this.#desk, id, order);
+    this.announce(this, 'judged', verdict);
+    return verdict;
+  }
+
+  editOrder(orderId: string, change: StopsChange & { price?: Decimal }): Promise<Verdict> {
+    return editOrder(this.#desk, orderId, change);
+  }
+
+  cancelOrder(orderId: string, id?: string): Promise<Verdict> {
+    return cancelOrder(this.#desk, orderId, id);
+  }
+
+  moveStops(positionId: string, change: StopsChange): Promise<Verdict> {
+    return moveStops(this.#desk, positionId, change);
+  }
+
+  closePosition(positionId: string, volume: Decimal | null, id?: string): Promise<Verdict> {
+    return closePosition(this.#desk, positionId, volume, id);
+  }
+
+  closeAll(id?: string): Promise<Verdict> {
+    return closeAll(this.#desk, id);
+  }
+
+  editRules(edit: RuleEdit, options: EditOptions = {}): Promise<RuleSet> {
+    return this.#inTurn(() => editRules(this.#live, edit, options));
+  }
+
+  lockRules(): Promise<RuleSet> {
+    return this.#inTurn(() => lockRules(this.#live));
+  }
+
+  async correctBaseline(correction: BaselineCorrection): Promise<void> {
+    await this.#inTurn(async () => correctBaseline(this.#live, correction));
+    if (!(await this.#live.recorder.flush())) {
+      throw new RequestError(
+        'unavailable',
+        'The correction is in force, but could not be saved yet. Check it again in a minute.',
+      );
+    }
+  }
+
+  /** Each edit is judged against the rules that the one before it left. */
+  #inTurn(edit: () => Promise<void>): Promise<RuleSet> {
+    const done = this.#lastEdit.then(edit).then(() => {
+      this.review();
+      return this.view().rules;
+    });
+    this.#lastEdit = done.then(
+      () => null,
+      () => null,
+    );
+    return done;
+  }
+}

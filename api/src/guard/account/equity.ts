@@ -1,0 +1,22 @@
+import { type Big, ZERO, big } from '@risk-guardian/core/values';
+import type { Holdings } from './account';
+import type { Prices } from './prices';
+
+/** Brokers round, and convert currencies at rates a little different from ours. */
+const TOLERATED_SHARE = '0.01';
+const TOLERATED_AMOUNT = 1;
+
+/** Equity as prices and known deals explain it, and how far the broker's may differ from that for no reason. */
+export function ownEquity(
+  prices: Prices,
+  { balance, credit, unexplained, positions }: Holdings,
+): { equity: Big; tolerance: Big } {
+  let equity = big(balance).plus(credit).minus(unexplained);
+  let floating = ZERO;
+  for (const position of positions) {
+    const { profit } = prices.mark(position);
+    equity = equity.plus(profit);
+    floating = floating.plus(profit.abs());
+  }
+  return { equity, tolerance: floating.times(TOLERATED_SHARE).plus(TOLERATED_AMOUNT) };
+}

@@ -1,0 +1,58 @@
+import { tradingSpanFrom } from '@risk-guardian/core/market';
+import type { Instant } from '@risk-guardian/core/values';
+import type { Account } from './account';
+import { STALE_AFTER_MS } from './prices';
+
+interface Health {
+  /** Held symbols whose feed is lost while their market is open. */
+  silentSymbols: string[];
+  recheckAt: Instant;
+}
+
+function feedHealth({ holdings, prices, linkChangedAt }: Account, now: Instant): Health {
+  const health: Health = { silentSymbols: [], recheckAt: Infinity };
+  for (const { symbol, openAt } of holdings?.positions ?? []) {
+    const spec = prices.symbols.get(symbol);
+    const span = spec && tradingSpanFrom(now, spec);
+    if (!span) continue;
+    const lostAt =
+      Math.max(linkChangedAt, openAt, span.from, prices.latest(symbol)?.at ?? 0) + STALE_AFTER_MS;
+    if (now >= lostAt && !health.silentSymbols.includes(symbol)) health.silentSymbols.push(symbol);
+    health.recheckAt = Math.min(health.recheckAt, now >= lostAt ? span.until : lostAt);
+  }
+  return health;
+}
+
+function setUnprotected(account: Account, cause: string | null): void {
+  if (account.state.isUnprotected === (cause !== null)) return;
+  account.state.isUnprotected = cause !== null;
+  if (cause === null)
+    account.alert(
+      'protectionRestored',
+      'Protection is back',
+      'The guard can see your account again and has checked your limits.',
+    );
+  else
+    account.alert(
+      'unprotected',
+      'Your account is unprotected',
+      `${cause} Until that ends, watch your positions in MetaTrader.`,
+    );
+}
+
+/** Tells the trader when the guard has been blind for 30 seconds, and when it sees again. */
+export function checkLinkHealth(account: Account, now: Instant): Health {
+  const healthy = { silentSymbols: [], recheckAt: Infinity };
+  // An account that has never been read has had no protection to lose.
+  if (!account.link || !account.state.day) return healthy;
+  if (!account.isLive) {
+    const lostAt = account.linkChangedAt + STALE_AFTER_MS;
+    if (now < lostAt) return { ...healthy, recheckAt: lostAt };
+    setUnprotected(account, 'The link to your broker has been down for 30 seconds.');
+    return healthy;
+  }
+  const health = feedHealth(account, now);
+  const silent = health.silentSymbols.join(', ');
+  setUnprotected(account, silent ? `No prices have come for ${silent} for 30 seconds.` : null);
+  return health;
+}

@@ -1,0 +1,29 @@
+import { LOCKOUT_REASONS, type Lockout, activeLockouts } from '@risk-guardian/core/limits';
+import { MINUTE_MS } from '@risk-guardian/core/values';
+import type { Account } from '../account/account';
+
+/** Adds a lockout, or lengthens the one of its cause that it overlaps. Returns whether that is news to the trader. */
+export function imposeLockout(account: Account, lockout: Lockout): boolean {
+  const { state } = account;
+  const running = state.lockouts.find(
+    ({ cause, since, until }) => cause === lockout.cause && since <= lockout.until && lockout.since < until,
+  );
+  if (running && running.until >= lockout.until) return false;
+  const since = Math.min(lockout.since, running?.since ?? Infinity);
+  state.lockouts = [...state.lockouts.filter((other) => other !== running), { ...lockout, since }];
+  account.recorder.saveState();
+  return lockout.until > account.now() && lockout.until - (running?.until ?? -Infinity) >= MINUTE_MS;
+}
+
+/** Imposes, logs and announces a lockout. */
+export function startLockout(account: Account, lockout: Lockout, detail: string): void {
+  if (!imposeLockout(account, lockout)) return;
+  const message = `${LOCKOUT_REASONS[lockout.cause]} ${detail}`;
+  account.log('lockout', lockout.cause, message, { until: lockout.until });
+  // An auto-close has an alert of its own.
+  if (!account.state.episode) account.alert('lockout', 'Trading is paused', message);
+}
+
+export function hasLockout(account: Account, ...causes: Lockout['cause'][]): boolean {
+  return activeLockouts(account.state.lockouts, account.now()).some(({ cause }) => causes.includes(cause));
+}

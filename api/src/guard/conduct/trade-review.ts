@@ -1,0 +1,129 @@
+import { netOfKind } from '@risk-guardian/core/limits';
+import type { Entry, TracedTrade } from '@risk-guardian/core/market';
+import { timingRefusal } from '@risk-guardian/core/orders';
+import { type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
+import type { Account } from '../account/account';
+import { couldBeOurs, slotsHeld } from '../orders/intents';
+import { coachEntry } from './cool-off';
+import { hasLockout, startLockout } from './lockouts';
+import { timingContext } from './timing';
+
+/** MT4 stamps deals to the second, and no two clocks agree. */
+const CLOCK_SLACK_MS = 2 * SECOND_MS;
+
+/** An entry or, without one, the trade's closing. */
+interface Happening {
+  key: string;
+  at: Instant;
+  dealId: string | undefined;
+  trade: TracedTrade;
+  entry: Entry | null;
+}
+
+const entryKey = ({ orderId }: Entry): string => `in:${orderId}`;
+
+function happenings(trades: readonly TracedTrade[]): Happening[] {
+  return trades.flatMap((trade): Happening[] => [
+    ...trade.entries.map((entry) => ({
+      key: entryKey(entry),
+      at: entry.at,
+      dealId: entry.dealId,
+      trade,
+      entry,
+    })),
+    ...(trade.closeAt === null
+      ? []
+      : [{ key: `out:${trade.id}`, at: trade.closeAt, dealId: trade.dealIds.at(-1), trade, entry: null }]),
+  ]);
+}
+
+/** What happened before the account was connected is not ours to judge. */
+export function excuseHistory({ ledger, state }: Account): void {
+  state.judged = Object.fromEntries(happenings(ledger.trades).map(({ key }) => [key, true]));
+}
+
+function judgedEntries({ ledger, state }: Account, from: Instant): Entry[] {
+  return ledger.entriesSince(from).filter((entry) => state.judged[entryKey(entry)]);
+}
+
+function judgeOutsideEntry(account: Account, trade: TracedTrade, entry: Entry): void {
+  const { rules, state, today, holdings } = account;
+  if (!rules.armed || entry.at < today.startsAt || entry.at < state.rulesChangedAt - CLOCK_SLACK_MS) return;
+  const at = Math.min(entry.at, account.now());
+  const earlier = judgedEntries(account, 0);
+  coachEntry(account, { symbol: trade.symbol, volume: entry.volume, at }, earlier);
+
+  const slotsUsed =
+    earlier.filter((other) => other.at >= today.startsAt && other.at <= entry.at).length + slotsHeld(account);
+  const refusal = timingRefusal(timingContext(account, trade.symbol, at, slotsUsed));
+  if (!refusal) return;
+  const closes = rules.closeOutsideTrades && holdings?.mode === 'trade' && trade.closeAt === null;
+  if (closes && !state.closingTradeIds.includes(trade.id)) state.closingTradeIds.push(trade.id);
+  const what = `A ${trade.side} of ${entry.volume} ${trade.symbol} was opened outside the app.`;
+  const message = `${what} ${refusal.message}${closes ? ' The guard is closing it.' : ''}`;
+  account.log('ruleBreak', refusal.reason, message);
+  account.alert('ruleBreak', 'A trade broke your rules', message);
+}
+
+function judgeClosing(account: Account, { net, symbol }: TracedTrade, at: Instant): void {
+  const { cooldownMinutes } = account.rules;
+  if (!cooldownMinutes || Number(net) >= 0) return;
+  const lockout = {
+    cause: 'cooldown',
+    since: Math.min(at, account.now()),
+    until: at + cooldownMinutes * MINUTE_MS,
+  } as const;
+  startLockout(
+    account,
+    lockout,
+    `${symbol} closed at ${account.money(net)}; the cooldown is ${cooldownMinutes} minutes.`,
+  );
+}
+
+function lockOutForTheDay(account: Account, now: Instant): void {
+  const { rules, ledger, today } = account;
+  const untilReset = { since: now, until: today.resetsAt };
+  if (rules.maxTradesPerDay !== null && !hasLockout(account, 'maxTrades')) {
+    const trades = judgedEntries(account, today.startsAt).length;
+    if (trades >= rules.maxTradesPerDay)
+      startLockout(
+        account,
+        { cause: 'maxTrades', ...untilReset },
+        `That is ${trades} of ${rules.maxTradesPerDay}.`,
+      );
+  }
+  if (rules.profitTargetDaily !== null && !hasLockout(account, 'green')) {
+    const closed = netOfKind('trade', ledger.dealsSince(today.startsAt));
+    if (closed.gte(rules.profitTargetDaily))
+      startLockout(account, { cause: 'green', ...untilReset }, `Closed today: ${account.money(closed)}.`);
+  }
+}
+
+/** Judges each entry and closing once, in the order they happened, and starts the lockouts that they call for. */
+export function reviewTrades(account: Account, now: Instant): void {
+  const { ledger, state } = account;
+  const all = happenings(ledger.trades);
+  const unjudged = all.filter(({ key }) => !state.judged[key]);
+  if (unjudged.length > 1) {
+    const arrival = new Map(ledger.dealsSince(0).map(({ id }, index) => [id as string | undefined, index]));
+    // A reversal's entry comes before the closing that it brings about.
+    const rank = ({ dealId, entry }: Happening): number => 2 * (arrival.get(dealId) ?? 0) + (entry ? 0 : 1);
+    unjudged.sort((first, second) => first.at - second.at || rank(first) - rank(second));
+  }
+  for (const { key, at, trade, entry } of unjudged) {
+    if (state.judged[key]) continue;
+    if (!entry) judgeClosing(account, trade, at);
+    else if (!state.ownOrderIds.includes(entry.orderId)) {
+      if (couldBeOurs(account, { ...entry, symbol: trade.symbol, side: trade.side })) continue;
+      judgeOutsideEntry(account, trade, entry);
+    }
+    state.judged[key] = true;
+  }
+  if (unjudged.length > 0) {
+    state.judged = Object.fromEntries(
+      all.filter(({ key }) => state.judged[key]).map(({ key }) => [key, true]),
+    );
+    account.recorder.saveState();
+  }
+  lockOutForTheDay(account, now);
+}

@@ -1,0 +1,114 @@
+import type { PendingOrder, Position } from '@risk-guardian/core/market';
+import {
+  type Stops,
+  type Verdict,
+  guardUnavailable,
+  judgeOrder,
+  judgeStops,
+  widensStop,
+} from '@risk-guardian/core/orders';
+import { type Decimal, big } from '@risk-guardian/core/values';
+import { RequestError } from '@risk-guardian/core/wire';
+import type { TradeCommand } from '../../bridge/bridge';
+import type { Account } from '../account/account';
+import { isVerdict, orderContext, quoteSymbol } from './context';
+import { type Desk, verdictOf } from './desk';
+import { describeOrder, logIfBlocked } from './entries';
+import { linkForExit, placed } from './exits';
+
+/** Undefined leaves a level as it is; null removes it. */
+export type StopsChange = Partial<Stops>;
+
+function find<Holding extends Position | PendingOrder>(
+  holdings: readonly Holding[],
+  id: string,
+  what: string,
+): Holding {
+  const holding = holdings.find((held) => held.id === id);
+  if (!holding) throw new RequestError('notFound', `That ${what} is no longer at the broker.`);
+  return holding;
+}
+
+function changed({ sl, tp }: Stops, change: StopsChange): Stops {
+  return { sl: change.sl === undefined ? sl : change.sl, tp: change.tp === undefined ? tp : change.tp };
+}
+
+async function sendChange(
+  account: Account,
+  holding: Position | PendingOrder,
+  levels: Stops & { price?: Decimal },
+  command: TradeCommand,
+  verdict: Verdict,
+): Promise<Verdict> {
+  const link = linkForExit(account);
+  if ('result' in link) return link;
+  const takeBack = account.amendments.add(holding.id, holding, levels, account.now());
+  const outcome = await link.send(command);
+  if (outcome.status === 'refused') takeBack();
+  return verdictOf(outcome, { ...verdict, result: 'placed', message: 'The change was made.' });
+}
+
+async function refuse(account: Account, what: string, verdict: Verdict): Promise<Verdict> {
+  logIfBlocked(account, what, verdict);
+  await account.recorder.flush();
+  return verdict;
+}
+
+const NOT_READ_YET = guardUnavailable(
+  'the account has not been read since the server started. Use MetaTrader.',
+);
+
+/** A tighter stop and any target go out even when they cannot be checked; a wider stop is judged. */
+export async function moveStops(
+  { account }: Desk,
+  positionId: string,
+  change: StopsChange,
+): Promise<Verdict> {
+  if (!account.holdings) return NOT_READ_YET;
+  const held = find(account.holdings.positions, positionId, 'position');
+  const position = account.amendments.applied(held, account.now());
+  const stops = changed(position, change);
+  const context = orderContext(account, position.symbol);
+  let verdict = placed('');
+  if (!isVerdict(context)) verdict = judgeStops(position, stops, context);
+  else if (widensStop(position.side, position.sl, stops.sl)) verdict = context;
+
+  const what =
+    stops.sl === null
+      ? `Removing the stop on ${position.symbol}`
+      : `Moving the stop on ${position.symbol} to ${stops.sl}`;
+  if (verdict.result === 'refused') return refuse(account, what, verdict);
+  return sendChange(account, held, stops, { type: 'modifyPosition', positionId, ...stops }, verdict);
+}
+
+/** A pending order is judged afresh, in place of its old self, unless its stop is only tightened. */
+export async function editOrder(
+  { account }: Desk,
+  orderId: string,
+  change: StopsChange & { price?: Decimal },
+): Promise<Verdict> {
+  await quoteSymbol(account, null);
+  if (!account.holdings) return NOT_READ_YET;
+  const held = find(account.holdings.orders, orderId, 'order');
+  const pending = account.amendments.applied(held, account.now());
+  const levels = { ...changed(pending, change), price: change.price ?? pending.price };
+  const { symbol, side, type, volume } = pending;
+  const order = { symbol, side, type, volume, ...levels };
+
+  const isSame = (first: Decimal | null, second: Decimal | null): boolean => big(first ?? 0).eq(second ?? 0);
+  const onlyTightens =
+    isSame(levels.price, pending.price) &&
+    isSame(levels.tp, pending.tp) &&
+    !widensStop(side, pending.sl, levels.sl);
+  const context = orderContext(account, symbol, orderId);
+  const verdict = isVerdict(context) ? context : judgeOrder(order, context);
+  const isRefused = verdict.result === 'refused' && (!onlyTightens || verdict.reason === 'invalid');
+  if (isRefused) return refuse(account, `Changing an order to ${describeOrder(order)}`, verdict);
+  return sendChange(
+    account,
+    held,
+    levels,
+    { type: 'modifyOrder', orderId, ...levels },
+    verdict.reason ? placed('') : verdict,
+  );
+}

@@ -1,0 +1,148 @@
+import type { PendingOrder, Position, SymbolSpec } from '@risk-guardian/core/market';
+import {
+  type OrderContext,
+  type Verdict,
+  MONITOR_ONLY,
+  guardUnavailable,
+  invalid,
+} from '@risk-guardian/core/orders';
+import { type Big, type Decimal, ZERO, big, least } from '@risk-guardian/core/values';
+import type { Account, Holdings } from '../account/account';
+import { timingContext } from '../conduct/timing';
+import { entryIntents, slotsHeld } from './intents';
+
+interface OpenRisk {
+  equityAtStops: Big;
+  hasPositionWithoutStop: boolean;
+  /** A symbol with a stop that cannot be valued, for want of any quote. */
+  unpriced: string | null;
+}
+
+function commissionPerLot({ ledger }: Account, symbol: string): Decimal {
+  return ledger.habits.bySymbol[symbol]?.commissionPerLot ?? '0';
+}
+
+/** What would be left if every position, pending order and order in flight were stopped out. */
+export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: string): OpenRisk {
+  const { prices, amendments } = account;
+  const now = account.now();
+  const risk: OpenRisk = { equityAtStops: ZERO, hasPositionWithoutStop: false, unpriced: null };
+  /** A change in flight may yet be refused, so the worse of the two stops counts. */
+  const atStop = (holding: Position | PendingOrder): Big | null => {
+    const gains = [...new Set([holding, amendments.applied(holding, now)])].flatMap((version) => {
+      risk.hasPositionWithoutStop ||= version.sl === null;
+      const gain =
+        version.sl &&
+        prices.gain(version, 'price' in version ? version.price : version.openPrice, version.sl);
+      if (version.sl && !gain) risk.unpriced = version.symbol;
+      return gain ? [gain] : [];
+    });
+    return gains.length > 0 ? gains.reduce(least) : null;
+  };
+
+  let [floatingWithStop, outcome, isAnyUnstopped] = [ZERO, ZERO, false];
+  for (const position of holdings.positions) {
+    const gain = atStop(position);
+    isAnyUnstopped ||= !gain;
+    if (!gain) continue;
+    const { profit } = prices.mark(position);
+    floatingWithStop = floatingWithStop.plus(profit);
+    outcome = outcome.plus(least(profit, gain.plus(position.costs)));
+  }
+  for (const order of holdings.orders) {
+    const gain = order.id === exceptOrderId ? null : atStop(order);
+    if (gain)
+      outcome = outcome
+        .plus(least(ZERO, gain))
+        .minus(big(order.volume).times(commissionPerLot(account, order.symbol)));
+  }
+  for (const { request, filled, costPerLot } of entryIntents(account)) {
+    risk.hasPositionWithoutStop ||= costPerLot === null;
+    outcome = outcome.minus(
+      big(request.volume)
+        .minus(filled)
+        .times(costPerLot ?? 0),
+    );
+  }
+  const base = isAnyUnstopped
+    ? big(holdings.equity).minus(floatingWithStop)
+    : big(holdings.balance).plus(holdings.credit);
+  return { ...risk, equityAtStops: base.plus(outcome) };
+}
+
+/** What a position will hold once the exits in flight are through. */
+export function volumeAfterExits({ state }: Account, { id, volume }: Position): Big {
+  return state.intents.reduce(
+    (left, intent) =>
+      intent.kind === 'exit' && intent.positionId === id ? least(left, big(intent.volumeAfter)) : left,
+    big(volume),
+  );
+}
+
+export function nettedPosition(account: Account, symbol: string): Position | null {
+  const position = account.holdings?.isNetting
+    ? account.holdings.positions.find((held) => held.symbol === symbol)
+    : undefined;
+  return position ? { ...position, volume: volumeAfterExits(account, position).toFixed() } : null;
+}
+
+function contextOf(
+  account: Account,
+  holdings: Holdings,
+  symbol: SymbolSpec,
+  risk: OpenRisk,
+  exceptOrderId?: string,
+): OrderContext {
+  const { prices, ledger, today, services } = account;
+  const now = account.now();
+  const slotsUsed = ledger.entriesSince(today.startsAt).length + slotsHeld(account, exceptOrderId);
+  return {
+    ...timingContext(account, symbol.name, now, slotsUsed),
+    ...prices.tickValue(symbol),
+    mode: holdings.mode,
+    currency: holdings.currency,
+    symbol,
+    quote: prices.live(symbol.name, now),
+    commissionPerLot: commissionPerLot(account, symbol.name),
+    equity: holdings.equity,
+    equityAtStops: risk.equityAtStops.toFixed(),
+    hasPositionWithoutStop: risk.hasPositionWithoutStop,
+    limits: account.limits,
+    isCalendarKnown: services.calendar.isKnownAt(now),
+    netted: nettedPosition(account, symbol.name),
+  };
+}
+
+/** What an order in `symbol` is judged against, or the refusal that any order would get. */
+export function orderContext(
+  account: Account,
+  symbol: string,
+  exceptOrderId?: string,
+): OrderContext | Verdict {
+  const { holdings } = account;
+  const unavailable = (cause: string): Verdict =>
+    holdings?.mode === 'monitor' ? MONITOR_ONLY : guardUnavailable(cause);
+  if (!holdings || !account.isLive || !account.baseline)
+    return unavailable('the link to your broker is down. Nothing was sent.');
+  if (!holdings.unexplained.isZero() || Number(holdings.equity) === 0)
+    return unavailable('the account is being read again. Try once more.');
+  const spec = account.prices.symbols.get(symbol);
+  if (!spec)
+    return holdings.mode === 'monitor' ? MONITOR_ONLY : invalid(`Your broker has no symbol named ${symbol}.`);
+  const risk = openRisk(account, holdings, exceptOrderId);
+  if (risk.unpriced)
+    return unavailable(`there is no price for ${risk.unpriced}, so your open risk cannot be counted.`);
+  return contextOf(account, holdings, spec, risk, exceptOrderId);
+}
+
+export function isVerdict(answer: OrderContext | Verdict): answer is Verdict {
+  return 'result' in answer;
+}
+
+/** Has the link quote the symbol, and returns something to wait for if its first quote is still to come. */
+export function quoteSymbol(account: Account, symbol: string | null): Promise<void> | null {
+  const { link, holdings, subscriptions, prices } = account;
+  if (!link || !holdings || !account.isLive) return null;
+  if (symbol !== null && prices.symbols.has(symbol)) subscriptions.view(symbol);
+  return subscriptions.update(link, holdings.positions, holdings.orders);
+}

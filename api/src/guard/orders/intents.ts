@@ -1,0 +1,145 @@
+import type { Side } from '@risk-guardian/core/market';
+import { type Verdict, plainVerdict } from '@risk-guardian/core/orders';
+import { type Decimal, type Instant, SECOND_MS, big } from '@risk-guardian/core/values';
+import type { Account, Holdings } from '../account/account';
+import type { Feed } from '../account/feed';
+import type { EntryIntent, Intent } from '../records/state';
+
+const FIRST_READ_AFTER_MS = SECOND_MS;
+/** Past the bridge's own deadline: what a read asked for this late does not show, did not happen. */
+const GIVE_UP_AFTER_MS = 8 * SECOND_MS;
+/** How much earlier than ours a broker's clock may stamp an order. */
+const CLOCK_SLACK_MS = 5 * SECOND_MS;
+/** Own orders are remembered until they are judged; this many more cover deals that come late. */
+const SPARE_OWN_ORDERS = 20;
+
+export const UNCONFIRMED = plainVerdict(
+  'error',
+  'unconfirmed',
+  'The broker has not confirmed this yet. It will not be sent again; the guard is checking whether it went through.',
+);
+const NEVER_ARRIVED = plainVerdict(
+  'error',
+  'brokerRejected',
+  'This did not reach the broker, and nothing was traded.',
+);
+
+/** A fill or a pending order at the broker. */
+interface Arrival {
+  orderId: string;
+  clientId: string | null;
+  symbol: string;
+  side: Side;
+  volume: Decimal;
+  at: Instant;
+}
+
+export function entryIntents({ state }: Account): EntryIntent[] {
+  return state.intents.filter((intent) => intent.kind === 'entry');
+}
+
+/** Pending orders and orders in flight each hold one of the day's trades, until they are filled and count as one. */
+export function slotsHeld(account: Account, exceptOrderId?: string): number {
+  const { holdings, state } = account;
+  const working =
+    holdings?.orders.filter(({ id }) => id !== exceptOrderId && !state.judged[`in:${id}`]) ?? [];
+  return working.length + entryIntents(account).filter(({ filled }) => filled === '0').length;
+}
+
+function resembles({ request, sentAt, orderId }: EntryIntent, arrival: Arrival): boolean {
+  return (
+    orderId === null &&
+    arrival.clientId === null &&
+    arrival.symbol === request.symbol &&
+    arrival.side === request.side &&
+    arrival.at >= sentAt - CLOCK_SLACK_MS &&
+    big(arrival.volume).lte(request.volume)
+  );
+}
+
+/** Brokers overwrite our id, so nothing counts as made elsewhere while an order in flight could explain it. */
+export function couldBeOurs(account: Account, arrival: Arrival): boolean {
+  return entryIntents(account).some((intent) => resembles(intent, arrival));
+}
+
+export function recordVerdict(
+  account: Account,
+  { id, sentAt, request }: Pick<Intent, 'id' | 'sentAt' | 'request'>,
+  verdict: Verdict,
+): void {
+  if (id !== null) account.recorder.saveOrder({ id, at: sentAt, request, verdict });
+}
+
+export function openIntent(account: Account, intent: Intent): void {
+  account.state.intents.push(intent);
+  account.recorder.saveState();
+  recordVerdict(account, intent, UNCONFIRMED);
+}
+
+export function closeIntent(account: Account, intent: Intent, verdict: Verdict): void {
+  account.state.intents = account.state.intents.filter((other) => other !== intent);
+  account.recorder.saveState();
+  recordVerdict(account, intent, verdict);
+}
+
+export function claimOrder({ state, holdings }: Account, intent: EntryIntent, orderId: string): void {
+  intent.orderId = orderId;
+  if (state.ownOrderIds.includes(orderId)) return;
+  const firstSpare = state.ownOrderIds.length - SPARE_OWN_ORDERS;
+  const isNeeded = (id: string, index: number): boolean =>
+    index >= firstSpare || Boolean(holdings?.orders.some((order) => order.id === id));
+  state.ownOrderIds = [...state.ownOrderIds.filter(isNeeded), orderId];
+}
+
+/** Whether the stream shows all of the order. It notes a partial fill on the way. */
+function showsEntry(account: Account, holdings: Holdings, intent: EntryIntent): boolean {
+  const { state, ledger } = account;
+  const fills = ledger.trades.flatMap(({ symbol, side, entries }) =>
+    symbol === intent.request.symbol ? entries.map((entry) => ({ ...entry, symbol, side })) : [],
+  );
+  const working = holdings.orders.map((order) => ({ ...order, orderId: order.id, at: order.placedAt }));
+  const arrivals: Arrival[] = [...fills, ...working];
+  const isUnclaimed = ({ orderId }: Arrival): boolean =>
+    !state.ownOrderIds.includes(orderId) && !state.judged[`in:${orderId}`];
+  const candidates = intent.request.type === 'market' ? fills : arrivals;
+  const ours =
+    arrivals.find(({ orderId, clientId }) => orderId === intent.orderId || clientId === intent.clientId) ??
+    (intent.reply === 'awaited'
+      ? undefined
+      : candidates.find((arrival) => isUnclaimed(arrival) && resembles(intent, arrival)));
+  if (!ours) return false;
+  claimOrder(account, intent, ours.orderId);
+  if (working.some(({ orderId }) => orderId === ours.orderId)) return true;
+  intent.filled = ours.volume;
+  return big(ours.volume).gte(intent.request.volume);
+}
+
+function shows(account: Account, holdings: Holdings, intent: Intent): boolean {
+  if (intent.kind === 'entry') return showsEntry(account, holdings, intent);
+  const position = holdings.positions.find(
+    ({ id, side }) => id === intent.positionId && side === intent.side,
+  );
+  return !position || big(position.volume).lte(intent.volumeAfter);
+}
+
+/** Settles what was sent by what the broker shows, and returns when to look again. */
+export function settleIntents(account: Account, holdings: Holdings, feed: Feed, now: Instant): Instant {
+  let recheckAt = Infinity;
+  for (const intent of account.state.intents) {
+    const isShown = shows(account, holdings, intent);
+    if (!isShown && intent.reply === 'awaited') continue;
+    const giveUpAt = intent.sentAt + GIVE_UP_AFTER_MS;
+    if (isShown || feed.readAt >= giveUpAt) {
+      const hasGoneThrough =
+        isShown || intent.reply === 'done' || (intent.kind === 'entry' && intent.filled !== '0');
+      if (hasGoneThrough) intent.reply = 'done';
+      closeIntent(account, intent, hasGoneThrough ? intent.placed : NEVER_ARRIVED);
+      continue;
+    }
+    const firstReadAt = intent.sentAt + FIRST_READ_AFTER_MS;
+    const readDueAt = feed.readAt < firstReadAt ? firstReadAt : giveUpAt;
+    if (now >= readDueAt) feed.askForRead();
+    recheckAt = Math.min(recheckAt, now >= readDueAt ? now + SECOND_MS : readDueAt);
+  }
+  return recheckAt;
+}

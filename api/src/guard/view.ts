@@ -1,0 +1,105 @@
+import { activeLockouts, dayStartOf, netOfKind, remainingDD } from '@risk-guardian/core/limits';
+import { NEWS_UNKNOWN, POSITION_WITHOUT_STOP, type Warning } from '@risk-guardian/core/orders';
+import { isLocked } from '@risk-guardian/core/rules';
+import { ZERO, big, greatest } from '@risk-guardian/core/values';
+import type { Figures, GuardView } from '@risk-guardian/core/wire';
+import type { Account } from './account/account';
+import { nextBlackout } from './conduct/timing';
+import { openRisk } from './orders/context';
+import { LIMIT_WORDS, stillOpenText } from './protect/episode';
+import { linesReached, resetRisk } from './protect/lines';
+import { resetRiskWarning } from './protect/protector';
+
+const CENTS = 2;
+
+export function figuresOf(account: Account): Figures {
+  const { holdings, baseline, limits, prices, rules, ledger, today } = account;
+  const equity = holdings && big(holdings.equity);
+  const dayStart = baseline && dayStartOf(rules, baseline);
+  const risk = holdings && openRisk(account, holdings);
+  return {
+    serverTime: account.now(),
+    lastTickAt: prices.lastTickAt,
+    balance: holdings && holdings.balance,
+    equity: holdings && holdings.equity,
+    equityAtStops: risk && !risk.unpriced ? risk.equityAtStops.toFixed() : null,
+    dayStart,
+    todayPnl: equity && baseline && equity.minus(baseline.dayEquity).toFixed(),
+    closedToday: baseline && netOfKind('trade', ledger.dealsSince(today.startsAt)).toFixed(),
+    dailyUsed: equity && dayStart ? greatest(ZERO, big(dayStart).minus(equity)).toFixed() : null,
+    dailyFloor: limits.dailyLoss && limits.dailyLoss.floor,
+    drawdownFloor: limits.drawdown && limits.drawdown.floor,
+    remainingDD: (equity && remainingDD(limits, equity)?.toFixed()) ?? null,
+    limits,
+    positions: (holdings?.positions ?? []).map((position) => {
+      const { price, profit } = prices.mark(position);
+      return { ...position, currentPrice: price, profit: profit.decimalPlaces(CENTS).toFixed() };
+    }),
+  };
+}
+
+function protectionOf({ isLive, state, holdings, rules }: Account): GuardView['protection'] {
+  if (!isLive || state.isUnprotected) return 'unprotected';
+  if (holdings?.mode === 'monitor') return 'monitorOnly';
+  if (rules.dailyLossLimit === null && rules.maxDrawdown === null) return 'noLimits';
+  return rules.autoProtect ? 'protected' : 'autoProtectOff';
+}
+
+function warningsOf(account: Account): Warning[] {
+  const { holdings, baseline, limits, rules, state, today, services } = account;
+  const now = account.now();
+  const warnings: Warning[] = [];
+  if (state.isUnprotected) {
+    const cause = account.isLive
+      ? 'Prices have stopped for a symbol you hold'
+      : 'The link to your broker is down';
+    warnings.push({
+      code: 'unprotected',
+      message: `${cause}, so the guard cannot close in time. Watch your positions in MetaTrader.`,
+    });
+  }
+  if (state.episode?.hasToldOfFailure)
+    warnings.push({ code: 'stillClosing', message: `Still closing: ${stillOpenText(state.episode)}.` });
+  if (rules.newsBlackoutMinutes !== null && !services.calendar.isKnownAt(now)) warnings.push(NEWS_UNKNOWN);
+  if (!holdings || !baseline) return warnings;
+
+  const equity = big(holdings.equity);
+  const { tomorrow } = resetRisk(account, holdings, { rules, baseline, limits, today }, now);
+  if (tomorrow && equity.lte(tomorrow.line)) warnings.push(resetRiskWarning(account, tomorrow));
+  const [near] = holdings.mode === 'monitor' ? linesReached(limits, equity) : [];
+  if (near)
+    warnings.push({
+      code: 'limitNear',
+      message: `Equity is near the ${LIMIT_WORDS[near.name]} floor of ${account.money(near.floor)}.`,
+    });
+  if (state.day?.isEstimated && rules.dayStartBasis !== 'balance') {
+    const message =
+      'Positions were open at the last reset, so today’s start is estimated from the balance. Compare it with your firm’s dashboard.';
+    warnings.push({ code: 'dayStartEstimated', message });
+  }
+  if ([...holdings.positions, ...holdings.orders].some(({ sl }) => sl === null))
+    warnings.push(POSITION_WITHOUT_STOP);
+  return warnings;
+}
+
+export function viewOf(account: Account): GuardView {
+  const { holdings, rules, baseline, state, today, ledger } = account;
+  const now = account.now();
+  const { since: _, ...peaks } = state.peaks;
+  return {
+    ...figuresOf(account),
+    isLive: account.isLive,
+    protection: protectionOf(account),
+    mode: holdings && holdings.mode,
+    currency: holdings && holdings.currency,
+    isNetting: holdings?.isNetting ?? false,
+    rules: isLocked(rules, now) ? rules : { ...rules, lockedUntil: null },
+    baseline: baseline && { ...baseline, peaks },
+    tradesToday: ledger.entriesSince(today.startsAt).length,
+    resetsAt: today.resetsAt,
+    orders: [...(holdings?.orders ?? [])],
+    lockouts: activeLockouts(state.lockouts, now),
+    nextBlackout: nextBlackout(account, now),
+    warnings: warningsOf(account),
+  };
+}

@@ -1,0 +1,204 @@
+import type { AccountMode, Quote } from '@risk-guardian/core/market';
+import { type Instant, SECOND_MS } from '@risk-guardian/core/values';
+import type { ConnectionFailure } from '@risk-guardian/core/wire';
+import type { AccountReading, BrokerListener, Snapshot, Tick } from '../bridge/bridge';
+import type { Cancel } from '../time/clock';
+import type { Account } from './account/account';
+import { passReset } from './account/day';
+import { Feed } from './account/feed';
+import { checkLinkHealth } from './account/link-health';
+import { reviewPendingOrders } from './conduct/pending-orders';
+import { excuseHistory, reviewTrades } from './conduct/trade-review';
+import { quoteSymbol } from './orders/context';
+import { settleIntents } from './orders/intents';
+import { Protector } from './protect/protector';
+
+export interface WatchEvents {
+  ticked: [quotes: readonly Quote[]];
+  changed: [];
+  synced: [mode: AccountMode];
+  lost: [failure: ConnectionFailure | null];
+  reset: [isFlat: boolean];
+  closesSent: [afterMs: number];
+}
+
+export type Announce = <Name extends keyof WatchEvents>(name: Name, ...details: WatchEvents[Name]) => void;
+
+const NO_SYMBOLS: readonly string[] = [];
+
+/** The guard's loop. Whatever happens, be it a reading, a reply or a timer, it takes stock of the whole account and sets one timer. */
+export class Watch implements BrokerListener {
+  readonly #feed: Feed;
+  readonly #protector: Protector;
+  #silentSymbols = NO_SYMBOLS;
+  #wakeAt: Instant = Infinity;
+  #cancelWake: Cancel | null = null;
+  #isReviewing = false;
+  #isReviewDue = false;
+  #isStopped = false;
+
+  constructor(
+    private readonly account: Account,
+    private readonly announce: Announce,
+  ) {
+    this.#feed = new Feed(account, this.review);
+    this.#protector = new Protector(account, this.#feed, this.review, (afterMs) =>
+      announce('closesSent', afterMs),
+    );
+  }
+
+  attach(terminalId: string): void {
+    const { account } = this;
+    this.#drop();
+    account.linkChangedAt = account.now();
+    account.link = account.services.bridge.connect(terminalId, this);
+    this.review();
+  }
+
+  detach(): void {
+    this.#drop();
+    this.review();
+  }
+
+  stop(): void {
+    this.#isStopped = true;
+    this.#cancelWake?.();
+    this.#drop();
+  }
+
+  historyFrom(): Instant {
+    return this.#feed.historyFrom();
+  }
+
+  synced(snapshot: Snapshot): void {
+    const { account } = this;
+    const isFirst = account.state.day === null;
+    this.#passReset();
+    const onSynced = (): void => {
+      if (isFirst) excuseHistory(account);
+      this.review();
+      this.announce('synced', snapshot.mode);
+    };
+    this.#feed.sync(snapshot, onSynced).catch((error: unknown) => this.#fail(error));
+  }
+
+  updated(reading: AccountReading): void {
+    const startedMs = this.account.services.clock.stopwatchMs();
+    try {
+      this.#passReset();
+      this.#feed.update(reading);
+    } catch (error) {
+      this.#fail(error);
+    }
+    this.#reviewSince(startedMs);
+  }
+
+  /** The hot path: no decimals, no time zones and no database, unless a line is reached. */
+  ticked(tick: Tick): void {
+    const { account } = this;
+    const now = account.now();
+    let needsReview = now >= account.today.resetsAt && this.#passReset();
+    if (this.#feed.tick(tick, now) && account.holdings) {
+      const protector = this.#protector;
+      const equity = Number(account.holdings.equity);
+      if (equity <= protector.wakeBelow) needsReview = true;
+      else if (equity > protector.peak && protector.notePeak(account.holdings)) needsReview = true;
+    }
+    for (const { symbol } of tick.quotes) {
+      if (this.#protector.closer.notesTick(symbol, now) || this.#silentSymbols.includes(symbol))
+        needsReview = true;
+    }
+    if (needsReview) this.review();
+    this.announce('ticked', tick.quotes);
+  }
+
+  lost(failure: ConnectionFailure | null): void {
+    this.#passReset();
+    this.#feed.lose();
+    this.review();
+    this.announce('lost', failure);
+  }
+
+  readonly review = (): void => this.#reviewSince(this.account.services.clock.stopwatchMs());
+
+  /** A bridge may answer from inside a call of ours, so a review asked for during one runs after it. */
+  #reviewSince(startedMs: number): void {
+    this.#isReviewDue = true;
+    if (this.#isReviewing || this.#isStopped) return;
+    this.#isReviewing = true;
+    let wakeAt = Infinity;
+    while (this.#isReviewDue && !this.#isStopped) {
+      this.#isReviewDue = false;
+      try {
+        wakeAt = this.#takeStock(startedMs);
+      } catch (error) {
+        this.#fail(error);
+        wakeAt = this.account.now() + SECOND_MS;
+      }
+    }
+    this.#isReviewing = false;
+    this.#wakeUpAt(wakeAt);
+    this.announce('changed');
+  }
+
+  /** Returns when to do so again. */
+  #takeStock(startedMs: number): Instant {
+    const { account } = this;
+    this.#passReset();
+    const now = account.now();
+    const { holdings } = account;
+    const moments = [
+      account.today.resetsAt,
+      ...account.state.lockouts.map(({ until }) => until).filter((until) => until > now),
+    ];
+    if (holdings && account.link) {
+      if (account.isLive) moments.push(this.#protector.judge(holdings, now, startedMs));
+      moments.push(settleIntents(account, holdings, this.#feed, now));
+      if (account.isLive) reviewTrades(account, now);
+      moments.push(
+        reviewPendingOrders(account, holdings, now),
+        this.#protector.sweep(holdings, now),
+        this.#feed.readIfDue(now),
+      );
+      void quoteSymbol(account, null);
+    }
+    const health = checkLinkHealth(account, now);
+    this.#silentSymbols = health.silentSymbols.length > 0 ? health.silentSymbols : NO_SYMBOLS;
+    return Math.min(health.recheckAt, ...moments);
+  }
+
+  #passReset(): boolean {
+    const { account } = this;
+    if (!passReset(account)) return false;
+    const { holdings, isLive } = account;
+    const isFlat = isLive && holdings?.positions.length === 0 && holdings.orders.length === 0;
+    // Listeners may detach the guard, which must not happen halfway through a reading.
+    queueMicrotask(() => this.announce('reset', isFlat));
+    return true;
+  }
+
+  #wakeUpAt(at: Instant): void {
+    // A timer that comes early only causes one review more, which is cheaper than moving it each time.
+    if (this.#isStopped || at >= this.#wakeAt) return;
+    this.#cancelWake?.();
+    this.#wakeAt = at;
+    this.#cancelWake = this.account.services.clock.after(Math.max(1, at - this.account.now()), () => {
+      this.#wakeAt = Infinity;
+      this.review();
+    });
+  }
+
+  #drop(): void {
+    const { account } = this;
+    account.link?.close();
+    account.link = null;
+    account.subscriptions.forget();
+    this.#feed.restart();
+  }
+
+  #fail(error: unknown): void {
+    const { services, identity } = this.account;
+    services.log.error({ err: error, accountId: identity.id }, 'the guard failed to take in a change');
+    this.#feed.askForRead();
+  }
+}
