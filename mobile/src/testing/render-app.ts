@@ -1,5 +1,5 @@
 import { getMe, getServer, listAccounts, listNotifications } from '@risk-guardian/core/wire';
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { useReachability } from '@/api/reachability';
@@ -27,15 +27,22 @@ export async function settle(durationMs = 100) {
   for (let step = 0; step < 4; step++) await act(() => jest.advanceTimersByTimeAsync(durationMs / 4));
 }
 
+/** Presses a control by its name, and lets what follows happen. */
+export async function tap(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
 beforeEach(() => {
+  jest.useFakeTimers();
   fakeServer.reset();
   fakeServer.on(listNotifications, () => ({ notifications: [], unseenCount: 0, nextCursor: null }));
 });
 
 afterEach(async () => {
   cleanup();
+  // The cache is saved on a timer, which must fire before the cache is erased for the next test.
+  await jest.advanceTimersByTimeAsync(5000);
   endSession();
   useReachability.setState({ requestsFail: false, socketDown: false });
-  // The cache is saved on a timer, which must not carry one test's answers into the next.
-  await jest.advanceTimersByTimeAsync(5000);
 });

@@ -45,3 +45,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(80),
   };
 });
+jest.mock('expo-iap', () => require('../lib/billing/testing/fake-iap'));

@@ -44,9 +44,7 @@ function describePartner({ status, invitedAt, lastCheckInAt }: Partner): {
       return {
         label: t`Accepted`,
         tone: 'success',
-        detail: last
-          ? t`Their last check-in was sent on ${last}.`
-          : t`They get a check-in at the end of each week.`,
+        detail: last ? t`Their last check-in was sent on ${last}.` : t`They get a check-in each Monday.`,
       };
     case 'declined':
       return {

@@ -1,0 +1,61 @@
+import { BROKER, EMAIL, expect, PASSWORD, test } from './support';
+
+test('alerts and the reset timezone are saved', async ({ page, world }) => {
+  await world.trader();
+  await world.open('/settings');
+  await page.getByRole('switch', { name: 'E-mail alerts' }).tap();
+  await page.getByRole('button', { name: /Timezone/ }).tap();
+  await page.getByLabel('Search').fill('new york');
+  await page.getByRole('button', { name: 'America/New York' }).tap();
+  await expect(page.getByRole('button', { name: /Timezone.*America\/New York/ })).toBeVisible();
+
+  expect(await world.request('GET', '/me')).toMatchObject({
+    notifyByEmail: false,
+    resetTimezone: 'America/New_York',
+  });
+  expect((await world.account()).resetsAt).toBe('2026-03-05T05:00:00.000Z');
+});
+
+test('a broker account is removed from Settings', async ({ page, world }) => {
+  await world.trader();
+  await world.open('/settings');
+  const row = page.getByRole('button', { name: `Sandbox · ${BROKER.login}` });
+  await row.tap();
+  await page.getByRole('button', { name: /^Remove/ }).tap();
+  await page.getByRole('button', { name: 'Remove', exact: true }).tap();
+  await expect(page.getByRole('button', { name: 'Add an account' })).toBeVisible();
+  await expect(row).toHaveCount(0);
+});
+
+test('signing out ends the session and clears the phone', async ({ page, world }) => {
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  const personal = new RegExp([EMAIL, BROKER.login, 'session-token'].join('|'));
+  await world.trader();
+  await world.open('/settings');
+  await expect.poll(stored).toContain(EMAIL);
+
+  await page.getByRole('button', { name: 'Sign out' }).tap();
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await page.getByRole('button', { name: 'Sign out' }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
+  await expect(page.getByRole('button', { name: 'Sign up' })).toBeVisible();
+  await expect.poll(stored).not.toMatch(personal);
+  await expect(() => expect(world.request('GET', '/me')).rejects.toThrow('401')).toPass();
+});
+
+test('deleting the account needs the password', async ({ page, world }) => {
+  await world.trader();
+  await world.open('/settings');
+  await page.getByRole('button', { name: 'Delete account' }).tap();
+  await page.getByLabel('Password', { exact: true }).fill('not my password');
+  await page.getByRole('button', { name: 'Delete everything' }).tap();
+  await expect(page.getByRole('alert')).toContainText('password');
+  expect((await world.account()).status).toBe('connected');
+
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Delete everything' }).tap();
+  await expect(page.getByRole('button', { name: 'Watch demo' })).toBeVisible();
+  await expect(world.request('POST', '/auth/login', { email: EMAIL, password: PASSWORD })).rejects.toThrow(
+    '403',
+  );
+});

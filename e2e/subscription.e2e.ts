@@ -1,0 +1,33 @@
+import { expect, test } from './support';
+
+test('check 11: without an entitlement, Journal opens the Paywall', async ({ page, world }) => {
+  await world.signUp({ entitled: false });
+  await world.open('/settings');
+  await expect(page.getByText('Not active')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Journal' }).tap();
+  await expect(page).toHaveURL('/paywall');
+  await expect(page.getByRole('radio', { name: /Monthly/ })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Yearly/ })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Watch demo' }).tap();
+  await expect(page.getByText('The guard is armed')).toBeVisible();
+  await page.goto('/discipline');
+  await expect(page).toHaveURL('/paywall');
+});
+
+test('Restore finds nothing, and the trial then opens the app', async ({ page, world }) => {
+  await world.signUp({ entitled: false });
+  await world.open();
+  await page.getByRole('button', { name: 'Restore purchases' }).tap();
+  await expect(page.getByText('No active subscription was found')).toBeVisible();
+
+  await page.getByRole('radio', { name: /Monthly/ }).tap();
+  await page.getByRole('button', { name: 'Start free trial' }).tap();
+  await expect(page).toHaveURL('/connect');
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expect(page.getByRole('button', { name: 'Connect account' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await expect(page.getByText('Monthly plan')).toBeVisible();
+  await expect(page.getByText('Free trial until 11 Mar 2026')).toBeVisible();
+});

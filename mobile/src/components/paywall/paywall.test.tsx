@@ -1,0 +1,57 @@
+import {
+  getEntitlement,
+  getMe,
+  listPlans,
+  recordPurchase,
+  RequestError,
+  restorePurchases,
+} from '@risk-guardian/core/wire';
+import { screen } from '@testing-library/react-native';
+
+import { anEntitlement, localCatalogue, NO_ENTITLEMENT } from '@/lib/billing/testing/fixtures';
+import { fakeServer } from '@/testing/fake-server';
+import { aUser, NOW } from '@/testing/fixtures';
+import { renderApp, tap } from '@/testing/render-app';
+
+const user = aUser({ entitlementActive: false });
+
+beforeEach(() => {
+  fakeServer.on(listPlans, () => localCatalogue());
+  fakeServer.on(getEntitlement, () => NO_ENTITLEMENT);
+});
+
+it('states the chosen plan’s terms, buys it and leads on to Connect', async () => {
+  const app = await renderApp('/paywall', { user, accounts: [] });
+  fakeServer.on(recordPurchase, () => {
+    fakeServer.on(getMe, () => aUser());
+    fakeServer.on(getEntitlement, () => anEntitlement());
+    return anEntitlement();
+  });
+  expect(screen.getByText(/7 days free, then \$149\.99 a year/)).toBeOnTheScreen();
+  await tap(/Monthly/, 'radio');
+  expect(screen.getByText(/7 days free, then \$19\.99 a month/)).toBeOnTheScreen();
+  await tap('Start free trial');
+  expect(fakeServer.received(recordPurchase)).toEqual([{ body: { planId: 'monthly' } }]);
+  expect(app.getPathname()).toBe('/connect');
+});
+
+it('stays, and says why, when a purchase fails or there is nothing to restore', async () => {
+  fakeServer.on(recordPurchase, () => {
+    throw new RequestError('unavailable', 'Billing is down.');
+  });
+  fakeServer.on(restorePurchases, () => NO_ENTITLEMENT);
+  const app = await renderApp('/paywall', { user, accounts: [] });
+  await tap('Start free trial');
+  expect(screen.getByText('Billing is down.')).toBeOnTheScreen();
+  await tap('Restore purchases');
+  expect(screen.getByText(/No active subscription/)).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/paywall');
+});
+
+it('tells a lapsed trader when protection ends, and offers no second trial', async () => {
+  fakeServer.on(listPlans, () => localCatalogue(null));
+  fakeServer.on(getEntitlement, () => anEntitlement({ active: false, protectionEndsBy: NOW + 86_400_000 }));
+  await renderApp('/paywall', { user });
+  expect(screen.getByText(/Thu 5 Mar, 11:00 at the latest/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+});

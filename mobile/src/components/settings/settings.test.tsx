@@ -1,0 +1,61 @@
+import { deleteMe, editMe, getEntitlement, getMe, listPlans, RequestError } from '@risk-guardian/core/wire';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { useSession } from '@/api/session';
+import { anEntitlement, localCatalogue } from '@/lib/billing/testing/fixtures';
+import { fakeServer } from '@/testing/fake-server';
+import { aUser } from '@/testing/fixtures';
+import { renderApp, tap } from '@/testing/render-app';
+
+beforeEach(() => {
+  fakeServer.on(listPlans, () => localCatalogue());
+  fakeServer.on(getEntitlement, () => anEntitlement({ isTrial: true }));
+});
+
+it('shows the subscription', async () => {
+  await renderApp('/settings');
+  expect(screen.getByText('Yearly plan')).toBeOnTheScreen();
+  expect(screen.getByText('Free trial until 11 Mar 2026')).toBeOnTheScreen();
+});
+
+it('offers the phone’s zone, and names an account whose reset did not move', async () => {
+  await renderApp('/settings');
+  fakeServer.on(editMe, ({ body }) => {
+    fakeServer.on(getMe, () => aUser(body));
+    return {
+      ...aUser(body),
+      unmovedAccounts: [{ accountId: 'account-1', label: '100001', reason: 'locked' }],
+    };
+  });
+  await tap(/Timezone/);
+  await tap(/This phone’s timezone/);
+  expect(screen.getByText('Europe/Berlin')).toBeOnTheScreen();
+  expect(screen.getByText('100001 keeps its reset, because its rules are locked.')).toBeOnTheScreen();
+});
+
+it('puts a switch back, and says so, when its change is not saved', async () => {
+  await renderApp('/settings');
+  fakeServer.isReachable = false;
+  await tap('E-mail alerts', 'switch');
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'E-mail alerts' })).toBeChecked();
+});
+
+it('deletes the user only with the right password', async () => {
+  fakeServer.on(deleteMe, ({ body }) => {
+    if (body.password !== 'right') throw new RequestError('wrongPassword', 'That is not your password.');
+    return {};
+  });
+  await renderApp('/settings/delete');
+  await tap('Delete everything');
+  expect(screen.getByText('Password is required')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Password'), 'wrong');
+  await tap('Delete everything');
+  expect(screen.getByText('That is not your password.')).toBeOnTheScreen();
+  expect(useSession.getState().token).not.toBeNull();
+
+  fireEvent.changeText(screen.getByLabelText('Password'), 'right');
+  await tap('Delete everything');
+  expect(useSession.getState().token).toBeNull();
+});
