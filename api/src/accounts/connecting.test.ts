@@ -45,7 +45,7 @@ describe('connecting', () => {
   test.each([
     [{ login: '12a' }, 'login'],
     [{ server: '  ' }, 'server'],
-    [{ server: 'a\0b' }, 'server'],
+    [{ server: 'a\nb' }, 'server'],
     [{ password: 'x'.repeat(129) }, 'password'],
     [{ platform: 'cTrader' }, 'platform'],
     [{ firmId: 'no-such-firm' }, 'firmId'],

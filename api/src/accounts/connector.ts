@@ -159,6 +159,10 @@ export class Connector {
     if (terminalId === null) return { code: 'deployFailed' };
     await this.#chores.callOffUndeploy(terminalId);
     const failure = await this.#services.bridge.deploy(terminalId);
+    if (row.phase === 'suspended' && !this.#isClosed && this.#store.holds(row)) {
+      // Protection ended meanwhile, and this start may have undone that stop.
+      this.#store.note(row, {}, { chore: { terminal_id: terminalId, chore: 'undeploy' } });
+    }
     if (failure) return failure;
     if (this.#isPending(row)) {
       this.#store.note(row, { phase: 'running' });
@@ -168,11 +172,8 @@ export class Connector {
   }
 
   #attach(row: AccountRow): void {
-    const guard = this.#services.guards.get(row.id);
-    if (!guard || row.terminal_id === null) return;
     // A new link syncs afresh, which is how the broker tells us what the password allows.
-    guard.detach();
-    guard.attach(row.terminal_id);
+    if (row.terminal_id !== null) this.#services.guards.get(row.id)?.attach(row.terminal_id);
   }
 
   /** The broker has taken the password, so the account is claimed, unless the lock or a rival's claim forbids it. */
@@ -212,7 +213,7 @@ export class Connector {
       chore: dropsTerminal ? removalOf(row) : undefined,
     };
 
-    // A guard that stays on its link says by itself when the account is unprotected.
+    // When a running link fails, the guard is still on it, and raises the alarm itself.
     if (row.connected_at !== null && (dropsTerminal || row.phase === 'deploying')) {
       effects.alert = {
         kind: code === 'displaced' ? 'displaced' : 'unprotected',

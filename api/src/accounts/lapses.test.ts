@@ -94,3 +94,14 @@ test('renewal waits for a stop that is under way', async () => {
   stopped();
   await becomes({ status: 'connected' });
 });
+
+test('a terminal that was still starting when protection ended is stopped afterwards', async () => {
+  const { server, provider, trader, account, becomes } = await withLapsedAccount({ isHolding: true });
+  const started = holdAnswer(server.bridge, provider.deploy, 'deploy');
+  await trader.ok('PUT', `${account.path}/password`, { password: 'master' });
+  await server.moveTo(LAPSE + 7 * DAY_MS);
+  provider.undeploy.mockClear();
+  started();
+  await vi.waitFor(() => expect(provider.undeploy).toHaveBeenCalled());
+  await becomes({ status: 'disconnected' });
+});

@@ -20,9 +20,8 @@ export class Lapses {
     services.subscribers.events.on('changed', (userId) => this.review(userId));
     services.guards.events.on('reset', (guard, isFlat) => {
       const { id, userId } = guard.account;
-      if (!isFlat || services.subscribers.protectionEndsBy(userId) === null) return;
-      // The guard finishes its reset before its link is taken away.
-      queueMicrotask(() => this.#suspend(store.get(id), false));
+      const isLapsed = services.subscribers.protectionEndsBy(userId) !== null;
+      if (isFlat && isLapsed && !this.#isClosed) this.#suspend(store.get(id), false);
     });
   }
 
