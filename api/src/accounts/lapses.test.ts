@@ -16,7 +16,10 @@ async function withLapsedAccount({ isHolding = false } = {}) {
   if (isHolding) await account.order();
   await server.moveTo(LAPSE);
   return {
-    ...{ server, provider, trader, account },
+    server,
+    provider,
+    trader,
+    account,
     becomes: (expected) => shows(trader, account.id, expected),
     renew: () => trader.ok('POST', '/billing/purchases', { planId: 'monthly' }),
   };

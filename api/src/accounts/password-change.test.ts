@@ -6,7 +6,10 @@ async function withAccount(options = {}) {
   const { server, provider, trader } = await withTrader();
   const account = await trader.connect({ rules: { dailyLossLimit: '500' }, ...options });
   return {
-    ...{ server, provider, trader, account },
+    server,
+    provider,
+    trader,
+    account,
     enter: (password) => trader.ok('PUT', `${account.path}/password`, { password }),
     becomes: (expected) => shows(trader, account.id, expected),
     async changeAtBroker(password) {

@@ -34,7 +34,15 @@ async function setUp({ isLocal = false } = {}) {
   const billing = await start();
   const userId = await insertUser(db);
   return {
-    ...{ db, google, clock, realClock, alerts, logged, billing, userId, start },
+    db,
+    google,
+    clock,
+    realClock,
+    alerts,
+    logged,
+    billing,
+    userId,
+    start,
     buy: (token: string, buyer = userId) => billing.purchase(buyer, 'monthly', { store: 'google', token }),
     shows: (expected: object) =>
       vi.waitFor(() => expect(billing.entitlements.describe(userId)).toMatchObject(expected)),
