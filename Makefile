@@ -57,7 +57,7 @@ test-e2e: $(SERVER) $(WEB) chromium ## Tap through the web app in Chromium
 	playwright test
 
 test-install: $(SERVER) $(WEB) ## Install from a tarball and from git, and have each refuse an order
-	tsx scripts/test-install.ts
+	tsx scripts/testing/install.ts
 
 bench: $(SERVER) $(WEB) chromium ## Run the benchmarks, or those in BENCHMARKS=
 	@failed=; for file in $(BENCHMARKS); do \

@@ -31,7 +31,7 @@ export const EURUSD = {
  * The whole server in scripted mode, on a port of its own, until the test ends. `env` holds TRG_* settings, and
  * `surroundings` may replace `mailer`, `stores` and `hasRateLimits`.
  */
-export async function startTestServer({ now = START, env = {}, ...surroundings } = {}) {
+export async function startTestServer({ now = START, env = {}, databaseUrl, ...surroundings } = {}) {
   const logLines = [];
   const log = createLog('debug', { write: (line) => logLines.push(JSON.parse(line)) });
   const settings = readSettings({ TRG_PORT: '0', TRG_WEB_DIR: '/no-web-app', ...env });
@@ -39,7 +39,7 @@ export async function startTestServer({ now = START, env = {}, ...surroundings }
     settings,
     log,
     now,
-    databaseUrl: await testDatabaseUrl(),
+    databaseUrl: databaseUrl ?? (await testDatabaseUrl()),
     surroundings,
   });
   onTestFinished(({ task }) => {

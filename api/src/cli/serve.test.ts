@@ -1,0 +1,114 @@
+import { execFileSync } from 'node:child_process';
+import { copyFileSync, cpSync, readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { postgresUrl, testDatabaseUrl } from '../db/testing/test-database';
+import { ApiClient, eventually } from '../testing/api-client';
+import { armedSandboxAccount, sendOversizedOrder } from '../testing/oversized-order';
+import { scratchFolder } from '../testing/scratch-folder';
+import { runCommand, ServerProcess } from '../testing/server-process';
+
+vi.setConfig({ testTimeout: 120_000 });
+
+/** Nothing listens at these, and nothing is sent to them before a trader signs up or connects. */
+const LIVE = {
+  TRG_METAAPI_TOKEN: 'token',
+  TRG_METAAPI_DOMAIN: 'localhost',
+  TRG_ENCRYPTION_KEY: 'k'.repeat(32),
+  TRG_SMTP_URL: 'smtp://127.0.0.1:1',
+  TRG_MAIL_FROM: 'guard@example.com',
+  TRG_PUBLIC_URL: 'https://guard.example.com',
+};
+
+const emptyStorage = async () => ({
+  TRG_DATA_DIR: scratchFolder(),
+  TRG_DATABASE_URL: await testDatabaseUrl(''),
+});
+
+async function start(env, options) {
+  const server = await ServerProcess.start(env, options);
+  onTestFinished(() => server.stop('SIGKILL'));
+  return server;
+}
+
+async function guardedAgain(server, { token }, path) {
+  const trader = new ApiClient(server.url, token);
+  await eventually('the account', async () => (await trader.ok('GET', path)).status === 'connected');
+  return trader;
+}
+
+it('keeps a second server off its database, comes back at once when killed, and stops cleanly', async () => {
+  const env = await emptyStorage();
+  const first = await start(env);
+  const trader = await first.signUp();
+  const path = await armedSandboxAccount(trader);
+  expect(await runCommand(['serve'], env)).toEqual({
+    code: 1,
+    output: expect.stringContaining('Another server is using'),
+  });
+
+  await first.stop('SIGKILL');
+  const second = await start(env);
+  expect(await sendOversizedOrder(await guardedAgain(second, trader, path), path)).toMatchObject({
+    reason: 'drawdown',
+  });
+  expect((await second.request('POST', '/sandbox/reset')).status).toBe(404);
+  expect(await second.stop()).toBe(0);
+  expect(await runCommand(['serve', '--live'], { ...env, ...LIVE })).toEqual({
+    code: 1,
+    output: expect.stringContaining('belongs to a sandbox server'),
+  });
+});
+
+it('restores from a backup taken while it ran', async () => {
+  const [env, restoredEnv] = [await emptyStorage(), await emptyStorage()];
+  const server = await start(env);
+  const trader = await server.signUp();
+  const path = await armedSandboxAccount(trader);
+  await trader.ok('POST', `${path}/rules/lock`);
+  const file = join(scratchFolder(), 'backup');
+  expect(await runCommand(['backup', file], env)).toMatchObject({ code: 0 });
+  expect(statSync(file).mode & 0o077).toBe(0);
+  expect(await runCommand(['backup', file], env)).toEqual({
+    code: 1,
+    output: expect.stringContaining('already exists'),
+  });
+  await server.stop();
+
+  // The broker is not ours to back up: it goes on as it was.
+  cpSync(env.TRG_DATA_DIR, restoredEnv.TRG_DATA_DIR, {
+    recursive: true,
+    filter: (name) => !name.includes('guardian.sqlite'),
+  });
+  if (postgresUrl)
+    execFileSync('pg_restore', ['--no-owner', `--dbname=${restoredEnv.TRG_DATABASE_URL}`, file]);
+  else copyFileSync(file, join(restoredEnv.TRG_DATA_DIR, 'guardian.sqlite'));
+  const restored = await guardedAgain(await start(restoredEnv), trader, path);
+  expect((await restored.ok('GET', path)).rules).toMatchObject({
+    dailyLossLimit: '500',
+    lockedUntil: expect.any(String),
+  });
+});
+
+it('makes no empty database for a backup', async () => {
+  const TRG_DATA_DIR = scratchFolder();
+  expect(await runCommand(['backup', join(TRG_DATA_DIR, 'backup')], { TRG_DATA_DIR })).toEqual({
+    code: 1,
+    output: expect.stringContaining('There is no database'),
+  });
+  expect(readdirSync(TRG_DATA_DIR)).toEqual([]);
+});
+
+it('has no simulated broker in live mode, and logs only JSON', async () => {
+  const server = await start({ ...(await emptyStorage()), ...LIVE }, { args: ['--live'] });
+  expect(await server.ok('GET', '/server')).toMatchObject({ mode: 'live' });
+  for (const path of ['/sandbox/reset', '/simulated-accounts'])
+    expect((await server.request('POST', path)).status).toBe(404);
+  expect(await server.stop()).toBe(0);
+  expect(
+    server.output
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line).msg),
+  ).toEqual(expect.arrayContaining(['listening', 'stopping']));
+});

@@ -1,0 +1,72 @@
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { eventually } from '../testing/api-client';
+import { scratchFolder } from '../testing/scratch-folder';
+import { claimMode, migrate, STORAGE_FORMAT } from './migrate';
+import { openDatabase } from './open';
+import { lockDatabase } from './server-lock';
+import { openTestDatabase, postgresUrl, testDatabaseUrl } from './testing/test-database';
+
+const lastingUrl = () => testDatabaseUrl(join(scratchFolder(), 'test.sqlite'));
+
+describe('opening', () => {
+  it('flushes every commit of a SQLite file, also when it is reopened', async () => {
+    const path = join(scratchFolder(), 'test.sqlite');
+    await (await openDatabase(path)).close();
+    const db = await openDatabase(path);
+    const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(db.read);
+    await db.close();
+    expect(rows).toEqual([{ journal_mode: 'wal', synchronous: 2 }]);
+  });
+
+  it('refuses a newer storage format', async () => {
+    const url = await lastingUrl();
+    const db = await openDatabase(url);
+    await db.write((queries) => sql`update storage set format = format + 1`.execute(queries));
+    await db.close();
+    await expect(openDatabase(url)).rejects.toThrow(`storage format ${STORAGE_FORMAT + 1}`);
+  });
+
+  it('leaves nothing of a migration that fails', async () => {
+    const db = await openTestDatabase();
+    await db.write(async (queries) => {
+      await sql`update storage set format = 0`.execute(queries);
+      await sql`alter table users rename to people`.execute(queries);
+    });
+    await expect(migrate(db)).rejects.toThrow(/already exists/);
+    expect((await db.read.introspection.getTables()).map(({ name }) => name)).not.toContain('users');
+  });
+
+  it('opens only in the mode that first claimed it', async () => {
+    const db = await openTestDatabase();
+    await claimMode(db, 'sandbox');
+    await claimMode(db, 'sandbox');
+    await expect(claimMode(db, 'live')).rejects.toThrow('belongs to a sandbox server');
+  });
+});
+
+describe('the server lock', () => {
+  it('is held by one server at a time', async () => {
+    const url = await lastingUrl();
+    const first = await lockDatabase(url, () => {});
+    await expect(lockDatabase(url, () => {})).rejects.toThrow('Another server is using this database');
+    await first.release();
+    await (await lockDatabase(url, () => {})).release();
+  });
+
+  it.runIf(postgresUrl)('tells a server that lost it in an outage that another has taken over', async () => {
+    const url = await lastingUrl();
+    const db = await openDatabase(url);
+    onTestFinished(() => db.close());
+    let reason;
+    const first = await lockDatabase(url, (error) => (reason = error));
+    await sql`
+      select pg_terminate_backend(pid) from pg_locks join pg_database on database = oid
+      where locktype = 'advisory' and datname = current_database()`.execute(db.read);
+    const second = await lockDatabase(url, () => {});
+    await eventually('the first server to notice', () => reason);
+    await Promise.all([first.release(), second.release()]);
+    expect(reason.message).toContain('Another server');
+  });
+});

@@ -1,0 +1,86 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json, text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { startTestServer } from '../testing/test-server';
+import { smtpMailer, Undeliverable } from './mailer';
+
+describe('SMTP', () => {
+  async function setUp() {
+    const received = [];
+    const refusals = { 'gone@example.com': 550, 'busy@example.com': 451 };
+    const smtp = new SMTPServer({
+      disabledCommands: ['STARTTLS'],
+      allowInsecureAuth: true,
+      disableReverseLookup: true,
+      onAuth: ({ username, password }, _session, done) =>
+        done(null, password === 'p@ss' ? { user: username } : {}),
+      onRcptTo: ({ address }, _session, done) =>
+        done(refusals[address] && Object.assign(new Error('No'), { responseCode: refusals[address] })),
+      async onData(stream, { envelope }, done) {
+        received.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
+        done();
+      },
+    });
+    await once(smtp.listen(0, '127.0.0.1'), 'listening');
+    const mailer = smtpMailer(
+      `smtp://guard:p%40ss@127.0.0.1:${smtp.server.address().port}`,
+      'Guardian <guard@example.com>',
+    );
+    onTestFinished(() => {
+      mailer.close();
+      smtp.close();
+    });
+    return { mailer, received };
+  }
+
+  it('signs in and delivers, with a subject that stays one header', async () => {
+    const { mailer, received } = await setUp();
+    await mailer.send({
+      to: 'ana@example.com',
+      subject: 'EURUSD\r\nBcc: other@example.com',
+      text: 'Closed.',
+    });
+    expect(received).toEqual([
+      { to: ['ana@example.com'], raw: expect.stringContaining('From: Guardian <guard@example.com>') },
+    ]);
+    expect(received[0].raw).not.toMatch(/^Bcc:/m);
+  });
+
+  it('tells a lasting refusal from a passing one', async () => {
+    const { mailer } = await setUp();
+    const failureFor = (to) => mailer.send({ to, subject: 'Hello', text: 'Hello' }).catch((error) => error);
+    expect(await failureFor('gone@example.com')).toBeInstanceOf(Undeliverable);
+    expect(await failureFor('busy@example.com')).toMatchObject({ responseCode: 451 });
+  });
+});
+
+it('posts an auto-close to the push gateway until it is taken, for signed-in devices only', async () => {
+  const posts = [];
+  const gateway = createServer(async (request, response) => {
+    posts.push({ authorization: request.headers.authorization, ...(await json(request)) });
+    response.writeHead(posts.length === 1 ? 503 : 204).end();
+  });
+  await once(gateway.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void gateway.close());
+  const env = { TRG_PUSH_URL: `http://127.0.0.1:${gateway.address().port}/push`, TRG_PUSH_TOKEN: 'key' };
+  const server = await startTestServer({ env });
+  const trader = await server.signUp();
+  await trader.ok('PUT', '/devices/current', { platform: 'ios', token: 'old' });
+  await trader.ok('PUT', '/devices/current', { platform: 'ios', token: 'new' });
+  const account = await trader.connect({ rules: { dailyLossLimit: '500' } });
+  await account.act('open', { symbol: 'EURUSD', side: 'buy', volume: '1' });
+  await account.quote('1.0952');
+  await server.advance(5000);
+
+  expect(posts[0]).toMatchObject({
+    authorization: 'Bearer key',
+    devices: [{ platform: 'ios', token: 'new' }],
+    notification: { accountId: account.id, at: '2027-01-12T10:00:00.000Z' },
+  });
+  expect(posts.filter(({ notification }) => notification.id === posts[0].notification.id)).toHaveLength(2);
+  expect(posts.map(({ notification }) => notification.kind)).toContain('autoClose');
+  await trader.ok('POST', '/auth/logout');
+  expect(await server.db.read.selectFrom('devices').selectAll().execute()).toEqual([]);
+});

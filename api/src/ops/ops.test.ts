@@ -1,0 +1,47 @@
+import { expect, it } from 'vitest';
+import { ApiClient } from '../testing/api-client';
+import { busyTrader } from '../testing/busy-trader';
+import { startTestServer } from '../testing/test-server';
+import { createLog } from './log';
+
+const TRG_METRICS_TOKEN = 'sixteen characters or more';
+
+it('tells anyone its mode and time, and has no metrics without a token for them', async () => {
+  const server = await startTestServer();
+  expect(await server.ok('GET', '/server')).toMatchObject({
+    mode: 'scripted',
+    serverTime: '2027-01-12T10:00:00.000Z',
+  });
+  expect((await server.request('GET', '/metrics')).status).toBe(404);
+});
+
+it('gives the token’s holder the figures to alert on', async () => {
+  const server = await startTestServer({ env: { TRG_METRICS_TOKEN } });
+  const { trader, account } = await busyTrader(server);
+  server.mailer.send = () => Promise.reject(new Error('down'));
+  await account.act('link', { up: false });
+  await server.advance(31_000);
+
+  for (const client of [server, trader]) expect((await client.request('GET', '/metrics')).status).toBe(401);
+  const metrics = await new ApiClient(server.url, TRG_METRICS_TOKEN).ok('GET', '/metrics');
+  expect(metrics.match(/^trg_.*/gm)).toEqual(
+    expect.arrayContaining([
+      'trg_accounts_unprotected 1',
+      'trg_tick_to_close_seconds_count 1',
+      'trg_verdicts_total{result="refused",reason="drawdown"} 1',
+      'trg_outbox_depth{channel="mail"} 1',
+    ]),
+  );
+});
+
+it('keeps secrets out of the log', () => {
+  const lines = [];
+  const err = Object.assign(new Error('refused'), { config: { headers: { 'auth-token': 'secret' } } });
+  createLog('info', { write: (line) => lines.push(line) }).error({
+    err,
+    token: 'secret',
+    account: { password: 'secret' },
+  });
+  expect(JSON.parse(lines[0])).toMatchObject({ level: 'error', err: { message: 'refused' } });
+  expect(lines[0]).not.toContain('secret');
+});
