@@ -191,7 +191,8 @@ export class Accounts {
   ): Promise<NewAttempt> {
     const { clock, db } = this.#services;
     const hash = this.#vault.fingerprint(credentials);
-    await checkAttemptAllowed(db.read, { userId: row.user_id, hash, at: clock.now() });
+    // Asked as a write, so that it comes after any failure that is still being stored.
+    await db.write((queries) => checkAttemptAllowed(queries, { userId: row.user_id, hash, at: clock.now() }));
     return {
       phase: 'provisioning',
       failure: null,
