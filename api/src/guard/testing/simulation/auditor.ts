@@ -1,0 +1,84 @@
+import type { Lockout } from '@risk-guardian/core/limits';
+import type { Deal } from '@risk-guardian/core/market';
+import type { RuleSet } from '@risk-guardian/core/rules';
+import type { GuardView } from '@risk-guardian/core/wire';
+import type { TradeCommand } from '../../../bridge/bridge';
+import { ExitAudit } from './exit-audit';
+import type { Wiretap } from './faulty-link';
+import { OrderAudit } from './order-audit';
+import { RuleAudit } from './rule-audit';
+import type { Surroundings } from './surroundings';
+import { TrueBooks } from './true-books';
+
+/** Watches the trader's requests, the line and the broker's books. It shares no logic with the guard. */
+export class Auditor implements Wiretap {
+  readonly violations: string[] = [];
+  readonly books: TrueBooks;
+  readonly rules: RuleAudit;
+  readonly orders: OrderAudit;
+  readonly exits: ExitAudit;
+  /** What the trader was last shown as stored. */
+  lockoutsShown: readonly Lockout[] = [];
+  view: (() => GuardView) | undefined;
+  readonly #world: Surroundings;
+
+  constructor(world: Surroundings, rules: RuleSet) {
+    this.#world = world;
+    this.books = new TrueBooks(world, rules);
+    this.rules = new RuleAudit(rules, world.clock, this.violation);
+    this.orders = new OrderAudit(world, this.books, this.violation);
+    this.exits = new ExitAudit(world, this.books, this.violation);
+    // Ahead of the guard's link, so that the books are up to date when the guard acts.
+    world.account
+      .prependListener('changed', (deals) => this.look(deals))
+      .prependListener('ticked', () => this.look());
+  }
+
+  readonly violation = (message: string): void => {
+    this.#world.trace(`VIOLATION: ${message}`);
+    this.violations.push(message);
+  };
+
+  look(deals: readonly Deal[] = []): void {
+    if (this.books.reachNow()) this.orders.filledToday = 0;
+    this.books.note(deals);
+    for (const deal of deals) {
+      this.#world.trace('broker books', deal);
+      this.exits.booked(deal);
+    }
+    this.exits.watch(this.rules.possible);
+  }
+
+  sent(command: TradeCommand): void {
+    this.look();
+    if (command.type === 'open') this.orders.sent(command, this.rules.recent());
+    if (command.type === 'cancel' && this.view) this.exits.lockoutsSeen(this.view());
+    if (command.type === 'close' || command.type === 'cancel') this.exits.sent(command);
+  }
+
+  executed(command: TradeCommand): void {
+    if (command.type === 'open') this.orders.executed(command);
+  }
+
+  readFailed(): void {
+    this.exits.readFailed(this.rules.possible);
+  }
+
+  /** The trader has been shown this after it was stored, so no crash may lose it. */
+  shown({ lockouts, baseline }: GuardView): void {
+    this.lockoutsShown = lockouts;
+    const { equity } = this.books.peaks;
+    equity.low = Math.max(equity.low, Number(baseline?.peaks.equity ?? 0));
+  }
+
+  restarted({ rules, lockouts }: GuardView): void {
+    this.books.doubtDayStart();
+    this.rules.check(rules);
+    for (const { cause, until } of this.lockoutsShown) {
+      const isKept = lockouts.some((kept) => kept.cause === cause && kept.until >= until);
+      const followsRules = cause === 'maxTrades' || cause === 'green';
+      if (until > this.#world.clock.now() && !isKept && !followsRules)
+        this.violation(`A restart lost the ${cause} lockout`);
+    }
+  }
+}

@@ -1,0 +1,113 @@
+import { HOUR_MS, type Instant, MINUTE_MS, SECOND_MS, big } from '@risk-guardian/core/values';
+import { onGrid } from '../../../bridge/simulated/price-walk';
+import type { Database } from '../../../db/database';
+import { nextTurn } from '../../../time/manual-clock';
+import type { Auditor } from './auditor';
+import { reckon } from './reckoning';
+import type { SimulatedServer } from './simulated-server';
+import type { Surroundings } from './surroundings';
+import { SYMBOLS, type Trader } from './trader';
+import { RECOVERY_MS } from './weather';
+
+const STEPS_A_DAY = 60;
+const MOVE_A_STEP = 0.0003;
+/** With the longest wait for a sync, it ends within `RECOVERY_MS`. */
+const LONGEST_TROUBLE_MS = 45 * SECOND_MS;
+
+/** Each day has one burst of trading, most often in a storm and sometimes across the reset, and then a reckoning. */
+export class Days {
+  readonly #world: Surroundings;
+  readonly #db: Database;
+  readonly #server: SimulatedServer;
+  readonly #auditor: Auditor;
+  readonly #trader: Trader;
+  #nextDayAt: Instant = 0;
+
+  constructor(world: Surroundings, db: Database, server: SimulatedServer, auditor: Auditor, trader: Trader) {
+    this.#world = world;
+    this.#db = db;
+    this.#server = server;
+    this.#auditor = auditor;
+    this.#trader = trader;
+  }
+
+  async live(): Promise<void> {
+    const { clock, dice, weather, trace } = this.#world;
+    const auditor = this.#auditor;
+    await this.#waitUntil(this.#nextDayAt + MINUTE_MS);
+    const { resetsAt } = auditor.books.day;
+    const leadMs = dice.chance(0.3) ? dice.between(0.2, 6) * MINUTE_MS : dice.between(1, 12) * HOUR_MS;
+    this.#nextDayAt = resetsAt;
+    await this.#waitUntil(resetsAt - Math.round(leadMs));
+
+    trace('trading begins');
+    if (dice.chance(0.8)) weather.storm();
+    for (let step = 0; step < STEPS_A_DAY && auditor.violations.length === 0; step += 1) {
+      this.#movePrices();
+      if (dice.chance(0.4)) this.#trader.act();
+      this.#makeTrouble();
+      await this.#waitUntil(clock.now() + dice.pick([10, 100, 500, 2000, 4000, 8000]));
+      if (this.#server.guard) auditor.rules.check(this.#server.guard.rules);
+    }
+    weather.clear();
+    await this.#waitUntil(clock.now() + RECOVERY_MS + dice.whole(5, 9) * SECOND_MS);
+    if (auditor.violations.length === 0) await this.#reckon();
+    auditor.exits.forgetWishes();
+    this.#trader.leaveMarket();
+  }
+
+  async #reckon(): Promise<void> {
+    const { clock } = this.#world;
+    const auditor = this.#auditor;
+    // The guard may be in the middle of closing for the reset.
+    const untilLastMinutesMs = auditor.books.day.resetsAt - 5 * MINUTE_MS - clock.now();
+    if (Math.abs(untilLastMinutesMs) < 5 * SECOND_MS) await this.#waitUntil(clock.now() + 10 * SECOND_MS);
+    this.#world.account.market.refresh();
+    await this.#waitUntil(clock.now() + 3 * SECOND_MS);
+    const { guard } = this.#server;
+    if (!guard) return auditor.violation('The server did not start again');
+    await this.#server.show();
+    for (const problem of await reckon(this.#world, auditor.books, guard.view(), this.#db.read))
+      auditor.violation(problem);
+  }
+
+  #movePrices(): void {
+    const { dice, account } = this.#world;
+    const size = MOVE_A_STEP * (dice.chance(0.02) ? 8 : 1);
+    const prices = SYMBOLS.filter(() => dice.chance(0.8)).map((symbol) => {
+      const { mark, instrument } = account.market.listing(symbol);
+      const bid = onGrid(Number(mark.bid) * (1 + size * dice.bell()), instrument);
+      return { symbol, bid, ask: big(bid).plus(instrument.spread).toFixed() };
+    });
+    account.market.setPrices(prices);
+  }
+
+  #makeTrouble(): void {
+    const { clock, dice, weather, bridge, account } = this.#world;
+    const lengthMs = (): number => dice.pick([50, 3000, 10_000, LONGEST_TROUBLE_MS]);
+    if (weather.strikes('crash', 0.06))
+      clock.after(dice.pick([0, 5, 15, 30, 300]), () => this.#server.crash(lengthMs()));
+    if (weather.strikes('outage', 0.04)) {
+      const setDown = (isDown: boolean) => (): void => bridge.setFaults(account.record.login, { isDown });
+      clock.after(dice.pick([0, 15, 30]), setDown(true));
+      clock.after(lengthMs(), setDown(false));
+    }
+    if (weather.strikes('halt', 0.04)) {
+      const symbol = dice.pick(SYMBOLS);
+      account.market.setHalted(symbol, true);
+      clock.after(lengthMs(), () => account.market.setHalted(symbol, false));
+    }
+  }
+
+  async #waitUntil(until: Instant): Promise<void> {
+    const { clock, account } = this.#world;
+    const beforeTimers = (): void => {
+      this.#auditor.look();
+      account.market.refresh(10 * SECOND_MS);
+    };
+    await nextTurn();
+    await clock.advanceTo(Math.max(until, clock.now()), { beforeTimers });
+    beforeTimers();
+    await nextTurn();
+  }
+}

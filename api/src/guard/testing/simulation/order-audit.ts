@@ -1,0 +1,102 @@
+import type { Lockout } from '@risk-guardian/core/limits';
+import type { Order, Verdict } from '@risk-guardian/core/orders';
+import type { RuleSet } from '@risk-guardian/core/rules';
+import type { Instant } from '@risk-guardian/core/values';
+import type { TradeCommand } from '../../../bridge/bridge';
+import type { Surroundings } from './surroundings';
+import type { TrueBooks } from './true-books';
+
+type Opening = Extract<TradeCommand, { type: 'open' }>;
+
+interface Request {
+  order: Order;
+  firstAskedAt: Instant;
+  /** Submissions that have had no answer yet. */
+  waiting: number;
+  isSent: boolean;
+  isExecuted: boolean;
+  /** The lockouts that the trader had been shown, and the trades made, when it was first submitted. */
+  lockouts: readonly Lockout[];
+  entriesBefore: number;
+  mayBeExit: boolean;
+}
+
+/** No order reaches the broker unjudged or twice. Orders are told apart by their take-profit, which is never reused. */
+export class OrderAudit {
+  readonly #requests = new Map<string | null | undefined, Request>();
+  readonly #world: Surroundings;
+  readonly #books: TrueBooks;
+  readonly #violation: (message: string) => void;
+  /** Market orders of the app that were filled today. */
+  filledToday = 0;
+
+  constructor(world: Surroundings, books: TrueBooks, violation: (message: string) => void) {
+    this.#world = world;
+    this.#books = books;
+    this.#violation = violation;
+  }
+
+  asked(order: Order, lockouts: readonly Lockout[]): void {
+    const { account, clock, weather } = this.#world;
+    const request = this.#requests.get(order.tp) ?? {
+      order,
+      firstAskedAt: clock.now(),
+      waiting: 0,
+      isSent: false,
+      isExecuted: false,
+      lockouts,
+      entriesBefore: weather.isCalm ? this.#books.entries.size : this.filledToday,
+      mayBeExit: account.record.isNetting && order.type === 'market',
+    };
+    request.waiting += 1;
+    this.#requests.set(order.tp, request);
+  }
+
+  answered(order: Order, { result, reason }: Verdict): void {
+    const request = this.#requests.get(order.tp);
+    if (!request) return;
+    request.waiting -= 1;
+    const name = `The order with target ${order.tp}`;
+    if (result === 'refused' && request.isSent) this.#violation(`${name} was sent, yet refused (${reason})`);
+    if (reason === 'brokerRejected' && request.isExecuted)
+      this.#violation(`${name} was filled, yet called rejected`);
+    if (result === 'placed' && !request.isExecuted && !request.mayBeExit)
+      this.#violation(`${name} was called placed, but the broker never took it`);
+  }
+
+  sent(command: Opening, possibleRules: readonly RuleSet[]): void {
+    const request = this.#requests.get(command.tp);
+    const name = `The order with target ${command.tp}`;
+    if (!request?.waiting) return this.#violation(`${name} was sent while nobody was asking for it`);
+    if (request.isSent) return this.#violation(`${name} was sent twice`);
+    request.isSent = true;
+    const { symbol, side, volume, sl = null } = request.order;
+    if (symbol !== command.symbol || side !== command.side || volume !== command.volume || sl !== command.sl)
+      this.#violation(`${name} was changed on its way`);
+    const broken = possibleRules.map((rules) => this.#ruleBrokenBy(request, rules));
+    if (!broken.includes(null))
+      this.#violation(`${name} was sent although it breaks the rule on ${broken[0]}`);
+  }
+
+  executed(command: Opening): void {
+    const request = this.#requests.get(command.tp);
+    if (request) request.isExecuted = true;
+    if (command.orderType === 'market') this.filledToday += 1;
+  }
+
+  #ruleBrokenBy({ order, lockouts, entriesBefore, firstAskedAt }: Request, rules: RuleSet): string | null {
+    if (!rules.armed) return null;
+    const { account, clock, weather } = this.#world;
+    const books = this.#books;
+    if (lockouts.some(({ cause, until }) => cause !== 'maxTrades' && until > clock.now())) return 'lockouts';
+    const isSameDay = firstAskedAt >= books.day.startsAt;
+    if (isSameDay && entriesBefore >= (rules.maxTradesPerDay ?? Infinity)) return 'trades a day';
+    if (!order.sl) return rules.requireSL || rules.riskPerTradePct !== null ? 'stop-losses' : null;
+    // The guard's price may be behind in a storm, so only a pending order's risk is certain then.
+    if (rules.riskPerTradePct === null || (!order.price && !weather.isCalm)) return null;
+    const { bid, ask, unitValue } = account.market.listing(order.symbol).mark;
+    const entry = Number(order.price ?? (order.side === 'buy' ? ask : bid));
+    const risk = Math.abs(entry - Number(order.sl)) * unitValue.toNumber() * Number(order.volume);
+    return risk > (books.recentEquity().high * Number(rules.riskPerTradePct) * 1.05) / 100 ? 'risk' : null;
+  }
+}

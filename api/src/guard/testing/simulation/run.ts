@@ -1,0 +1,59 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+import { DAYS_A_SEED, type Outcome, simulate } from './simulate';
+
+const USAGE =
+  'Usage: run.ts [--days COUNT] [--from FIRST_SEED] [--jobs COUNT], or --seed SEED to print all that happens in one';
+
+/** Hands each seed to the next free process. */
+async function runAll(from: number, seeds: number, jobs: number): Promise<boolean> {
+  const totals = new Map<string, number>();
+  const startedMs = performance.now();
+  let [next, failures] = [from, 0];
+  async function work(): Promise<void> {
+    const child = fork(fileURLToPath(import.meta.url), { serialization: 'advanced' });
+    const died = once(child, 'exit').then(() => [null]);
+    while (next < from + seeds) {
+      const seed = next++;
+      child.send(seed);
+      const [outcome] = (await Promise.race([once(child, 'message'), died])) as [Outcome | null];
+      if (!outcome) throw new Error(`Seed ${seed} ended its process`);
+      for (const [name, count] of outcome.counts) totals.set(name, (totals.get(name) ?? 0) + count);
+      if (outcome.violations.length === 0) continue;
+      failures += 1;
+      console.log(`Seed ${seed}: ${outcome.violations[0]}`);
+    }
+    child.disconnect();
+  }
+  await Promise.all(Array.from({ length: Math.min(jobs, seeds) }, work));
+
+  for (const group of ['fault', 'verdict', 'event']) {
+    const counts = [...totals].flatMap(([name, count]) =>
+      name.startsWith(group) ? `${name.slice(group.length + 1)} ${count}` : [],
+    );
+    console.log(`${group}s: ${counts.sort().join(', ')}`);
+  }
+  const seconds = Math.round((performance.now() - startedMs) / 1000);
+  console.log(
+    `${seeds * DAYS_A_SEED} trading days in ${seconds} s: ${failures} of ${seeds} seeds had a violation.`,
+  );
+  if (failures > 0) console.log('Replay one with: make simulate ARGS="--seed SEED"');
+  return failures === 0;
+}
+
+async function main(): Promise<boolean> {
+  const number = { type: 'string' } as const;
+  const { values } = parseArgs({ options: { days: number, from: number, jobs: number, seed: number } });
+  if (!Object.values(values).every((text) => /^[1-9]\d{0,8}$/.test(text))) throw new Error(USAGE);
+  const { days = 10_000, from = 1, jobs = availableParallelism(), seed } = values;
+  if (seed === undefined) return runAll(Number(from), Math.ceil(Number(days) / DAYS_A_SEED), Number(jobs));
+  const { violations } = await simulate(Number(seed), { print: console.log });
+  console.log(violations[0] ?? 'No violation.');
+  return violations.length === 0;
+}
+
+if (process.send) process.on('message', async (seed: number) => process.send?.(await simulate(seed)));
+else process.exitCode = (await main()) ? 0 : 1;

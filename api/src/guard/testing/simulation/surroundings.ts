@@ -1,0 +1,21 @@
+import type { BrokerAccount } from '../../../bridge/simulated/broker-account';
+import type { SimulatedBridge } from '../../../bridge/simulated/simulated-bridge';
+import type { ManualClock } from '../../../time/manual-clock';
+import type { Dice } from './dice';
+import type { Weather } from './weather';
+
+/** What outlives a crash of the server. */
+export interface Surroundings {
+  clock: ManualClock;
+  dice: Dice;
+  weather: Weather;
+  bridge: SimulatedBridge;
+  account: BrokerAccount;
+  trace(what: string, detail?: unknown): void;
+}
+
+/** One run of the server's process. Once it has ended, nothing that it started does anything more. */
+export interface Life {
+  hasEnded: boolean;
+  failedWrites: number;
+}
