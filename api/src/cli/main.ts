@@ -33,6 +33,21 @@ program
     (await import('./news-command')).importNewsCommand(file, options),
   );
 
+program
+  .command('bridge')
+  .description('Test the broker bridge')
+  .command('check')
+  .description(
+    'Connect one account through the provider, time each step, and remove it again. This may be billed',
+  )
+  .addOption(new Option('--platform <platform>').choices(['MT4', 'MT5']).makeOptionMandatory())
+  .requiredOption('--server <name>', 'the broker server, as MetaTrader shows it')
+  .requiredOption('--login <number>', 'the password comes from TRG_BROKER_PASSWORD, or is asked for')
+  .option('--symbol <name>', 'as the broker spells it (default: its EURUSD)')
+  .option('--seconds <count>', 'how long to count quotes for', '15')
+  .option('--trade', 'also open and close the smallest position; demo accounts only')
+  .action(async (options: unknown) => (await import('./bridge-check-command')).bridgeCheckCommand(options));
+
 const users = program.command('users').description('Give or end an entitlement. The server may be running');
 
 users

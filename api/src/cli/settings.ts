@@ -55,7 +55,10 @@ const variables = z.object({
   TRG_PUSH_TOKEN: z.string().optional(),
 
   TRG_METAAPI_TOKEN: z.string().optional(),
-  TRG_METAAPI_DOMAIN: z.string().optional(),
+  TRG_METAAPI_DOMAIN: z
+    .string()
+    .regex(/^[\w.-]+(:\d+)?$/, 'must be a domain, with no https:// or path')
+    .default('agiliumtrade.agiliumtrade.ai'),
   TRG_METAAPI_REGION: z.string().optional(),
   TRG_ENCRYPTION_KEY: z
     .string()

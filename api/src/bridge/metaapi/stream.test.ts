@@ -1,0 +1,258 @@
+import { existsSync } from 'node:fs';
+import { tradesFromDeals } from '@risk-guardian/core/market';
+import { DAY_MS, MINUTE_MS } from '@risk-guardian/core/values';
+import { describe, expect, test } from 'vitest';
+import { systemClock } from '../../time/clock';
+import { LISTED_INSTRUMENTS } from '../simulated/instruments';
+import { Market } from '../simulated/market';
+import { OUTSIDE_BUY, providerWorld, until } from './testing/provider-world';
+
+describe('two replicas', () => {
+  test('each update and tick is reported once, and a closed position comes with its deal', async () => {
+    const { account, listener, price, held, closeAll } = await (await providerWorld()).holding();
+    const before = listener.sequences.length;
+    price('1.101');
+    await until(() => expect(listener.equity).toBe('100095'));
+    account.execute(closeAll);
+    await held(0);
+    account.transfer('1');
+    await until(() => expect(listener.latest?.balance).toBe('100096'));
+    expect(listener.readings.slice(1)).toMatchObject([
+      { balance: '100095', equity: '100095', positions: [], deals: [{ entry: 'out', profit: '100' }] },
+      { deals: [{ kind: 'cash' }] },
+    ]);
+    expect(listener.sequences.length - before).toBe(3);
+    expect(listener.snapshots).toHaveLength(1);
+  });
+
+  test.each([0, 1])('nothing waits for, or is undone by, a lagging replica %i', async (slow) => {
+    const { account, listener, price, held, closeAll, replica, positionId } = await (
+      await providerWorld()
+    ).holding();
+    replica(slow).held = [];
+    price('1.099');
+    await until(() => expect(listener.equity).toBe('99895'));
+    account.execute({ type: 'modifyPosition', positionId, sl: '1.05', tp: null });
+    account.execute(closeAll);
+    await held(0);
+    account.transfer('-895');
+    await until(() => expect(listener.equity).toBe('99000'));
+
+    const before = listener.readings.length;
+    replica(1 - slow).held = [];
+    replica(slow).release();
+    account.transfer('7');
+    await until(() => expect(listener.equity).toBe('99007'));
+    expect(listener.readings.slice(before)).toMatchObject([{ positions: [], deals: [{ profit: '7' }] }]);
+    expect(listener.newDeals.map(({ profit }) => profit)).toEqual(['-100', '-895', '7']);
+    expect(listener.losses).toEqual([]);
+  });
+
+  test.each([0, 1])('a moved stop arrives although replica %i has gone quiet', async (quiet) => {
+    const world = await providerWorld();
+    const { account, listener, replica, positionId } = await world.holding();
+    replica(quiet).held = [];
+    account.execute({ type: 'modifyPosition', positionId, sl: '1.05', tp: null });
+    await world.eventually(() => expect(listener.latest?.positions).toMatchObject([{ sl: '1.05' }]));
+  });
+
+  test.each([0, 1])('the other carries on when replica %i disconnects', async (gone) => {
+    const { listener, replica, price } = await (await providerWorld()).holding();
+    replica(gone).pushUnnumbered({ type: 'disconnected' });
+    replica(gone).isSynced = false;
+    price('1.098');
+    await until(() => expect(listener.equity).toBe('99795'));
+    expect(listener.losses).toEqual([]);
+  });
+
+  test('a closed position does not come back in a late update', async () => {
+    const { account, terminal, listener, held, closeAll } = await (await providerWorld()).holding();
+    const updatedPositions = terminal.positions();
+    account.execute(closeAll);
+    await held(0);
+    terminal.push({ type: 'update', updatedPositions });
+    account.transfer('1');
+    await until(() => expect(listener.latest?.balance).toBe('99996'));
+    expect(listener.readings.slice(1).flatMap(({ positions }) => positions)).toEqual([]);
+  });
+});
+
+describe('syncing', () => {
+  test.each([false, true])(
+    'a resync with no positions leaves none (hashes accepted: %s)',
+    async (acceptsHashes) => {
+      const { account, terminal, listener, held, closeAll } = await (await providerWorld()).holding();
+      Object.assign(terminal, { acceptsHashes, isLineUp: false }).review();
+      await until(() => expect(listener.losses).toEqual([null]));
+      account.execute(closeAll);
+      Object.assign(terminal, { isLineUp: true }).review();
+      await held(0);
+      expect(listener.snapshots.at(-1)?.symbols).toBe(listener.snapshots[0]?.symbols);
+    },
+  );
+
+  test('an update that overtakes the sync is kept, although the SDK drops the first when it replays them', async () => {
+    const { account, terminal, listener, connect } = (await providerWorld()).prepared();
+    terminal.duringSync = () => {
+      terminal.duringSync = null;
+      account.execute(OUTSIDE_BUY);
+    };
+    await connect();
+    expect(listener.snapshots[0]).toMatchObject({ balance: '99995', positions: [{ volume: '1' }] });
+    expect(listener.snapshots[0]?.deals.map(({ kind }) => kind)).toEqual(['cash', 'trade']);
+  });
+
+  test('a history of 5,000 deals arrives whole by stream and by pages, and no file is written', async () => {
+    const world = await providerWorld();
+    const history = Array.from({ length: 2500 }, (_, index) => {
+      const openAt = Date.now() - 20 * DAY_MS + index * 10 * MINUTE_MS;
+      return {
+        symbol: 'EURUSD',
+        side: 'buy',
+        volume: '0.1',
+        profit: '0.1',
+        openAt,
+        closeAt: openAt + MINUTE_MS,
+      } as const;
+    });
+    const { listener, connect } = world.prepared({ history });
+    const link = await connect();
+    const [snapshot] = listener.snapshots;
+    expect(snapshot?.balance).toBe('100250');
+    expect(tradesFromDeals(snapshot?.deals ?? [])).toHaveLength(2500);
+    expect((await link.read(0)).deals).toEqual(snapshot?.deals);
+    const offsets = world.calls.flatMap(({ query }) => query.get('offset') ?? []);
+    expect(offsets).toEqual(['0', '1000', '2000', '3000', '4000', '5000', '5001']);
+    expect(listener.newDeals).toEqual([]);
+    link.close();
+    expect(existsSync('.metaapi')).toBe(false);
+  });
+
+  test('a new mode or changed symbols bring a snapshot, and a change that we ignore does not', async () => {
+    const { terminal, listener, price } = await (await providerWorld()).holding();
+    const [euro] = terminal.symbols().filter(({ symbol }) => symbol === 'EURUSD');
+    terminal.push({ type: 'specifications', specifications: [{ ...euro, swapLong: -3 }] });
+    price('1.101');
+    await until(() => expect(listener.equity).toBe('100095'));
+    expect(listener.snapshots).toHaveLength(1);
+
+    terminal.push({ type: 'specifications', specifications: [{ ...euro, maxVolume: 7 }] });
+    await until(() => expect(listener.snapshots[1]?.symbols.get('EURUSD')?.maxVolume).toBe('7'));
+    expect(listener.snapshots[1]?.deals).toEqual(listener.snapshots[0]?.deals);
+    expect(listener.snapshots[1]?.positions).toMatchObject([{ currentPrice: '1.101', profit: '100' }]);
+
+    terminal.push({ type: 'update', accountInformation: { ...terminal.information(), tradeAllowed: false } });
+    await until(() => expect(listener.snapshots.at(-1)?.mode).toBe('monitor'));
+  });
+
+  test('accounts share equal symbols, with hours in UTC that follow the broker into summer time', async () => {
+    const world = await providerWorld();
+    const market = new Market(systemClock, LISTED_INSTRUMENTS);
+    const [first, second] = [world.prepared({ market }), world.prepared({ market })];
+    await first.connect();
+    second.terminal.acceptsHashes = true;
+    await second.connect();
+    expect(first.listener.snapshots[0]?.symbols).toBe(second.listener.snapshots[0]?.symbols);
+    for (const { name, tradingHours } of market.specs.values()) {
+      expect(first.listener.snapshots[0]?.symbols.get(name)?.tradingHours).toEqual(tradingHours);
+    }
+
+    for (const { terminal } of [first, second]) terminal.offsetMinutes = 180;
+    const opensAt = () => first.listener.snapshots.at(-1)?.symbols.get('EURUSD')?.tradingHours?.at(-1)?.from;
+    const winter = opensAt() ?? 0;
+    await world.eventually(() => {
+      for (const { terminal } of [first, second]) terminal.sendStatus();
+      expect(first.listener.snapshots.length).toBeGreaterThan(1);
+    }, 1500);
+    // Sessions are fixed on the broker's clock, so they move an hour earlier in UTC, unless a resync brought new ones.
+    expect(opensAt()).toBe(first.terminal.syncs === 2 ? winter - 60 : winter);
+  });
+});
+
+describe('quotes', () => {
+  test('only held and watched symbols are subscribed, on both replicas, also after a reconnection', async () => {
+    const { account, terminal, link, replica, closeAll, listener } = await (await providerWorld()).holding();
+    const streams = (...symbols) =>
+      until(() =>
+        expect([0, 1].map((index) => replica(index).symbols)).toEqual([new Set(symbols), new Set(symbols)]),
+      );
+    await link.watch(['XAUUSD', 'NO-SUCH']);
+    expect(listener.quotes.has('XAUUSD')).toBe(true);
+    await streams('EURUSD', 'XAUUSD');
+    account.execute(closeAll);
+    await streams('XAUUSD');
+    for (const instance of terminal.instances.values()) instance.symbols.clear();
+    terminal.review();
+    await streams('XAUUSD');
+  });
+
+  test('a subscription that the provider drops or refuses is asked for again', async () => {
+    const world = await providerWorld();
+    const { terminal, replica, link } = await world.holding();
+    terminal.push({ type: 'downgradeSubscription', symbol: 'EURUSD', unsubscriptions: [{ type: 'quotes' }] });
+    await until(() => expect(replica(0).symbols.size).toBe(0));
+    world.standIn.sockets.errors.set('subscribeToMarketData', [
+      { error: 'InternalError' },
+      { error: 'InternalError' },
+    ]);
+    await world.awaited(link.watch(['XAUUSD']));
+    await world.eventually(() => {
+      terminal.sendStatus();
+      expect(replica(0).symbols).toEqual(new Set(['EURUSD', 'XAUUSD']));
+    }, 500);
+    expect(world.logLines.join()).toContain('stopped quotes');
+  });
+
+  test('where a tick has no equity, ours counts credit and does not wait for every held symbol', async () => {
+    const { account, terminal, listener, connect, price, replica } = (await providerWorld()).prepared();
+    Object.assign(terminal, { sendsEquity: false, credit: 500 });
+    account.execute(OUTSIDE_BUY);
+    await connect();
+    for (const index of [0, 1]) replica(index).symbols.add = () => replica(index).symbols;
+    price('2400', 'XAUUSD');
+    account.execute({ ...OUTSIDE_BUY, symbol: 'XAUUSD' });
+    price('1.0975');
+    await until(() => expect(listener.equity).toBe('100240'));
+    expect(listener.quotes.has('XAUUSD')).toBe(false);
+  });
+
+  test('a zero price is not passed on', async () => {
+    const { listener, price } = await (await providerWorld()).holding();
+    const before = listener.sequences.length;
+    price('0');
+    price('1.101');
+    await until(() => expect(listener.equity).toBe('100095'));
+    expect(listener.sequences.length - before).toBe(1);
+  });
+
+  test('candles come from the provider in pages, and from quotes where it refuses', async () => {
+    const world = await providerWorld();
+    const { link, account, price, listener } = await world.holding();
+    const before = Date.now() - 5 * MINUTE_MS;
+    const expected = account.market.candles('GBPUSD', '1m', before, 1200);
+    const given = await link.candles('GBPUSD', '1m', before, 1200);
+    expect(given.map(({ at, close }) => [at, +close])).toEqual(expected.map(({ at, close }) => [at, +close]));
+
+    world.standIn.intercept(
+      /candles$/,
+      () => ({ status: 400, body: { error: 'ValidationError' } }),
+      Infinity,
+    );
+    for (const bid of ['1.103', '1.097', '1.101']) price(bid);
+    await until(() => expect(listener.equity).toBe('100095'));
+    await link.candles('EURUSD', '1d', Date.now() + 1, 10);
+    const asked = world.calls.length;
+    const built = await link.candles('EURUSD', '1d', Date.now() + 1, 10);
+    expect(built.at(-1)?.close).toBe('1.101');
+    expect(Math.max(...built.map(({ high }) => +high))).toBe(1.103);
+    expect(world.calls).toHaveLength(asked);
+  });
+
+  test('the provider is not asked for candles of a symbol with no price, which can hang a terminal', async () => {
+    const world = await providerWorld();
+    const { link, price } = await world.holding();
+    price('0', 'GBPUSD');
+    expect(await link.candles('GBPUSD', '1m', Date.now(), 10)).toEqual([]);
+    expect(world.calls.filter(({ path }) => path.endsWith('candles'))).toEqual([]);
+  });
+});

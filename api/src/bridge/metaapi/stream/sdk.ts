@@ -1,0 +1,29 @@
+import { createRequire } from 'node:module';
+import type MetaApi from 'metaapi.cloud-sdk';
+import type { HistoryStorage, MetaApiOpts } from 'metaapi.cloud-sdk';
+import type { ProviderOptions } from '../options';
+
+export interface SdkModule {
+  default: typeof MetaApi;
+  HistoryStorage: typeof HistoryStorage;
+}
+
+/** By `require`, since an import gets the browser build, and only when asked, since it is large. */
+export function loadSdk(): SdkModule {
+  const sdk = createRequire(import.meta.url)('metaapi.cloud-sdk') as SdkModule;
+  // By default it prints socket errors, whose addresses hold the token. Without log4js installed this silences it.
+  sdk.default.enableLog4jsLogging();
+  return sdk;
+}
+
+export function sdkOptions({ domain }: Pick<ProviderOptions, 'domain'>): MetaApiOpts {
+  // The SDK falls back to the real service when the domain is empty.
+  if (!domain) throw new Error("The bridge provider's domain is not set");
+  return {
+    domain,
+    // An account's events queue up behind a missing packet or an unanswered request, by default for minutes.
+    packetOrderingTimeout: 2,
+    requestTimeout: 10,
+    retryOpts: { retries: 0 },
+  };
+}

@@ -1,0 +1,160 @@
+import { fileURLToPath } from 'node:url';
+import { pino } from 'pino';
+import { expect, onTestFinished, vi } from 'vitest';
+import { type Clock, systemClock } from '../../../time/clock';
+import { ManualClock } from '../../../time/manual-clock';
+import type { TradeCommand } from '../../bridge';
+import { type AccountTerms, Broker } from '../../simulated/broker';
+import { LISTED_INSTRUMENTS, roundTheClock } from '../../simulated/instruments';
+import { Market } from '../../simulated/market';
+import { RecordingListener } from '../../testing/recording-listener';
+import { MetaApiBridge } from '../metaapi-bridge';
+import { type Certificate, confineToLoopback, makeCertificate } from './loopback';
+import { STAND_IN_TOKEN, StandIn } from './stand-in';
+import type { RestCall } from './stand-in-routes';
+
+export const PASSWORD = 'master-password-that-must-reach-no-log';
+export const BUY = {
+  type: 'open',
+  clientId: 'a1B2c3D4e5F6g7H8',
+  symbol: 'EURUSD',
+  side: 'buy',
+  orderType: 'market',
+  volume: '1',
+  price: null,
+  sl: null,
+  tp: null,
+} satisfies TradeCommand;
+/** The same order, made in another terminal. */
+export const OUTSIDE_BUY = { ...BUY, clientId: null };
+
+export const certificate: Certificate = makeCertificate();
+confineToLoopback(certificate.cert);
+
+export const until = <T>(check: () => T): Promise<T> => vi.waitFor(check, { timeout: 25_000, interval: 5 });
+
+export async function openProvider<C extends Clock>(clock: C, brokerClock: Clock = clock) {
+  const broker = new Broker(brokerClock);
+  const standIn = await new StandIn(broker, brokerClock, certificate).listen();
+  const calls: RestCall[] = [];
+  standIn.onCall = (call) => calls.push(call);
+  const logLines: string[] = [];
+  const log = pino({ level: 'trace' }, { write: (line) => void logLines.push(line) });
+  const bridges: MetaApiBridge[] = [];
+  let logins = 700_000;
+
+  function newBridge(token = STAND_IN_TOKEN) {
+    bridges.push(new MetaApiBridge({ token, domain: standIn.domain, clock, log }));
+    return bridges.at(-1)!;
+  }
+
+  function openAccount(terms: Partial<AccountTerms> = {}) {
+    const market = terms.market ?? new Market(brokerClock, LISTED_INSTRUMENTS.map(roundTheClock));
+    const login = String((logins += 1));
+    const account = broker.openAccount({
+      login,
+      password: PASSWORD,
+      investorPassword: 'investor',
+      market,
+      ...terms,
+    });
+    const price = (bid: string, symbol = 'EURUSD') => market.setPrices([{ symbol, bid, ask: bid }]);
+    price('1.1');
+    const { platform } = account.record;
+    return {
+      account,
+      price,
+      credentials: { platform, server: 'Sandbox', login: account.record.login, password: PASSWORD },
+    };
+  }
+
+  async function close() {
+    for (const bridge of bridges) await bridge.close();
+    standIn.close();
+  }
+
+  return { clock, broker, standIn, calls, log, logLines, newBridge, openAccount, close };
+}
+
+/**
+ * A provider and a bridge for one test. The bridge's clock stands still until the test moves it, so no deadline can
+ * pass because the machine is busy. The broker keeps real time.
+ */
+export async function providerWorld() {
+  const clock = new ManualClock(Date.now());
+  const provider = await openProvider(clock, systemClock);
+  onTestFinished(provider.close);
+  const bridge = provider.newBridge();
+
+  /** Moves the bridge's clock a step at a time until the check passes. */
+  function eventually<T>(check: () => T, stepMs = 100): Promise<T> {
+    return until(async () => {
+      try {
+        return check();
+      } catch (error) {
+        await clock.advanceBy(stepMs);
+        throw error;
+      }
+    }).then((result) => result);
+  }
+
+  async function awaited<T>(work: Promise<T>, stepMs?: number): Promise<T> {
+    let isSettled = false;
+    const settle = () => (isSettled = true);
+    void work.then(settle, settle);
+    await eventually(() => expect(isSettled).toBe(true), stepMs);
+    return work;
+  }
+
+  function prepared(terms: Partial<AccountTerms> = {}) {
+    const opened = provider.openAccount(terms);
+    const terminal = provider.standIn.addTerminal(opened.account, PASSWORD);
+    const listener = new RecordingListener();
+    const replica = (index: number) => terminal.instances.get(index)!;
+    const held = (count: number) =>
+      until(() => {
+        expect(listener.latest?.positions).toHaveLength(count);
+        return listener.latest?.positions[0]?.id ?? '';
+      });
+
+    /** Resolves once both replicas are in sync and stream the held symbols. */
+    async function connect() {
+      const link = bridge.connect(terminal.id, listener);
+      await until(() => {
+        expect(listener.snapshots).not.toEqual([]);
+        const symbols = new Set(opened.account.positions().map(({ symbol }) => symbol));
+        for (const index of [0, 1]) expect(replica(index)).toMatchObject({ isSynced: true, symbols });
+        expect(listener.quotes.size).toBe(symbols.size);
+      });
+      return link;
+    }
+    return { ...opened, terminal, listener, replica, held, connect };
+  }
+
+  /** An account that holds one lot of EURUSD, bought at 1.1 for a commission of 5. */
+  async function holding(terms: Partial<AccountTerms> = {}) {
+    const parts = prepared(terms);
+    parts.account.execute(OUTSIDE_BUY);
+    const link = await parts.connect();
+    const positionId = await parts.held(1);
+    return { ...parts, link, positionId, closeAll: { type: 'close', positionId, volume: null } as const };
+  }
+
+  const trades = () =>
+    provider.calls.filter(({ path }) => path.endsWith('/trade')).map(({ body }) => body.actionType);
+  return { ...provider, bridge, eventually, awaited, prepared, holding, trades };
+}
+
+/** How to run `risk-guardian` from source, able to reach nothing but the stand-in. */
+export function confinedCommand(standIn: StandIn) {
+  const source = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+  const preloads = ['--import', 'tsx', '--import', source('confine-process.ts')];
+  return {
+    command: [process.execPath, ...preloads, source('../../../cli/main.ts')],
+    env: {
+      STAND_IN_CERT: certificate.cert,
+      TRG_METAAPI_DOMAIN: standIn.domain,
+      TRG_METAAPI_TOKEN: STAND_IN_TOKEN,
+    },
+  };
+}
