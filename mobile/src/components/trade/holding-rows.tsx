@@ -1,16 +1,15 @@
 import { t } from '@lingui/core/macro';
 import type { PendingOrder, Position } from '@risk-guardian/core/market';
 import { cancelOrder } from '@risk-guardian/core/wire';
-import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { call } from '@/api';
-import { Badge, Button, Card, Money, Text, toast } from '@/components/ui';
-import { orderLabel, sideLabel } from '@/lib/trade/labels';
+import { Button, Card, Money, Text, toast } from '@/components/ui';
+import { orderLabel } from '@/lib/trade/labels';
 import { formatLots, formatPrice } from '@/lib/trade/levels';
 
+import { SideBadge } from './side-badge';
 import { useTradeAction } from './use-trade-action';
 
 interface HoldingProps {
@@ -31,11 +30,7 @@ function Holding({ held, digits, prices, figure, children }: HoldingProps): Reac
         <View className="flex-row items-center gap-2">
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
             <Text variant="strong">{symbol}</Text>
-            <Badge
-              label={sideLabel(side, 'type' in held ? held.type : 'market')}
-              tone={side === 'buy' ? 'success' : 'danger'}
-              icon={side === 'buy' ? ArrowUpRight : ArrowDownRight}
-            />
+            <SideBadge side={side} type={'type' in held ? held.type : 'market'} />
           </View>
           {figure}
         </View>

@@ -1,1 +1,2 @@
 export { OpenPositions } from './open-positions';
+export { SideBadge } from './side-badge';

@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support';
+import { button, field } from './support/ticket';
+
+const row = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+
+async function typeRule(page: Page, name: string, value: string) {
+  await row(page, name).tap();
+  const sheet = page.getByRole('dialog', { name });
+  await field(sheet, 'New value').fill(value);
+  return sheet;
+}
+
+async function setRule(page: Page, name: string, value: string) {
+  const sheet = await typeRule(page, name, value);
+  await button(sheet, 'Save').tap();
+  await expect(sheet).toBeHidden();
+}
+
+test('check 8: under a lock the daily limit cannot be raised, and can be lowered', async ({
+  page,
+  world,
+}) => {
+  await world.trader({ rules: { armed: true, dailyLossLimit: '500' } });
+  await world.open('/rules');
+  await button(page, 'Lock until reset').tap();
+  await button(page, 'Cancel').tap();
+  expect((await world.account()).rules.lockedUntil).toBeNull();
+  await button(page, 'Lock until reset').tap();
+  await button(page, 'Lock').tap();
+  await expect(page.getByText('Rules are locked')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Order guard' })).toBeDisabled();
+  await expect(row(page, 'Reset time zone')).toBeDisabled();
+
+  const sheet = await typeRule(page, 'Daily loss limit', '600');
+  await expect(sheet.getByRole('alert')).toHaveText('Locked until 00:00: rules can only be tightened.');
+  await expect(button(sheet, 'Save')).toBeDisabled();
+  await expect(button(sheet, 'Turn this rule off')).toBeDisabled();
+  await field(sheet, 'New value').press('Enter');
+  expect((await world.account()).rules.dailyLossLimit).toBe('500');
+
+  await field(sheet, 'New value').fill('400');
+  await button(sheet, 'Save').tap();
+  await expect(row(page, 'Daily loss limit')).toContainText('Today’s floor is $9,600.00');
+  expect((await world.account()).rules.dailyLossLimit).toBe('400');
+});
+
+test('a preset is found, applied in one tap, and its floor corrected', async ({ page, world }) => {
+  await world.trader({ broker: { deposit: '100000' } });
+  await world.open('/rules?preset=1');
+  await field(page, 'Search').fill('ftm');
+  await row(page, 'FTMO').tap();
+  await expect(field(page, 'Account size')).toHaveValue('100000');
+  await expect(page.getByText('Off → 5%')).toBeVisible();
+  await expect(page.getByText('At least 4 trading days to pass a phase.')).toBeVisible();
+  await button(page, 'Apply preset').tap();
+
+  await expect(page.getByText('$95,000.00', { exact: true })).toBeVisible();
+  await expect(page.getByText('$90,000.00', { exact: true })).toBeVisible();
+  await expect(page.getByText('23:00', { exact: true })).toBeVisible();
+  await button(page, 'Correct today’s floor').tap();
+  await field(page, 'The floor on your firm’s dashboard').fill('95.120,50');
+  await button(page, 'Save').tap();
+  await expect(page.getByText('$95,120.50', { exact: true })).toBeVisible();
+
+  await button(page, 'They match: arm the guard').tap();
+  await expect(row(page, 'FTMO 2-Step')).toContainText('Phase 1 · $100,000');
+  expect(await world.account()).toMatchObject({
+    dailyFloor: '95120.5',
+    rules: { armed: true, presetId: 'ftmo:2-step:phase-1:100000' },
+  });
+});
+
+test('a size that does not fit the account is questioned', async ({ page, world }) => {
+  await world.trader();
+  await world.open('/rules/presets/ftmo');
+  await page.getByRole('checkbox', { name: '100k' }).tap();
+  await button(page, 'Apply preset').tap();
+  const question = page.getByRole('dialog', { name: 'Is this the right size?' });
+  await expect(question).toContainText('trading would stop at once');
+  await button(question, 'Cancel').tap();
+  expect((await world.account()).rules.presetId).toBeNull();
+});
+
+test('a limit that would close positions at once is asked about first', async ({ page, world }) => {
+  await world.trader({ rules: { dailyLossLimit: '500' } });
+  await world.order();
+  await world.quote('1.09800');
+  await world.open('/rules');
+
+  const sheet = await typeRule(page, 'Daily loss limit', '150');
+  await button(sheet, 'Save').tap();
+  await button(page, 'Keep things as they are').tap();
+  expect((await world.brokerView()).positions).toHaveLength(1);
+
+  await button(sheet, 'Save').tap();
+  await button(page, 'Save and close them').tap();
+  await expect.poll(async () => (await world.brokerView()).positions).toEqual([]);
+});
+
+test('sessions, the reset clock and choices are edited', async ({ page, world }) => {
+  await world.trader({ rules: { maxDrawdown: '1000' } });
+  await world.open('/rules');
+  await row(page, 'Trading sessions').tap();
+  await button(page, 'Add a session').tap();
+  await page.getByRole('checkbox', { name: 'Fri' }).tap();
+  await field(page, 'From').fill('930');
+  await button(page, 'Back').tap();
+  await button(page, 'Keep editing').tap();
+  await button(page, 'Save').tap();
+  await expect(row(page, 'Trading sessions')).toContainText('09:30–17:00');
+
+  await row(page, 'Drawdown type').tap();
+  await row(page, 'Trailing').tap();
+  await expect(row(page, 'Drawdown trails')).toBeVisible();
+
+  await row(page, 'Reset time zone').tap();
+  await field(page, 'Search').fill('new york');
+  await row(page, 'America/New York').tap();
+  await expect(row(page, 'Reset time zone')).toContainText('America/New York');
+  expect((await world.account()).rules).toMatchObject({
+    sessions: [{ days: [1, 2, 3, 4], start: '09:30', end: '17:00' }],
+    drawdownType: 'trailing',
+    resetTimezone: 'America/New_York',
+  });
+});
+
+test('offline, only tightening waits, and each edit is judged again on arrival', async ({
+  page,
+  context,
+  world,
+}) => {
+  await world.trader({ rules: { dailyLossLimit: '500', maxTradesPerDay: 10 } });
+  await world.open('/rules');
+  await expect(row(page, 'Daily loss limit')).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByTestId('stale-banner')).toBeVisible({ timeout: 30_000 });
+
+  const sheet = await typeRule(page, 'Daily loss limit', '900');
+  await expect(sheet.getByRole('alert')).toHaveText('Offline: rules can only be tightened.');
+  await button(sheet, 'Dismiss').tap();
+  await expect(sheet).toBeHidden();
+  await setRule(page, 'Daily loss limit', '400');
+  await setRule(page, 'Trades per day', '5');
+  await expect(row(page, 'Daily loss limit')).toContainText('Not yet in force: $400');
+
+  // Tightened further on another phone, so the waiting 400 has become a loosening.
+  await world.request('PATCH', `/accounts/${world.accountId}/rules`, { dailyLossLimit: '300' });
+  await context.setOffline(false);
+  await expect(page.getByText('Refused when it reached the server')).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText('Not yet in force')).toHaveCount(0);
+  expect((await world.account()).rules).toMatchObject({ dailyLossLimit: '300', maxTradesPerDay: 5 });
+});

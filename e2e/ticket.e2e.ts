@@ -1,0 +1,197 @@
+import { EURUSD, expect, INVESTOR_PASSWORD, START, test } from './support';
+import { button, field, fillTicket } from './support/ticket';
+
+const blocks = async (world) => {
+  const { events } = await world.request('GET', `/accounts/${world.accountId}/events?kind=blocked`);
+  return events.map(({ reason }) => reason);
+};
+const volumes = async (world) => (await world.brokerView()).positions.map(({ volume }) => Number(volume));
+const ORDERS = '**/accounts/*/orders';
+
+test('check 2: an order too large for the room left is refused, with the largest size', async ({
+  page,
+  world,
+}) => {
+  await world.trader({ rules: { armed: true, dailyLossLimit: '500' } });
+  const { id } = await world.atBroker({ type: 'open', symbol: 'EURUSD', side: 'buy', volume: '1' });
+  await world.quote('1.09550');
+  await world.atBroker({ type: 'close', id });
+  await world.setClock('2026-03-04T11:00:00.000Z');
+  await world.open('/trade');
+
+  const ticket = await fillTicket(page, { 'Stop-loss': '1.09350', Volume: '0.5' });
+  await expect(ticket.getByText('Would be refused · Remaining drawdown')).toBeVisible();
+  expect(await blocks(world)).toEqual([]);
+
+  await button(ticket, 'Buy 0.50 EURUSD').tap();
+  await expect(ticket.getByText('Order refused')).toBeVisible();
+  await expect(ticket.getByRole('alert')).toContainText('The largest size allowed is 0.25 lots');
+  expect(await blocks(world)).toEqual(['drawdown']);
+  expect(await volumes(world)).toEqual([]);
+
+  await button(ticket, 'Use 0.25 lots').tap();
+  await expect(ticket.getByRole('group', { name: 'Order figures' })).toContainText('$50.00');
+  await button(ticket, 'Buy 0.25 EURUSD').tap();
+  await expect(page.getByRole('group', { name: 'Buy 0.25 EURUSD' })).toBeVisible();
+  expect(await volumes(world)).toEqual([0.25]);
+});
+
+test('check 3: a market order without a stop-loss is refused, and the plan for that is shown', async ({
+  page,
+  world,
+}) => {
+  await world.trader({ rules: { armed: true, requireSL: true } });
+  await world.request('POST', '/plans', {
+    trigger: 'stopLoss',
+    action: 'Find the level that proves me wrong',
+  });
+  await world.open('/trade');
+
+  const ticket = await fillTicket(page);
+  await button(ticket, 'Buy 0.01 EURUSD').tap();
+  await expect(ticket.getByText('Order refused')).toBeVisible();
+  await expect(ticket.getByText('Stop-loss required')).toBeVisible();
+  await expect(ticket.getByText('Find the level that proves me wrong')).toBeVisible();
+  expect(await blocks(world)).toEqual(['stopLoss']);
+});
+
+test('check 4: a reward-to-risk of 1.5 is refused under a minimum of 2', async ({ page, world }) => {
+  await world.trader({ rules: { armed: true, minRR: '2' } });
+  await world.open('/trade');
+
+  const ticket = await fillTicket(page, { 'Stop-loss': '1.0980', 'Take-profit': '1.1030' });
+  await button(ticket, 'Buy 0.01 EURUSD').tap();
+  await expect(ticket.getByText('Order refused')).toBeVisible();
+  await expect(ticket.getByText('Reward-to-risk is 1.5; your minimum is 2.')).toBeVisible();
+  expect(await blocks(world)).toEqual(['rr']);
+
+  await button(ticket, 'Change the order').tap();
+  await field(ticket, 'Take-profit').fill('1.1040');
+  await expect(ticket.getByText('Within your rules.')).toBeVisible();
+});
+
+test('check 7: an order ten minutes before high-impact news is refused', async ({ page, world }) => {
+  await world.trader({ rules: { armed: true, newsBlackoutMinutes: 15 } });
+  const at = new Date(Date.parse(START) + 10 * 60_000).toISOString();
+  await world.request('POST', '/sandbox/news', {
+    events: [{ currency: 'USD', title: 'Non-Farm Payrolls', impact: 'high', at }],
+  });
+  await world.open('/trade');
+
+  const ticket = await fillTicket(page);
+  await button(ticket, 'Buy 0.01 EURUSD').tap();
+  await expect(ticket.getByText('Order refused')).toBeVisible();
+  await expect(ticket.getByRole('alert')).toContainText('Non-Farm Payrolls (USD)');
+  await expect(ticket.getByText('Until Wed 4 Mar, 10:25')).toBeVisible();
+  expect(await blocks(world)).toEqual(['news']);
+});
+
+test('check 9: after closing a loser, a new order is refused with a countdown', async ({ page, world }) => {
+  await world.trader({ rules: { armed: true, cooldownMinutes: 30 } });
+  await world.order();
+  await world.quote('1.09900');
+  await world.open('/trade');
+
+  await button(page, 'Close').tap();
+  await button(page, 'Close 1.00 lots').tap();
+  await expect(page.getByText('Nothing is open')).toBeVisible();
+
+  const ticket = await fillTicket(page);
+  await button(ticket, 'Buy 0.01 EURUSD').tap();
+  await expect(ticket.getByText('Order refused')).toBeVisible();
+  await expect(ticket.getByText('You are in a cooldown after a losing trade.')).toBeVisible();
+  await expect(ticket.getByRole('timer')).toHaveText(/^(30:00|29:\d\d)$/);
+  expect(await blocks(world)).toEqual(['lockout']);
+});
+
+test('a decimal comma is a decimal point, and a double tap is one order', async ({ page, world }) => {
+  await world.trader({ rules: { armed: true } });
+  await world.open('/trade');
+
+  const ticket = await fillTicket(page, { Volume: '1,000' });
+  await expect(ticket.getByText('can be read two ways')).toBeVisible();
+  await expect(button(ticket, 'Buy EURUSD')).toBeDisabled();
+
+  await field(ticket, 'Volume').fill('1,5');
+  await button(ticket, 'Buy 1.50 EURUSD').dblclick({ delay: 60 });
+  await expect(ticket).toBeHidden();
+  expect(await volumes(world)).toEqual([1.5]);
+});
+
+test('the size follows a risk or the slider, and the draft is drawn on the chart', async ({
+  page,
+  world,
+}) => {
+  await world.trader({ rules: { armed: true, dailyLossLimit: '500', autoProtectBufferPct: '10' } });
+  await world.quote('1.10000');
+  await world.open('/trade');
+
+  const ticket = await fillTicket(page, { 'Stop-loss': '1.0980', 'Or size by risk': '0,5' });
+  await expect(field(ticket, 'Volume')).toHaveValue('0.25');
+  await world.quote('1.10050');
+  await expect(field(ticket, 'Volume')).toHaveValue('0.20');
+
+  await ticket.getByRole('slider').click();
+  await expect(field(ticket, 'Or size by risk')).toHaveValue('');
+  expect(Number(await field(ticket, 'Volume').inputValue())).toBeGreaterThan(2);
+
+  await field(ticket, 'Volume').fill('1');
+  await button(ticket, 'Dismiss').tap();
+  await expect(ticket).toBeHidden();
+  const chart = page.getByRole('img', { name: 'EURUSD chart' });
+  await expect(chart).toHaveAccessibleName('EURUSD chart, Entry 1.10050, SL 1.09800, Auto-protect 1.09600');
+  await button(page, 'Discard the draft').tap();
+  await expect(chart).toHaveAccessibleName('EURUSD chart');
+});
+
+test('an answer that is lost is asked for again, and the order is not doubled', async ({ page, world }) => {
+  await world.trader({ rules: { armed: true } });
+  await world.open('/trade');
+  const ids: string[] = [];
+  let losesAnswers = true;
+  await page.route(ORDERS, async (route) => {
+    ids.push(route.request().postDataJSON().id);
+    const response = await route.fetch();
+    await (losesAnswers ? route.abort() : route.fulfill({ response }));
+  });
+
+  const ticket = await fillTicket(page, { Volume: '0.3' });
+  await button(ticket, 'Buy 0.30 EURUSD').tap();
+  await expect(ticket.getByText('No answer yet')).toBeVisible();
+
+  await page.reload();
+  losesAnswers = false;
+  await button(page, 'Find out what happened').tap();
+  await button(ticket, 'Ask again').tap();
+  await expect(page.getByText('Order placed')).toBeVisible();
+  expect(ids.length).toBeGreaterThan(1);
+  expect(new Set(ids).size).toBe(1);
+  expect(await volumes(world)).toEqual([0.3]);
+});
+
+test('the ticket is disabled in monitor mode', async ({ page, world }) => {
+  await world.trader({ password: INVESTOR_PASSWORD });
+  await world.open('/trade');
+  const ticket = await fillTicket(page);
+  await expect(ticket.getByText('The ticket is disabled in monitor mode')).toBeVisible();
+  await expect(button(ticket, 'Buy 0.01 EURUSD')).toBeDisabled();
+});
+
+test('a symbol is found by search, remembered, and starts with a clean ticket', async ({ page, world }) => {
+  const gbp = { ...EURUSD, name: 'GBPUSD.r', baseCurrency: 'GBP', bid: '1.27000', ask: '1.27000' };
+  await world.trader({ broker: { symbols: [EURUSD, gbp] } });
+  await world.open('/trade');
+  const ticket = await fillTicket(page, { 'Stop-loss': '1.09', Volume: '3' });
+  await button(ticket, 'Dismiss').tap();
+
+  await button(page, 'Symbol: EURUSD').tap();
+  await field(page, 'Search').fill('gbp/usd');
+  await page.getByRole('button', { name: 'GBPUSD.r' }).tap();
+  await fillTicket(page);
+  await expect(field(ticket, 'Stop-loss')).toHaveValue('');
+  await expect(button(ticket, 'Buy 0.01 GBPUSD.r')).toBeEnabled();
+
+  await page.reload();
+  await button(page, 'Symbol: GBPUSD.r').tap();
+  await expect(page.getByText('Recent')).toBeVisible();
+});

@@ -1,0 +1,105 @@
+import { CATALOGUE } from '@risk-guardian/core/presets';
+import { applyPatch } from '@risk-guardian/core/rules';
+import { editRules, getCatalogue, RequestError } from '@risk-guardian/core/wire';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { deviceStorage } from '@/storage';
+import { fakeServer } from '@/testing/fake-server';
+import { fakeSocket } from '@/testing/fake-socket';
+import { anAccount } from '@/testing/fixtures';
+import { renderApp, settle } from '@/testing/render-app';
+
+const { rules, resetsAt } = anAccount();
+const LOCKED = anAccount({ rules: { ...rules, lockedUntil: resetsAt } });
+const button = (name) => screen.getByRole('button', { name });
+const press = (name) => fireEvent.press(button(name));
+const edits = () => fakeServer.received(editRules).map(({ query, body }) => ({ ...query, ...body }));
+
+async function open(url, account = anAccount()) {
+  fakeServer.on(getCatalogue, () => CATALOGUE);
+  fakeServer.on(editRules, ({ body }) => ({ rules: applyPatch(account.rules, body) }));
+  await renderApp(url, { accounts: [account] });
+}
+
+function typeDailyLimit(text) {
+  fireEvent.press(screen.getByText('Daily loss limit'));
+  fireEvent.changeText(screen.getByLabelText('New value'), text);
+}
+
+async function queueDailyLimit(text) {
+  typeDailyLimit(text);
+  press('Save');
+  await settle();
+}
+
+test('the screen says that orders made in MetaTrader cannot be refused', async () => {
+  await open('/rules');
+  expect(screen.getByText(/cannot refuse an order placed in MetaTrader/)).toBeOnTheScreen();
+});
+
+test('under a lock, a limit in another unit is compared in money', async () => {
+  await open('/rules', LOCKED);
+  typeDailyLimit('');
+  fireEvent.press(screen.getByRole('radio', { name: 'Percent' }));
+  fireEvent.changeText(screen.getByLabelText('New value'), '6');
+  expect(button('Save')).toBeDisabled();
+  expect(screen.getByText('Locked until 01:00: rules can only be tightened.')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('New value'), '4');
+  press('Save');
+  await settle();
+  expect(edits()).toEqual([{ dailyLossLimit: '4', dailyLossBasis: 'percent' }]);
+});
+
+test('under a lock, switches go only the tighter way', async () => {
+  await open('/rules', LOCKED);
+  expect(screen.getByRole('switch', { name: 'Auto-protect' })).toBeDisabled();
+  fireEvent.press(screen.getByRole('switch', { name: 'Stop-loss required' }));
+  await settle();
+  expect(edits()).toEqual([{ requireSL: true }]);
+});
+
+test('under a lock, a preset that would move the reset cannot be applied', async () => {
+  await open('/rules/presets/ftmo', LOCKED);
+  expect(button('Apply preset')).toBeDisabled();
+  expect(screen.getByText(/rules can only be tightened/)).toBeOnTheScreen();
+});
+
+test('a failed save is shown, and what was typed stays', async () => {
+  await open('/rules');
+  fakeServer.isReachable = false;
+  await queueDailyLimit('900');
+  expect(screen.getByLabelText('New value')).toHaveDisplayValue('900');
+  expect(screen.getByText('Offline: rules can only be tightened.')).toBeOnTheScreen();
+  expect(screen.queryByText(/Not yet in force/)).toBeNull();
+});
+
+test('offline edits are kept on the phone, and the last of a field is sent as tighten-only', async () => {
+  await open('/rules');
+  act(() => fakeSocket().disconnect());
+  await queueDailyLimit('450');
+  await queueDailyLimit('400');
+  expect(screen.getByText('Not yet in force: $400')).toBeOnTheScreen();
+  expect(deviceStorage.getItem('rule-queue')).toContain('"400"');
+  expect(edits()).toEqual([]);
+
+  act(() => fakeSocket().connect());
+  await settle();
+  expect(edits()).toEqual([{ only: 'tighten', dailyLossLimit: '400', dailyLossBasis: 'amount' }]);
+  expect(screen.queryByText(/Not yet in force/)).toBeNull();
+});
+
+test('an offline edit that would close positions is never confirmed for the trader', async () => {
+  await open('/rules');
+  fakeServer.on(editRules, () => {
+    throw new RequestError('confirmClose', 'This would close your open positions at once.');
+  });
+  act(() => fakeSocket().disconnect());
+  await queueDailyLimit('100');
+  act(() => fakeSocket().connect());
+  await settle(60_000);
+  expect(edits()).toHaveLength(1);
+  expect(
+    screen.getByText('Daily loss limit: $100. This would close your open positions at once.'),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,59 @@
+import { aContext, aPosition } from '@/testing/market-fixtures';
+
+import {
+  candlePaths,
+  candlesInView,
+  furthestBack,
+  gridPrices,
+  priceRange,
+  spreadTags,
+  yOf,
+} from './geometry';
+import { priceLines } from './lines';
+
+const candle = (at, open = '100', close = '101') => ({ at, open, close, high: '102', low: '99' });
+const history = Array.from({ length: 500 }, (_, at) => candle(at));
+const times = (inView) => [inView[0].candle.at, inView.at(-1).candle.at];
+
+test('only the candles in view are placed, from the newest back to the very first', () => {
+  expect(times(candlesInView(history, { pitch: 10, back: 0 }, 210))).toEqual([479, 499]);
+  const oldest = candlesInView(history, { pitch: 10, back: furthestBack(500, 10, 210) }, 210);
+  expect(oldest[0]).toMatchObject({ candle: { at: 0 }, x: 10 });
+  expect(furthestBack(5, 10, 210)).toBe(0);
+});
+
+test('the range takes in a near line, leaves out a far one, and is never flat', () => {
+  const inView = [{ candle: candle(0), x: 0 }];
+  expect(priceRange(inView, [96], 0.01).low).toBeLessThan(96);
+  expect(priceRange(inView, [50], 0.01).low).toBeGreaterThan(98);
+  const flat = [{ candle: { at: 0, open: '1', close: '1', high: '1', low: '1' }, x: 0 }];
+  expect(yOf(1, priceRange(flat, [], 0.01), 200)).toBeCloseTo(100);
+});
+
+test('the grid falls on round prices', () => {
+  expect(gridPrices({ low: 1.09812, high: 1.10034 }, 5).map((price) => price.toFixed(4))).toEqual([
+    '1.0985',
+    '1.0990',
+    '1.0995',
+    '1.1000',
+  ]);
+});
+
+test('a candle is a wick and a body in the path of its direction', () => {
+  const paths = candlePaths([{ candle: candle(0, '101', '100'), x: 50 }], { low: 98, high: 103 }, 10, 100);
+  expect(paths).toEqual({ rising: '', falling: 'M49.5 20h1v60h-1zM46.6 40h6.8v20h-6.8z' });
+});
+
+test('tags cover neither each other nor the edges', () => {
+  expect(spreadTags([0, 2, 50, 99, 100], 10, 100)).toEqual([5, 15, 50, 85, 95]);
+});
+
+test('lines are drawn for this symbol’s positions and for where auto-protect would fire', () => {
+  const positions = [aPosition(), aPosition({ id: 'other', symbol: 'GBPUSD' })];
+  const lines = priceLines({ positions, orders: [] }, null, aContext());
+  expect(lines.map(({ label, price }) => `${label} ${price}`)).toEqual([
+    'Buy 1.00 1.1',
+    'SL 1.098',
+    'Auto-protect 1.09550',
+  ]);
+});
