@@ -65,6 +65,9 @@
 @layer base {
   #root * {
     font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, 'Segoe UI', sans-serif;
+  } /* The certificate's image capture finds the baseline of text with an inline image of its own. */
+  body > div > img {
+    display: inline-block;
   }
 
   body {

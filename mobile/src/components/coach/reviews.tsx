@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import {
   adoptSuggestion,
   listAccounts,
@@ -68,12 +68,9 @@ function Review({
   accountId: string;
   currency: string;
 }): ReactElement {
-  const day = review.isOngoing ? t`Today so far` : formatDate(review.date, 'EEE d MMM');
+  const day = review.isOngoing ? t`Today so far` : formatDate(review.date, 'EEEE d MMM');
   return (
-    <Card
-      label={`${day} · ${plural(review.trades, { one: '# trade', other: '# trades' })}`}
-      accessory={<Money pnl variant="strong" amount={review.net} currency={currency} />}
-    >
+    <Card label={day} accessory={<Money pnl variant="strong" amount={review.net} currency={currency} />}>
       <View className="gap-1.5">
         {review.highlights.map((highlight) => (
           <View key={highlight} className="flex-row gap-2">

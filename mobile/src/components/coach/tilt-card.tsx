@@ -87,7 +87,7 @@ export function TiltCard({ accountId }: { accountId: string }): ReactElement {
       <View className="gap-1.5">
         <Detail
           label={t`Trades in the last hour`}
-        >{t`${tradesLastHour} (pause at ${hourlyThreshold})`}</Detail>
+        >{t`${tradesLastHour} (cool-off at ${hourlyThreshold})`}</Detail>
         <Detail label={t`Losses in a row`}>{String(coach.lossesInARow)}</Detail>
       </View>
       {!coach.isArmed && (

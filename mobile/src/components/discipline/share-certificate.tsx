@@ -66,7 +66,9 @@ function CertificateFace({
         <Text variant="label" tone="accent">{t`Certificate of discipline`}</Text>
       </View>
       <View className="items-center">
-        <Text variant="hero">{plural(cleanDays, { one: '# clean day', other: '# clean days' })}</Text>
+        <Text variant="hero" className="text-center">
+          {plural(cleanDays, { one: '# clean day', other: '# clean days' })}
+        </Text>
         <Text variant="small" tone="muted" className="text-center">
           {plural(tradingDays, { one: 'out of # trading day', other: 'out of # trading days' })}
         </Text>

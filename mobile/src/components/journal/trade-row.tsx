@@ -1,25 +1,17 @@
 import { plural, t } from '@lingui/core/macro';
-import type { Side } from '@risk-guardian/core/market';
 import type { JournalDay, JournalTrade } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
-import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Badge, Icon, Money, Text } from '@/components/ui';
+import { SideBadge } from '@/components/trade/side-badge';
+import { Icon, Money, Text } from '@/components/ui';
 import { formatDate, formatTime } from '@/lib/format';
+import { formatLots } from '@/lib/trade/levels';
 
 import { useNoteDraft } from './note-drafts';
-
-export function SideBadge({ side }: { side: Side }): ReactElement {
-  return side === 'buy' ? (
-    <Badge label={t`Buy`} icon={ArrowUpRight} />
-  ) : (
-    <Badge label={t`Sell`} icon={ArrowDownRight} />
-  );
-}
+import { tradePrice } from './trade-prices';
 
 export function DayHeading({ day, currency }: { day: JournalDay; currency: string }): ReactElement {
   return (
@@ -57,7 +49,7 @@ export function TradeRow({ accountId, currency, trade }: TradeRowProps): ReactEl
         </View>
         <View className="flex-row gap-2">
           <Text variant="caption" className="flex-1 tabular-nums">
-            {`${trade.volume} @ ${trade.openPrice} → ${trade.closePrice ?? '–'}`}
+            {`${formatLots(trade.volume)} @ ${tradePrice(trade, 'openPrice')} → ${tradePrice(trade, 'closePrice') ?? '–'}`}
           </Text>
           <Text variant="caption" className="tabular-nums">
             {formatTime(trade.closeAt ?? trade.openAt)}

@@ -6,12 +6,14 @@ import { View } from 'react-native';
 
 import { useRead } from '@/api';
 import { WithAccount } from '@/components/accounts';
+import { SideBadge } from '@/components/trade/side-badge';
 import { Card, Detail, ErrorState, Money, Screen, Skeleton, Stat, Text } from '@/components/ui';
 import { formatDuration, formatInstant } from '@/lib/format';
+import { formatLots } from '@/lib/trade/levels';
 
 import { listedTrade } from './journal-pages';
 import { NotesCard } from './notes-card';
-import { SideBadge } from './trade-row';
+import { tradePrice } from './trade-prices';
 
 const WHEN = 'd MMM yyyy, HH:mm';
 
@@ -63,19 +65,24 @@ function Entry({
 }
 
 function Execution({ trade }: { trade: JournalTrade }): ReactElement {
-  const { volume, openAt, openPrice, closeAt, closePrice, sl, tp } = trade;
+  const { openAt, closeAt } = trade;
+  const volume = formatLots(trade.volume);
   return (
     <Card label={t`Execution`} className="gap-2">
       <Detail label={t`Size`}>{t`${volume} lots`}</Detail>
-      <Detail label={t`Opened`}>{`${openPrice} · ${formatInstant(openAt, WHEN)}`}</Detail>
+      <Detail
+        label={t`Opened`}
+      >{`${tradePrice(trade, 'openPrice')} · ${formatInstant(openAt, WHEN)}`}</Detail>
       {closeAt !== null && (
         <>
-          <Detail label={t`Closed`}>{`${closePrice} · ${formatInstant(closeAt, WHEN)}`}</Detail>
+          <Detail
+            label={t`Closed`}
+          >{`${tradePrice(trade, 'closePrice')} · ${formatInstant(closeAt, WHEN)}`}</Detail>
           <Detail label={t`Held for`}>{formatDuration(closeAt - openAt)}</Detail>
         </>
       )}
-      <Detail label={t`Stop-loss`}>{sl ?? t`None`}</Detail>
-      <Detail label={t`Take-profit`}>{tp ?? t`None`}</Detail>
+      <Detail label={t`Stop-loss`}>{tradePrice(trade, 'sl') ?? t`None`}</Detail>
+      <Detail label={t`Take-profit`}>{tradePrice(trade, 'tp') ?? t`None`}</Detail>
       <Detail label={t`Ticket`}>{trade.ticket}</Detail>
     </Card>
   );

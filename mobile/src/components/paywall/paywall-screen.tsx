@@ -44,7 +44,7 @@ function Paywall(): ReactElement {
     <>
       {checkout.error && <Banner tone="danger" message={describeBillingError(checkout.error)} />}
       {checkout.data?.active === false && (
-        <Banner tone="danger" message={t`No active subscription was found for you.`} />
+        <Banner tone="danger" message={t`No active subscription was found.`} />
       )}
       {offer && (
         <>

@@ -14,6 +14,7 @@ export function applyEntitlement(entitlement: Entitlement): Entitlement {
 export function useEntitlement(): UseQueryResult<Entitlement> {
   return useQuery({
     queryKey: ['entitlement', useEntitled()],
+    staleTime: 0,
     queryFn: async () => applyEntitlement(await billing.getEntitlement()),
   });
 }

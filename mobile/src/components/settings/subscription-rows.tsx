@@ -30,7 +30,7 @@ export function SubscriptionRows(): ReactElement {
   const entitlement = useEntitlement().data;
   const plan = entitlement?.planId && planName(entitlement.planId);
   const manageAt = entitlement?.source && MANAGE_AT[entitlement.source];
-  const otherAccess = entitlement?.source === 'operator' ? t`Granted by the operator` : t`Subscription`;
+  const otherAccess = entitlement?.source === 'operator' ? t`Granted by the operator` : t`Status`;
   return (
     <RowGroup label={t`Subscription`}>
       <Row

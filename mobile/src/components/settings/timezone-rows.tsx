@@ -31,7 +31,7 @@ export function TimezoneRows({ zone }: { zone: string }): ReactElement {
       >
         <Row
           title={t`Timezone`}
-          value={zoneLabel(zone)}
+          subtitle={zoneLabel(zone)}
           disabled={edit.isPending}
           onPress={() => setOpen(true)}
         />

@@ -10,11 +10,18 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { persistOptions, queryClient } from '@/api/cache';
 import { ConfirmHost, ToastHost } from '@/components/ui';
 
+/** Saved answers show at once, but may have missed a change just before the app closed, however recent they are. */
+const readRestoredAgain = (): void => void queryClient.invalidateQueries();
+
 export function Providers({ children }: { children: ReactNode }): ReactElement {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <KeyboardProvider>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={persistOptions}
+          onSuccess={readRestoredAgain}
+        >
           <HeroUINativeProviderRaw config={{ devInfo: { stylingPrinciples: false } }}>
             <View className="flex-1 items-center bg-background">
               <View className="w-full max-w-xl flex-1 overflow-hidden">

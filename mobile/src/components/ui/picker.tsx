@@ -38,7 +38,7 @@ export function PickerSheet<Value extends string | number>({
   ...sheet
 }: PickerSheetProps<Value>): ReactElement {
   return (
-    <Sheet {...sheet}>
+    <Sheet tall={options.length >= SEARCH_FROM} {...sheet}>
       <Options
         options={options}
         value={value}
