@@ -43,7 +43,8 @@ export class Protector {
     const { account } = this;
     const { rules, state } = account;
     const equity = Number(holdings.equity);
-    const isHigher = equity > Number(state.peaks.equity);
+    // Without a price for each position, equity is our own guess from older quotes.
+    const isHigher = equity > Number(state.peaks.equity) && !account.prices.hasZeroFor(holdings.positions);
     const trails = rules.drawdownType === 'trailing' && rules.trailOn === 'equity';
     if (isHigher && trails) {
       raisePeak(account, 'equity', this.#trusted.forPeak(holdings));
@@ -76,7 +77,9 @@ export class Protector {
 
     const trip = holdings.mode === 'trade' ? tripOf(account, terms, risk, equity) : null;
     if (trip && holdings.positions.length > 0) {
-      if (state.episode) state.episode.until = today.resetsAt;
+      // Positions stuck since yesterday are still that episode's; today's make it a new one.
+      const stuck = state.episode ? episodeTargets(state.episode, holdings, now) : [];
+      if (state.episode && stuck.length === holdings.positions.length) state.episode.until = today.resetsAt;
       else {
         this.closer.sweep(holdings.positions, now);
         const afterMs = account.services.clock.stopwatchMs() - startedMs;

@@ -14,6 +14,30 @@ export interface RiggedAccount {
   guarded: GuardedAccount;
 }
 
+/** A user and an account, both with this id. */
+export async function insertAccountRows(
+  db: Database,
+  id: string,
+  platform: 'MT4' | 'MT5' = 'MT5',
+): Promise<void> {
+  await db.write(async (queries) => {
+    const user = { id, email: `${id}@example.com`, password_hash: '', reset_timezone: 'UTC', created_at: 0 };
+    await queries.insertInto('users').values(user).execute();
+    await queries
+      .insertInto('accounts')
+      .values({
+        id,
+        user_id: id,
+        platform,
+        server: SANDBOX_SERVER,
+        login: id,
+        phase: 'running',
+        created_at: 0,
+      })
+      .execute();
+  });
+}
+
 /** An account at the simulated broker, its terminal, and the rows that a guard needs: all without a server. */
 export async function rigAccount(
   db: Database,
@@ -27,14 +51,7 @@ export async function rigAccount(
     terminalId: string;
   };
   await bridge.deploy(terminalId);
-  await db.write(async (queries) => {
-    const user = { id, email: `${id}@example.com`, password_hash: '', reset_timezone: 'UTC', created_at: 0 };
-    await queries.insertInto('users').values(user).execute();
-    await queries
-      .insertInto('accounts')
-      .values({ id, user_id: id, ...place, phase: 'running', created_at: 0 })
-      .execute();
-  });
+  await insertAccountRows(db, id, place.platform);
   return { account, terminalId, guarded: { id, userId: id, label: id } };
 }
 

@@ -1,0 +1,110 @@
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { openTestDatabase } from '../db/testing/test-database';
+import { ManualClock } from '../time/manual-clock';
+import { IDLE_LINK, SYMBOL_NAMES, handDrivenGuards, quoteAt } from './testing/hand-driven';
+
+/** Five lots, a line at 99,100, and a bridge that says only what the test has it say. */
+async function guarded(rules = {}) {
+  const clock = new ManualClock(Date.parse('2027-02-03T09:30:00Z'));
+  const [closes, reads, alerts] = [[], [], []];
+  const link = {
+    ...IDLE_LINK,
+    send: (command) => {
+      closes.push(command.positionId);
+      return new Promise(() => {});
+    },
+    read: () => new Promise((resolve) => reads.push(resolve)),
+  };
+  const db = await openTestDatabase();
+  const { guards, open } = handDrivenGuards({ clock, db, link, onAlert: ({ kind }) => alerts.push(kind) });
+  onTestFinished(() => guards.close());
+  const { guard, listener, snapshot } = await open('trader', {
+    dailyLossLimit: '1000',
+    autoProtectBufferPct: '10',
+    ...rules,
+  });
+  const tick = (sequence, equity, prices, at = clock.now()) =>
+    listener.ticked({
+      sequence,
+      equity,
+      quotes: Object.entries(prices).map(([symbol, price]) => quoteAt(symbol, price, at)),
+    });
+  return { clock, guard, snapshot, closes, reads, alerts, tick };
+}
+
+test('every close leaves inside the tick, the largest loser first, and again each second without a reply', async () => {
+  const { clock, closes, tick } = await guarded();
+  tick(1, '99100', { AUDUSD: '0.993', GBPUSD: '0.997', EURUSD: '1.001' });
+  expect(closes).toEqual(['40000002', '40000001', '40000003', '40000004', '40000000']);
+  await clock.advanceBy(2000);
+  expect(closes).toHaveLength(15);
+});
+
+test('zero, stale and out-of-order readings close nothing', async () => {
+  const { clock, guard, closes, tick } = await guarded();
+  tick(5, '100010', { EURUSD: '1.0001' });
+  tick(4, '99000', { EURUSD: '0.99' });
+  tick(6, '99000', { GBPUSD: '0.99' }, clock.now() - 30_000);
+  tick(7, '100010', { GBPUSD: '1' });
+  tick(8, '10', { EURUSD: '0' });
+  tick(9, '10', { GBPUSD: '1' });
+  tick(10, '0', { EURUSD: '1.0001' });
+  await clock.advanceBy(2000);
+  expect(closes).toEqual([]);
+  expect(guard.view().equity).toBe('100010');
+});
+
+test('a tick without equity is priced by the guard', async () => {
+  const { closes, tick } = await guarded();
+  tick(1, null, { EURUSD: '0.991' });
+  expect(closes).toHaveLength(5);
+});
+
+describe('a fall that prices cannot explain', () => {
+  test('closes nothing if a fresh read shows a payout', async () => {
+    const { clock, guard, snapshot, closes, reads, tick } = await guarded();
+    tick(1, '97000', { EURUSD: '1' });
+    const payout = {
+      id: 'payout',
+      kind: 'cash',
+      profit: '-3000',
+      commission: '0',
+      swap: '0',
+      at: clock.now(),
+    };
+    reads[0]({ ...snapshot, sequence: 2, balance: '97000', equity: '97000', deals: [payout] });
+    await new Promise(setImmediate);
+    await clock.advanceBy(2000);
+    expect(closes).toEqual([]);
+    expect(guard.view()).toMatchObject({ dayStart: '97000', dailyUsed: '0', lockouts: [] });
+  });
+
+  test('closes after a second if the broker does not answer', async () => {
+    const { clock, closes, tick } = await guarded();
+    tick(1, '99050', { EURUSD: '1' });
+    await clock.advanceBy(999);
+    expect(closes).toEqual([]);
+    await clock.advanceBy(1);
+    expect(closes).toHaveLength(5);
+  });
+});
+
+test('a spike that prices cannot explain lifts no trailing floor', async () => {
+  const { guard, tick } = await guarded({ maxDrawdown: '5000', drawdownType: 'trailing', trailOn: 'equity' });
+  tick(1, '180000', { EURUSD: '1.002' });
+  expect(guard.view().drawdownFloor).toBe('95200');
+});
+
+test('one held symbol going silent leaves the account unprotected until it ticks again', async () => {
+  const { clock, guard, alerts, tick } = await guarded();
+  const others = Object.fromEntries(SYMBOL_NAMES.slice(1).map((symbol) => [symbol, '1']));
+  await clock.advanceBy(20_000);
+  tick(1, '100000', others);
+  await clock.advanceBy(10_000);
+  expect(
+    (await guard.previewOrder({ symbol: 'EURUSD', side: 'buy', type: 'market', volume: '1' })).reason,
+  ).toBe('guardUnavailable');
+  tick(2, '100000', { EURUSD: '1' });
+  await guard.flush();
+  expect(alerts).toEqual(['unprotected', 'protectionRestored']);
+});

@@ -1,0 +1,130 @@
+import { HOUR_MS } from '@risk-guardian/core/values';
+import { expect, test, vi } from 'vitest';
+import { guardedAccount, pastTrade } from './testing/guarded-account';
+
+const correct = (account, body) => account.trader.ok('PATCH', `${account.path}/baseline`, body);
+
+test('under a lock, an edit that loosens anything is refused whole, until the reset', async () => {
+  const account = await guardedAccount({ riskPerTradePct: '1', minRR: '2' });
+  await account.lock();
+  await account.server.restart();
+  const { body } = await account.trader.request('PATCH', `${account.path}/rules`, {
+    riskPerTradePct: '0.5',
+    minRR: '1',
+  });
+  expect(body.error).toMatchObject({ code: 'rulesLocked', fields: ['minRR'] });
+  expect((await account.view()).rules.riskPerTradePct).toBe('1');
+  await account.server.advance(14 * HOUR_MS);
+  expect((await account.setRules({ minRR: '1' })).rules).toMatchObject({ minRR: '1', lockedUntil: null });
+  expect((await account.logged('ruleChange'))[0]).toMatchObject({
+    message: 'Minimum reward-to-risk: 2 → 1.',
+    detail: { changes: [{ from: '2', to: '1' }] },
+  });
+});
+
+test('an edit made offline is judged against the rules it arrives at', async () => {
+  const account = await guardedAccount({ dailyLossLimit: '300' });
+  const { status } = await account.trader.request('PATCH', `${account.path}/rules?only=tighten`, {
+    dailyLossLimit: '400',
+  });
+  expect(status).toBe(409);
+});
+
+test('an edit that cannot be stored changes nothing', async () => {
+  const account = await guardedAccount({ dailyLossLimit: '300' });
+  const write = vi.spyOn(account.server.db, 'write').mockRejectedValue(new Error('disk full'));
+  await expect(account.setRules({ dailyLossLimit: '900' })).rejects.toMatchObject({ code: 'unavailable' });
+  write.mockRestore();
+  expect((await account.view()).dailyFloor).toBe('9700');
+});
+
+test('loosening in a lockout is a rule break, and the lockout keeps its end', async () => {
+  const account = await guardedAccount({ cooldownMinutes: 45 });
+  await account.order();
+  await account.quote('1.0999');
+  await account.close();
+  await account.setRules({ cooldownMinutes: null });
+  expect(await account.logged('ruleBreak')).toMatchObject([{ reason: 'loosened' }]);
+  expect((await account.order()).until).toBe('2027-01-12T10:45:00.000Z');
+});
+
+test('a change of clock rebuilds the day and the end-of-day peak from history', async () => {
+  const history = [pastTrade('900', 110), pastTrade('-700', 107), pastTrade('-150', 11)];
+  const account = await guardedAccount({ dailyLossLimit: '500' }, { history });
+  expect(await account.view()).toMatchObject({ dayStart: '10050', tradesToday: 0 });
+  const newYork = { resetTimezone: 'America/New_York', resetTime: '17:00' };
+  await account.setRules({
+    ...newYork,
+    maxDrawdown: '2000',
+    drawdownType: 'trailing',
+    trailOn: 'endOfDayBalance',
+  });
+  expect(await account.view()).toMatchObject({
+    dayStart: '10200',
+    dailyUsed: '150',
+    tradesToday: 1,
+    drawdownFloor: '8900',
+  });
+  await account.setRules({ resetTimezone: 'UTC', resetTime: '00:00' });
+  expect((await account.view()).drawdownFloor).toBe('8900');
+});
+
+test('a reset that was missed is estimated, and under a lock can only be corrected upwards', async () => {
+  const account = await guardedAccount({ dailyLossLimit: '900' });
+  await account.order();
+  await account.quote('1.102');
+  await account.act('link', { up: false });
+  await account.server.advance(20 * HOUR_MS);
+  await account.act('link', { up: true });
+  expect(await account.view()).toMatchObject({
+    dayStart: '10000',
+    warnings: expect.arrayContaining([expect.objectContaining({ code: 'dayStartEstimated' })]),
+  });
+
+  await account.lock();
+  await expect(correct(account, { dayStart: '9999' })).rejects.toMatchObject({ code: 'rulesLocked' });
+  await expect(correct(account, { dayStart: '11100' })).rejects.toMatchObject({ code: 'confirmClose' });
+  await correct(account, { dayStart: '10200' });
+  await account.server.restart();
+  const view = await account.view();
+  expect(view.dailyFloor).toBe('9300');
+  expect(view.warnings.map(({ code }) => code)).not.toContain('dayStartEstimated');
+});
+
+test('a peak corrected downwards stays so after a resync', async () => {
+  const account = await guardedAccount(
+    { maxDrawdown: '2000', drawdownType: 'trailing' },
+    { history: [pastTrade('900', 3), pastTrade('-800', 2)] },
+  );
+  await correct(account, { peak: '10500' });
+  await account.server.restart();
+  expect((await account.view()).drawdownFloor).toBe('8500');
+});
+
+test('a long history gives the same figures and journal after a restart', async () => {
+  const history = Array.from({ length: 400 }, (_, index) =>
+    pastTrade(index < 250 ? '4' : '-3', 400 - index, { commission: '-1' }),
+  );
+  const account = await guardedAccount({ maxDrawdown: '1000', drawdownType: 'trailing' }, { history });
+  const shown = async () => {
+    const { drawdownFloor, dayStart, tradesToday } = await account.view();
+    const { length } = await account.server.db.read.selectFrom('trades').select('id').execute();
+    return {
+      drawdownFloor,
+      dayStart,
+      tradesToday,
+      length,
+      ...account.server.parts.guards.get(account.id).coachState(),
+    };
+  };
+  const before = await shown();
+  expect(before).toMatchObject({
+    drawdownFloor: '9750',
+    tradesToday: 9,
+    length: 400,
+    lossesInARow: 150,
+    hourlyThreshold: 2,
+  });
+  await account.server.restart();
+  expect(await shown()).toEqual(before);
+});

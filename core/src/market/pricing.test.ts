@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+import { GBPUSD } from '../orders/testing/sample-context';
+import { conversionSymbol, lastTradingMoment, tradingSpanFrom, trustedTickValue } from '.';
+
+const pair = (name, fields) => ({
+  ...GBPUSD,
+  name,
+  baseCurrency: name.slice(0, 3),
+  profitCurrency: name.slice(3, 6),
+  ...fields,
+});
+const [EURGBP, USDJPY, GBPJPY] = [
+  pair('EURGBP'),
+  pair('USDJPY.m', { tickSize: '0.001' }),
+  pair('GBPJPY', { tickSize: '0.001' }),
+];
+const quoted = (symbol, price) => ({ symbol, quote: { bid: price, ask: price } });
+
+test('profit is converted through the pair that holds both currencies, whatever its name', () => {
+  const nikkei = pair('USDJPY', { name: 'JP225', contractSize: '100' });
+  const offered = [nikkei, GBPUSD, EURGBP, USDJPY, GBPJPY];
+  expect([GBPUSD, EURGBP, USDJPY, GBPJPY].map((symbol) => conversionSymbol(symbol, 'USD', offered))).toEqual([
+    null,
+    GBPUSD,
+    USDJPY,
+    USDJPY,
+  ]);
+});
+
+test.each([
+  [EURGBP, '1.1875', quoted(GBPUSD, '1.25'), '1.1875'],
+  [EURGBP, '1.18', quoted(GBPUSD, '1.25'), '1.25'],
+  [EURGBP, '0.1', null, '0.1'],
+  [GBPJPY, '0.06', quoted(USDJPY, '150'), '0.6666666667'],
+  [GBPUSD, '0.1', null, '1'],
+  [pair('USDUSD'), '0.1', null, '0.1'],
+])(
+  'a tick value over 5% too small gives way to ours (case %#)',
+  (symbol, reported, conversion, tickValue) => {
+    expect(trustedTickValue(symbol, reported, 'USD', conversion)).toEqual({
+      tickValue,
+      isTickValueDerived: tickValue !== reported,
+    });
+  },
+);
+
+test('a market that runs from Sunday to Friday is one stretch', () => {
+  const symbol = {
+    ...GBPUSD,
+    tradingHours: [
+      { from: 0, to: 7080 },
+      { from: 9960, to: 10_080 },
+    ],
+  };
+  const [friday, sunday] = [Date.parse('2027-02-05T22:00Z'), Date.parse('2027-02-07T22:00Z')];
+  expect(tradingSpanFrom(friday, symbol)).toEqual({ from: sunday, until: Date.parse('2027-02-12T22:00Z') });
+  expect([friday - 5, sunday - 5, sunday + 5].map((at) => lastTradingMoment(at, symbol))).toEqual([
+    friday - 5,
+    friday,
+    sunday + 5,
+  ]);
+});

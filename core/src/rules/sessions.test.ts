@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+import { sampleRules } from '../orders/testing/sample-context';
+import { ruleValueText, sessionOpensAt } from '.';
+
+const rules = sampleRules({
+  sessionTimezone: 'Asia/Tokyo',
+  sessions: [{ days: [3, 7], start: '21:00', end: '03:00' }],
+});
+
+test.each([
+  ['2027-02-03T11:59:59Z', '2027-02-03T12:00:00Z'],
+  ['2027-02-03T12:00:00Z', null],
+  ['2027-02-03T17:59:59Z', null],
+  ['2027-02-03T18:00:00Z', '2027-02-07T12:00:00Z'],
+  ['2027-02-07T16:00:00Z', null],
+])('at %s the session opens at %s', (now, opensAt) => {
+  expect(sessionOpensAt(Date.parse(now), rules)).toBe(opensAt && Date.parse(opensAt));
+});
+
+test('sessions follow the reset zone unless they have their own', () => {
+  const inResetZone = { ...rules, sessionTimezone: null, resetTimezone: 'Europe/London' };
+  expect(sessionOpensAt(Date.parse('2027-07-07T12:00:00Z'), inResetZone)).toBe(
+    Date.parse('2027-07-07T20:00:00Z'),
+  );
+});
+
+test('sessions read as words', () => {
+  expect(ruleValueText('sessions', rules, 'USD')).toBe('Wed Sun 21:00–03:00');
+  expect(ruleValueText('sessions', sampleRules(), 'USD')).toBe('any time');
+});
