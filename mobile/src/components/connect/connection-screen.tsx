@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { isLocked } from '@risk-guardian/core/rules';
 import { listAccounts, removeAccount, type AccountView } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -50,7 +51,7 @@ function Connection({ account }: { account: AccountView }): ReactElement {
   const online = useOnline();
   const { status, failure, mode, rules, limits, serverTime } = account;
   const lockEnd =
-    rules.lockedUntil !== null && rules.lockedUntil > serverTime && formatDateTime(rules.lockedUntil);
+    rules.lockedUntil !== null && isLocked(rules, serverTime) && formatDateTime(rules.lockedUntil);
   const needsRules = !limits.dailyLoss && !limits.drawdown;
 
   return (

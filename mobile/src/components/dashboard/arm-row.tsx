@@ -1,40 +1,37 @@
 import { t } from '@lingui/core/macro';
-import { editRules, listAccounts, type AccountView } from '@risk-guardian/core/wire';
+import type { AccountView } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 
-import { describeError, useOnline, useWrite } from '@/api';
+import type { KnownAccount } from '@/components/accounts';
 import { enableSystemAlerts } from '@/components/alerts/device';
+import { useRuleEditing } from '@/components/rules/use-rule-editing';
 import { confirm, Row, Switch, toast } from '@/components/ui';
-import { formatTime } from '@/lib/format';
 
-export function ArmRow({ account }: { account: AccountView }): ReactElement {
-  const { armed, lockedUntil } = account.rules;
-  const online = useOnline();
-  const edit = useWrite(editRules, {
-    refreshes: [listAccounts],
-    onError: (error) =>
-      toast({ tone: 'danger', title: t`The guard was not changed`, message: describeError(error) }),
-  });
-  const lockEnd =
-    armed && lockedUntil !== null && lockedUntil > account.serverTime && formatTime(lockedUntil);
+export function ArmRow({ account }: { account: KnownAccount }): ReactElement {
+  const { armed } = account.rules;
+  const { save, isSaving, whyNot } = useRuleEditing(account);
+  const restriction = whyNot({ armed: !armed });
 
   const change = async (arm: boolean): Promise<void> => {
     if (arm) void enableSystemAlerts();
     else if (!(await confirmDisarm(account))) return;
-    edit.mutate({ params: { accountId: account.id }, query: {}, body: { armed: arm } });
+    const outcome = await save({ armed: arm });
+    if (!outcome.isSaved && outcome.problem !== null) {
+      toast({ tone: 'danger', title: t`The guard was not changed`, message: outcome.problem });
+    }
   };
 
-  const checking = lockEnd ? t`Locked on until ${lockEnd}` : t`Checks each order placed in this app`;
+  const effect = armed ? t`Checks orders placed in this app` : t`Orders go out unchecked`;
   return (
     <Row
       title={armed ? t`Guard armed` : t`Guard disarmed`}
       tone={armed ? 'default' : 'warning'}
-      subtitle={armed ? checking : t`Orders go to the broker unchecked`}
+      subtitle={restriction ?? effect}
       trailing={
         <Switch
           label={t`Guard armed`}
           value={armed}
-          disabled={!online || edit.isPending || Boolean(lockEnd)}
+          disabled={isSaving || restriction !== null}
           onChange={change}
         />
       }

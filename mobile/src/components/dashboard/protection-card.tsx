@@ -1,4 +1,3 @@
-import type { AccountView } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -6,12 +5,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useOnline } from '@/api';
+import type { KnownAccount } from '@/components/accounts';
 import { Button, IconDisc, RowGroup, Text } from '@/components/ui';
 
 import { ArmRow } from './arm-row';
 import { describeProtection } from './protection';
 
-export function ProtectionCard({ account }: { account: AccountView }): ReactElement {
+export function ProtectionCard({ account }: { account: KnownAccount }): ReactElement {
   const { tone, title, detail, remedy } = describeProtection(account, useOnline());
   return (
     <RowGroup>

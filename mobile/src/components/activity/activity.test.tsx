@@ -1,0 +1,72 @@
+import { listEvents } from '@risk-guardian/core/wire';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { fakeServer } from '@/testing/fake-server';
+import { fakeSocket } from '@/testing/fake-socket';
+import { NOW } from '@/testing/fixtures';
+import { renderApp, settle } from '@/testing/render-app';
+
+const blocked = {
+  id: '1',
+  kind: 'blocked',
+  reason: 'stopLoss',
+  message: 'Stop-loss required',
+  at: NOW,
+  detail: {},
+};
+
+function autoClose(closedAfterMs) {
+  const isOpen = closedAfterMs === null;
+  const close = { positionId: '9', symbol: 'EURUSD', side: 'buy', volume: '1', attempts: 2, sentAfterMs: 1 };
+  const outcome = isOpen
+    ? { price: null, net: null, problem: 'Requote' }
+    : { price: '1.09549', net: '-451', problem: null };
+  const receipt = {
+    line: '9550',
+    floor: '9500',
+    equity: '9549',
+    closes: [{ ...close, ...outcome, closedAfterMs }],
+    cancelledOrders: 0,
+    flatAfterMs: closedAfterMs,
+    balanceAfter: isOpen ? null : '9549',
+  };
+  return {
+    id: '2',
+    kind: 'autoClose',
+    reason: 'dailyLoss',
+    message: 'Closed 1 position.',
+    at: NOW,
+    detail: { receipt },
+  };
+}
+
+test('it reads the next page at the end of the list, and filters on the server', async () => {
+  fakeServer.on(listEvents, ({ query }) =>
+    query.kind || query.cursor
+      ? { events: [blocked], nextCursor: null }
+      : { events: [autoClose(80)], nextCursor: '2' },
+  );
+  await renderApp('/activity');
+  await settle();
+  expect(screen.getByText('Closed 1 position.')).toBeTruthy();
+  expect(screen.getByText('Stop-loss required')).toBeTruthy();
+
+  fireEvent.press(screen.getByText('Blocks'));
+  await settle();
+  expect(fakeServer.received(listEvents).at(-1).query).toEqual({ kind: 'blocked' });
+  expect(screen.queryByText('Closed 1 position.')).toBeNull();
+});
+
+test('an open receipt fills in as the close lands', async () => {
+  let event = autoClose(null);
+  fakeServer.on(listEvents, () => ({ events: [event], nextCursor: null }));
+  await renderApp('/activity');
+  fireEvent.press(screen.getByText('Closed 1 position.'));
+  await settle();
+  expect(screen.getByText('Requote')).toBeTruthy();
+
+  event = autoClose(1200);
+  act(() => fakeSocket().deliver('guardEvent', { accountId: 'account-1', event }));
+  await settle();
+  expect(screen.getByText('Filled at 1.09549 · sent after 1 ms · closed after 1.2 s · 2 tries')).toBeTruthy();
+});
