@@ -66,7 +66,7 @@ export function limitsOf(rules: RuleSet, from: Baseline): Limits {
 
 /** What can still be lost under one limit. The day's profit does not enlarge the day's limit. */
 export function remainingUnder(name: LimitName, { floor, amount }: Limit, equity: Big): Big {
-  const aboveFloor = greatest(ZERO, equity.minus(floor));
+  const aboveFloor = greatest(ZERO, equity.minus(big(floor)));
   return name === 'dailyLoss' ? least(aboveFloor, big(amount)) : aboveFloor;
 }
 
@@ -79,7 +79,7 @@ export function remainingDD({ dailyLoss, drawdown }: Limits, equity: Big): Big |
 
 /** The auto-protect line that falling equity meets first. */
 export function firstLine({ dailyLoss, drawdown }: Limits): (Limit & { name: LimitName }) | null {
-  if (dailyLoss && (!drawdown || big(dailyLoss.line).gte(drawdown.line)))
-    return { ...dailyLoss, name: 'dailyLoss' };
-  return drawdown && { ...drawdown, name: 'drawdown' };
+  if (dailyLoss && (!drawdown || big(dailyLoss.line).gte(big(drawdown.line))))
+    return { name: 'dailyLoss', ...dailyLoss };
+  return drawdown && { name: 'drawdown', ...drawdown };
 }

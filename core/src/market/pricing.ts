@@ -1,4 +1,4 @@
-import { type Big, type Decimal, big } from '../values';
+import { type Big, type Decimal, big, inSteps } from '../values';
 import type { Side } from './position';
 import type { Quote, SymbolSpec } from './symbol';
 
@@ -12,12 +12,12 @@ export function closingPrice(side: Side, { bid, ask }: Quote): Decimal {
 
 /** How far the price has gone in the trade's favour. */
 export function favourableMove(side: Side, from: Decimal, to: Decimal): Big {
-  return side === 'buy' ? big(to).minus(from) : big(from).minus(to);
+  return side === 'buy' ? big(to).minus(big(from)) : big(from).minus(big(to));
 }
 
 /** What a price move is worth on one lot. */
 export function valuePerLot(move: Big, tickSize: Decimal, tickValue: Decimal): Big {
-  return move.times(tickValue).dividedBy(tickSize);
+  return inSteps(move.times(big(tickValue)), tickSize);
 }
 
 export function isCurrencyPair({ baseCurrency, profitCurrency }: SymbolSpec): boolean {
@@ -47,7 +47,7 @@ export interface TickValue {
   isTickValueDerived: boolean;
 }
 
-const TOLERATED_SHARE = '0.95';
+const TOLERATED_SHARE = big('0.95');
 const TICK_VALUE_PLACES = 10;
 const ROUND_UP = 0;
 
@@ -60,13 +60,13 @@ export function trustedTickValue(
 ): TickValue {
   const asReported = { tickValue: reported, isTickValueDerived: false };
   if (!isCurrencyPair(symbol)) return asReported;
-  let derived = big(symbol.contractSize).times(symbol.tickSize);
+  let derived = big(symbol.contractSize).times(big(symbol.tickSize));
   if (symbol.profitCurrency !== currency) {
     if (!conversion) return asReported;
     const { bid, ask } = conversion.quote;
     derived = conversion.symbol.profitCurrency === currency ? derived.times(ask) : derived.dividedBy(bid);
   }
-  if (derived.times(TOLERATED_SHARE).lte(reported)) return asReported;
+  if (derived.times(TOLERATED_SHARE).lte(big(reported))) return asReported;
   return {
     tickValue: derived.decimalPlaces(TICK_VALUE_PLACES, ROUND_UP).toFixed(),
     isTickValueDerived: true,

@@ -74,8 +74,8 @@ export function judgeOrder(order: Order, context: OrderContext): Verdict {
   if (refusal?.until !== undefined) verdict.until = refusal.until;
   if (stopDistance && targetDistance) verdict.rewardToRisk = rewardToRisk(targetDistance, stopDistance);
   if (risk && Number(context.equity) > 0) {
-    const thousandthsOfPercent = risk.times(100_000).dividedToIntegerBy(context.equity);
-    verdict.risk = { amount: risk.toFixed(), pct: thousandthsOfPercent.times('0.001').toFixed() };
+    const thousandthsOfPercent = risk.times(100_000).dividedToIntegerBy(big(context.equity));
+    verdict.risk = { amount: risk.toFixed(), pct: thousandthsOfPercent.times(big('0.001')).toFixed() };
   }
   return verdict;
 }

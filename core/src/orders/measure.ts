@@ -1,6 +1,6 @@
 import { remainingDD } from '../limits';
 import { type Quote, favourableMove, openingPrice, valuePerLot } from '../market';
-import { type Big, type Decimal, ZERO, big, floorToStep, greatest, least, percentOf } from '../values';
+import { type Big, type Decimal, ZERO, big, floorToStep, greatest, percentOf } from '../values';
 import type { Order, OrderContext } from './order';
 
 /** An order's numbers, worked out once for all checks. */
@@ -28,7 +28,7 @@ export function lossPerLotOver(distance: Big, { symbol, tickValue }: OrderContex
 }
 
 export function isInsideDrawdownBuffer({ rules, limits, equity }: OrderContext): boolean {
-  return rules.autoProtect && limits.drawdown !== null && big(equity).lte(limits.drawdown.line);
+  return rules.autoProtect && limits.drawdown !== null && big(equity).lte(big(limits.drawdown.line));
 }
 
 export function riskBudget({ rules, equity }: OrderContext): Big | null {
@@ -41,9 +41,10 @@ export function roomLeft(context: OrderContext): Big | null {
 
 /** The most lots whose loss fits in `allowance`, on the broker's step; 0 below the minimum lot. */
 export function lotsWithin(allowance: Big, lossPerLot: Big, { symbol }: OrderContext): Big {
-  const lots = allowance.dividedToIntegerBy(lossPerLot.times(symbol.volumeStep)).times(symbol.volumeStep);
-  if (lots.gt(symbol.maxVolume)) return floorToStep(big(symbol.maxVolume), symbol.volumeStep);
-  return lots.lt(symbol.minVolume) ? ZERO : lots;
+  const step = big(symbol.volumeStep);
+  const lots = allowance.dividedToIntegerBy(lossPerLot.times(step)).times(step);
+  if (lots.gt(big(symbol.maxVolume))) return floorToStep(big(symbol.maxVolume), symbol.volumeStep);
+  return lots.lt(big(symbol.minVolume)) ? ZERO : lots;
 }
 
 /** On a netting account an added order's stop becomes the whole position's, so a wider one spends budget and room. */
@@ -84,10 +85,10 @@ export function measure(order: Order, quote: Quote, context: OrderContext): Meas
 
   const stopDistance = favourableMove(order.side, order.sl, entry);
   const lossPerLot = lossPerLotOver(stopDistance, context);
-  const costPerLot = lossPerLot.plus(context.commissionPerLot);
+  const costPerLot = lossPerLot.plus(big(context.commissionPerLot));
   const byBudget = budget && lotsWithin(budget, lossPerLot, context);
-  const byRoom = room && lotsWithin(room, costPerLot, context);
-  const largestSize = byBudget && byRoom ? least(byBudget, byRoom) : (byBudget ?? byRoom);
+  const isRoomTighter = room && (!byBudget || byBudget.times(costPerLot).gt(room));
+  const largestSize = isRoomTighter ? lotsWithin(room, costPerLot, context) : byBudget;
   const [risk, cost] = [lossPerLot.times(volume), costPerLot.times(volume)];
   return { volume, stopDistance, targetDistance, lossPerLot, risk, cost, budget, room, largestSize };
 }

@@ -6,7 +6,7 @@ import {
   favourableMove,
   openingPrice,
 } from '../market';
-import { type Big, type Decimal, big, isOnStep } from '../values';
+import { type Big, type Decimal, ZERO, big, isOnStep } from '../values';
 import { entryPrice } from './measure';
 import type { Order } from './order';
 
@@ -17,8 +17,8 @@ export function volumeProblem(
   { name, minVolume, maxVolume, volumeStep }: SymbolSpec,
 ): string | null {
   const lots = big(volume);
-  if (lots.lt(minVolume)) return `The smallest size in ${name} is ${minVolume} lots.`;
-  if (lots.gt(maxVolume)) return `The broker’s largest size in ${name} is ${maxVolume} lots.`;
+  if (lots.lt(big(minVolume))) return `The smallest size in ${name} is ${minVolume} lots.`;
+  if (lots.gt(big(maxVolume))) return `The broker’s largest size in ${name} is ${maxVolume} lots.`;
   return isOnStep(lots, volumeStep) ? null : `Sizes in ${name} go in steps of ${volumeStep} lots.`;
 }
 
@@ -46,7 +46,7 @@ export function levelProblem(
   reference: Decimal,
   symbol: SymbolSpec,
 ): string | null {
-  if (distanceFrom(reference, level, price, side).gte(symbol.minDistance))
+  if (distanceFrom(reference, level, price, side).gte(big(symbol.minDistance)))
     return gridProblem(level, price, symbol);
   const margin = big(symbol.minDistance).isZero() ? '' : `at least ${symbol.minDistance} `;
   return `The ${level} must be ${margin}${sideWord(level, side)} ${reference}.`;
@@ -58,7 +58,7 @@ function pendingPriceProblem({ type, side, price }: Order, quote: Quote, symbol:
   const market = openingPrice(side, quote);
   const isBelow = (type === 'limit') === (side === 'buy');
   const distance = isBelow ? big(market).minus(price) : big(price).minus(market);
-  if (distance.gte(symbol.minDistance)) return gridProblem('price', price, symbol);
+  if (distance.gte(big(symbol.minDistance))) return gridProblem('price', price, symbol);
   const margin = big(symbol.minDistance).isZero() ? '' : `at least ${symbol.minDistance} `;
   return `A ${side} ${type} must be ${margin}${isBelow ? 'below' : 'above'} the market price, ${market}.`;
 }
@@ -70,7 +70,7 @@ export function orderProblem(order: Order, quote: Quote, symbol: SymbolSpec): st
   const reference = order.type === 'market' ? closingPrice(side, quote) : entry;
   const problemWith = (level: Level, price: Decimal | null | undefined): string | null => {
     if (!price) return null;
-    if (distanceFrom(entry, level, price, side).gt(0))
+    if (distanceFrom(entry, level, price, side).gt(ZERO))
       return levelProblem(level, price, side, reference, symbol);
     return `The ${level} of a ${side} must be ${sideWord(level, side)} the entry, ${entry}.`;
   };

@@ -31,7 +31,7 @@ export function orderWarnings(context: OrderContext, cost: Big | null): Warning[
   if (!cost) return [...warnings, NO_STOP];
 
   const first = rules.autoProtect ? firstLine(context.limits) : null;
-  if (first && big(context.equityAtStops).minus(cost).lt(first.line)) {
+  if (first && big(context.equityAtStops).minus(cost).lt(big(first.line))) {
     const message = `Auto-protect would close this before its stop, at an equity of ${moneyText(first.line, currency)}.`;
     warnings.push({ code: 'autoProtectFirst', message });
   }

@@ -8,8 +8,32 @@ export type Big = BigNumber;
 export const ZERO: Big = new BigNumber(0);
 const ONE_HUNDREDTH = new BigNumber('0.01');
 
+/** Parsing costs more than the arithmetic, and the same few limits, steps and prices are parsed again and again. */
+const parsed = new Map<Decimal, Big>();
+const MOST_PARSED = 2048;
+
 export function big(value: Decimal | number): Big {
-  return new BigNumber(value);
+  if (typeof value === 'number') return new BigNumber(value);
+  let known = parsed.get(value);
+  if (!known) {
+    known = new BigNumber(value);
+    if (parsed.size >= MOST_PARSED) parsed.clear();
+    parsed.set(value, known);
+  }
+  return known;
+}
+
+const RECIPROCALS = new Map<Decimal, Big>(
+  Array.from({ length: 11 }, (_, places) => [
+    new BigNumber(`1e-${places}`).toFixed(),
+    new BigNumber(`1e${places}`),
+  ]),
+);
+
+/** How many steps `value` is. Nearly every step is 1, 0.1, 0.01 or the like, which spares a long division. */
+export function inSteps(value: Big, step: Decimal): Big {
+  const reciprocal = RECIPROCALS.get(step);
+  return reciprocal ? value.times(reciprocal) : value.dividedBy(big(step));
 }
 
 export function sum(values: readonly (Big | Decimal)[]): Big {
@@ -25,15 +49,17 @@ export function greatest(first: Big, second: Big): Big {
 }
 
 export function percentOf(percent: Decimal, whole: Big | Decimal): Big {
-  return ONE_HUNDREDTH.times(percent).times(whole);
+  return ONE_HUNDREDTH.times(big(percent)).times(typeof whole === 'string' ? big(whole) : whole);
 }
 
 export function floorToStep(value: Big, step: Decimal): Big {
-  return value.dividedToIntegerBy(step).times(step);
+  return value.dividedToIntegerBy(big(step)).times(big(step));
 }
 
 export function isOnStep(value: Big, step: Decimal): boolean {
-  return value.modulo(step).isZero();
+  return RECIPROCALS.has(step)
+    ? (value.decimalPlaces() ?? 0) <= Math.max(0, step.length - 2)
+    : value.modulo(big(step)).isZero();
 }
 
 /** For sentences, such as "1,250.00 USD". */

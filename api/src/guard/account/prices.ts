@@ -85,7 +85,7 @@ export class Prices {
     const spec = this.symbols.get(symbol);
     const tickValue = spec && this.tickValue(spec).tickValue;
     if (!spec || !tickValue || Number(tickValue) <= 0) return null;
-    return valuePerLot(favourableMove(side, from, to).times(volume), spec.tickSize, tickValue);
+    return valuePerLot(favourableMove(side, from, to).times(big(volume)), spec.tickSize, tickValue);
   }
 
   /** The position at the latest quote, or as the broker last gave it. */
@@ -94,7 +94,7 @@ export class Prices {
     const price = quote && closingPrice(position.side, quote);
     const gain = price ? this.gain(position, position.openPrice, price) : null;
     return price && gain
-      ? { price, profit: gain.plus(position.costs) }
+      ? { price, profit: gain.plus(big(position.costs)) }
       : { price: position.currentPrice, profit: big(position.profit) };
   }
 }

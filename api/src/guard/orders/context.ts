@@ -6,7 +6,7 @@ import {
   guardUnavailable,
   invalid,
 } from '@risk-guardian/core/orders';
-import { type Big, type Decimal, ZERO, big, least } from '@risk-guardian/core/values';
+import { type Big, type Decimal, ZERO, big, greatest, least } from '@risk-guardian/core/values';
 import type { Account, Holdings } from '../account/account';
 import { timingContext } from '../conduct/timing';
 import { entryIntents, slotsHeld } from './intents';
@@ -47,7 +47,7 @@ export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: s
     if (!gain) continue;
     const { profit } = prices.mark(position);
     floatingWithStop = floatingWithStop.plus(profit);
-    outcome = outcome.plus(least(profit, gain.plus(position.costs)));
+    outcome = outcome.plus(least(profit, gain.plus(big(position.costs))));
   }
   for (const order of holdings.orders) {
     const gain = order.id === exceptOrderId ? null : atStop(order);
@@ -83,7 +83,16 @@ export function nettedPosition(account: Account, symbol: string): Position | nul
   const position = account.holdings?.isNetting
     ? account.holdings.positions.find((held) => held.symbol === symbol)
     : undefined;
-  return position ? { ...position, volume: volumeAfterExits(account, position).toFixed() } : null;
+  if (!position) return null;
+  // A reversal in flight takes it all: a close sent behind it would reduce the opposite position.
+  const left = entryIntents(account).reduce(
+    (volume, { request }) =>
+      request.symbol === symbol && request.type === 'market' && request.side !== position.side
+        ? volume.minus(request.volume)
+        : volume,
+    volumeAfterExits(account, position),
+  );
+  return { ...position, volume: greatest(ZERO, left).toFixed() };
 }
 
 function contextOf(

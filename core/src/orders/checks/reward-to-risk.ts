@@ -1,9 +1,9 @@
-import type { Big, Decimal } from '../../values';
+import { type Big, type Decimal, big } from '../../values';
 import type { SizeCheck } from './check';
 
 /** Rounded down, so that a ratio just short of the minimum never reads as the minimum. */
 export function rewardToRisk(targetDistance: Big, stopDistance: Big): Decimal {
-  return targetDistance.times(100).dividedToIntegerBy(stopDistance).times('0.01').toFixed();
+  return targetDistance.times(100).dividedToIntegerBy(stopDistance).times(big('0.01')).toFixed();
 }
 
 export const checkRewardToRisk: SizeCheck = ({ rules: { minRR } }, { stopDistance, targetDistance }) => {
@@ -13,7 +13,7 @@ export const checkRewardToRisk: SizeCheck = ({ rules: { minRR } }, { stopDistanc
       reason: 'rr',
       message: `A take-profit is needed to meet your minimum reward-to-risk of ${minRR}.`,
     };
-  if (targetDistance.gte(stopDistance.times(minRR))) return null;
+  if (targetDistance.gte(stopDistance.times(big(minRR)))) return null;
   return {
     reason: 'rr',
     message: `Reward-to-risk is ${rewardToRisk(targetDistance, stopDistance)}; your minimum is ${minRR}.`,
