@@ -70,12 +70,12 @@ export class AccountStore {
   }
 
   /** For what the trader asks: it happens only if it can be stored. */
-  async request(row: AccountRow, changes: Partial<AccountRow>): Promise<void> {
+  async request(row: AccountRow, changes: Partial<AccountRow>, effects: Effects): Promise<void> {
     await this.#services.db.write((queries) =>
       queries.updateTable('accounts').set(changes).where('id', '=', row.id).execute(),
     );
     // Written once more, in case an earlier state of the row was queued behind this one.
-    if (this.holds(row)) this.note(row, changes);
+    if (this.holds(row)) this.note(row, changes, effects);
   }
 
   /** For what has happened: it counts at once, and is stored as soon as the database takes it. */
@@ -165,7 +165,9 @@ export class AccountStore {
   }
 }
 
-export function removalOf({ terminal_id: terminalId }: Pick<AccountRow, 'terminal_id'>): Chore | undefined {
+/** Until the provider names a terminal, one may exist all the same, and the bridge finds it by its transaction. */
+export function removalOf(row: AccountRow): Chore | undefined {
+  const terminalId = row.terminal_id ?? row.transaction_id;
   return terminalId === null ? undefined : { terminal_id: terminalId, chore: 'remove' };
 }
 

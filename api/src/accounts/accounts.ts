@@ -3,7 +3,7 @@ import { type AccountView, type ConnectionRequest, RequestError } from '@risk-gu
 import type { Credentials } from '../bridge/bridge';
 import type { AccountGuard } from '../guard/account-guard';
 import { type AccountRow, identityOf } from './account-row';
-import { type AccountEvents, AccountStore, type Effects } from './account-store';
+import { type AccountEvents, AccountStore, type Effects, removalOf } from './account-store';
 import { accountViewOf } from './account-view';
 import { checkFirm, checkPasswordMayChange, checkRemovable, checkUnclaimed } from './admission';
 import { checkAttemptAllowed } from './attempt-limits';
@@ -175,11 +175,10 @@ export class Accounts {
         'This account is being connected. Wait for the result, then try again.',
       );
     }
-    if (attempt.attempt_hash === row.attempt_hash)
-      attempt.transaction_id = row.transaction_id ?? attempt.transaction_id;
+    const abandoned = row.terminal_id === null ? removalOf(row) : undefined;
     this.#connector.stopRetrying(row);
     try {
-      await this.#store.request(row, { ...changes, ...attempt });
+      await this.#store.request(row, { ...changes, ...attempt }, { chore: abandoned });
     } finally {
       this.#connector.start(row);
     }

@@ -147,7 +147,7 @@ describe('a failed connection', () => {
     await trader.connectTo(credentials);
   });
 
-  test('for the provider’s silence is retried under one transaction, and costs no attempt', async () => {
+  test('for the provider’s silence is retried under one transaction, whose terminal is then removed, and costs no attempt', async () => {
     const { server, provider, trader, credentials } = await withTrader();
     provider.provision.mockResolvedValue({ failure: SILENCE });
     const { id } = await trader.ok('POST', '/accounts', credentials);
@@ -156,10 +156,11 @@ describe('a failed connection', () => {
     await server.advance(MINUTE_MS);
     await shows(trader, id, { status: 'failed', failure: SILENCE });
 
+    const transactions = new Set(provider.provision.mock.calls.map(([transactionId]) => transactionId));
+    expect(transactions.size).toBe(1);
+    await vi.waitFor(() => expect(provider.remove.mock.calls).toEqual([[...transactions]]));
     provider.provision.mockReset();
-    const [{ transaction_id: transactionId }] = await rowsOf(server, 'accounts');
     await trader.connectTo(credentials);
-    expect(provider.provision.mock.calls).toEqual([[transactionId, credentials]]);
   });
 });
 

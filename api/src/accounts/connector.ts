@@ -111,6 +111,9 @@ export class Connector {
       }
       this.#fail(row, failure);
     } else if (failure && !this.#isClosed && !this.#store.holds(row)) {
+      // The provider may have made a terminal since the account's removal looked for one.
+      const chore = removalOf(row);
+      if (chore) this.#store.discard(chore);
       // Removing the account while it connects is no way round the limit on failures. Its user may be gone too.
       const { write } = this.#countFailure(row, failure);
       if (write) await this.#services.db.write(write).catch(() => undefined);
@@ -206,7 +209,7 @@ export class Connector {
   #fail(row: AccountRow, failure: Failure): void {
     const { code } = failure;
     const guard = this.#services.guards.get(row.id);
-    const isSilence = code === 'providerUnavailable';
+
     const dropsTerminal = ENDS_TERMINAL.has(code) || row.connected_at === null;
     const effects: Effects = {
       ...this.#countFailure(row, failure),
@@ -227,8 +230,7 @@ export class Connector {
         phase: 'failed',
         failure: JSON.stringify(failure),
         sealed_password: null,
-        // Silence leaves open whether a terminal was made. The same id finds it again.
-        transaction_id: isSilence ? row.transaction_id : null,
+        transaction_id: null,
         ...(dropsTerminal && { terminal_id: null }),
         ...(code === 'displaced' && { claim: null }),
       },

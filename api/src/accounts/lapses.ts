@@ -1,6 +1,6 @@
 import type { Cancel } from '../time/clock';
 import { type AccountRow, labelOf } from './account-row';
-import type { AccountStore } from './account-store';
+import { type AccountStore, removalOf } from './account-store';
 import type { Connector } from './connector';
 import type { AccountServices } from './ports';
 
@@ -57,7 +57,8 @@ export class Lapses {
       row,
       { phase: 'suspended', failure: null, sealed_password: null, transaction_id: null },
       {
-        chore: row.terminal_id === null ? undefined : { terminal_id: row.terminal_id, chore: 'undeploy' },
+        chore:
+          row.terminal_id === null ? removalOf(row) : { terminal_id: row.terminal_id, chore: 'undeploy' },
         alert: {
           kind: 'protectionEnded',
           title: `Protection has ended for ${labelOf(row)}`,

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@risk-guardian/core/values';
 import { expect, test, vi } from 'vitest';
 import { PASSWORD } from '../testing/api-client';
-import { holdAnswer, rowsOf, shows, withTrader } from './testing/connections';
+import { holdAnswer, rowsOf, shows, SILENCE, withTrader } from './testing/connections';
 
 test('removal is refused while locked, and after the reset deletes records and terminal', async () => {
   const { server, provider, trader } = await withTrader();
@@ -55,4 +55,14 @@ test('a removal that cannot be stored leaves the account guarded', async () => {
   await expect(trader.ok('DELETE', account.path)).rejects.toMatchObject({ status: 500 });
   await shows(trader, account.id, { status: 'connected', protection: 'protected' });
   expect(provider.remove).not.toHaveBeenCalled();
+});
+
+test('an account removed while the provider is silent has its terminal looked for by transaction', async () => {
+  const { provider, trader, credentials } = await withTrader();
+  provider.provision.mockResolvedValue({ failure: SILENCE });
+  const { id } = await trader.ok('POST', '/accounts', credentials);
+  await trader.ok('DELETE', `/accounts/${id}`);
+  const [transactionId] = provider.provision.mock.calls[0];
+  expect(transactionId).toMatch(/^[0-9a-f]{32}$/);
+  await vi.waitFor(() => expect(provider.remove).toHaveBeenCalledWith(transactionId));
 });

@@ -33,6 +33,6 @@ export interface AccountTables {
   };
   /** Recent failed connections, which the provider may bill. */
   connection_failures: { id: string; user_id: string; attempt_hash: string; code: string; at: number };
-  /** Terminals that the provider has yet to remove or stop. They name no user, and outlive them. */
+  /** Terminals to remove or stop, by their id or else their transaction. They name no user, and outlive them. */
   terminal_chores: { terminal_id: string; chore: 'remove' | 'undeploy' };
 }
