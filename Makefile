@@ -45,7 +45,7 @@ test-api: $(SERVER_PACKAGES) ## Test core and the API, then the API on Postgres 
 	env -u TRG_TEST_POSTGRES_URL vitest run
 ifdef TRG_TEST_POSTGRES_URL
 	$(call step,"Testing the API on Postgres")
-	vitest run $$(grep -rlE 'testing/test-(server|database)|\./test-(server|database)' api/src --include='*.test.ts')
+	vitest run api/src --exclude 'api/src/bridge/**' --exclude '**/simulation/**'
 endif
 
 test-app: $(APP_PACKAGES) ## Test the app as iOS and Android, and export both bundles

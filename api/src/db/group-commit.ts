@@ -9,6 +9,8 @@ interface Write {
 
 /** Reached only when the database has stopped answering. */
 const MOST_WAITING = 100_000;
+/** On a slow disk a commit may work for as long as a flush takes, or flushing would leave no time for writing. */
+const SLOW_DISK_BUDGET_MS = 5;
 
 /** Shares one commit, and so one flush to disk, among the writes that are waiting. */
 export class GroupCommitDatabase implements Database {
@@ -16,6 +18,7 @@ export class GroupCommitDatabase implements Database {
   readonly #commitBudgetMs: number;
   readonly #waiting: Write[] = [];
   #draining: Promise<void> | null = null;
+  #usualFlushMs = 0;
   #isClosed = false;
 
   /** A commit takes on no further write after `commitBudgetMs`, and the event loop turns before the next. */
@@ -53,15 +56,20 @@ export class GroupCommitDatabase implements Database {
   /** Returns how many writes the next commit may take. */
   async #commit(atMost: number): Promise<number> {
     const results: unknown[] = [];
+    let flushStartedMs = 0;
     let stage = 'begin' as 'begin' | 'work' | 'commit';
     try {
       await this.read.transaction().execute(async (transaction) => {
         stage = 'work';
-        const deadline = performance.now() + this.#commitBudgetMs;
+        const deadline =
+          performance.now() +
+          Math.max(this.#commitBudgetMs, Math.min(this.#usualFlushMs, SLOW_DISK_BUDGET_MS));
         do results.push(await this.#waiting[results.length]!.work(transaction));
         while (results.length < atMost && performance.now() < deadline);
         stage = 'commit';
+        flushStartedMs = performance.now();
       });
+      this.#usualFlushMs += (performance.now() - flushStartedMs - this.#usualFlushMs) / 8;
     } catch (error) {
       if (stage === 'work') {
         // The writes before the failed one were rolled back with it. They go again alone, so none runs a third time.

@@ -13,6 +13,7 @@ import {
 
 export const IN_MEMORY = ':memory:';
 const MOST_STATEMENTS = 500;
+const POSTGRES_PLACEHOLDER = /\$\d+/g;
 
 export function sqliteDialect(path: string): Dialect {
   const connection = openFile(path, { timeout: 1000 });
@@ -47,7 +48,7 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
       let statement = statements.get(sql);
       if (!statement) {
         if (statements.size >= MOST_STATEMENTS) statements.clear();
-        statement = connection.prepare(sql);
+        statement = connection.prepare(sql.replaceAll(POSTGRES_PLACEHOLDER, '?'));
         statements.set(sql, statement);
       }
       return statement;

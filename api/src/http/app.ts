@@ -1,11 +1,11 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { AccessControl } from './access';
 import { serveDocs } from './docs';
 import { sendError } from './errors';
+import { standingHeaders } from './headers';
 import { validateRequests } from './validation';
 import { serveWebApp } from './web-app';
 
@@ -42,20 +42,9 @@ export async function createHttpApp(options: HttpOptions): Promise<FastifyInstan
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        'font-src': ["'self'", 'data:'],
-        'style-src': ["'self'", "'unsafe-inline'"],
-        'img-src': ["'self'", 'data:', 'blob:'],
-        'connect-src': ["'self'", 'data:', 'blob:'],
-        // A sandbox is reached over plain HTTP, and a live server's links are all relative.
-        'upgrade-insecure-requests': null,
-      },
-    },
-  });
+  const headers = standingHeaders();
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(headers);
     done();
   });
   if (options.corsOrigins.length > 0) {

@@ -3,8 +3,8 @@ import type { Verdict } from '@risk-guardian/core/orders';
 import type { RuleSet } from '@risk-guardian/core/rules';
 import type { Instant } from '@risk-guardian/core/values';
 import type { GuardEvent } from '@risk-guardian/core/wire';
-import { sql } from 'kysely';
 import type { Database, Queries } from '../../db/database';
+import { runSql } from '../../db/plain-sql';
 import { rowOfEvent } from '../stored-events';
 import { rowOfTrade } from '../stored-trades';
 import { type GuardState, initialState } from './state';
@@ -21,19 +21,27 @@ const ROWS_A_STATEMENT = 100;
 
 type Row = Record<string, string | number | null>;
 
-/** Written as SQL, since the query builder costs more than SQLite does on this path, which every order takes. */
-async function upsert(queries: Queries, table: string, key: string, rows: readonly Row[]): Promise<void> {
+/** By table and number of rows. */
+const upsertTexts = new Map<string, string>();
+
+function upsertText(table: string, key: string, rows: readonly Row[]): string {
   const columns = Object.keys(rows[0] ?? {});
-  const into = sql.raw(`insert into ${table} (${columns.join(', ')})`);
+  const values = rows.map(
+    (_, row) => `(${columns.map((_, column) => `$${row * columns.length + column + 1}`).join(', ')})`,
+  );
   const updates = columns
     .filter((name) => name !== key && name !== 'account_id')
     .map((name) => `${name} = excluded.${name}`);
-  const orUpdate = sql.raw(`on conflict (account_id, ${key}) do update set ${updates.join(', ')}`);
+  return `insert into ${table} (${columns.join(', ')}) values ${values.join(', ')} on conflict (account_id, ${key}) do update set ${updates.join(', ')}`;
+}
+
+async function upsert(queries: Queries, table: string, key: string, rows: readonly Row[]): Promise<void> {
   for (let from = 0; from < rows.length; from += ROWS_A_STATEMENT) {
-    const values = rows
-      .slice(from, from + ROWS_A_STATEMENT)
-      .map((row) => sql`(${sql.join(Object.values(row))})`);
-    await sql`${into} values ${sql.join(values)} ${orUpdate}`.execute(queries);
+    const some = rows.slice(from, from + ROWS_A_STATEMENT);
+    const shape = `${table} ${some.length}`;
+    const text = upsertTexts.get(shape) ?? upsertText(table, key, some);
+    upsertTexts.set(shape, text);
+    await runSql(queries, text, some.flatMap(Object.values));
   }
 }
 
@@ -63,9 +71,11 @@ export async function loadGuard(
 }
 
 export async function findVerdict(db: Database, accountId: string, id: string): Promise<Verdict | null> {
-  const { rows } = await sql<{
-    verdict: string;
-  }>`select verdict from orders where account_id = ${accountId} and id = ${id}`.execute(db.read);
+  const rows = await runSql<{ verdict: string }>(
+    db.read,
+    'select verdict from orders where account_id = $1 and id = $2',
+    [accountId, id],
+  );
   return rows[0] ? (JSON.parse(rows[0].verdict) as Verdict) : null;
 }
 
@@ -78,7 +88,7 @@ export async function saveRules(queries: Queries, accountId: string, rules: Rule
 }
 
 export async function saveState(queries: Queries, accountId: string, stateJson: string): Promise<void> {
-  await sql`update guards set state = ${stateJson} where account_id = ${accountId}`.execute(queries);
+  await runSql(queries, 'update guards set state = $1 where account_id = $2', [stateJson, accountId]);
 }
 
 export function saveEvents(
