@@ -1,14 +1,15 @@
 import { test as base, expect } from '@playwright/test';
 
-import { Server } from './server';
+import type { ServerProcess } from '../../api/src/testing/server-process';
+import { startServer } from './server';
 import { START, World } from './world';
 
 /** Each worker has a scripted server of its own, which `world` empties before each test. */
-export const test = base.extend<{ world: World }, { server: Server }>({
+export const test = base.extend<{ world: World }, { server: ServerProcess }>({
   server: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const server = await Server.launch({ TRG_SCRIPTED: '1' });
+      const server = await startServer({ TRG_SCRIPTED: '1' });
       await use(server);
       await server.stop();
     },

@@ -58,7 +58,8 @@ const listener: SocketListener = {
     forgetQuotes();
     void queryClient.invalidateQueries();
   },
-  onLink: (isUp) => useReachability.setState({ socketDown: !isUp }),
+  onLink: (isUp) =>
+    useReachability.setState(isUp ? { socketDown: false, hasLinked: true } : { socketDown: true }),
   onUnauthorized: () => endSession({ expired: true }),
 };
 
@@ -74,7 +75,7 @@ export function useLiveUpdates(): void {
     link.current = opened;
     return () => {
       opened.close();
-      useReachability.setState({ socketDown: false });
+      useReachability.setState({ socketDown: false, hasLinked: false });
     };
   }, [token]);
 

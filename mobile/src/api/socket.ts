@@ -9,6 +9,7 @@ import { io, type Socket } from 'socket.io-client';
 
 import { serverAddress } from './server-address';
 
+const FIRST_BACKOFF_MS = 500;
 const LONGEST_BACKOFF_MS = 8000;
 
 /** An event with its name, so that a `switch` narrows it. */
@@ -34,12 +35,13 @@ export function openLink(token: string, listener: SocketListener): LiveLink {
     transports: ['websocket'],
     forceNew: true,
     timeout: 5000,
-    reconnectionDelay: 500,
+    reconnectionDelay: FIRST_BACKOFF_MS,
     reconnectionDelayMax: LONGEST_BACKOFF_MS,
   });
   let followed: string | undefined;
   let lastSequence: number | undefined;
   let wasDown = false;
+  let backoffMs = FIRST_BACKOFF_MS;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   function join(): void {
@@ -60,7 +62,9 @@ export function openLink(token: string, listener: SocketListener): LiveLink {
     wasDown = true;
     listener.onLink(false);
     // The library retries a lost link by itself, but not one that the server refused or ended.
-    if (!socket.active) retry = setTimeout(() => socket.connect(), LONGEST_BACKOFF_MS);
+    if (socket.active) return;
+    retry = setTimeout(() => socket.connect(), backoffMs);
+    backoffMs = Math.min(2 * backoffMs, LONGEST_BACKOFF_MS);
   }
 
   for (const name of Object.keys(socketEvents) as SocketEventName[]) {

@@ -1,17 +1,17 @@
 import { plural, t } from '@lingui/core/macro';
 import { listNotifications, markNotificationsSeen, type Notification } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
-import { useMe, useRead, useSocketEvent, useWrite } from '@/api';
+import { useAccount, useMe, useRead, useSocketEvent, useWrite } from '@/api';
 import { Banner, Button, Sheet, Text, toast } from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
 import { deliverPush, push } from '@/lib/push';
 
 import { alertTone } from './alert-entry';
-import { sendPushToken } from './device';
+import { enableSystemAlerts, sendPushToken } from './device';
 
 const MOST_MISSED_SHOWN = 5;
 
@@ -29,6 +29,8 @@ function showBanner(alert: Notification): void {
 /** Shows alerts as they come, and on opening those that came while the app was closed. */
 export function AlertHost(): ReactElement {
   const outsideApp = useMe().data?.notifyByPush ?? false;
+  const isArmed = useAccount()?.rules.armed;
+  const wasArmed = useRef(isArmed);
   const [bannerIds, setBannerIds] = useState<string[]>([]);
   const [dismissedId, setDismissedId] = useState(0);
   const unseen =
@@ -54,6 +56,12 @@ export function AlertHost(): ReactElement {
   useEffect(() => {
     if (newestId !== undefined && allWereShown) markSeen({ body: { upToId: newestId } });
   }, [newestId, allWereShown, markSeen]);
+
+  useEffect(() => {
+    // Arming is the moment when it is plain why the app asks for permission.
+    if (isArmed && wasArmed.current === false && outsideApp) void enableSystemAlerts();
+    wasArmed.current = isArmed;
+  }, [isArmed, outsideApp]);
 
   const dismiss = (): void => setDismissedId(Number(newestId ?? dismissedId));
   const urgentFirst = [...missed].sort((a, b) => Number(b.isUrgent) - Number(a.isUrgent));

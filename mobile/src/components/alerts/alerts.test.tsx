@@ -5,7 +5,7 @@ import { AppState, Platform } from 'react-native';
 
 import { fakeServer } from '@/testing/fake-server';
 import { fakeSocket } from '@/testing/fake-socket';
-import { NOW } from '@/testing/fixtures';
+import { anAccount, NOW } from '@/testing/fixtures';
 import { renderApp, settle } from '@/testing/render-app';
 
 const alert = {
@@ -59,6 +59,16 @@ test('with the app open, an alert is a banner and is not shown again as missed',
   expect(screen.getByText('Positions closed')).toBeTruthy();
   expect(screen.queryByText('While you were away')).toBeNull();
   expect(fakeServer.received(markNotificationsSeen)).toHaveLength(1);
+});
+
+test('permission is asked for when the guard is armed, not at launch', async () => {
+  const armed = anAccount();
+  await renderApp('/', { accounts: [{ ...armed, rules: { ...armed.rules, armed: false } }] });
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+
+  act(() => fakeSocket().deliver('account', { accountId: armed.id, account: armed }));
+  await settle();
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test.each([

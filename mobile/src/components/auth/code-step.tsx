@@ -60,11 +60,16 @@ export function CodeStep({ attempt, onSubmit, onBack, checking, error }: CodeSte
         pasteTransformer={(text) => mailedCode.safeParse(text).data ?? text}
         isInvalid={failure !== null}
         variant="secondary"
+        animation="disable-all"
         className="py-2"
-        textInputProps={{ 'aria-label': t`Code`, autoFocus: true }}
+        textInputProps={{ 'aria-label': t`Code`, autoFocus: true, className: 'web:opacity-0' }}
       >
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
-          <InputOTP.Slot key={index} index={index} className="h-14 flex-1 rounded-control" />
+          <InputOTP.Slot
+            key={index}
+            index={index}
+            className={`h-14 flex-1 rounded-control ${index === code.length || failure ? 'web:outline-solid' : ''}`}
+          />
         ))}
       </InputOTP>
       {failure && (

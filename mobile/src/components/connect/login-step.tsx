@@ -55,7 +55,7 @@ export function LoginStep({
           <FormField
             field={field}
             label={t`Server`}
-            hint={t`Exactly as in MetaTrader’s login window.`}
+            placeholder={t`As in MetaTrader’s login window`}
             autoCapitalize="none"
             autoCorrect={false}
           />
@@ -66,7 +66,7 @@ export function LoginStep({
           <FormField
             field={field}
             label={t`Login`}
-            hint={t`The account’s number.`}
+            placeholder={t`The account’s number`}
             inputMode="numeric"
             autoComplete="off"
           />

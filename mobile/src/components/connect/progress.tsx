@@ -14,8 +14,8 @@ export function Progress({ status }: { status: (typeof STATUSES)[number] }): Rea
   const current = isDone ? STATUSES.length : STATUSES.indexOf(status);
   const steps = [
     { title: t`Connecting`, detail: t`Checking your login with the broker` },
-    { title: t`Deploying`, detail: t`Starting the terminal and reading your history` },
-    { title: t`Connected`, detail: t`Prices and positions reach the guard live` },
+    { title: t`Deploying`, detail: t`Reading your positions and history` },
+    { title: t`Connected`, detail: t`The guard gets every tick` },
   ];
   return (
     <Card aria-live="polite" className="gap-4">

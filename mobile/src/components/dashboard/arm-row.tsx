@@ -3,7 +3,6 @@ import type { AccountView } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 
 import type { KnownAccount } from '@/components/accounts';
-import { enableSystemAlerts } from '@/components/alerts/device';
 import { useRuleEditing } from '@/components/rules/use-rule-editing';
 import { confirm, Row, Switch, toast } from '@/components/ui';
 
@@ -13,8 +12,7 @@ export function ArmRow({ account }: { account: KnownAccount }): ReactElement {
   const restriction = whyNot({ armed: !armed });
 
   const change = async (arm: boolean): Promise<void> => {
-    if (arm) void enableSystemAlerts();
-    else if (!(await confirmDisarm(account))) return;
+    if (!arm && !(await confirmDisarm(account))) return;
     const outcome = await save({ armed: arm });
     if (!outcome.isSaved && outcome.problem !== null) {
       toast({ tone: 'danger', title: t`The guard was not changed`, message: outcome.problem });

@@ -75,7 +75,11 @@ test.each([
   [{ protection: 'autoProtectOff' }, 'Auto-protect is off'],
   [{ protection: 'monitorOnly' }, 'Monitor only'],
 ])('%j is never called protected, and has a remedy', (changes, title) => {
-  expect(describeProtection(anAccount(changes), true)).toMatchObject({ title, remedy: expect.anything() });
+  expect(describeProtection(anAccount(changes), 'live')).toMatchObject({ title, remedy: expect.anything() });
+});
+
+test('the last launch’s status is not passed off as current', () => {
+  expect(describeProtection(anAccount(), 'awaited')).toMatchObject({ title: 'Checking', tone: 'muted' });
 });
 
 test.each([

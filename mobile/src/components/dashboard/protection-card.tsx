@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useOnline } from '@/api';
+import { useReachability } from '@/api/reachability';
 import type { KnownAccount } from '@/components/accounts';
 import { Button, IconDisc, RowGroup, Text } from '@/components/ui';
 
@@ -12,7 +13,8 @@ import { ArmRow } from './arm-row';
 import { describeProtection } from './protection';
 
 export function ProtectionCard({ account }: { account: KnownAccount }): ReactElement {
-  const { tone, title, detail, remedy } = describeProtection(account, useOnline());
+  const contact = useReachability(({ hasLinked }) => (hasLinked ? 'live' : 'awaited'));
+  const { tone, title, detail, remedy } = describeProtection(account, useOnline() ? contact : 'lost');
   return (
     <RowGroup>
       <View className="gap-3 px-4 py-3.5">

@@ -48,10 +48,14 @@ function reportedProtection({ protection, isLive, failure, warnings }: AccountVi
   }
 }
 
-/** The answer to "am I protected?". Offline, the app does not claim to know. */
-export function describeProtection(account: AccountView, online: boolean): Protection {
+/** The answer to "am I protected?". Out of touch with the server, the app does not claim to know. */
+export function describeProtection(account: AccountView, contact: 'live' | 'awaited' | 'lost'): Protection {
   const reported = reportedProtection(account);
-  if (online) return reported;
+  if (contact === 'live') return reported;
   const lastKnown = reported.title;
-  return { tone: 'muted', title: t`Status unknown`, detail: t`When last seen: ${lastKnown}.` };
+  return {
+    tone: 'muted',
+    title: contact === 'lost' ? t`Status unknown` : t`Checking`,
+    detail: t`When last seen: ${lastKnown}.`,
+  };
 }

@@ -35,7 +35,10 @@ export function RoomCard({ account }: { account: KnownAccount }): ReactElement |
           tone={tone === 'success' ? 'default' : tone}
         />
         {closes && (
-          <Text variant="caption">{t`Auto-protect closes all at ${line} equity, marked below.`}</Text>
+          <View className="flex-row items-center gap-2">
+            <View className="h-3.5 w-0.5 rounded-full bg-foreground" />
+            <Text variant="caption" className="flex-1">{t`Auto-protect closes at ${line} equity`}</Text>
+          </View>
         )}
       </View>
       <LimitGauge name="dailyLoss" label={t`Daily loss`} limit={limits.dailyLoss} {...gauge} />

@@ -5,10 +5,10 @@ import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { persistOptions, queryClient } from '@/api/cache';
 import { ConfirmHost, ToastHost } from '@/components/ui';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 
 /** Saved answers show at once, but may have missed a change just before the app closed, however recent they are. */
 const readRestoredAgain = (): void => void queryClient.invalidateQueries();

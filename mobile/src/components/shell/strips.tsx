@@ -41,7 +41,7 @@ function StaleNotice(): ReactElement {
           {age === undefined ? t`Offline` : t`Offline · stale data from ${age} ago`}
         </Text>
         <Text variant="caption" tone="default">
-          {t`The server enforces your rules without this phone.`}
+          {t`The server still enforces your rules.`}
         </Text>
       </View>
     </View>

@@ -3,10 +3,10 @@ import { router, useSegments } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Text } from './text';
 
 const GUTTER = 16;

@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+
+import { BROKER, expect, INVESTOR_PASSWORD, test } from './support';
+import { button } from './support/ticket';
+
+async function chooseFirm(page: Page, name: string) {
+  await page.getByRole('button', { name: /^Firm: / }).tap();
+  await button(page, name).tap();
+}
+
+async function connectWith(page: Page, fields: Record<string, string>) {
+  for (const [label, value] of Object.entries(fields))
+    await page.getByLabel(label, { exact: true }).fill(value);
+  await button(page, 'Connect').tap();
+}
+
+test('check 1: a subscriber without an account sees an empty Dashboard with "Connect account"', async ({
+  page,
+  world,
+}) => {
+  await world.signUp();
+  await world.open();
+  await expect(page.getByRole('heading', { name: 'No account yet' })).toBeVisible();
+  await button(page, 'Connect account').tap();
+  await expect(page.getByText('Step 1 of 2: your firm')).toBeVisible();
+});
+
+test('a firm’s ban is acknowledged before any password, and each failure leads to its fix', async ({
+  page,
+  world,
+}) => {
+  await world.signUp();
+  await world.openBrokerAccount();
+  await world.open('/connect');
+
+  await chooseFirm(page, 'FundingPips');
+  await expect(page.getByText('FundingPips forbids hosted access')).toBeVisible();
+  await expect(button(page, 'Continue')).toBeDisabled();
+  await page.getByRole('checkbox', { name: /I have read this rule/ }).tap();
+  await button(page, 'Continue').tap();
+
+  await connectWith(page, { Server: 'Sandbx', Login: 'abc', Password: 'wrong' });
+  await expect(page.getByText('A login is the account’s number, in digits only')).toBeVisible();
+  await connectWith(page, { Login: BROKER.login });
+
+  await expect(page.getByRole('heading', { name: 'Did you mean' })).toBeVisible();
+  await page.reload();
+  await button(page, 'Sandbox').tap();
+  await expect(page.getByLabel('Server')).toHaveValue('Sandbox');
+  await connectWith(page, { Password: 'wrong' });
+
+  await expect(page.getByRole('alert')).toContainText(/password/);
+  await button(page, 'Check the details and retry').tap();
+  await connectWith(page, { Password: BROKER.password });
+
+  await expect(button(page, 'Choose your rules')).toBeVisible();
+  const { accounts } = await world.request('GET', '/accounts');
+  expect(accounts).toMatchObject([{ status: 'connected', firm: { name: 'FundingPips' } }]);
+});
+
+test('an investor password only monitors, until the master password is entered', async ({ page, world }) => {
+  await world.trader({ password: INVESTOR_PASSWORD, rules: { dailyLossLimit: '500' } });
+  await world.open();
+  await expect(page.getByRole('heading', { name: 'Monitor only' })).toBeVisible();
+
+  await button(page, 'Enter the master password').tap();
+  await button(page, 'Enter a new password').tap();
+  await page.getByLabel('New password').fill(BROKER.password);
+  await button(page, 'Save and reconnect').tap();
+  await expect(page.getByText('Full', { exact: true })).toBeVisible();
+
+  await button(page, 'Back').tap();
+  await expect(page.getByRole('heading', { name: 'Protected', exact: true })).toBeVisible();
+  await expect(page.getByTestId('left-today')).toHaveText('$500.00');
+});
+
+test('a second account is added, switched from and removed', async ({ page, world }) => {
+  await world.trader();
+  await world.open();
+  const switcher = page.getByRole('button', { name: /^Switch account/ });
+
+  await switcher.tap();
+  await button(page, 'Connect another account').tap();
+  await button(page, 'Use a simulated account').tap();
+  await expect(button(page, 'Choose your rules')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(page.getByTestId('equity')).toHaveText('$100,000.00');
+
+  await switcher.tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /\$10,000\.00/ })
+    .tap();
+  await expect(page.getByTestId('equity')).toHaveText('$10,000.00');
+
+  await page.getByRole('button', { name: /^Broker link/ }).tap();
+  await button(page, 'Remove account').tap();
+  await button(page, 'Remove').tap();
+  await expect(page.getByTestId('equity')).toHaveText('$100,000.00');
+  expect((await world.request('GET', '/accounts')).accounts).toHaveLength(1);
+});

@@ -1,0 +1,36 @@
+import { EMAIL, expect, PASSWORD, test } from './support';
+
+test('a forgotten password is replaced with a mailed code', async ({ page, world }) => {
+  await world.trader();
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Sign in' }).tap();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(EMAIL);
+  await page.getByRole('textbox', { name: 'Password' }).fill(`not ${PASSWORD}`);
+  await page.getByRole('button', { name: 'Continue' }).tap();
+  await expect(page.getByRole('alert')).toContainText(/password/);
+
+  await page.getByRole('button', { name: 'I forgot my password' }).tap();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(EMAIL);
+  await page.getByRole('textbox', { name: 'New password' }).fill('another long password');
+  await page.getByRole('button', { name: 'Send code' }).tap();
+  await expect(page.getByRole('heading', { name: 'Enter your code' })).toBeVisible();
+  await page.getByLabel('Code').fill(await world.mailedCode());
+
+  await expect(page.getByTestId('equity')).toHaveText('$10,000.00');
+  await world.request('POST', '/auth/login', { email: EMAIL, password: 'another long password' });
+});
+
+test('a session ended elsewhere returns to Sign in, and leaves no account data behind', async ({
+  page,
+  world,
+}) => {
+  await world.trader();
+  await world.open();
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).toContain(world.accountId);
+
+  await world.request('POST', '/auth/logout', {});
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await expect.poll(stored).not.toContain(world.accountId);
+  expect(await stored()).not.toContain(world.token);
+});
