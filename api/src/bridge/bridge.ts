@@ -24,6 +24,7 @@ export interface Bridge {
   changePassword(terminalId: string, password: string): Promise<ConnectionFailure | null>;
   /** This and `remove` reject when they should be tried again. A terminal that is already gone counts as done. */
   undeploy(terminalId: string): Promise<void>;
+  /** Also takes the `transactionId` of a provisioning whose answer never came. */
   remove(terminalId: string): Promise<void>;
   /** The link reconnects by itself until it is closed. The listener is never called before this returns. */
   connect(terminalId: string, listener: BrokerListener): BrokerLink;

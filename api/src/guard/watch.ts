@@ -31,6 +31,7 @@ export class Watch implements BrokerListener {
   readonly #feed: Feed;
   readonly #protector: Protector;
   #silentSymbols = NO_SYMBOLS;
+  #reviewAt: Instant = Infinity;
   #wakeAt: Instant = Infinity;
   #cancelWake: Cancel | null = null;
   #isReviewing = false;
@@ -84,12 +85,10 @@ export class Watch implements BrokerListener {
 
   updated(reading: AccountReading): void {
     const startedMs = this.account.services.clock.stopwatchMs();
-    try {
+    this.#attempt(() => {
       this.#passReset();
       this.#feed.update(reading);
-    } catch (error) {
-      this.#fail(error);
-    }
+    });
     this.#reviewSince(startedMs);
   }
 
@@ -126,45 +125,60 @@ export class Watch implements BrokerListener {
     this.#isReviewDue = true;
     if (this.#isReviewing || this.#isStopped) return;
     this.#isReviewing = true;
-    let wakeAt = Infinity;
     while (this.#isReviewDue && !this.#isStopped) {
       this.#isReviewDue = false;
-      try {
-        wakeAt = this.#takeStock(startedMs);
-      } catch (error) {
-        this.#fail(error);
-        wakeAt = this.account.now() + SECOND_MS;
-      }
+      this.#reviewAt = this.#takeStock(startedMs);
     }
     this.#isReviewing = false;
-    this.#wakeUpAt(wakeAt);
+    this.#checkHealth();
     this.announce('changed');
   }
 
   /** Returns when to do so again. */
   #takeStock(startedMs: number): Instant {
     const { account } = this;
-    this.#passReset();
+    const moments = [this.#attempt(() => void this.#passReset())];
     const now = account.now();
-    const { holdings } = account;
-    const moments = [
-      account.today.resetsAt,
-      ...account.state.lockouts.map(({ until }) => until).filter((until) => until > now),
-    ];
+    const { holdings, isLive } = account;
     if (holdings && account.link) {
-      if (account.isLive) moments.push(this.#protector.judge(holdings, now, startedMs));
-      moments.push(settleIntents(account, holdings, this.#feed, now));
-      if (account.isLive) reviewTrades(account, now);
-      moments.push(
-        reviewPendingOrders(account, holdings, now),
-        this.#protector.sweep(holdings, now),
-        this.#feed.readIfDue(now),
-      );
-      void quoteSymbol(account, null);
+      const steps = [
+        isLive && (() => this.#protector.judge(holdings, now, startedMs)),
+        () => settleIntents(account, holdings, this.#feed, now),
+        isLive && (() => reviewTrades(account, now)),
+        () => reviewPendingOrders(account, holdings, now),
+        () => this.#protector.sweep(holdings, now),
+        () => this.#feed.readIfDue(now),
+        () => void quoteSymbol(account, null),
+      ];
+      for (const step of steps) if (step) moments.push(this.#attempt(step));
     }
-    const health = checkLinkHealth(account, now);
-    this.#silentSymbols = health.silentSymbols.length > 0 ? health.silentSymbols : NO_SYMBOLS;
-    return Math.min(health.recheckAt, ...moments);
+    const lockoutEnds = account.state.lockouts.map(({ until }) => until).filter((until) => until > now);
+    return Math.min(account.today.resetsAt, ...moments, ...lockoutEnds);
+  }
+
+  /** A step returns when it wants to run again. One that throws must keep no other, least of all a close, from running. */
+  #attempt(step: () => Instant | void): Instant {
+    try {
+      return step() ?? Infinity;
+    } catch (error) {
+      this.#fail(error);
+      return this.account.now() + SECOND_MS;
+    }
+  }
+
+  #checkHealth(): void {
+    const { silentSymbols, recheckAt } = checkLinkHealth(this.account, this.account.now());
+    this.#silentSymbols = silentSymbols.length > 0 ? silentSymbols : NO_SYMBOLS;
+    this.#wakeUpAt(Math.min(recheckAt, this.#reviewAt));
+  }
+
+  #wake(): void {
+    const { state } = this.account;
+    const wasUnprotected = state.isUnprotected;
+    this.#wakeAt = Infinity;
+    // Most wakings only find that prices are still coming.
+    if (this.account.now() < this.#reviewAt) this.#checkHealth();
+    if (this.#wakeAt === Infinity || state.isUnprotected !== wasUnprotected) this.review();
   }
 
   #passReset(): boolean {
@@ -178,14 +192,13 @@ export class Watch implements BrokerListener {
   }
 
   #wakeUpAt(at: Instant): void {
-    // A timer that comes early only causes one review more, which is cheaper than moving it each time.
+    // A timer that comes early only wakes once more, which is cheaper than moving it each time.
     if (this.#isStopped || at >= this.#wakeAt) return;
     this.#cancelWake?.();
     this.#wakeAt = at;
-    this.#cancelWake = this.account.services.clock.after(Math.max(1, at - this.account.now()), () => {
-      this.#wakeAt = Infinity;
-      this.review();
-    });
+    this.#cancelWake = this.account.services.clock.after(Math.max(1, at - this.account.now()), () =>
+      this.#wake(),
+    );
   }
 
   #drop(): void {

@@ -42,7 +42,7 @@ export function verdictOf(outcome: TradeOutcome, placed: Verdict): Verdict {
   if (outcome.status === 'unknown') return UNCONFIRMED;
   return {
     ...placed,
-    ...plainVerdict('error', 'brokerRejected', `The broker refused: ${outcome.message}`),
+    ...plainVerdict('error', 'brokerRejected', `That did not go through. ${outcome.message}`),
     maxAllowedVolume: placed.maxAllowedVolume,
   };
 }
