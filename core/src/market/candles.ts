@@ -31,8 +31,10 @@ export function foldQuote(
   if (!(Number(bid) > 0) || (last && at < last.at)) return;
   const start = candleStart(at, timeframe, last?.at);
   if (last?.at === start) {
+    if (bid === last.close) return;
     candles[candles.length - 1] = {
-      ...last,
+      at: start,
+      open: last.open,
       high: Number(bid) > Number(last.high) ? bid : last.high,
       low: Number(bid) < Number(last.low) ? bid : last.low,
       close: bid,
