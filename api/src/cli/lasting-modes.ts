@@ -6,6 +6,7 @@ import type { Database } from '../db/database';
 import { claimMode } from '../db/migrate';
 import { openDatabase } from '../db/open';
 import { lockDatabase } from '../db/server-lock';
+import { drainOnClose } from '../http/draining';
 import { smtpMailer, terminalMailer } from '../notify/mailer';
 import { registerSimulatedAccountRoutes } from '../sandbox/simulated-account-routes';
 import { systemClock as clock } from '../time/clock';
@@ -69,5 +70,6 @@ async function openOwnDatabase(mode: 'sandbox' | 'live', settings: Settings, run
 }
 
 function listen(app: FastifyInstance, settings: Settings): Promise<string> {
+  drainOnClose(app);
   return listenAsSet(settings, app.server, (address) => app.listen(address));
 }

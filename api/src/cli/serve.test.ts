@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { copyFileSync, cpSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { postgresUrl, testDatabaseUrl } from '../db/testing/test-database';
+import { postgresUrl, takeDown, testDatabaseUrl } from '../db/testing/test-database';
 import { ApiClient, eventually } from '../testing/api-client';
 import { armedSandboxAccount, sendOversizedOrder } from '../testing/oversized-order';
 import { scratchFolder } from '../testing/scratch-folder';
@@ -89,6 +89,37 @@ it('restores from a backup taken while it ran', async () => {
     lockedUntil: expect.any(String),
   });
 });
+
+it.runIf(postgresUrl)(
+  'closes positions and refuses orders while Postgres is down, and recovers',
+  async () => {
+    const env = await emptyStorage();
+    const server = await start(env);
+    const trader = await server.signUp();
+    const path = await armedSandboxAccount(trader);
+    const order = (id) =>
+      trader.request('POST', `${path}/orders`, {
+        id,
+        symbol: 'BTCUSD',
+        side: 'buy',
+        type: 'market',
+        volume: '0.01',
+      });
+    expect((await order('first')).body.result).toBe('placed');
+
+    const bringBack = await takeDown(env.TRG_DATABASE_URL);
+    expect((await order('second')).body.error.code).toBe('unavailable');
+    expect(await trader.ok('POST', `${path}/positions/close`)).toMatchObject({ result: 'placed' });
+    await bringBack();
+
+    await eventually(
+      'the close in the journal',
+      async () => (await trader.ok('GET', `${path}/trades`)).trades.length,
+    );
+    expect((await order('second')).body.result).toBe('placed');
+    expect(await server.stop()).toBe(0);
+  },
+);
 
 it('makes no empty database for a backup', async () => {
   const TRG_DATA_DIR = scratchFolder();

@@ -7,6 +7,8 @@ import { z } from 'zod';
 const DOCS_POLICY =
   "default-src 'self'; script-src 'self' 'unsafe-inline'; style-src 'self' 'unsafe-inline'; img-src 'self' data:; frame-ancestors 'none'";
 
+const HEAVY_FILES = ['/docs/openapi.json', '/docs/openapi.yaml', '/docs/js/scalar.js'];
+
 const ACCESS_NOTES = {
   public: 'Needs no token.',
   user: 'Needs a token.',
@@ -36,6 +38,7 @@ export async function serveDocs(app: FastifyInstance, version: string): Promise<
       reply.header('content-security-policy', DOCS_POLICY);
       done();
     });
+    renderOnce(docs);
     await docs.register(scalar, {
       routePrefix: '/docs',
       configuration: {
@@ -49,6 +52,22 @@ export async function serveDocs(app: FastifyInstance, version: string): Promise<
         hideClientButton: true,
       },
     });
+  });
+}
+
+/** Each of these takes up to a tenth of a second to render, which any visitor could otherwise make ticks wait for. */
+function renderOnce(docs: FastifyInstance): void {
+  const rendered = new Map<string | undefined, { type: string; body: Buffer }>();
+  docs.addHook('onListen', async () => {
+    for (const url of HEAVY_FILES) {
+      const { headers, rawPayload } = await docs.inject(url);
+      rendered.set(url, { type: String(headers['content-type']), body: rawPayload });
+    }
+  });
+  docs.addHook('onRequest', (request, reply, done) => {
+    const file = rendered.get(request.routeOptions.url);
+    if (file) void reply.type(file.type).send(file.body);
+    else done();
   });
 }
 

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { instant, positiveDecimal } from '@risk-guardian/core/values';
@@ -8,6 +10,7 @@ import { z } from 'zod';
 import { createLog } from '../ops/log';
 import { scratchFolder } from '../testing/scratch-folder';
 import { BODY_LIMIT_BYTES, createHttpApp } from './app';
+import { drainOnClose } from './draining';
 import { route } from './route';
 
 const fields = z.strictObject({
@@ -165,6 +168,22 @@ describe('rate limits', () => {
       ),
     ).toEqual([200, 200, 200, 429]);
   });
+});
+
+it('answers a request in flight when it closes, and waits for no open connection', async () => {
+  const { app } = await setUp();
+  let closed;
+  app.get('/slow', async () => {
+    closed = app.close();
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    return 'answered';
+  });
+  drainOnClose(app);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const unused = connect(app.server.address().port, '127.0.0.1').resume();
+  const dropped = once(unused, 'close');
+  expect(await (await fetch(`${url}/slow`)).text()).toBe('answered');
+  await Promise.all([closed, dropped]);
 });
 
 it('lets only listed origins call it from a page', async () => {

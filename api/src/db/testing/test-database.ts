@@ -21,6 +21,14 @@ export async function testDatabaseUrl(sqlitePath = ':memory:') {
   return Object.assign(new URL(postgresUrl), { pathname: `/${name}` }).href;
 }
 
+/** Takes a Postgres test database away from its clients, and gives the way to bring it back. */
+export async function takeDown(url) {
+  const name = new URL(url).pathname.slice(1);
+  await administer(`alter database ${name} allow_connections false`);
+  await administer(`select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`);
+  return () => administer(`alter database ${name} allow_connections true`);
+}
+
 /** Call it in a test or in `beforeEach`; it closes by itself. */
 export async function openTestDatabase() {
   const db = await openDatabase(await testDatabaseUrl());
