@@ -1,20 +1,14 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { timeframe } from '@risk-guardian/core/market';
 import { MINUTE_MS } from '@risk-guardian/core/values';
 import { expect, onTestFinished, test } from 'vitest';
+import { scratchFolder } from '../../testing/scratch-folder';
 import { ManualClock, nextTurn } from '../../time/manual-clock';
 import { RecordingListener } from '../testing/recording-listener';
 import { openSandboxBridge } from './sandbox-bridge';
 
 const MONDAY = Date.parse('2027-01-11T10:00:20Z');
-
-function folder() {
-  const dataDir = mkdtempSync(join(tmpdir(), 'sandbox-'));
-  onTestFinished(() => rmSync(dataDir, { recursive: true }));
-  return dataDir;
-}
 
 async function start(dataDir, now, replay) {
   const clock = new ManualClock(now);
@@ -26,7 +20,7 @@ async function start(dataDir, now, replay) {
 }
 
 test('accounts, terminals and prices are there after a stop without warning', async () => {
-  const dataDir = folder();
+  const dataDir = scratchFolder();
   const first = await start(dataDir, MONDAY);
   const credentials = { platform: 'MT5', server: 'Sandbox', login: '7', password: 'a' };
   const account = first.bridge.broker.openAccount({ ...credentials, investorPassword: 'b' });
@@ -56,7 +50,7 @@ test('accounts, terminals and prices are there after a stop without warning', as
 });
 
 test.each(timeframe.options)('%s candles skip the weekend and end at the price now', async (frame) => {
-  const { clock, market, bid } = await start(folder(), MONDAY);
+  const { clock, market, bid } = await start(scratchFolder(), MONDAY);
   await clock.advanceBy(2 * MINUTE_MS);
   const candles = market.candles('EURUSD', frame, clock.now() + 1, 1000);
   expect(new Set(candles.map(({ at }) => at)).size).toBe(1000);
@@ -71,7 +65,7 @@ test.each(timeframe.options)('%s candles skip the weekend and end at the price n
 });
 
 test('a recording plays at its own pace, skips long pauses, and goes on after a restart', async () => {
-  const dataDir = folder();
+  const dataDir = scratchFolder();
   const file = join(dataDir, 'prices.csv');
   const rows = [
     '2013-02-01 00:00:00,91.1,91.2',

@@ -6,7 +6,7 @@ import {
   netOfKind,
   tradingDayAt,
 } from '@risk-guardian/core/limits';
-import { type Big, type Decimal, big } from '@risk-guardian/core/values';
+import { type Big, type Decimal, HOUR_MS, big } from '@risk-guardian/core/values';
 import type { DayOpening } from '../records/state';
 import { type Account, type Holdings, NO_LIMITS } from './account';
 import { STALE_AFTER_MS } from './prices';
@@ -47,6 +47,23 @@ export function raisePeak(
   recorder.saveState();
 }
 
+function bookedInLastHour({ ledger, today: { startsAt } }: Account): Big {
+  return balanceChange(ledger.dealsSince(startsAt - HOUR_MS).filter(({ at }) => at < startsAt));
+}
+
+/** With a complete history in hand: the day opened on a wrong balance if a deal from before the reset came late. */
+export function checkOpening(account: Account, holdings: Holdings): void {
+  const { state, today } = account;
+  const { day } = state;
+  if (day?.startsAt !== today.startsAt || !day.seen || bookedInLastHour(account).eq(day.seen.lastHour))
+    return;
+  const opening = (state.day = openingFromHistory(account, holdings, today));
+  if (day.seen.peakBefore !== null && big(state.peaks.endOfDayBalance).eq(day.balance))
+    state.peaks.endOfDayBalance = day.seen.peakBefore;
+  raisePeak(account, 'endOfDayBalance', opening.balance);
+  account.recorder.saveState();
+}
+
 /** Brings the day's opening, the baseline and the limits up to date. */
 export function refreshLimits(account: Account): void {
   const { state, holdings, today } = account;
@@ -74,6 +91,10 @@ export function passReset(account: Account): boolean {
     state.day = isWitnessed
       ? { ...opening, equity: floating.plus(opening.equity).toFixed(), isEstimated: false }
       : opening;
+    state.day.seen = {
+      lastHour: bookedInLastHour(account).plus(holdings.unexplained).toFixed(),
+      peakBefore: state.peaks.endOfDayBalance,
+    };
     raisePeak(account, 'endOfDayBalance', opening.balance);
     account.ledger.retire(now);
   }

@@ -4,7 +4,7 @@ import { type Deal, dealNet } from '@risk-guardian/core/market';
 import { type Instant, SECOND_MS, ZERO, big } from '@risk-guardian/core/values';
 import type { AccountReading, Snapshot, Tick } from '../../bridge/bridge';
 import type { Account, Holdings } from './account';
-import { openingFromHistory, raisePeak, refreshLimits } from './day';
+import { checkOpening, raisePeak, refreshLimits } from './day';
 import { ownEquity } from './equity';
 import { type SlicedWork, takeHistory } from './history';
 
@@ -71,6 +71,7 @@ export class Feed {
     this.#holdingsSequence = this.#equitySequence = Math.max(sequence, this.#holdingsSequence);
     if (!account.isLive) account.linkChangedAt = account.now();
     account.isLive = true;
+    if (!known) this.#checkOpening(account.holdings);
     for (const reading of held) this.update(reading);
     refreshLimits(account);
     onSynced();
@@ -146,13 +147,14 @@ export class Feed {
     // A deal from before the reset that shows up after it means that the day opened on a wrong balance.
     const { day } = account.state;
     this.#isDayInDoubt ||= day !== null && fresh.some(({ at }) => at < day.startsAt);
-    if (this.#isDayInDoubt && isComplete && isNewest) {
-      this.#isDayInDoubt = false;
-      account.state.day = openingFromHistory(account, holdings, account.today);
-      account.recorder.saveState();
-    }
+    if (isComplete && isNewest) this.#checkOpening(holdings);
     if (this.#isDayInDoubt || !holdings.unexplained.isZero()) this.askForRead();
     refreshLimits(account);
+  }
+
+  #checkOpening(holdings: Holdings): void {
+    this.#isDayInDoubt = false;
+    checkOpening(this.account, holdings);
   }
 
   /** Whether positions came or went without the deals that did it. */

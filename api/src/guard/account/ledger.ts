@@ -23,6 +23,11 @@ function isSameDeal(known: Deal, deal: Deal): boolean {
   );
 }
 
+/** Deals of one instant may arrive in any order; the broker's rising deal numbers tell the true one. */
+function byBooking(first: Deal, second: Deal): number {
+  return first.at - second.at || Number.parseInt(first.id, 10) - Number.parseInt(second.id, 10) || 0;
+}
+
 /** The recent deals and the trades they make. Older ones live on in the journal's table and in the archive. */
 export class Ledger {
   trades: readonly TracedTrade[] = [];
@@ -128,7 +133,8 @@ export class Ledger {
 
     const untouched = this.trades.filter((trade) => !isTouched(trade));
     const settled = new Set(untouched.flatMap(({ dealIds }) => dealIds));
-    const traced = tradesFromDeals([...this.#deals.values()].filter(({ id }) => !settled.has(id)));
+    const unsettled = [...this.#deals.values()].filter(({ id }) => !settled.has(id));
+    const traced = tradesFromDeals(unsettled.sort(byBooking));
     const before = new Map(this.trades.filter(isTouched).map((trade) => [trade.id, trade]));
     const freshIds = new Set(fresh.map(({ id }) => id));
     for (const trade of traced) {

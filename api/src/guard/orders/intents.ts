@@ -91,12 +91,23 @@ export function claimOrder({ state, holdings }: Account, intent: EntryIntent, or
   state.ownOrderIds = [...state.ownOrderIds.filter(isNeeded), orderId];
 }
 
+/** On a netting account an order may only reduce a position that came in the meantime, and so make no entry. */
+function nettedFills({ ledger }: Account, { isNetting }: Holdings, intent: EntryIntent): Arrival[] {
+  if (!isNetting) return [];
+  return ledger
+    .dealsSince(intent.sentAt - CLOCK_SLACK_MS)
+    .flatMap((deal) =>
+      deal.kind === 'trade' && deal.entry === 'out' && deal.clientId === intent.clientId ? [deal] : [],
+    );
+}
+
 /** Whether the stream shows all of the order. It notes a partial fill on the way. */
 function showsEntry(account: Account, holdings: Holdings, intent: EntryIntent): boolean {
   const { state, ledger } = account;
-  const fills = ledger.trades.flatMap(({ symbol, side, entries }) =>
+  const fills: Arrival[] = ledger.trades.flatMap(({ symbol, side, entries }) =>
     symbol === intent.request.symbol ? entries.map((entry) => ({ ...entry, symbol, side })) : [],
   );
+  fills.push(...nettedFills(account, holdings, intent));
   const working = holdings.orders.map((order) => ({ ...order, orderId: order.id, at: order.placedAt }));
   const arrivals: Arrival[] = [...fills, ...working];
   const isUnclaimed = ({ orderId }: Arrival): boolean =>

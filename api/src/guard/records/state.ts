@@ -11,6 +11,13 @@ export interface DayOpening {
   balance: Decimal;
   equity: Decimal;
   isEstimated: boolean;
+  /** Where it was taken from the stream, which may have been behind. */
+  seen?: {
+    /** How much of the hour before the reset had reached the balance. */
+    lastHour: Decimal;
+    /** The end-of-day peak before this balance raised it; null once the trader has corrected the peak. */
+    peakBefore: Decimal | null;
+  };
 }
 
 /** What is kept of deals too old to be held in memory. */

@@ -54,7 +54,10 @@ export function correctBaseline(
       isEstimated: false,
     };
   }
-  if (peak) state.peaks = { ...state.peaks, [rules.trailOn]: peak, since: account.now() };
+  if (peak) {
+    state.peaks = { ...state.peaks, [rules.trailOn]: peak, since: account.now() };
+    if (state.day.seen) state.day.seen.peakBefore = null;
+  }
   const message = changes
     .map(({ label, from, to }) => `${label}: ${account.money(from)} → ${account.money(to)}.`)
     .join(' ');

@@ -56,8 +56,8 @@ export class Auditor implements Wiretap {
     if (command.type === 'close' || command.type === 'cancel') this.exits.sent(command);
   }
 
-  executed(command: TradeCommand): void {
-    if (command.type === 'open') this.orders.executed(command);
+  executed(command: TradeCommand, ticket: string | null): void {
+    if (command.type === 'open') this.orders.executed(command, ticket);
   }
 
   readFailed(): void {

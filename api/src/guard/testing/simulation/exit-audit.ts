@@ -126,6 +126,11 @@ export class ExitAudit {
     if (state) state.isSent = false;
   }
 
+  /** A close never waits for the database, so one that was not stored before a crash may be sent again if asked for again. */
+  recordsLost(): void {
+    for (const wish of this.#wishes.keys()) this.refused(wish);
+  }
+
   forgetWishes(): void {
     this.#wishes.clear();
   }

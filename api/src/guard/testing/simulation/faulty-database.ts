@@ -19,12 +19,14 @@ export function faultyDatabase(
     read,
     write(work) {
       const written = last.then(async () => {
+        life.isBehind = true;
         await pause();
         if (weather.strikes('failedWrite', 0.5)) {
           life.failedWrites += 1;
           throw new Error('The simulated disk is full');
         }
         const result = await read.transaction().execute(work);
+        life.isBehind = false;
         await pause();
         return result;
       });

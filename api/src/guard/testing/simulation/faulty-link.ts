@@ -12,7 +12,7 @@ import type { Life, Surroundings } from './surroundings';
 
 export interface Wiretap {
   sent(command: TradeCommand): void;
-  executed(command: TradeCommand): void;
+  executed(command: TradeCommand, ticket: string | null): void;
   readFailed(): void;
 }
 
@@ -117,7 +117,7 @@ export class FaultyLink implements BrokerLink {
     }
     if (given.type === 'open' && weather.strikes('lostComment', 0.6)) given = { ...given, clientId: null };
     const execution = account.execute(given, parts);
-    if (execution.status === 'done') this.#tap.executed(command);
+    if (execution.status === 'done') this.#tap.executed(command, execution.orderId);
     return outcomeOf(execution);
   }
 

@@ -14,7 +14,8 @@ interface Request {
   /** Submissions that have had no answer yet. */
   waiting: number;
   isSent: boolean;
-  isExecuted: boolean;
+  /** The broker's ticket, once it has taken the order. */
+  ticket: string | null;
   /** The lockouts that the trader had been shown, and the trades made, when it was first submitted. */
   lockouts: readonly Lockout[];
   entriesBefore: number;
@@ -43,7 +44,7 @@ export class OrderAudit {
       firstAskedAt: clock.now(),
       waiting: 0,
       isSent: false,
-      isExecuted: false,
+      ticket: null,
       lockouts,
       entriesBefore: weather.isCalm ? this.#books.entries.size : this.filledToday,
       mayBeExit: account.record.isNetting && order.type === 'market',
@@ -58,9 +59,9 @@ export class OrderAudit {
     request.waiting -= 1;
     const name = `The order with target ${order.tp}`;
     if (result === 'refused' && request.isSent) this.#violation(`${name} was sent, yet refused (${reason})`);
-    if (reason === 'brokerRejected' && request.isExecuted)
+    if (reason === 'brokerRejected' && this.#hasLeftAMark(request))
       this.#violation(`${name} was filled, yet called rejected`);
-    if (result === 'placed' && !request.isExecuted && !request.mayBeExit)
+    if (result === 'placed' && !request.ticket && !request.mayBeExit)
       this.#violation(`${name} was called placed, but the broker never took it`);
   }
 
@@ -78,10 +79,19 @@ export class OrderAudit {
       this.#violation(`${name} was sent although it breaks the rule on ${broken[0]}`);
   }
 
-  executed(command: Opening): void {
+  executed(command: Opening, ticket: string | null): void {
     const request = this.#requests.get(command.tp);
-    if (request) request.isExecuted = true;
-    if (command.orderType === 'market') this.filledToday += 1;
+    if (request) request.ticket = ticket;
+    if (command.orderType === 'market' && this.#books.entries.has(ticket ?? '')) this.filledToday += 1;
+  }
+
+  /** A pending order that was cancelled unfilled is as good as one that never arrived. */
+  #hasLeftAMark({ ticket }: Request): boolean {
+    const { account } = this.#world;
+    return (
+      account.record.orders.some(({ id }) => id === ticket) ||
+      account.dealsFrom(0).some((deal) => deal.kind === 'trade' && deal.orderId === ticket)
+    );
   }
 
   #ruleBrokenBy({ order, lockouts, entriesBefore, firstAskedAt }: Request, rules: RuleSet): string | null {

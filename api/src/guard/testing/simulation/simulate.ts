@@ -77,7 +77,7 @@ export async function simulate(seed: number, { print, sabotage }: Options = {}):
     server.guard!.editRules(patch),
     nextTurn().then(() => clock.advanceBy(SECOND_MS)),
   ]);
-  auditor.rules.acknowledged(rules);
+  auditor.rules.acknowledged({ ...rules });
   sabotage?.(world, server, auditor);
 
   const trader = new Trader(world, server, auditor);

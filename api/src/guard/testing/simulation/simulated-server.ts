@@ -17,7 +17,7 @@ export class SimulatedServer {
   readonly #db: Database;
   readonly #rigged: RiggedAccount;
   readonly #auditor: Auditor;
-  #life: Life = { hasEnded: true, failedWrites: 0 };
+  #life: Life = { hasEnded: true, failedWrites: 0, isBehind: false };
 
   constructor(world: Surroundings, db: Database, rigged: RiggedAccount, auditor: Auditor) {
     this.#world = world;
@@ -28,7 +28,7 @@ export class SimulatedServer {
 
   async start(): Promise<void> {
     const world = this.#world;
-    const life = (this.#life = { hasEnded: false, failedWrites: 0 });
+    const life = (this.#life = { hasEnded: false, failedWrites: 0, isBehind: false });
     const clock: Clock = {
       now: () => world.clock.now(),
       stopwatchMs: () => world.clock.now(),
@@ -58,6 +58,7 @@ export class SimulatedServer {
     if (this.#life.hasEnded) return;
     this.#world.trace('server is killed');
     this.#life.hasEnded = true;
+    if (this.#life.isBehind) this.#auditor.exits.recordsLost();
     this.guard = undefined;
     void this.#world.bridge.close();
     this.#world.clock.after(downMs, () => void this.start());

@@ -18,4 +18,6 @@ export interface Surroundings {
 export interface Life {
   hasEnded: boolean;
   failedWrites: number;
+  /** Whether the last write failed or has yet to be made. */
+  isBehind: boolean;
 }

@@ -198,7 +198,7 @@ export class Trader {
     this.#auditor.look();
     (isLock ? guard.lockRules() : guard.editRules({ ...patch, confirmClose: true }))
       .then(
-        (saved) => rules.acknowledged(saved),
+        (saved) => rules.acknowledged({ ...saved }),
         (error) => {
           withdraw();
           this.#turnedDown(error);
