@@ -41,9 +41,9 @@ test('a new trader signs up, connects, arms, is refused, trades the largest size
       await expect(field(page, 'Account size')).toHaveValue('100000');
       await button(page, 'Apply preset').tap();
       await expect(page.getByText('$95,000.00', { exact: true })).toBeVisible();
+      await button(page, 'They match: arm the guard').tap();
       await button(page, 'Back').tap();
       await expect(page.getByTestId('left-today')).toHaveText('$5,000.00');
-      await page.getByRole('switch', { name: 'Guard armed' }).tap();
       await expect(page.getByRole('switch', { name: 'Guard armed' })).toBeChecked();
     });
 

@@ -20,4 +20,6 @@ module.exports = defineConfig([
       ],
     },
   },
+  // A jest.mock factory can only require.
+  { files: ['src/testing/**', '**/*.test.*'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

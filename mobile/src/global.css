@@ -26,7 +26,7 @@
       --accent: #5a3fd1;
       --accent-foreground: #ffffff;
       --success: #096b32;
-      --warning: #855000;
+      --warning: #964900;
       --danger: #b71c24;
       --danger-foreground: #ffffff;
       --color-accent-hover: #4c32bf;

@@ -1,2 +1,3 @@
 // Browsers need no Intl polyfill.
+// oxlint-disable-next-line unicorn/require-module-specifiers
 export {};

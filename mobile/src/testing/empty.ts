@@ -1,1 +1,2 @@
-export {};
+// Stands in for styles and polyfills, which tests do not need.
+export default {};

@@ -61,8 +61,8 @@ export function CodeStep({ attempt, onSubmit, onBack, checking, error }: CodeSte
         isInvalid={failure !== null}
         variant="secondary"
         animation="disable-all"
-        className="py-2"
-        textInputProps={{ 'aria-label': t`Code`, autoFocus: true, className: 'web:opacity-0' }}
+        className="py-2 web:[&_input]:opacity-0"
+        textInputProps={{ 'aria-label': t`Code`, autoFocus: true }}
       >
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <InputOTP.Slot

@@ -23,7 +23,7 @@ export function Shortcuts(): ReactElement {
           key={href}
           role="button"
           onPress={() => router.push(href)}
-          className="min-w-18 grow items-center gap-1 rounded-card bg-surface px-1 py-3 active:opacity-60"
+          className="basis-18 grow items-center gap-1 rounded-card bg-surface px-1 py-3 active:opacity-60"
         >
           <Icon icon={icon} tone="accent" />
           <Text variant="caption" tone="default" className="font-medium">
