@@ -12,7 +12,7 @@ import { refresh } from './hooks';
 import { onSessionEnd } from './session';
 
 /** Longer than the gap in a double tap, whose second half must not land on whatever the answer brings up. */
-const SHORTEST_WAIT_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 const ASK_AGAIN_AFTER_MS = 1500;
 /** A request that never arrived is placed when it is asked again, so that is done unasked only while it is fresh. */
 const ASK_AGAIN_FOR_MS = 6000;
@@ -35,7 +35,7 @@ const wait = (durationMs: number): Promise<void> => new Promise((resolve) => set
 
 /** The same outcome, but no sooner than a double tap ends. */
 export async function afterDoubleTap<Answer>(request: Promise<Answer>): Promise<Answer> {
-  await Promise.allSettled([request, wait(SHORTEST_WAIT_MS)]);
+  await Promise.allSettled([request, wait(DOUBLE_TAP_MS)]);
   return request;
 }
 

@@ -17,8 +17,8 @@ import { formatInstant } from '@/lib/format';
 
 import { FONT_SIZE, PriceTag, TAG_HEIGHT } from './price-tag';
 
-const GRID_GAP = 36;
-const TIME_GAP = 76;
+const GRID_GAP = 28;
+const TIME_GAP = 64;
 const HALF_TIME_LABEL = 26;
 
 interface AxisProps {

@@ -26,7 +26,12 @@ export function ChartLines({ lines, range, plot, digits }: ChartLinesProps): Rea
     tp: useColor('success'),
     autoProtect: useColor('warning'),
   };
-  const ink = useColor('surface');
+  const washes = {
+    entry: useColor('accent-wash'),
+    sl: useColor('danger-wash'),
+    tp: useColor('success-wash'),
+    autoProtect: useColor('warning-wash'),
+  };
 
   const placed = lines.map((line) => ({ ...line, y: yOf(Number(line.price), range, plot.height) }));
   const remoteness = ({ kind, y }: (typeof placed)[number]): number =>
@@ -62,8 +67,8 @@ export function ChartLines({ lines, range, plot, digits }: ChartLinesProps): Rea
           text={`${y < 0 ? '↑ ' : y > plot.height ? '↓ ' : ''}${label} ${formatPrice(price, digits)}`}
           x={0}
           centreY={centres[index] ?? y}
-          ground={colors[kind]}
-          ink={ink}
+          ground={washes[kind]}
+          ink={colors[kind]}
         />
       ))}
     </G>

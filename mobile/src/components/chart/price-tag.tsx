@@ -3,12 +3,14 @@ import { G, Rect, Text as SvgText } from 'react-native-svg';
 
 export const TAG_HEIGHT = 17;
 export const FONT_SIZE = 11;
-const LETTER_WIDTH = 6.6;
+const LETTER_WIDTH = 7;
+const NARROW_LETTERS = /[ .\-ilrt]/g;
 const PADDING = 8;
 
-/** SVG text cannot be measured, so this allows for the widest digits. */
+/** SVG text cannot be measured, so this is an estimate, on the wide side. */
 export function tagWidth(text: string): number {
-  return Math.ceil(text.length * LETTER_WIDTH + PADDING);
+  const narrow = text.match(NARROW_LETTERS)?.length ?? 0;
+  return Math.ceil((text.length - narrow / 2) * LETTER_WIDTH + PADDING);
 }
 
 interface PriceTagProps {

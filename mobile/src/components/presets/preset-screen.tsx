@@ -25,6 +25,7 @@ import {
   Button,
   Card,
   Chip,
+  ChipBar,
   confirm,
   DecimalField,
   ErrorState,
@@ -168,15 +169,17 @@ function PresetForm({ account, catalogue, firm }: PresetFormProps): ReactElement
               : t`Your balance is ${balance}.`
           }
         />
-        <View className="-my-2 flex-row flex-wrap gap-x-2">
-          {offeredSizes(programme).map((offered) => (
-            <Chip
-              key={offered}
-              label={`${Number(offered) / 1000}k`}
-              selected={offered === size}
-              onPress={() => setSizeText(offered)}
-            />
-          ))}
+        <View className="-mx-4 -my-2">
+          <ChipBar>
+            {offeredSizes(programme).map((offered) => (
+              <Chip
+                key={offered}
+                label={`${Number(offered) / 1000}k`}
+                selected={offered === size}
+                onPress={() => setSizeText(offered)}
+              />
+            ))}
+          </ChipBar>
         </View>
       </Card>
       {choice &&

@@ -52,7 +52,7 @@ export function PresetSummary({ account }: { account: KnownAccount }): ReactElem
       <Row
         icon={Scale}
         title={t`Check your floors`}
-        subtitle={[today && t`Today ${today}`, overall && t`Overall ${overall}`].filter(Boolean).join(' · ')}
+        subtitle={[today && t`Today ${today}`, overall && t`Overall ${overall}`].filter(Boolean).join('\n')}
         onPress={() => router.push('/rules/floors')}
       />
     </RowGroup>

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Card, Field, IconButton, Text } from '@/components/ui';
+import { Card, DecimalField, IconButton, Text } from '@/components/ui';
 import { formatInstant } from '@/lib/format';
 import { parseTime } from '@/lib/typed-time';
 
@@ -33,11 +33,10 @@ export function SessionCard({ number, session, onChange, onRemove }: SessionCard
     });
 
   const timeField = (edge: 'start' | 'end', label: string, hint?: string): ReactElement => (
-    <Field
+    <DecimalField
       className="flex-1"
       label={label}
-      inputMode="numeric"
-      selectTextOnFocus
+
       value={session[edge]}
       onChangeText={(text) => onChange({ ...session, [edge]: text })}
       onBlur={() => onChange({ ...session, [edge]: times[edge] ?? session[edge] })}

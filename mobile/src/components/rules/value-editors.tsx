@@ -3,7 +3,7 @@ import { applyPatch, changedFields, RULE_LABELS, type RulePatch } from '@risk-gu
 import { useState, type ReactElement } from 'react';
 
 import type { KnownAccount } from '@/components/accounts';
-import { Button, DecimalField, Field, Segmented, Text } from '@/components/ui';
+import { Button, DecimalField, Segmented, Text } from '@/components/ui';
 import { explainRule } from '@/lib/rules/describe';
 import { canBeOff, NUMBER_UNITS, readRuleNumber, type NumberField, type Unit } from '@/lib/rules/fields';
 import { parseTime } from '@/lib/typed-time';
@@ -107,10 +107,9 @@ export function ResetTimeEditor(props: EditorProps): ReactElement {
   const refusal = patch && whyNot(patch);
   return (
     <>
-      <Field
+      <DecimalField
         label={t`New value`}
-        inputMode="numeric"
-        selectTextOnFocus
+
         suffix={rules.resetTimezone.replaceAll('_', ' ')}
         value={text}
         onChangeText={(typed) => {

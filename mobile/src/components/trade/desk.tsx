@@ -17,6 +17,7 @@ import { priceLines } from '@/lib/chart/lines';
 import { hasLevels, readDraft } from '@/lib/trade/draft';
 import { useChartChoices } from '@/storage/chart-choices';
 
+import { GuardLine } from './guard-line';
 import { marketPrice } from './ticket-form';
 import { TicketSheet } from './ticket-sheet';
 import { clearLevels, openTicket, resetTicket, useTicket } from './ticket-state';
@@ -122,9 +123,9 @@ export function Desk({ account, symbol, picker }: DeskProps): ReactElement {
         />
       </View>
       <DraftStrip />
+      <GuardLine isArmed={account.rules.armed} left={account.remainingDD} currency={account.currency} />
       <TicketSheet
-        accountId={account.id}
-        currency={account.currency}
+        account={account}
         symbol={symbol}
         context={context}
         error={error}

@@ -104,6 +104,7 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
       )}
       <Button
         label={t`Save`}
+        variant={verdict?.reason ? 'secondary' : 'primary'}
         loading={isBusy}
         disabled={!isReadable || !isChanged}
         onPress={() => void save()}

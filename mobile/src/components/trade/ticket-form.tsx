@@ -1,19 +1,15 @@
 import { t } from '@lingui/core/macro';
 import { openingPrice, type OrderType, type Side } from '@risk-guardian/core/market';
-import { isBlock, type OrderContext, type Verdict } from '@risk-guardian/core/orders';
-import { big, type Decimal } from '@risk-guardian/core/values';
+import type { OrderContext } from '@risk-guardian/core/orders';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button, DecimalField, Segmented, Stat, Text } from '@/components/ui';
-import { formatMoney } from '@/lib/format';
+import { DecimalField, Segmented } from '@/components/ui';
 import { readDraft } from '@/lib/trade/draft';
-import { orderLabel, sideLabel } from '@/lib/trade/labels';
-import { formatLots, formatPrice, levelHint } from '@/lib/trade/levels';
+import { formatPrice, levelHint } from '@/lib/trade/levels';
 
 import { LevelFields } from './level-fields';
 import { SizeFields } from './size-fields';
-import { editDraft, submitOrder, useTicket } from './ticket-state';
+import { editDraft, useTicket } from './ticket-state';
 import { VerdictNotice } from './verdict-notice';
 
 interface TicketProps {
@@ -101,71 +97,6 @@ export function TicketForm({ context, disabled }: TicketProps): ReactElement {
       />
       <SizeFields size={draft.size} reading={reading} symbol={context.symbol} disabled={disabled} />
       {reading.verdict && !disabled && <VerdictNotice verdict={reading.verdict} isArmed={rules.armed} />}
-    </>
-  );
-}
-
-function Figure({
-  label,
-  value,
-  isAtFault,
-}: {
-  label: string;
-  value: string;
-  isAtFault: boolean;
-}): ReactElement {
-  return (
-    <Stat label={label} className="flex-auto">
-      <Text variant="strong" tone={isAtFault ? 'danger' : 'default'} className="tabular-nums">
-        {value}
-      </Text>
-    </Stat>
-  );
-}
-
-function largestText(largest: Decimal | null): string {
-  if (largest === null) return '–';
-  const lots = formatLots(largest);
-  return big(largest).isZero() ? t`None` : t`${lots} lots`;
-}
-
-export function OrderFigures({
-  verdict,
-  currency,
-}: {
-  verdict: Verdict | null;
-  currency: string;
-}): ReactElement {
-  const { risk, rewardToRisk, reason = null, maxAllowedVolume = null } = verdict ?? {};
-  return (
-    <View role="group" aria-label={t`Order figures`} className="flex-row gap-3">
-      <Figure
-        label={t`Risk`}
-        value={risk ? `${formatMoney(risk.amount, currency)} · ${big(risk.pct).toFixed(2)}%` : '–'}
-        isAtFault={reason === 'risk' || reason === 'drawdown' || reason === 'stopLoss'}
-      />
-      <Figure label={t`Reward:risk`} value={rewardToRisk ?? '–'} isAtFault={reason === 'rr'} />
-      <Figure label={t`Largest size`} value={largestText(maxAllowedVolume)} isAtFault={false} />
-    </View>
-  );
-}
-
-type TicketFooterProps = TicketProps & { accountId: string; isSending: boolean };
-
-/** An order that would be refused can still be sent: the server decides, and logs it. */
-export function TicketFooter({ accountId, context, disabled, isSending }: TicketFooterProps): ReactElement {
-  const draft = useTicket((ticket) => ticket.draft);
-  const { order, verdict } = readDraft(draft, context);
-  return (
-    <>
-      <OrderFigures verdict={verdict} currency={context.currency} />
-      <Button
-        label={order ? orderLabel(order) : `${sideLabel(draft.side, draft.type)} ${context.symbol.name}`}
-        variant={isBlock(verdict?.reason ?? null) ? 'secondary' : 'primary'}
-        loading={isSending}
-        disabled={disabled || !order}
-        onPress={() => order && void submitOrder(accountId, order)}
-      />
     </>
   );
 }

@@ -15,9 +15,8 @@ import { formatDateTime } from '@/lib/format';
 import { sizeOnOffer } from '@/lib/trade/draft';
 import { orderLabel, reasonLabel } from '@/lib/trade/labels';
 
-import { OrderFigures } from './ticket-form';
+import { OfferButton } from './ticket-footer';
 import { clearLevels, closeTicket, editDraft, submitOrder } from './ticket-state';
-import { OfferButton } from './verdict-notice';
 
 interface OutcomeProps {
   picture: ReactNode;
@@ -29,7 +28,7 @@ interface OutcomeProps {
 
 function Outcome({ picture, title, order, message, badge }: OutcomeProps): ReactElement {
   return (
-    <View role="alert" className="items-center gap-2 px-2 pt-6 pb-2">
+    <View role="alert" className="items-center gap-2 px-2 py-2">
       {picture}
       <Text variant="heading" role="heading" className="pt-2 text-center">
         {title}
@@ -43,17 +42,9 @@ function Outcome({ picture, title, order, message, badge }: OutcomeProps): React
   );
 }
 
-export function Refusal({
-  order,
-  verdict,
-  currency,
-}: {
-  order: Order;
-  verdict: Verdict;
-  currency: string;
-}): ReactElement {
+export function Refusal({ order, verdict }: { order: Order; verdict: Verdict }): ReactElement {
   const plans = useRead(listIfThenPlans, {}).data?.plans ?? [];
-  const { until, lockout, message, risk } = verdict;
+  const { until, lockout, message } = verdict;
   const end = until === undefined ? undefined : formatDateTime(until);
   return (
     <>
@@ -62,7 +53,7 @@ export function Refusal({
           until === undefined ? (
             <IconDisc icon={ShieldX} tone="danger" size={72} />
           ) : (
-            <CountdownRing until={until} since={lockout?.since} size={96} />
+            <CountdownRing until={until} since={lockout?.since} size={120} />
           )
         }
         title={verdict.result === 'refused' ? t`Order refused` : t`Order not placed`}
@@ -73,17 +64,12 @@ export function Refusal({
       {end !== undefined && (
         <Text variant="small" tone="muted" className="text-center">{t`Until ${end}`}</Text>
       )}
-      {risk && until === undefined && (
-        <View className="rounded-card bg-fill p-3">
-          <OrderFigures verdict={verdict} currency={currency} />
-        </View>
-      )}
       {plansFor(plans, verdict).map((plan) => (
         <Banner key={plan.id} icon={Compass} title={t`Your plan for this`} message={plan.action} />
       ))}
       {isBlock(verdict.reason) && (
         <Text variant="caption" className="text-center">
-          {t`Nothing reached the broker. This is in your activity log.`}
+          {t`Logged. Nothing reached the broker.`}
         </Text>
       )}
     </>

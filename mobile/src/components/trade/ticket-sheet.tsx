@@ -1,20 +1,21 @@
 import { t } from '@lingui/core/macro';
 import type { OrderContext } from '@risk-guardian/core/orders';
+import type { AccountView } from '@risk-guardian/core/wire';
 import Eye from 'lucide-react-native/icons/eye';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { describeError, useOnline } from '@/api';
 import { useIsSending, useOrderInDoubt } from '@/api/orders';
 import { Banner, Button, Sheet, Skeleton } from '@/components/ui';
 
-import { TicketFooter, TicketForm } from './ticket-form';
+import { TicketFooter } from './ticket-footer';
+import { TicketForm } from './ticket-form';
 import { Refusal, RefusalFooter, Unsettled, UnsettledFooter } from './ticket-outcome';
 import { closeTicket, useTicket } from './ticket-state';
 
 interface TicketSheetProps {
-  accountId: string;
-  currency: string;
+  account: AccountView;
   symbol: string;
   context: OrderContext | undefined;
   error: Error | null;
@@ -22,41 +23,27 @@ interface TicketSheetProps {
   chart: ReactNode;
 }
 
-function Obstacle({ isOnline, isMonitor }: { isOnline: boolean; isMonitor: boolean }): ReactElement | null {
+function obstacleOf({ mode, isLive }: AccountView, isOnline: boolean): ComponentProps<typeof Banner> | null {
   if (!isOnline) {
-    const message = t`These prices are stale, and an order cannot be checked. Nothing is kept to be sent later.`;
-    return (
-      <Banner
-        tone="warning"
-        icon={WifiOff}
-        title={t`The ticket is disabled while offline`}
-        message={message}
-      />
-    );
+    const message = t`These prices are stale, so no order can be checked. None is kept to be sent later.`;
+    return { icon: WifiOff, title: t`The ticket is disabled while offline`, message };
   }
-  if (!isMonitor) return null;
-  const message = t`This account is connected with its investor password, which can only watch.`;
-  return (
-    <Banner tone="warning" icon={Eye} title={t`The ticket is disabled in monitor mode`} message={message} />
-  );
+  if (mode === 'monitor') {
+    const message = t`This account is connected with its investor password, which can only watch.`;
+    return { icon: Eye, title: t`The ticket is disabled in monitor mode`, message };
+  }
+  const message = t`The link to your broker is down. No order passes unchecked, so the ticket waits for it.`;
+  return isLive ? null : { title: t`Guard unavailable`, message };
 }
 
-export function TicketSheet({
-  accountId,
-  currency,
-  symbol,
-  context,
-  error,
-  chart,
-}: TicketSheetProps): ReactElement {
+export function TicketSheet({ account, symbol, context, error, chart }: TicketSheetProps): ReactElement {
+  const accountId = account.id;
   const isOpen = useTicket((ticket) => ticket.isOpen);
   const refused = useTicket((ticket) => ticket.refused);
   const unsettled = useOrderInDoubt(accountId);
   const isSending = useIsSending(accountId);
-  const isOnline = useOnline();
-  const isMonitor = context?.mode === 'monitor';
-  const isUsable = isOnline && !isMonitor;
-  const obstacle = <Obstacle isOnline={isOnline} isMonitor={isMonitor} />;
+  const obstacle = obstacleOf(account, useOnline());
+  const notice = obstacle && <Banner tone="warning" {...obstacle} />;
 
   let body: ReactNode;
   let footer: ReactNode;
@@ -64,13 +51,13 @@ export function TicketSheet({
     body = <Unsettled order={unsettled} />;
     footer = <UnsettledFooter accountId={accountId} order={unsettled} isSending={isSending} />;
   } else if (refused) {
-    body = <Refusal {...refused} currency={currency} />;
+    body = <Refusal {...refused} />;
     footer = <RefusalFooter verdict={refused.verdict} />;
   } else if (context) {
-    const disabled = !isUsable || isSending;
+    const disabled = obstacle !== null || isSending;
     body = (
       <>
-        {isUsable ? chart : obstacle}
+        {notice ?? chart}
         <TicketForm context={context} disabled={disabled} />
       </>
     );
@@ -83,7 +70,7 @@ export function TicketSheet({
     ) : (
       <Skeleton height={48} />
     );
-    body = isUsable ? waiting : obstacle;
+    body = notice ?? waiting;
     footer = <Button disabled label={t`Place order`} onPress={closeTicket} />;
   }
 

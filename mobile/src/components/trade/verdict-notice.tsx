@@ -1,29 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { isBlock, type Verdict } from '@risk-guardian/core/orders';
-import type { Decimal } from '@risk-guardian/core/values';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Button, Countdown, Text } from '@/components/ui';
-import { sizeOnOffer } from '@/lib/trade/draft';
+import { Banner, Countdown, Text } from '@/components/ui';
 import { reasonLabel } from '@/lib/trade/labels';
-import { formatLots } from '@/lib/trade/levels';
-
-import { editDraft } from './ticket-state';
-
-export function OfferButton({ volume, small }: { volume: Decimal; small?: boolean }): ReactElement {
-  const lots = formatLots(volume);
-  return (
-    <Button
-      small={small}
-      label={t`Use ${lots} lots`}
-      onPress={() => editDraft({ size: { by: 'lots', text: lots } })}
-    />
-  );
-}
 
 export function EndsIn({ until }: { until: number }): ReactElement {
   return (
@@ -38,7 +22,6 @@ export function EndsIn({ until }: { until: number }): ReactElement {
 export function VerdictNotice({ verdict, isArmed }: { verdict: Verdict; isArmed: boolean }): ReactElement {
   const { reason, message, until, warnings } = verdict;
   const rule = reasonLabel(verdict);
-  const offered = sizeOnOffer(verdict);
 
   if (reason === null) {
     return (
@@ -54,10 +37,13 @@ export function VerdictNotice({ verdict, isArmed }: { verdict: Verdict; isArmed:
       </>
     );
   }
+  // A ticket opens without a stop, and should not open in red.
+  if (reason === 'stopLoss')
+    return <Banner tone="muted" message={t`Your rules refuse this without a stop-loss.`} />;
   if (!isBlock(reason)) return <Banner tone="warning" title={rule} message={message} />;
   return (
     <Banner tone="danger" icon={ShieldX} title={t`Would be refused · ${rule}`} message={message}>
-      {offered ? <OfferButton small volume={offered} /> : until !== undefined && <EndsIn until={until} />}
+      {until !== undefined && <EndsIn until={until} />}
     </Banner>
   );
 }

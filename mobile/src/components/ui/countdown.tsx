@@ -53,7 +53,14 @@ export function CountdownRing({
         size={size}
         strokeWidth={5}
       >
-        {() => <Countdown until={until} variant="caption" tone="default" className="font-semibold" />}
+        {() => (
+          <Countdown
+            until={until}
+            variant={size > 100 ? 'figure' : 'caption'}
+            tone="default"
+            className="font-semibold"
+          />
+        )}
       </CountdownCircleTimer>
     </View>
   );

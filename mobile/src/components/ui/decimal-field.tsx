@@ -1,8 +1,17 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
-import { Field } from './field';
+import { Field, type FieldProps } from './field';
 
-/** A field with the phone's decimal keypad. Its text is read with `parseTyped`. */
-export function DecimalField(props: ComponentProps<typeof Field>): ReactElement {
-  return <Field inputMode="decimal" autoComplete="off" autoCorrect={false} selectTextOnFocus {...props} />;
+// In a browser `selectTextOnFocus` selects a moment late, and the next key then wipes out the first.
+const REPLACE_ON_FOCUS: Partial<FieldProps> =
+  Platform.OS === 'web'
+    ? { onFocus: ({ target }) => (target as unknown as HTMLInputElement).select() }
+    : { selectTextOnFocus: true };
+
+/** A field with the phone's decimal keypad, where typing replaces the old value. Read it with `parseTyped`. */
+export function DecimalField(props: FieldProps): ReactElement {
+  return (
+    <Field inputMode="decimal" autoComplete="off" autoCorrect={false} {...REPLACE_ON_FOCUS} {...props} />
+  );
 }

@@ -85,6 +85,9 @@ export function Sheet({ open, onClose, title, tall, footer, children }: SheetPro
       stackBehavior="push"
       topInset={insets.top + TOP_GAP}
       enableContentPanningGesture={false}
+      // The spare height kept for over-dragging is what a browser scrolls to when a field takes focus.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       animationConfigs={{ duration: 220 }}
       backdropComponent={Backdrop}

@@ -11,6 +11,7 @@ type ColorToken =
   | 'separator'
   | 'border'
   | 'fill'
+  | `${Exclude<Tone, 'default' | 'muted'>}-wash`
   | 'accent-foreground'
   | 'danger-foreground';
 

@@ -1,4 +1,5 @@
 import type { Candle } from '@risk-guardian/core/market';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@risk-guardian/core/values';
 
 // Pixels need no exact decimals, so prices are plain numbers here.
 
@@ -31,6 +32,12 @@ const PADDING_SHARE = 0.1;
 /** A line further off than this many times the candles' own range would flatten them, so it is tagged at the edge. */
 const LINE_REACH = 1.5;
 const FEWEST_TICKS = 20;
+const LONGEST_STRETCH_MS = 56 * DAY_MS;
+const ROUND_STRETCHES_MS = [
+  ...[5, 15, 30].map((minutes) => minutes * MINUTE_MS),
+  ...[1, 2, 3, 6, 12].map((hours) => hours * HOUR_MS),
+  ...[1, 2, 7, 14, 28].map((days) => days * DAY_MS),
+];
 
 export function clamp(value: number, low: number, high: number): number {
   return Math.min(Math.max(value, low), high);
@@ -120,12 +127,12 @@ export function timeMarks(
   pitch: number,
   gap: number,
 ): PlacedCandle[] {
-  const every = [5, 10, 15, 30, 60, 120].find((count) => count * pitch >= gap) ?? 240;
+  const stretchMs = ROUND_STRETCHES_MS.find((ms) => (ms / lengthMs) * pitch >= gap) ?? LONGEST_STRETCH_MS;
   const marks: PlacedCandle[] = [];
   let previous: number | null = null;
   for (const placed of inView) {
-    const stretch = Math.floor(placed.candle.at / (lengthMs * every));
-    const isClear = placed.x - (marks.at(-1)?.x ?? -Infinity) >= gap * 0.75;
+    const stretch = Math.floor(placed.candle.at / stretchMs);
+    const isClear = placed.x - (marks.at(-1)?.x ?? -Infinity) >= gap;
     if (previous !== null && stretch !== previous && isClear) marks.push(placed);
     previous = stretch;
   }

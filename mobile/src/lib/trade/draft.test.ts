@@ -75,10 +75,10 @@ describe('the live context', () => {
 
 test('a level is explained in pips or price, and in money', () => {
   const buy = { side: 'buy', entry: '1.1', volume: '0.5' };
-  expect(levelHint('1.098', buy, aContext())).toBe('20 pips · -$100.00');
+  expect(levelHint('1.098', buy, aContext())).toBe('-$100.00 · 20 pips');
   const gold = { ...EURUSD, digits: 2, tickSize: '0.01', contractSize: '100' };
   const sell = { side: 'sell', entry: '2400', volume: '1' };
-  expect(levelHint('2395', sell, aContext({ symbol: gold }))).toBe('5 away · +$500.00');
+  expect(levelHint('2395', sell, aContext({ symbol: gold }))).toBe('+$500.00 · 5 away');
 });
 
 test('a part of a position is on the step and leaves a size that can be held', () => {

@@ -33,13 +33,13 @@ interface Holding {
   volume: Decimal | null;
 }
 
-/** What a stop or target means, such as "20 pips · -$100.00". */
+/** What a stop or target means, such as "-$100.00 · 20 pips". */
 export function levelHint(level: Decimal, { side, entry, volume }: Holding, context: OrderContext): string {
   const move = favourableMove(side, entry, level);
   const distance = distanceText(move.abs().toFixed(), context.symbol);
   if (!volume) return distance;
   const money = valuePerLot(move, context.symbol.tickSize, context.tickValue).times(volume);
-  return `${distance} · ${formatMoney(money.toFixed(), context.currency, { signed: true })}`;
+  return `${formatMoney(money.toFixed(), context.currency, { signed: true })} · ${distance}`;
 }
 
 /** Part of a position that the broker would close, leaving a size that it allows; null if there is none. */
