@@ -79,7 +79,7 @@ export class MetaApiBridge implements Bridge {
   async close(): Promise<void> {
     this.#cancelRound();
     for (const link of this.#links.keys()) link.close();
-    this.#pool.retire();
+    this.#pool.close();
     this.#api.close();
   }
 

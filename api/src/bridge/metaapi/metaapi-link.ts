@@ -35,7 +35,6 @@ interface SdkError extends Error {
 export class MetaApiLink implements BrokerLink {
   readonly #terminalId: string;
   readonly #services: LinkServices;
-  readonly #listener: BrokerListener;
   readonly #feed: AccountFeed;
   readonly #quoteWaits = new Set<() => void>();
   #watched: readonly string[] = [];
@@ -50,7 +49,6 @@ export class MetaApiLink implements BrokerLink {
   constructor(terminalId: string, listener: BrokerListener, services: LinkServices) {
     this.#terminalId = terminalId;
     this.#services = services;
-    this.#listener = listener;
     this.#feed = new AccountFeed(listener);
     void this.#open();
   }
@@ -119,7 +117,7 @@ export class MetaApiLink implements BrokerLink {
     } catch (error) {
       return this.#fail(error);
     }
-    if (session.watchdog.isClientSilent) this.#services.pool.retire(session.stream.lease.client);
+    if (session.watchdog.isClientInDoubt) this.#services.pool.retire(session.stream.lease.client);
     this.#reopen('its stream stopped');
   }
 
@@ -131,12 +129,14 @@ export class MetaApiLink implements BrokerLink {
     const { pool, api, clock, log } = this.#services;
     let lease: Lease | null = null;
     try {
-      lease = await pool.lease(this.#terminalId);
+      lease = await pool.lease(this.#terminalId, () => !this.#isClosed);
+      if (!lease) return;
       const account = await lease.client.api.metatraderAccountApi.getAccount(this.#terminalId);
       if (account.state !== 'DEPLOYED' && account.state !== 'DEPLOYING') {
         const failure = account.state.endsWith('DEPLOY_FAILED') ? ({ code: 'deployFailed' } as const) : null;
         return this.#reopen(`it is ${account.state}`, failure);
       }
+      if (account.connectionStatus !== 'CONNECTED') lease.endTurn();
       await api.locate(account.region);
       const server = (this.#server = this.#services.serverNamed(account.server));
       await server.checkOffset(() => api.serverTime());
@@ -146,7 +146,6 @@ export class MetaApiLink implements BrokerLink {
         log,
         api,
         feed: this.#feed,
-        listener: this.#listener,
         watched: () => this.#watched,
         quotesArrived: () => {
           for (const check of this.#quoteWaits) check();

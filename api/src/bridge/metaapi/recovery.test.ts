@@ -28,9 +28,13 @@ test.each(['a', 'b'])('a silent cut of zone %s alone loses nothing', async (zone
   expect(listener.losses).toEqual([]);
 });
 
-test('a quiet market is not a dead stream', async () => {
+test('a quiet market is not a dead stream, nor is a probe that the provider answers with an error', async () => {
   const world = await providerWorld();
   const { listener, link } = await world.holding();
+  world.standIn.sockets.errors.set('waitSynchronized', [
+    { error: 'TimeoutError' },
+    { error: 'InternalError' },
+  ]);
   for (let seconds = 0; seconds < 30; seconds += 0.5) {
     await world.clock.advanceBy(500);
     await link.read(Date.now());
@@ -55,7 +59,11 @@ test('one authorization error, which makes the SDK close every socket, is recove
   const world = await providerWorld();
   const accounts = [await world.holding(), await world.holding()];
   world.standIn.sockets.errors.set('subscribeToMarketData', [{ error: 'UnauthorizedError' }]);
+  const failedAt = world.clock.now();
   void accounts[0].link.watch(['XAUUSD']);
+  await until(() => expect(world.standIn.sockets.errors.get('subscribeToMarketData')).toEqual([]));
+  await world.eventually(() => expect(accounts[1].listener.losses).toEqual([null]), 50);
+  expect(world.clock.now() - failedAt).toBeLessThan(4000);
   await world.eventually(() => {
     for (const { listener } of accounts) expect(listener.snapshots.length).toBeGreaterThan(1);
   });

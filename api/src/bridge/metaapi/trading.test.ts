@@ -86,8 +86,18 @@ test('closes find their connections already open', async () => {
   await until(() => expect(warmings() - before).toBe(5));
   await link.read(0);
   const { connections } = world.standIn;
-  await Promise.all([link.send(closeAll), link.send(closeAll)]);
+  await Promise.all([link.send(closeAll), link.send({ type: 'cancel', orderId: '1' })]);
   expect(world.standIn.connections).toBe(connections);
+});
+
+test('a close repeated before it has left is sent once, and one repeated later is sent again', async () => {
+  const world = await providerWorld();
+  const { link, closeAll } = await world.holding();
+  world.standIn.intercept(TRADE, () => new Promise(() => {}));
+  for (let repeats = 0; repeats < 3; repeats++) void link.send(closeAll);
+  await until(() => expect(world.trades()).not.toEqual([]));
+  expect(await link.send(closeAll)).toMatchObject({ status: 'done' });
+  expect(world.trades()).toHaveLength(2);
 });
 
 test('a read that a trade lands in the middle of is read again', async () => {

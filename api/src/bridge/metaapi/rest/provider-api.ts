@@ -78,9 +78,9 @@ export class ProviderApi {
   warm(origin: Origin, exitConnections: number): void {
     const call: Call = { origin, method: 'GET', path: '/hashing-ignored-field-lists', deadlineMs: 5000 };
     if (this.#tradingLimits.waitMs('', false) > 0) return;
-    void this.#transport.send(call);
+    void this.#transport.send({ ...call, lane: 'order' });
     for (let count = 0; count < exitConnections; count++)
-      void this.#transport.send({ ...call, isExit: true });
+      void this.#transport.send({ ...call, lane: 'exit' });
   }
 
   close(): void {
@@ -102,7 +102,7 @@ export class ProviderApi {
    * time never waits. With no wait in force, the call is made before this returns.
    */
   async #withinLimits(limits: RateLimits, key: string, call: Call): Promise<Answer | NoAnswer> {
-    const isExit = call.isExit ?? false;
+    const isExit = call.lane === 'exit';
     const endsAt = this.clock.now() + call.deadlineMs;
     for (;;) {
       const waitMs = limits.waitMs(key, isExit);

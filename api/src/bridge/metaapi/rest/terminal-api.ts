@@ -41,6 +41,7 @@ export class TerminalApi {
   readonly #api: ProviderApi;
   readonly #terminalId: string;
   readonly #path: string;
+  readonly #waitingExits = new Map<string, Promise<TradeOutcome>>();
   #hosts: RegionHosts | null = null;
   #locating: Promise<RegionHosts> | null = null;
 
@@ -66,7 +67,21 @@ export class TerminalApi {
     return this.#locating;
   }
 
-  async send(command: TradeCommand): Promise<TradeOutcome> {
+  /** A close repeated while the first still waits to leave joins it, so that retries cannot lengthen the queue. */
+  send(command: TradeCommand): Promise<TradeOutcome> {
+    const isRepeatable = command.type === 'cancel' || (command.type === 'close' && command.volume === null);
+    if (!isRepeatable) return this.#send(command);
+    const key = JSON.stringify(command);
+    const forget = (): void => {
+      if (this.#waitingExits.get(key) === outcome) this.#waitingExits.delete(key);
+    };
+    const outcome: Promise<TradeOutcome> =
+      this.#waitingExits.get(key) ?? this.#send(command, forget).finally(forget);
+    this.#waitingExits.set(key, outcome);
+    return outcome;
+  }
+
+  async #send(command: TradeCommand, onLeft?: () => void): Promise<TradeOutcome> {
     const { clock } = this.#api;
     const isExit = command.type === 'close' || command.type === 'cancel';
     let hosts = this.#hosts;
@@ -83,7 +98,8 @@ export class TerminalApi {
       method: 'POST',
       path: `${this.#path}/trade`,
       body: toProviderTrade(command),
-      isExit,
+      lane: isExit ? 'exit' : 'order',
+      onLeft,
       deadlineMs: TRADE_DEADLINE_MS - spentMs,
       startWithinMs: isExit ? undefined : START_WITHIN_MS - spentMs,
     });

@@ -1,6 +1,6 @@
 import type { ClientRequest } from 'node:http';
 import { Agent, request } from 'node:https';
-import type { TLSSocket } from 'node:tls';
+import tls, { type TLSSocket } from 'node:tls';
 import { MINUTE_MS } from '@risk-guardian/core/values';
 import type { Clock } from '../../../time/clock';
 
@@ -9,17 +9,21 @@ export interface Origin {
   port: string;
 }
 
+/** Each has connections of its own, so that closes and cancels (`exit`) wait for nothing else, nor orders for reads. */
+export type Lane = 'exit' | 'order' | 'other';
+
 export interface Call {
   origin: Origin;
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
   headers?: Record<string, string>;
   body?: object;
-  /** Closes and cancels have connections of their own, so nothing else can hold them up. */
-  isExit?: boolean;
+  /** Left out, it is `other`. */
+  lane?: Lane;
   deadlineMs: number;
   /** A call that has no connection by then is dropped unsent. */
   startWithinMs?: number;
+  onLeft?(): void;
 }
 
 export interface Answer {
@@ -36,8 +40,15 @@ export interface NoAnswer {
   reason: string;
 }
 
-const MOST_EXIT_CONNECTIONS = 256;
-const KEPT_ALIVE = { keepAlive: true, timeout: MINUTE_MS };
+/** The limits are for each host. Without them a rush of calls turns into a rush of handshakes, which stalls them all. */
+function openLanes(): Record<Lane, Agent> {
+  const shared = { keepAlive: true, timeout: MINUTE_MS, secureContext: tls.createSecureContext() };
+  return {
+    exit: new Agent({ ...shared, maxSockets: 256 }),
+    order: new Agent({ ...shared, maxSockets: 64 }),
+    other: new Agent({ ...shared, maxSockets: 32 }),
+  };
+}
 
 export function originOf(host: string): Origin {
   const { hostname, port } = new URL(`https://${host}`);
@@ -54,8 +65,7 @@ function parsed(text: string): unknown {
 
 /** HTTPS over kept-alive connections. Each call is made once, within its deadline, and never rejects. */
 export class Transport {
-  readonly #exits = new Agent({ ...KEPT_ALIVE, maxSockets: MOST_EXIT_CONNECTIONS });
-  readonly #others = new Agent(KEPT_ALIVE);
+  readonly #lanes = openLanes();
   readonly #token: string;
   readonly #clock: Clock;
   #isClosed = false;
@@ -92,8 +102,12 @@ export class Transport {
 
       outgoing.on('error', fail);
       outgoing.once('socket', (socket) => {
-        if ((socket as TLSSocket).getFinished()) mayHaveArrived = true;
-        else socket.once('secureConnect', () => (mayHaveArrived = true));
+        const leave = (): void => {
+          mayHaveArrived = true;
+          call.onLeft?.();
+        };
+        if ((socket as TLSSocket).getFinished()) leave();
+        else socket.once('secureConnect', leave);
       });
       outgoing.once('response', (incoming) => {
         let text = '';
@@ -111,17 +125,16 @@ export class Transport {
 
   close(): void {
     this.#isClosed = true;
-    this.#exits.destroy();
-    this.#others.destroy();
+    for (const agent of Object.values(this.#lanes)) agent.destroy();
   }
 
-  #open({ origin, method, path, headers, body, isExit }: Call): ClientRequest {
+  #open({ origin, method, path, headers, body, lane = 'other' }: Call): ClientRequest {
     return request({
       hostname: origin.hostname,
       port: origin.port,
       method,
       path,
-      agent: isExit ? this.#exits : this.#others,
+      agent: this.#lanes[lane],
       headers: { 'auth-token': this.#token, ...(body && { 'content-type': 'application/json' }), ...headers },
     });
   }

@@ -47,6 +47,7 @@ export class AccountFeed {
   readonly #closedPositions = new GoneIds();
   readonly #endedOrders = new GoneIds();
   #sequence = 0;
+  #historyFrom: Instant = 0;
   #footing = '';
   #terms = '';
   #equity = '';
@@ -55,6 +56,11 @@ export class AccountFeed {
 
   constructor(listener: BrokerListener) {
     this.#listener = listener;
+  }
+
+  /** Each replica asks before its sync, and the listener takes a snapshot to start at its latest answer. */
+  historyFrom(): Instant {
+    return (this.#historyFrom = this.#listener.historyFrom());
   }
 
   nextSequence(): number {
@@ -122,12 +128,11 @@ export class AccountFeed {
     this.#listener.lost(failure);
   }
 
-  /** Reports a snapshot again, given the deals from `from` on as REST has them, which may be ahead of the stream. */
-  restate(from: Instant, history: readonly Deal[]): void {
+  /** Reports a snapshot again, given the deals as REST has them, which may be ahead of the stream. */
+  restate(history: readonly Deal[]): void {
     if (!this.leader) return;
     const older = history.filter(({ at }) => at < this.#recent.horizon);
-    const recent = [...this.#recent.all()].filter(({ at }) => at >= from);
-    this.#announce(this.leader, oldestFirst([...older, ...recent]));
+    this.#announce(this.leader, oldestFirst([...older, ...this.#recent.all()]));
   }
 
   #isInStep(replica: Replica): boolean {
@@ -175,7 +180,8 @@ export class AccountFeed {
     const { symbols } = this;
     const quotes = [...this.#quoted.values()].flatMap(({ quote }) => quote ?? []);
     this.announced = { mode, symbols };
-    const reading = { ...this.#read(replica, deals), sequence: this.nextSequence() };
+    const asked = deals.filter(({ at }) => at >= this.#historyFrom);
+    const reading = { ...this.#read(replica, asked), sequence: this.nextSequence() };
     this.#listener.synced({ ...reading, mode, currency, isNetting, symbols, quotes });
   }
 

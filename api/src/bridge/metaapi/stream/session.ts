@@ -2,7 +2,6 @@ import { tradingSpanFrom } from '@risk-guardian/core/market';
 import type { MetatraderAccount } from 'metaapi.cloud-sdk';
 import type { Logger } from 'pino';
 import type { Clock } from '../../../time/clock';
-import type { BrokerListener } from '../../bridge';
 import type { BrokerServer } from '../broker-server';
 import type { TerminalApi } from '../rest/terminal-api';
 import type { ProviderPrice } from '../translate/provider-types';
@@ -22,7 +21,6 @@ export interface SessionOwner {
   log: Logger;
   feed: AccountFeed;
   api: TerminalApi;
-  listener: Pick<BrokerListener, 'historyFrom'>;
   watched(): Iterable<string>;
   quotesArrived(): void;
   failed(error: unknown): void;
@@ -75,15 +73,16 @@ export class Session {
   }
 
   #events(): ReplicaEvents {
-    const { feed, listener, clock, log, failed } = this.#owner;
+    const { feed, clock, log, failed } = this.#owner;
     return {
-      historyFrom: () => listener.historyFrom(),
+      historyFrom: () => feed.historyFrom(),
       now: () => clock.now(),
       heard: () => this.watchdog.heard(),
       ticked: (replica, prices) => this.#ticked(replica, prices),
       changed: (replica) => {
         feed.changed(replica);
         if (replica !== feed.leader) return;
+        this.stream.lease.endTurn();
         this.subscribe();
         this.#restateIfChanged();
       },
@@ -127,17 +126,16 @@ export class Session {
 
   /** New symbols or a new mode take a snapshot, and that takes history. The stream goes on meanwhile. */
   #restateIfChanged(): void {
-    const { feed, api, listener, log } = this.#owner;
+    const { feed, api, log } = this.#owner;
     const account = feed.leader?.account;
     const isChanged = (): boolean =>
       feed.announced.symbols !== feed.symbols || feed.announced.mode !== feed.leader?.account?.mode;
     if (!account || this.#isRestating || !isChanged()) return;
     this.#isRestating = true;
-    const from = listener.historyFrom();
     api
-      .deals(from, account.isMt4)
+      .deals(feed.historyFrom(), account.isMt4)
       .then((history) => {
-        if (isChanged()) feed.restate(from, history);
+        if (isChanged()) feed.restate(history);
       })
       .catch((error: Error) =>
         log.warn(`Changed symbols or mode could not be reported yet: ${error.message}`),

@@ -6,6 +6,13 @@ import type { SdkModule } from './sdk';
 import type { Lease } from './sdk-pool';
 import { Subscriptions } from './subscriptions';
 
+const RAISED_BY_SDK =
+  /^(MetaApi (websocket client|connection)|Timed out waiting for MetaApi|This connection)/;
+
+interface SdkInternals {
+  _websocketClient: { _synchronizationListeners: Record<string, unknown[] | undefined> };
+}
+
 /** One SDK connection to one terminal. It is never mended: the link closes it and opens another. */
 export class Stream {
   readonly lease: Lease;
@@ -35,7 +42,17 @@ export class Stream {
     return this.#connection.terminalState.specifications;
   }
 
-  /** Whether the replica's socket still answers. */
+  /**
+   * After an authorization error the SDK drops every account's listeners and tells nobody, while requests go on
+   * working over new sockets. Only its private state shows that, which is one reason why its version is pinned.
+   */
+  get isForgotten(): boolean {
+    const { _websocketClient, account } = this.#connection as SdkInternals &
+      StreamingMetaApiConnectionInstance;
+    return !_websocketClient._synchronizationListeners[account.id]?.length;
+  }
+
+  /** Whether the replica's socket still answers, be it with an error. */
   async answers({ name }: Replica): Promise<boolean> {
     try {
       // The SDK's typings call this index a number, but it compares it with the name it gave us.
@@ -45,12 +62,13 @@ export class Stream {
       });
       return true;
     } catch (error) {
-      return (error as Error).name === 'TooManyRequestsError';
+      return !RAISED_BY_SDK.test((error as Error).message);
     }
   }
 
   close(): void {
     this.#replicas.close();
+    this.lease.endTurn();
     this.#connection.close().then(this.lease.release, this.lease.release);
   }
 }

@@ -31,8 +31,9 @@ export class Watchdog {
     this.#clientEventsThen = stream.lease.client.eventsHeard;
   }
 
-  /** Whether no account of the SDK client has been heard during this stream's silence. */
-  get isClientSilent(): boolean {
+  /** Whether the SDK client has shut down, or none of its accounts has been heard during this stream's silence. */
+  get isClientInDoubt(): boolean {
+    if (this.#stream.isForgotten) return true;
     return this.#quietRounds > 1 && this.#stream.lease.client.eventsHeard === this.#clientEventsThen;
   }
 
@@ -43,6 +44,7 @@ export class Watchdog {
 
   /** Returns false when only a new stream will help. */
   round(expectsTicks: () => boolean): boolean {
+    if (this.#stream.isForgotten) return false;
     if ((this.#quietRounds += 1) <= 2) this.#clientEventsThen = this.#stream.lease.client.eventsHeard;
     const replicas = [...this.#stream.replicas()];
     for (const replica of replicas) {
