@@ -1,4 +1,7 @@
+import { runCommand } from '../api/src/testing/server-process';
 import { expect, test } from './support';
+import { startServer } from './support/server';
+import { World } from './support/world';
 
 test('check 11: without an entitlement, Journal opens the Paywall', async ({ page, world }) => {
   await world.signUp({ entitled: false });
@@ -30,4 +33,31 @@ test('Restore finds nothing, and the trial then opens the app', async ({ page, w
   await page.getByRole('tab', { name: 'Settings' }).tap();
   await expect(page.getByText('Monthly plan')).toBeVisible();
   await expect(page.getByText('Free trial until 11 Mar 2026')).toBeVisible();
+});
+
+// Local billing never lapses, so this runs on a sandbox of its own, where the operator ends a grant.
+test('a trader whose access lapses can still close a position', async ({ page }, testInfo) => {
+  const settings = { TRG_DATA_DIR: testInfo.outputPath('data') };
+  const sandbox = await startServer(settings);
+  try {
+    const world = new World(sandbox.url, page);
+    const { email, token } = await sandbox.signUp({ entitled: false });
+    world.token = token;
+    await runCommand(['users', 'grant', email], settings);
+    await expect.poll(async () => (await world.request('GET', '/me')).entitlementActive).toBe(true);
+    const { platform, server, login, password } = await world.request('POST', '/simulated-accounts', {});
+    world.accountId = (await world.request('POST', '/accounts', { platform, server, login, password })).id;
+    await expect
+      .poll(async () => (await world.order({ symbol: 'BTCUSD', volume: '0.1' })).result)
+      .toBe('placed');
+    await world.open('/journal');
+
+    await runCommand(['users', 'revoke', email], settings);
+    await expect(page.getByText('An account stays protected only until')).toBeVisible();
+    await page.getByRole('button', { name: /^Close/ }).tap();
+    await page.getByRole('button', { name: 'Close 0.10 lots' }).tap();
+    await expect.poll(async () => (await world.account()).positions).toEqual([]);
+  } finally {
+    await sandbox.stop();
+  }
 });

@@ -122,11 +122,11 @@ export class World {
   async open(path = '/', { missedAlerts = false } = {}): Promise<void> {
     const [newest] = (await this.request('GET', '/notifications')).notifications;
     if (newest && !missedAlerts) await this.request('POST', '/notifications/seen', { upToId: newest.id });
-    await this.page.goto('/healthz');
+    await this.page.goto(`${this.url}/healthz`);
     await this.page.evaluate(
       (token) => localStorage.setItem('risk-guardian\\session-token', token),
       this.token,
     );
-    await this.page.goto(path);
+    await this.page.goto(this.url + path);
   }
 }

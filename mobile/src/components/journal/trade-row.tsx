@@ -5,7 +5,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { SideBadge } from '@/components/trade/side-badge';
+import { SideBadge } from '@/components/trade';
 import { Icon, Money, Text } from '@/components/ui';
 import { formatDate, formatTime } from '@/lib/format';
 import { formatLots } from '@/lib/trade/levels';

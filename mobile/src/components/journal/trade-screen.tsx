@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { useRead } from '@/api';
 import { WithAccount } from '@/components/accounts';
-import { SideBadge } from '@/components/trade/side-badge';
+import { SideBadge } from '@/components/trade';
 import { Card, Detail, ErrorState, Money, Screen, Skeleton, Stat, Text } from '@/components/ui';
 import { formatDuration, formatInstant } from '@/lib/format';
 import { formatLots } from '@/lib/trade/levels';
