@@ -9,6 +9,8 @@ const FROM_SOURCE = [
   import.meta.resolve?.('tsx') ?? 'tsx',
   fileURLToPath(new URL('../cli/main.ts', import.meta.url)),
 ];
+/** `make` names the bundle here, which starts in a third of the time. */
+const COMMAND = process.env.TRG_TEST_CLI ? [process.execPath, process.env.TRG_TEST_CLI] : FROM_SOURCE;
 const START_LIMIT_MS = 90_000;
 
 /** A developer's own settings could point a test at their database. */
@@ -18,7 +20,7 @@ function environmentWith(settings) {
 }
 
 /** Runs a `risk-guardian` command to its end, and gives `{code, output}`. */
-export function runCommand(args, env = {}, [file, ...first] = FROM_SOURCE) {
+export function runCommand(args, env = {}, [file, ...first] = COMMAND) {
   return new Promise((resolve) => {
     execFile(
       file,
@@ -33,7 +35,7 @@ export function runCommand(args, env = {}, [file, ...first] = FROM_SOURCE) {
 export class ServerProcess extends ApiClient {
   output = '';
 
-  static async start(env, { args = [], command: [file, ...first] = FROM_SOURCE, cwd } = {}) {
+  static async start(env, { args = [], command: [file, ...first] = COMMAND, cwd } = {}) {
     const server = new ServerProcess();
     const child = spawn(file, [...first, 'serve', ...args], { env: environmentWith(env), cwd });
     server.child = child;
