@@ -1,3 +1,4 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import { expect, onTestFinished, vi } from 'vitest';
@@ -86,16 +87,25 @@ export async function providerWorld() {
   onTestFinished(provider.close);
   const bridge = provider.newBridge();
 
-  /** Moves the bridge's clock a step at a time until the check passes. */
+  let callsInFlight = 0;
+  function countCall({ request }) {
+    if (request.path.startsWith('/ws')) return;
+    callsInFlight += 1;
+    request.once('close', () => (callsInFlight -= 1));
+  }
+  subscribe('http.client.request.start', countCall);
+  onTestFinished(() => void unsubscribe('http.client.request.start', countCall));
+
+  /** Moves the bridge's clock a step at a time until the check passes, but never while a REST call is under way. */
   function eventually<T>(check: () => T, stepMs = 100): Promise<T> {
     return until(async () => {
       try {
         return check();
       } catch (error) {
-        await clock.advanceBy(stepMs);
+        if (callsInFlight === 0) await clock.advanceBy(stepMs);
         throw error;
       }
-    }).then((result) => result);
+    });
   }
 
   async function awaited<T>(work: Promise<T>, stepMs?: number): Promise<T> {
