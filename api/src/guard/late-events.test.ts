@@ -48,6 +48,12 @@ async function rig(rules, terms = {}) {
     account,
     guard,
     db,
+    async restart() {
+      await guards.close();
+      (await guards.open(guarded, 'UTC')).attach(terminalId);
+      await nextTurn();
+      await guards.flush();
+    },
     price: (bid, symbol = 'EURUSD') => market.setPrices([{ symbol, bid, ask: bid }]),
     open: (fields) =>
       account.execute({
@@ -150,4 +156,48 @@ test('an order that only reduced a netted position is found, though its reply wa
   await wait(10 * SECOND_MS);
   await answer;
   expect(await guard.placeOrder('a', order)).toMatchObject({ result: 'placed' });
+});
+
+test('an add-on stored as a trade while the first deal was missing is gone after a restart', async () => {
+  const { db, guard, open, holdBack, restart, setFaults } = await rig({}, { isNetting: true });
+  holdBack(open);
+  const [addOn] = holdBack(open);
+  setFaults({ isDown: true });
+  addOn();
+  await guard.flush();
+  const stored = () => db.read.selectFrom('trades').select('volume').execute();
+  expect(await stored()).toEqual([{ volume: '1' }]);
+  await restart();
+  setFaults({ isDown: false });
+  await restart();
+  expect(await stored()).toEqual([{ volume: '2' }]);
+});
+
+test('a late add-on corrects the trade that a reversal opened', async () => {
+  const { db, open, holdBack, wait } = await rig({}, { isNetting: true });
+  open();
+  const [addOn] = holdBack(open);
+  open({ side: 'sell', volume: '5' });
+  addOn();
+  await wait(SECOND_MS);
+  const stored = await db.read.selectFrom('trades').select(['side', 'volume']).orderBy('side').execute();
+  expect(stored).toEqual([
+    { side: 'buy', volume: '2' },
+    { side: 'sell', volume: '3' },
+  ]);
+});
+
+test('a fill without our id goes to the order that it fits, when both replies are lost', async () => {
+  const { account, guard, wait, setFaults } = await rig({});
+  const [lost, filled] = ['1.08', '1.09'].map((sl) => ({ ...BUY, type: 'market', sl }));
+  const execute = account.execute.bind(account);
+  account.execute = (command) => {
+    setFaults({ losesNextReply: true });
+    return command.sl === filled.sl
+      ? execute({ ...command, clientId: null })
+      : { status: 'done', orderId: null };
+  };
+  const both = () => Promise.all([guard.placeOrder('a', lost), guard.placeOrder('b', filled)]);
+  await Promise.all([both(), wait(10 * SECOND_MS)]);
+  expect(await both()).toMatchObject([{ result: 'error', reason: 'brokerRejected' }, { result: 'placed' }]);
 });

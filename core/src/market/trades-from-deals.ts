@@ -48,6 +48,11 @@ export function tradesFromDeals(deals: readonly Deal[]): TracedTrade[] {
   });
 }
 
+/** The id of the trade that this deal would open. */
+export function tradeIdOf({ id }: TradeDeal): string {
+  return id.replace(/[^\w-]/g, (character) => `~${character.charCodeAt(0).toString(16)}~`);
+}
+
 function begin(deal: TradeDeal, volume: Big): Draft {
   return {
     first: deal,
@@ -130,7 +135,7 @@ function finish({ first, deals, entries, exits, held, tickets, foreign }: Draft)
   const lastExit = held.gt(0) ? undefined : exits.at(-1);
   const own = deals.filter((deal) => deal === first || deal.entry !== 'reverse');
   return {
-    id: first.id.replace(/[^\w-]/g, (character) => `~${character.charCodeAt(0).toString(16)}~`),
+    id: tradeIdOf(first),
     ticket: first.positionId,
     symbol: first.symbol,
     side: first.side,

@@ -1,9 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import { type Habits, withClosedTrades, withEntries } from '@risk-guardian/core/coach';
 import {
   type Deal,
   type Entry,
   type TracedTrade,
   dealNet,
+  tradeIdOf,
   tradesFromDeals,
 } from '@risk-guardian/core/market';
 import { type Big, HOUR_MS, type Instant, ZERO } from '@risk-guardian/core/values';
@@ -112,6 +114,15 @@ export class Ledger {
     return withEntries(withClosedTrades(habits, closed), entryTimes.filter(isInRange));
   }
 
+  /** While its first deal was missing, an add-on was stored as a trade of its own, perhaps before a restart. */
+  #dropFalseStarts({ id, dealIds }: TracedTrade): void {
+    for (const dealId of dealIds) {
+      const deal = this.#deals.get(dealId);
+      if (deal?.kind === 'trade' && deal.entry === 'in' && tradeIdOf(deal) !== id)
+        this.recorder.saveTrade(tradeIdOf(deal), null);
+    }
+  }
+
   /** Works out again only the trades that the fresh deals can have changed. */
   #trace(fresh: readonly Deal[]): void {
     const tickets = new Set<string | null>();
@@ -136,12 +147,10 @@ export class Ledger {
     const unsettled = [...this.#deals.values()].filter(({ id }) => !settled.has(id));
     const traced = tradesFromDeals(unsettled.sort(byBooking));
     const before = new Map(this.trades.filter(isTouched).map((trade) => [trade.id, trade]));
-    const freshIds = new Set(fresh.map(({ id }) => id));
     for (const trade of traced) {
-      const isChanged =
-        before.get(trade.id)?.dealIds.length !== trade.dealIds.length ||
-        trade.dealIds.some((id) => freshIds.has(id));
-      if (isChanged) this.recorder.saveTrade(trade.id, trade);
+      const known = before.get(trade.id);
+      if (!known) this.#dropFalseStarts(trade);
+      if (!isDeepStrictEqual(known, trade)) this.recorder.saveTrade(trade.id, trade);
       before.delete(trade.id);
     }
     for (const id of before.keys()) this.recorder.saveTrade(id, null);

@@ -32,6 +32,8 @@ interface Arrival {
   side: Side;
   volume: Decimal;
   at: Instant;
+  sl?: Decimal | null;
+  tp?: Decimal | null;
 }
 
 export function entryIntents({ state }: Account): EntryIntent[] {
@@ -54,6 +56,21 @@ function resembles({ request, sentAt, orderId }: EntryIntent, arrival: Arrival):
     arrival.side === request.side &&
     arrival.at >= sentAt - CLOCK_SLACK_MS &&
     big(arrival.volume).lte(request.volume)
+  );
+}
+
+function likeness({ request }: EntryIntent, arrival: Arrival): number {
+  const levels = ['volume', 'sl', 'tp'] as const;
+  return levels.filter((level) => Number(request[level] ?? 0) === Number(arrival[level] ?? 0)).length;
+}
+
+/** Of two like orders in flight, an arrival without our id belongs to the one that the broker names, or that it fits best. */
+function hasBetterOwner(account: Account, intent: EntryIntent, arrival: Arrival): boolean {
+  return entryIntents(account).some(
+    (other) =>
+      other !== intent &&
+      resembles(other, arrival) &&
+      (other.reply === 'awaited' || likeness(other, arrival) > likeness(intent, arrival)),
   );
 }
 
@@ -104,8 +121,8 @@ function nettedFills({ ledger }: Account, { isNetting }: Holdings, intent: Entry
 /** Whether the stream shows all of the order. It notes a partial fill on the way. */
 function showsEntry(account: Account, holdings: Holdings, intent: EntryIntent): boolean {
   const { state, ledger } = account;
-  const fills: Arrival[] = ledger.trades.flatMap(({ symbol, side, entries }) =>
-    symbol === intent.request.symbol ? entries.map((entry) => ({ ...entry, symbol, side })) : [],
+  const fills: Arrival[] = ledger.trades.flatMap(({ symbol, side, sl, tp, entries }) =>
+    symbol === intent.request.symbol ? entries.map((entry) => ({ ...entry, symbol, side, sl, tp })) : [],
   );
   fills.push(...nettedFills(account, holdings, intent));
   const working = holdings.orders.map((order) => ({ ...order, orderId: order.id, at: order.placedAt }));
@@ -117,7 +134,10 @@ function showsEntry(account: Account, holdings: Holdings, intent: EntryIntent): 
     arrivals.find(({ orderId, clientId }) => orderId === intent.orderId || clientId === intent.clientId) ??
     (intent.reply === 'awaited'
       ? undefined
-      : candidates.find((arrival) => isUnclaimed(arrival) && resembles(intent, arrival)));
+      : candidates.find(
+          (arrival) =>
+            isUnclaimed(arrival) && resembles(intent, arrival) && !hasBetterOwner(account, intent, arrival),
+        ));
   if (!ours) return false;
   claimOrder(account, intent, ours.orderId);
   if (working.some(({ orderId }) => orderId === ours.orderId)) return true;

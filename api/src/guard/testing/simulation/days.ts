@@ -7,12 +7,12 @@ import { reckon } from './reckoning';
 import type { SimulatedServer } from './simulated-server';
 import type { Surroundings } from './surroundings';
 import { SYMBOLS, type Trader } from './trader';
-import { RECOVERY_MS } from './weather';
 
 const STEPS_A_DAY = 60;
 const MOVE_A_STEP = 0.0003;
-/** With the longest wait for a sync, it ends within `RECOVERY_MS`. */
-const LONGEST_TROUBLE_MS = 45 * SECOND_MS;
+const TROUBLE_LENGTHS_MS = [50, 50, 3000, 3000, 10_000, 10_000, 45_000, 45_000, 10 * MINUTE_MS];
+/** Long enough for the guard to archive the deals of what is still open. */
+const LONG_HOLD_MS = 30 * HOUR_MS;
 
 /** Each day has one burst of trading, most often in a storm and sometimes across the reset, and then a reckoning. */
 export class Days {
@@ -50,10 +50,13 @@ export class Days {
       if (this.#server.guard) auditor.rules.check(this.#server.guard.rules);
     }
     weather.clear();
-    await this.#waitUntil(clock.now() + RECOVERY_MS + dice.whole(5, 9) * SECOND_MS);
+    await this.#waitUntil(
+      Math.max(clock.now() + 15 * SECOND_MS, weather.calmAt) + dice.whole(5, 9) * SECOND_MS,
+    );
     if (auditor.violations.length === 0) await this.#reckon();
     auditor.exits.forgetWishes();
-    this.#trader.leaveMarket();
+    if (dice.chance(0.01)) this.#nextDayAt = clock.now() + LONG_HOLD_MS;
+    else this.#trader.leaveMarket();
   }
 
   async #reckon(): Promise<void> {
@@ -67,7 +70,13 @@ export class Days {
     const { guard } = this.#server;
     if (!guard) return auditor.violation('The server did not start again');
     await this.#server.show();
-    for (const problem of await reckon(this.#world, auditor.books, guard.view(), this.#db.read))
+    for (const problem of await reckon(
+      this.#world,
+      auditor.books,
+      guard.view(),
+      this.#db.read,
+      auditor.rules.wasProtectionOff,
+    ))
       auditor.violation(problem);
   }
 
@@ -84,7 +93,7 @@ export class Days {
 
   #makeTrouble(): void {
     const { clock, dice, weather, bridge, account } = this.#world;
-    const lengthMs = (): number => dice.pick([50, 3000, 10_000, LONGEST_TROUBLE_MS]);
+    const lengthMs = (): number => weather.lasting(dice.pick(TROUBLE_LENGTHS_MS));
     if (weather.strikes('crash', 0.06))
       clock.after(dice.pick([0, 5, 15, 30, 300]), () => this.#server.crash(lengthMs()));
     if (weather.strikes('outage', 0.04)) {

@@ -103,10 +103,13 @@ export class OrderAudit {
     if (isSameDay && entriesBefore >= (rules.maxTradesPerDay ?? Infinity)) return 'trades a day';
     if (!order.sl) return rules.requireSL || rules.riskPerTradePct !== null ? 'stop-losses' : null;
     // The guard's price may be behind in a storm, so only a pending order's risk is certain then.
-    if (rules.riskPerTradePct === null || (!order.price && !weather.isCalm)) return null;
+    if (!order.price && !weather.isCalm) return null;
     const { bid, ask, unitValue } = account.market.listing(order.symbol).mark;
     const entry = Number(order.price ?? (order.side === 'buy' ? ask : bid));
     const risk = Math.abs(entry - Number(order.sl)) * unitValue.toNumber() * Number(order.volume);
-    return risk > (books.recentEquity().high * Number(rules.riskPerTradePct) * 1.05) / 100 ? 'risk' : null;
+    if (weather.isCalm && risk * 0.95 > books.mostRoom(rules)) return 'drawdown';
+    return risk * 0.95 > (books.recentEquity().high * Number(rules.riskPerTradePct ?? Infinity)) / 100
+      ? 'risk'
+      : null;
   }
 }

@@ -1,6 +1,6 @@
 import { dealNet } from '@risk-guardian/core/market';
 import { big, sum } from '@risk-guardian/core/values';
-import type { GuardView } from '@risk-guardian/core/wire';
+import type { GuardView, Receipt } from '@risk-guardian/core/wire';
 import type { Queries } from '../../../db/database';
 import type { Surroundings } from './surroundings';
 import type { Range, TrueBooks } from './true-books';
@@ -18,6 +18,7 @@ export async function reckon(
   books: TrueBooks,
   view: GuardView,
   queries: Queries,
+  wasProtectionOff: boolean,
 ): Promise<string[]> {
   const problems: string[] = [];
   const same = (what: string, ours: unknown, truth: unknown): void => {
@@ -54,6 +55,17 @@ export async function reckon(
     holdings.length,
   );
 
+  const closings = await queries
+    .selectFrom('guard_events')
+    .select('detail')
+    .where('kind', '=', 'autoClose')
+    .execute();
+  for (const { detail } of closings) {
+    const { closes, flatAfterMs } = (JSON.parse(detail) as { receipt: Receipt }).receipt;
+    const isAnyOpen = closes.some(({ positionId }) => holdings.some(({ id }) => id === positionId));
+    if (isAnyOpen && (flatAfterMs !== null || !wasProtectionOff))
+      problems.push('An auto-close left a position open');
+  }
   const trip = view.lockouts.find(({ cause }) => cause === 'dailyLoss' || cause === 'drawdown');
   if (trip && rules.armed && rules.autoProtect && holdings.length + orders.length > 0)
     problems.push(`The account is locked out (${trip.cause}), but not flat`);

@@ -29,6 +29,8 @@ function loosened(before: RuleSet, after: RuleSet): string[] {
 export class RuleAudit {
   /** The last acknowledged rules, and what edits that got no answer may have made of them. */
   possible: RuleSet[];
+  /** Switching auto-protect off ends an auto-close. */
+  wasProtectionOff = false;
   #acknowledged: RuleSet;
   #replaced: { rules: RuleSet; at: Instant }[] = [];
   readonly #clock: Clock;
@@ -50,6 +52,7 @@ export class RuleAudit {
   asked(patch: RulePatch): () => void {
     const edited = this.possible.map((rules) => ({ ...rules, ...patch }) as RuleSet);
     this.possible.push(...edited);
+    this.wasProtectionOff ||= patch.autoProtect === false;
     return () => (this.possible = this.possible.filter((rules) => !edited.includes(rules)));
   }
 

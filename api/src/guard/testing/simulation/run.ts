@@ -1,8 +1,8 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+import { bundled } from '../../../testing/bundled';
 import { DAYS_A_SEED, type Outcome, simulate } from './simulate';
 
 const USAGE =
@@ -10,11 +10,12 @@ const USAGE =
 
 /** Hands each seed to the next free process. */
 async function runAll(from: number, seeds: number, jobs: number): Promise<boolean> {
+  const worker = await bundled(new URL('seed-worker.ts', import.meta.url));
   const totals = new Map<string, number>();
   const startedMs = performance.now();
   let [next, failures] = [from, 0];
   async function work(): Promise<void> {
-    const child = fork(fileURLToPath(import.meta.url), { serialization: 'advanced' });
+    const child = fork(worker, { execArgv: [], serialization: 'advanced' });
     const died = once(child, 'exit').then(() => [null]);
     while (next < from + seeds) {
       const seed = next++;
@@ -55,5 +56,4 @@ async function main(): Promise<boolean> {
   return violations.length === 0;
 }
 
-if (process.send) process.on('message', async (seed: number) => process.send?.(await simulate(seed)));
-else process.exitCode = (await main()) ? 0 : 1;
+process.exitCode = (await main()) ? 0 : 1;

@@ -112,6 +112,13 @@ export class TrueBooks {
     return { low: at('low'), high: at('high') };
   }
 
+  /** The most that could be lost from here without a breach. */
+  mostRoom(rules: RuleSet): number {
+    return (
+      this.recentEquity().high - this.line({ ...rules, autoProtect: true, autoProtectBufferPct: '0' }).low
+    );
+  }
+
   dailyLine(rules: RuleSet, dayStart: number): number {
     return lineBelow(dayStart, rules.dailyLossLimit, rules);
   }

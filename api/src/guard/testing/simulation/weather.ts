@@ -21,7 +21,7 @@ const FAULTS = [
 ] as const;
 export type Fault = (typeof FAULTS)[number];
 
-/** A dropped update is made good by a sync within a minute, and every other fault has ended by then. */
+/** A dropped update is made good by a sync within a minute, and a closed market is tried again as often. */
 export const RECOVERY_MS = 75 * SECOND_MS;
 
 /** Which faults can strike now. Each storm brings a few, so that no one kind hides the others. */
@@ -31,7 +31,7 @@ export class Weather {
   readonly #clock: Clock;
   readonly #trace: (line: string) => void;
   #possible = new Set<Fault>();
-  #lastStruckAt: Instant = -Infinity;
+  #troubledUntil: Instant = -Infinity;
 
   constructor(dice: Dice, clock: Clock, trace: (line: string) => void) {
     this.#dice = dice;
@@ -50,13 +50,23 @@ export class Weather {
 
   strikes(fault: Fault, share: number): boolean {
     if (!this.#possible.has(fault) || !this.#dice.chance(share)) return false;
-    this.#lastStruckAt = this.#clock.now();
+    this.lasting(0);
     this.struck.set(fault, (this.struck.get(fault) ?? 0) + 1);
     this.#trace(`fault: ${fault}`);
     return true;
   }
 
+  /** Notes that a fault will go on for this long, and gives the time back. */
+  lasting(lengthMs: number): number {
+    this.#troubledUntil = Math.max(this.#troubledUntil, this.#clock.now() + lengthMs);
+    return lengthMs;
+  }
+
+  get calmAt(): Instant {
+    return this.#troubledUntil + RECOVERY_MS;
+  }
+
   get isCalm(): boolean {
-    return this.#clock.now() - this.#lastStruckAt >= RECOVERY_MS;
+    return this.#clock.now() >= this.calmAt;
   }
 }

@@ -1,0 +1,3 @@
+import { simulate } from './simulate';
+
+process.on('message', async (seed: number) => process.send?.(await simulate(seed)));
