@@ -8,7 +8,7 @@ export { DecimalField } from './decimal-field';
 export { Field, FormField } from './field';
 export { Gauge } from './gauge';
 export { Icon, IconDisc } from './icon';
-export { Money, pnlTone } from './money';
+export { Money } from './money';
 export { PickerField, PickerSheet, type PickerOption } from './picker';
 export { Row, RowGroup } from './rows';
 export { goBack, Screen } from './screen';

@@ -7,7 +7,7 @@ import { formatMoney } from '@/lib/format';
 import { Text, type TextProps } from './text';
 import type { Tone } from './theme';
 
-export function pnlTone(amount: Decimal): Tone {
+function pnlTone(amount: Decimal): Tone {
   const value = big(amount);
   if (value.isZero()) return 'default';
   return value.isPositive() ? 'success' : 'danger';

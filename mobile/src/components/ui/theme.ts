@@ -29,15 +29,6 @@ export const textTone: Record<Tone, string> = {
   danger: 'text-danger',
 };
 
-export const solidTone: Record<Tone, string> = {
-  default: 'bg-foreground',
-  muted: 'bg-muted',
-  accent: 'bg-accent',
-  success: 'bg-success',
-  warning: 'bg-warning',
-  danger: 'bg-danger',
-};
-
 export const washTone: Record<Tone, string> = {
   default: 'bg-fill',
   muted: 'bg-fill',
