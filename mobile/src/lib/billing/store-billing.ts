@@ -59,7 +59,7 @@ export function storeBilling({ plans, stores, buyerToken }: Catalogue, phoneStor
           );
         },
       );
-      await finish([purchase]);
+      if (entitlement.active) await finish([purchase]);
       return entitlement;
     },
 
