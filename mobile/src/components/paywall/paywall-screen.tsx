@@ -40,7 +40,7 @@ function Paywall(): ReactElement {
   });
   const isRestoring = checkout.variables === 'restore';
 
-  const footer = (
+  const purchase = (
     <>
       {checkout.error && <Banner tone="danger" message={describeBillingError(checkout.error)} />}
       {checkout.data?.active === false && (
@@ -69,10 +69,9 @@ function Paywall(): ReactElement {
         onPress={() => checkout.mutate('restore')}
       />
     </>
-  );
-
+  ); // After a lapse the buttons scroll with the page, so that they hide no position's Close.
   return (
-    <Screen title={t`Choose a plan`} footer={footer}>
+    <Screen title={t`Choose a plan`} footer={!hasLapsed && purchase}>
       {hasLapsed ? <LapseNotice protectionEndsBy={entitlement.protectionEndsBy} /> : <Benefits />}
       <StillOpen />
       {offers.isPending && <Skeleton count={2} height={66} />}
@@ -92,6 +91,7 @@ function Paywall(): ReactElement {
           />
         ))}
       </View>
+      {hasLapsed && <View className="gap-2 pb-2">{purchase}</View>}
       <RowGroup>
         <Row icon={Play} title={t`Watch demo`} onPress={() => router.push('/demo')} />
         <Row icon={Settings} title={t`Settings`} onPress={() => router.navigate('/settings')} />
