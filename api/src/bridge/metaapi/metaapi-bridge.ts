@@ -13,7 +13,7 @@ import { ROUND_MS } from './stream/watchdog';
 
 /** Well inside the minute after which an idle connection is closed. */
 const WARM_EVERY_MS = 30 * SECOND_MS;
-const WARM_CONNECTIONS = { least: 4, most: 64, accountsEach: 16 };
+const WARM_CONNECTIONS = { least: 4, most: 192, accountsEach: 5 };
 
 /** Real MT4 and MT5 accounts, through MetaApi: its SDK for the stream, and REST for everything else. */
 export class MetaApiBridge implements Bridge {

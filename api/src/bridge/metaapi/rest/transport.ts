@@ -40,6 +40,8 @@ export interface NoAnswer {
   reason: string;
 }
 
+const LATE_ANSWER_MS = 20_000;
+
 /** The limits are for each host. Without them a rush of calls turns into a rush of handshakes, which stalls them all. */
 function openLanes(): Record<Lane, Agent> {
   const shared = { keepAlive: true, timeout: MINUTE_MS, secureContext: tls.createSecureContext() };
@@ -94,7 +96,13 @@ export class Transport {
         finish({ status: null, mayHaveArrived, reason });
       };
       const fail = (error: NodeJS.ErrnoException): void => giveUp(error.code ?? error.name);
-      const cancelDeadline = this.#clock.after(call.deadlineMs, () => giveUp('timed out'));
+      const cancelDeadline = this.#clock.after(call.deadlineMs, () => {
+        if (!mayHaveArrived) return giveUp('timed out');
+        // A late answer frees the connection. Cutting it now would add a handshake to whatever made it late.
+        finish({ status: null, mayHaveArrived, reason: 'timed out' });
+        const cut = (): unknown => outgoing.destroy();
+        outgoing.once('close', this.#clock.after(LATE_ANSWER_MS, cut));
+      });
       const cancelStart =
         call.startWithinMs === undefined
           ? null
