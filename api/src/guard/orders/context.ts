@@ -106,8 +106,6 @@ function contextOf(
   const now = account.now();
   const slotsUsed = ledger.entriesSince(today.startsAt).length + slotsHeld(account, exceptOrderId);
   return {
-    ...timingContext(account, symbol.name, now, slotsUsed),
-    ...prices.tickValue(symbol),
     mode: holdings.mode,
     currency: holdings.currency,
     symbol,
@@ -119,6 +117,8 @@ function contextOf(
     limits: account.limits,
     isCalendarKnown: services.calendar.isKnownAt(now),
     netted: nettedPosition(account, symbol.name),
+    ...timingContext(account, symbol.name, now, slotsUsed),
+    ...prices.tickValue(symbol),
   };
 }
 
