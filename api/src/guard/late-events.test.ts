@@ -1,95 +1,12 @@
 import { MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
-import { pino } from 'pino';
-import { expect, onTestFinished, test } from 'vitest';
-import { Broker } from '../bridge/simulated/broker';
-import { scriptedInstrument } from '../bridge/simulated/instruments';
-import { Market } from '../bridge/simulated/market';
-import { SimulatedBridge } from '../bridge/simulated/simulated-bridge';
-import { openDatabase } from '../db/open';
-import { EURUSD } from '../testing/test-server';
-import { ManualClock, nextTurn } from '../time/manual-clock';
-import { GOLD } from '../trading/testing/guarded-account';
-import { Guards } from './guards';
-import { NO_NEWS, rigAccount, withConnect } from './testing/guard-rig';
-
-const BUY = { symbol: 'EURUSD', side: 'buy', volume: '1' };
-
-/** A guard a minute before its reset, whose updates can be held back, and whose trades take 100 ms. */
-async function rig(rules, terms = {}) {
-  const clock = new ManualClock(Date.parse('2027-01-12T23:59:00Z'));
-  const market = new Market(clock, [EURUSD, GOLD].map(scriptedInstrument));
-  const bridge = new SimulatedBridge(clock, new Broker(clock, market), { tradeMs: 100 });
-  const db = await openDatabase(':memory:');
-  const { account, terminalId, guarded } = await rigAccount(db, bridge, { login: '1', ...terms });
-  let held = null;
-  const connect = (id, listener) =>
-    bridge.connect(id, {
-      historyFrom: () => listener.historyFrom(),
-      synced: (snapshot) => listener.synced(snapshot),
-      lost: (failure) => listener.lost(failure),
-      ticked: (tick) => listener.ticked(tick),
-      updated: (reading) => (held ? held.push(() => listener.updated(reading)) : listener.updated(reading)),
-    });
-  const outbox = { async addAlert() {}, wake() {} };
-  const guards = new Guards({
-    clock,
-    db,
-    outbox,
-    bridge: withConnect(bridge, connect),
-    calendar: NO_NEWS,
-    log: pino({ level: 'error' }),
-  });
-  onTestFinished(() => guards.close().then(() => db.close()));
-  const guard = await guards.open(guarded, 'UTC');
-  guard.attach(terminalId);
-  await nextTurn();
-  await guard.editRules(rules);
-  return {
-    account,
-    guard,
-    db,
-    async restart() {
-      await guards.close();
-      (await guards.open(guarded, 'UTC')).attach(terminalId);
-      await nextTurn();
-      await guards.flush();
-    },
-    price: (bid, symbol = 'EURUSD') => market.setPrices([{ symbol, bid, ask: bid }]),
-    open: (fields) =>
-      account.execute({
-        type: 'open',
-        clientId: null,
-        orderType: 'market',
-        price: null,
-        sl: null,
-        tp: null,
-        ...BUY,
-        ...fields,
-      }).orderId,
-    close: (positionId) => account.execute({ type: 'close', positionId, volume: null }),
-    setFaults: (faults) => bridge.setFaults('1', faults),
-    /** Gives the updates that `work` causes, undelivered. */
-    holdBack(work) {
-      const updates = (held = []);
-      work();
-      held = null;
-      return updates;
-    },
-    async wait(delayMs) {
-      await nextTurn();
-      await guard.flush();
-      await nextTurn();
-      await clock.advanceBy(delayMs);
-      await guard.flush();
-    },
-  };
-}
+import { expect, test } from 'vitest';
+import { BUY, laggingGuard } from './testing/lagging-guard';
 
 test.each(['a sync', 'its update'])(
   'a loss from before the reset that %s brings late corrects the day and its peak',
   async (way) => {
     const trailing = { maxDrawdown: '5000', drawdownType: 'trailing', trailOn: 'endOfDayBalance' };
-    const { guard, open, close, price, holdBack, wait, setFaults } = await rig({
+    const { guard, open, close, price, holdBack, wait, setFaults } = await laggingGuard({
       ...trailing,
       dailyLossLimit: '3000',
       dayStartBasis: 'balance',
@@ -108,7 +25,7 @@ test.each(['a sync', 'its update'])(
 );
 
 test('a trade opened and closed in one instant is closed, whichever deal comes first', async () => {
-  const { guard, db, open, close, price, holdBack, wait } = await rig({ cooldownMinutes: 30 });
+  const { guard, db, open, close, price, holdBack, wait } = await laggingGuard({ cooldownMinutes: 30 });
   const updates = holdBack(() => {
     const ticket = open();
     price('1.099');
@@ -121,7 +38,7 @@ test('a trade opened and closed in one instant is closed, whichever deal comes f
 });
 
 test('equity guessed while a held symbol has no price lifts no trailing floor', async () => {
-  const { guard, open, price } = await rig({
+  const { guard, open, price } = await laggingGuard({
     maxDrawdown: '5000',
     drawdownType: 'trailing',
     trailOn: 'equity',
@@ -136,7 +53,7 @@ test('equity guessed while a held symbol has no price lifts no trailing floor', 
 });
 
 test('on a netting account, a buy sent behind a reversal buys', async () => {
-  const { account, guard, open, wait } = await rig({}, { isNetting: true });
+  const { account, guard, open, wait } = await laggingGuard({}, { isNetting: true });
   open({ side: 'sell' });
   const reversal = guard.placeOrder('a', { ...BUY, type: 'market', volume: '3' });
   await wait(50);
@@ -146,20 +63,25 @@ test('on a netting account, a buy sent behind a reversal buys', async () => {
   expect(account.positions()).toMatchObject([{ side: 'buy', volume: '2.5' }]);
 });
 
-test('an order that only reduced a netted position is found, though its reply was lost', async () => {
-  const { guard, open, wait, setFaults } = await rig({}, { isNetting: true });
-  const order = { ...BUY, type: 'market' };
-  setFaults({ losesNextReply: true });
-  const answer = guard.placeOrder('a', order);
-  await wait(50);
-  open({ side: 'sell', volume: '2' });
-  await wait(10 * SECOND_MS);
-  await answer;
-  expect(await guard.placeOrder('a', order)).toMatchObject({ result: 'placed' });
-});
+test.each([true, false])(
+  'an order that only reduced a netted position is found without a reply (id kept: %s)',
+  async (keepsId) => {
+    const { account, guard, open, wait, setFaults } = await laggingGuard({}, { isNetting: true });
+    const order = { ...BUY, type: 'market' };
+    const execute = account.execute.bind(account);
+    if (!keepsId) account.execute = (command) => execute({ ...command, clientId: null });
+    setFaults({ losesNextReply: true });
+    const answer = guard.placeOrder('a', order);
+    await wait(50);
+    open({ side: 'sell', volume: '2' });
+    await wait(10 * SECOND_MS);
+    await answer;
+    expect(await guard.placeOrder('a', order)).toMatchObject({ result: 'placed' });
+  },
+);
 
 test('an add-on stored as a trade while the first deal was missing is gone after a restart', async () => {
-  const { db, guard, open, holdBack, restart, setFaults } = await rig({}, { isNetting: true });
+  const { db, guard, open, holdBack, restart, setFaults } = await laggingGuard({}, { isNetting: true });
   holdBack(open);
   const [addOn] = holdBack(open);
   setFaults({ isDown: true });
@@ -174,7 +96,7 @@ test('an add-on stored as a trade while the first deal was missing is gone after
 });
 
 test('a late add-on corrects the trade that a reversal opened', async () => {
-  const { db, open, holdBack, wait } = await rig({}, { isNetting: true });
+  const { db, open, holdBack, wait } = await laggingGuard({}, { isNetting: true });
   open();
   const [addOn] = holdBack(open);
   open({ side: 'sell', volume: '5' });
@@ -188,7 +110,7 @@ test('a late add-on corrects the trade that a reversal opened', async () => {
 });
 
 test('a fill without our id goes to the order that it fits, when both replies are lost', async () => {
-  const { account, guard, wait, setFaults } = await rig({});
+  const { account, guard, wait, setFaults } = await laggingGuard({});
   const [lost, filled] = ['1.08', '1.09'].map((sl) => ({ ...BUY, type: 'market', sl }));
   const execute = account.execute.bind(account);
   account.execute = (command) => {
@@ -200,4 +122,28 @@ test('a fill without our id goes to the order that it fits, when both replies ar
   const both = () => Promise.all([guard.placeOrder('a', lost), guard.placeOrder('b', filled)]);
   await Promise.all([both(), wait(10 * SECOND_MS)]);
   expect(await both()).toMatchObject([{ result: 'error', reason: 'brokerRejected' }, { result: 'placed' }]);
+});
+
+test('a pending order from a terminal is not taken for ours, which never arrived', async () => {
+  const { account, guard, open, wait, setFaults } = await laggingGuard({});
+  open({ orderType: 'limit', price: '1.08' });
+  account.execute = () => ({ status: 'done', orderId: null });
+  setFaults({ losesNextReply: true });
+  const place = () => guard.placeOrder('a', { ...BUY, type: 'limit', price: '1.09' });
+  await Promise.all([place(), wait(10 * SECOND_MS)]);
+  expect(await place()).toMatchObject({ result: 'error', reason: 'brokerRejected' });
+});
+
+test('while a payout is in doubt, a new position is not valued at a price from before it opened', async () => {
+  const { account, guard, open, price, holdBack, wait } = await laggingGuard({ dailyLossLimit: '500' });
+  open({ orderType: 'limit', price: '1.2', side: 'sell' });
+  await wait(SECOND_MS);
+  const [, opened] = holdBack(() => {
+    account.transfer('-2000');
+    price('1.11');
+    open();
+  });
+  opened();
+  await wait(2 * SECOND_MS);
+  expect(guard.view()).toMatchObject({ dayStart: '98000', lockouts: [], positions: [{ profit: '0' }] });
 });

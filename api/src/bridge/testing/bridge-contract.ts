@@ -1,23 +1,10 @@
-import { randomBytes, randomInt } from 'node:crypto';
 import { tradesFromDeals } from '@risk-guardian/core/market';
 import { DAY_MS, MINUTE_MS } from '@risk-guardian/core/values';
 import { SANDBOX_SERVER } from '@risk-guardian/core/wire';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import type { Clock } from '../../time/clock';
-import type { Bridge, TradeCommand } from '../bridge';
-import type { AccountTerms, Broker } from '../simulated/broker';
-import { LISTED_INSTRUMENTS, roundTheClock } from '../simulated/instruments';
-import { Market } from '../simulated/market';
+import { describe, expect, test } from 'vitest';
+import type { TradeCommand } from '../bridge';
+import { type BridgeWorld, accountsIn, transactionId, until } from './bridge-world';
 import { RecordingListener } from './recording-listener';
-
-/** A bridge, and the simulated broker behind it on server `Sandbox`. One world may serve every test. */
-export interface BridgeWorld {
-  bridge: Bridge;
-  broker: Broker;
-  clock: Clock;
-  /** Cuts or restores the line between the bridge and one account's broker. */
-  setLine(login: string, isUp: boolean): void | Promise<void>;
-}
 
 const CLIENT_ID = 'a1B2c3D4e5F6g7H8';
 const BUY = {
@@ -32,57 +19,13 @@ const BUY = {
   tp: null,
 } satisfies TradeCommand;
 
-const until = <T>(check: () => T): Promise<T> => vi.waitFor(check, { timeout: 20_000, interval: 5 });
-const transactionId = (): string => randomBytes(16).toString('hex');
 /** A decimal, however many zeros follow it. */
 const decimal = (value: number): unknown =>
   expect.toSatisfy((text: unknown) => typeof text === 'string' && Number(text) === value);
 
 /** What the guard relies on in any bridge. */
 export function describeBridgeContract(name: string, world: () => BridgeWorld | Promise<BridgeWorld>): void {
-  async function opened(terms: Partial<AccountTerms> = {}) {
-    const { bridge, broker, clock, setLine } = await world();
-    const login = String(randomInt(1e8, 1e9));
-    const market = new Market(clock, LISTED_INSTRUMENTS.map(roundTheClock));
-    const account = broker.openAccount({
-      login,
-      password: 'master',
-      investorPassword: 'investor',
-      market,
-      ...terms,
-    });
-    const credentials = {
-      platform: account.record.platform,
-      server: SANDBOX_SERVER,
-      login,
-      password: 'master',
-    };
-    const price = (bid: string): void => market.setPrices([{ symbol: 'EURUSD', bid, ask: bid }]);
-    price('1.1');
-    return { bridge, clock, account, credentials, price, setLine: (isUp: boolean) => setLine(login, isUp) };
-  }
-
-  async function connected(
-    terms: Partial<AccountTerms> = {},
-    password = 'master',
-    listener = new RecordingListener(),
-  ) {
-    const parts = await opened(terms);
-    const { bridge, credentials } = parts;
-    const provisioned = await bridge.provision(transactionId(), { ...credentials, password });
-    if ('failure' in provisioned) throw new Error(provisioned.failure.code);
-    expect(await bridge.deploy(provisioned.terminalId)).toBeNull();
-    const link = bridge.connect(provisioned.terminalId, listener);
-    onTestFinished(() => link.close());
-    expect(listener.sequences).toEqual([]);
-    await until(() => expect(listener.snapshots).not.toEqual([]));
-    const held = (count: number) =>
-      until(() => {
-        expect(listener.latest?.positions).toHaveLength(count);
-        return listener.latest?.positions[0]?.id ?? '';
-      });
-    return { ...parts, ...provisioned, link, listener, held };
-  }
+  const { opened, connected } = accountsIn(world);
 
   describe(`${name} keeps the bridge contract`, () => {
     test('a wrong password and an unknown server each have their reason', async () => {

@@ -27,7 +27,9 @@ function isSameDeal(known: Deal, deal: Deal): boolean {
 
 /** Deals of one instant may arrive in any order; the broker's rising deal numbers tell the true one. */
 function byBooking(first: Deal, second: Deal): number {
-  return first.at - second.at || Number.parseInt(first.id, 10) - Number.parseInt(second.id, 10) || 0;
+  const byNumber = Number.parseInt(first.id, 10) - Number.parseInt(second.id, 10);
+  // On MT4 a ticket's two deals share its number, and are told apart as "in" and "out".
+  return first.at - second.at || (byNumber === 0 ? first.id.localeCompare(second.id) : byNumber) || 0;
 }
 
 /** The recent deals and the trades they make. Older ones live on in the journal's table and in the archive. */

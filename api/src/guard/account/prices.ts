@@ -91,7 +91,8 @@ export class Prices {
   /** The position at the latest quote, or as the broker last gave it. */
   mark(position: Position): { price: Decimal; profit: Big } {
     const quote = this.#quotes.get(position.symbol);
-    const price = quote && closingPrice(position.side, quote);
+    // A quote from before the position opened would show a gain or loss that it never had.
+    const price = quote && quote.at >= position.openAt ? closingPrice(position.side, quote) : null;
     const gain = price ? this.gain(position, position.openPrice, price) : null;
     return price && gain
       ? { price, profit: gain.plus(big(position.costs)) }

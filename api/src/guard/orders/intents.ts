@@ -32,6 +32,8 @@ interface Arrival {
   side: Side;
   volume: Decimal;
   at: Instant;
+  /** Only for an order that is still pending. */
+  price?: Decimal;
   sl?: Decimal | null;
   tp?: Decimal | null;
 }
@@ -55,7 +57,8 @@ function resembles({ request, sentAt, orderId }: EntryIntent, arrival: Arrival):
     arrival.symbol === request.symbol &&
     arrival.side === request.side &&
     arrival.at >= sentAt - CLOCK_SLACK_MS &&
-    big(arrival.volume).lte(request.volume)
+    big(arrival.volume).lte(request.volume) &&
+    (arrival.price === undefined || big(arrival.price).eq(request.price ?? 0))
   );
 }
 
@@ -111,11 +114,12 @@ export function claimOrder({ state, holdings }: Account, intent: EntryIntent, or
 /** On a netting account an order may only reduce a position that came in the meantime, and so make no entry. */
 function nettedFills({ ledger }: Account, { isNetting }: Holdings, intent: EntryIntent): Arrival[] {
   if (!isNetting) return [];
-  return ledger
-    .dealsSince(intent.sentAt - CLOCK_SLACK_MS)
-    .flatMap((deal) =>
-      deal.kind === 'trade' && deal.entry === 'out' && deal.clientId === intent.clientId ? [deal] : [],
-    );
+  return ledger.dealsSince(intent.sentAt - CLOCK_SLACK_MS).flatMap((deal) => {
+    if (deal.kind !== 'trade' || deal.entry !== 'out') return [];
+    const { orderId, clientId, symbol, side, volume, at } = deal;
+    const isLikely = clientId === null && at >= intent.sentAt && big(volume).eq(intent.request.volume);
+    return clientId === intent.clientId || isLikely ? [{ orderId, clientId, symbol, side, volume, at }] : [];
+  });
 }
 
 /** Whether the stream shows all of the order. It notes a partial fill on the way. */

@@ -94,8 +94,10 @@ export class Days {
   #makeTrouble(): void {
     const { clock, dice, weather, bridge, account } = this.#world;
     const lengthMs = (): number => weather.lasting(dice.pick(TROUBLE_LENGTHS_MS));
-    if (weather.strikes('crash', 0.06))
-      clock.after(dice.pick([0, 5, 15, 30, 300]), () => this.#server.crash(lengthMs()));
+    if (weather.strikes('crash', 0.06)) {
+      const downMs = lengthMs();
+      clock.after(dice.pick([0, 5, 15, 30, 300]), () => this.#server.crash(downMs));
+    }
     if (weather.strikes('outage', 0.04)) {
       const setDown = (isDown: boolean) => (): void => bridge.setFaults(account.record.login, { isDown });
       clock.after(dice.pick([0, 15, 30]), setDown(true));
