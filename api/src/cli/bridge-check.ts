@@ -79,7 +79,8 @@ export class BridgeCheck {
           `${error.message}. Look at the provider for a terminal named after ${this.#transactionId}`,
         );
       });
-      return 'nothing is left at the provider';
+      if (this.#terminalId) return 'nothing is left at the provider';
+      return `none is left; one that the provider is still making would be named after ${this.#transactionId}`;
     });
   }
 

@@ -127,6 +127,7 @@ export class Closer {
       return;
     }
     const now = this.account.now();
+    const { problem, dueAt } = attempt;
     attempt.problem = outcome.message;
     this.#isOldestFirst ||= outcome.cause === 'oldestFirst';
     if (outcome.cause === 'marketClosed') {
@@ -138,6 +139,7 @@ export class Closer {
           : now + CLOSED_MARKET_RECHECK_MS;
     } else if (attempt.count <= QUICK_RETRIES)
       attempt.dueAt = Math.min(attempt.dueAt, now + AFTER_REFUSAL_MS);
-    this.onReply();
+    // Retries that waited together are refused together, and a review for each would deepen the jam.
+    if (attempt.problem !== problem || attempt.dueAt !== dueAt) this.onReply();
   }
 }
