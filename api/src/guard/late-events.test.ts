@@ -124,13 +124,23 @@ test('a fill without our id goes to the order that it fits, when both replies ar
   expect(await both()).toMatchObject([{ result: 'error', reason: 'brokerRejected' }, { result: 'placed' }]);
 });
 
-test('a pending order from a terminal is not taken for ours, which never arrived', async () => {
-  const { account, guard, open, wait, setFaults } = await laggingGuard({});
-  open({ orderType: 'limit', price: '1.08' });
+test.each([
+  [
+    { orderType: 'limit', price: '1.08' },
+    { type: 'limit', price: '1.09' },
+  ],
+  [{ sl: '1.08' }, { type: 'market', sl: '1.09' }],
+])('%o from a terminal is not taken for our %o, which never arrived', async (theirs, ours) => {
+  const { account, guard, open, price, wait, setFaults, holdBack } = await laggingGuard({});
+  const [arrive] = holdBack(() => open(theirs));
+  price('1.1');
   account.execute = () => ({ status: 'done', orderId: null });
   setFaults({ losesNextReply: true });
-  const place = () => guard.placeOrder('a', { ...BUY, type: 'limit', price: '1.09' });
-  await Promise.all([place(), wait(10 * SECOND_MS)]);
+  const place = () => guard.placeOrder('a', { ...BUY, ...ours });
+  const answer = place();
+  await wait(50);
+  arrive();
+  await Promise.all([answer, wait(10 * SECOND_MS)]);
   expect(await place()).toMatchObject({ result: 'error', reason: 'brokerRejected' });
 });
 

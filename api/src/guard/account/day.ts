@@ -51,13 +51,22 @@ function bookedInLastHour({ ledger, today: { startsAt } }: Account): Big {
   return balanceChange(ledger.dealsSince(startsAt - HOUR_MS).filter(({ at }) => at < startsAt));
 }
 
+function seenSoFar(
+  account: Account,
+  { unexplained }: Holdings,
+  peakBefore: Decimal | null,
+): DayOpening['seen'] {
+  return { lastHour: bookedInLastHour(account).plus(unexplained).toFixed(), peakBefore };
+}
+
 /** With a complete history in hand: the day opened on a wrong balance if a deal from before the reset came late. */
 export function checkOpening(account: Account, holdings: Holdings): void {
   const { state, today } = account;
   const { day } = state;
   if (day?.startsAt !== today.startsAt || !day.seen || bookedInLastHour(account).eq(day.seen.lastHour))
     return;
-  const opening = (state.day = openingFromHistory(account, holdings, today));
+  const opening = openingFromHistory(account, holdings, today);
+  state.day = { ...opening, seen: seenSoFar(account, holdings, day.seen.peakBefore) };
   if (day.seen.peakBefore !== null && big(state.peaks.endOfDayBalance).eq(day.balance))
     state.peaks.endOfDayBalance = day.seen.peakBefore;
   raisePeak(account, 'endOfDayBalance', opening.balance);
@@ -68,7 +77,7 @@ export function checkOpening(account: Account, holdings: Holdings): void {
 export function refreshLimits(account: Account): void {
   const { state, holdings, today } = account;
   if (holdings && account.isLive && state.day?.startsAt !== today.startsAt) {
-    state.day = openingFromHistory(account, holdings, today);
+    state.day = { ...openingFromHistory(account, holdings, today), seen: seenSoFar(account, holdings, null) };
     account.recorder.saveState();
   }
   account.baseline =
@@ -91,10 +100,7 @@ export function passReset(account: Account): boolean {
     state.day = isWitnessed
       ? { ...opening, equity: floating.plus(opening.equity).toFixed(), isEstimated: false }
       : opening;
-    state.day.seen = {
-      lastHour: bookedInLastHour(account).plus(holdings.unexplained).toFixed(),
-      peakBefore: state.peaks.endOfDayBalance,
-    };
+    state.day.seen = seenSoFar(account, holdings, state.peaks.endOfDayBalance);
     raisePeak(account, 'endOfDayBalance', opening.balance);
     account.ledger.retire(now);
   }

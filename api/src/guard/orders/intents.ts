@@ -58,6 +58,7 @@ function resembles({ request, sentAt, orderId }: EntryIntent, arrival: Arrival):
     arrival.side === request.side &&
     arrival.at >= sentAt - CLOCK_SLACK_MS &&
     big(arrival.volume).lte(request.volume) &&
+    (!arrival.sl || big(arrival.sl).eq(request.sl ?? 0)) &&
     (arrival.price === undefined || big(arrival.price).eq(request.price ?? 0))
   );
 }
@@ -125,8 +126,15 @@ function nettedFills({ ledger }: Account, { isNetting }: Holdings, intent: Entry
 /** Whether the stream shows all of the order. It notes a partial fill on the way. */
 function showsEntry(account: Account, holdings: Holdings, intent: EntryIntent): boolean {
   const { state, ledger } = account;
-  const fills: Arrival[] = ledger.trades.flatMap(({ symbol, side, sl, tp, entries }) =>
-    symbol === intent.request.symbol ? entries.map((entry) => ({ ...entry, symbol, side, sl, tp })) : [],
+  const deals = new Map(ledger.dealsSince(intent.sentAt - CLOCK_SLACK_MS).map((deal) => [deal.id, deal]));
+  const stopsAt = (dealId: string): Pick<Arrival, 'sl' | 'tp'> => {
+    const deal = deals.get(dealId);
+    return deal?.kind === 'trade' ? { sl: deal.sl, tp: deal.tp } : {};
+  };
+  const fills: Arrival[] = ledger.trades.flatMap(({ symbol, side, entries }) =>
+    symbol === intent.request.symbol
+      ? entries.map((entry) => ({ ...entry, symbol, side, ...stopsAt(entry.dealId) }))
+      : [],
   );
   fills.push(...nettedFills(account, holdings, intent));
   const working = holdings.orders.map((order) => ({ ...order, orderId: order.id, at: order.placedAt }));

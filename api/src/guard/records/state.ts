@@ -11,11 +11,11 @@ export interface DayOpening {
   balance: Decimal;
   equity: Decimal;
   isEstimated: boolean;
-  /** Where it was taken from the stream, which may have been behind. */
+  /** What it rests on, since the stream may have been behind. The trader's correction has none. */
   seen?: {
     /** How much of the hour before the reset had reached the balance. */
     lastHour: Decimal;
-    /** The end-of-day peak before this balance raised it; null once the trader has corrected the peak. */
+    /** The end-of-day peak before this balance raised it; null where that peak must not be taken back. */
     peakBefore: Decimal | null;
   };
 }
