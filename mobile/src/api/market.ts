@@ -20,15 +20,15 @@ interface Reading<Data> {
   refetch: () => void;
 }
 
-/** All that is needed to judge an order in one symbol without asking the server. It is read only while `isActive`. */
+/** All that is needed to judge an order in one symbol without asking the server. Unless `isActive`, it only follows what another caller reads. */
 export function useLiveContext(
-  account: AccountView,
+  account: AccountView | undefined,
   symbol: string,
   isActive: boolean,
 ): Reading<OrderContext> {
   const { data, error, refetch } = useRead(
     getOrderContext,
-    { params: { accountId: account.id }, query: { symbol } },
+    { params: { accountId: account?.id ?? '' }, query: { symbol } },
     { enabled: isActive, staleTime: 0, refetchInterval: CONTEXT_INTERVAL_MS },
   );
   const readAgain = (): void => {
@@ -41,7 +41,7 @@ export function useLiveContext(
 
   const quote = useQuote(symbol);
   const now = useServerNow();
-  return { data: data && liveContext(data, account, quote, now), error, refetch: readAgain };
+  return { data: data && account && liveContext(data, account, quote, now), error, refetch: readAgain };
 }
 
 /** A symbol's candles, oldest first, with each streamed quote folded in. */

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import type { AccountView } from '@risk-guardian/core/wire';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Link2 from 'lucide-react-native/icons/link-2';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useAccount, useAccounts } from '@/api';
-import { Button, EmptyState, ErrorState, Skeleton } from '@/components/ui';
+import { Button, EmptyState, ErrorState, Skeleton, Still } from '@/components/ui';
 
 import { describeStatus } from './account-status';
 
@@ -16,6 +16,7 @@ export type KnownAccount = AccountView & { currency: string };
 export function WithAccount({ children }: { children: (account: KnownAccount) => ReactNode }): ReactElement {
   const { data: accounts, error, refetch } = useAccounts();
   const account = useAccount();
+  const isFocused = useIsFocused();
 
   if (!accounts) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={140} />;
   if (!account) {
@@ -42,5 +43,9 @@ export function WithAccount({ children }: { children: (account: KnownAccount) =>
       </EmptyState>
     );
   }
-  return <Fragment key={account.id}>{children(account as KnownAccount)}</Fragment>;
+  return (
+    <Still key={account.id} isStill={!isFocused}>
+      {children(account as KnownAccount)}
+    </Still>
+  );
 }

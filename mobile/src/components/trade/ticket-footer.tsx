@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { isBlock, type OrderContext, type Verdict } from '@risk-guardian/core/orders';
 import { big, type Decimal } from '@risk-guardian/core/values';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DOUBLE_TAP_MS } from '@/api/orders';
@@ -88,6 +88,15 @@ export function TicketFooter({ accountId, context, disabled, isSending }: Ticket
     return () => clearTimeout(timer);
   }, []);
 
+  // The button is slow to draw, so it is given one handler and not a new one with each keystroke and price.
+  const shownOrder = useRef(order);
+  useLayoutEffect(() => {
+    shownOrder.current = order;
+  });
+  const submit = (): void => {
+    if (shownOrder.current) void submitOrder(accountId, shownOrder.current);
+  };
+
   return (
     <>
       <OrderFigures verdict={verdict} currency={context.currency} />
@@ -96,7 +105,7 @@ export function TicketFooter({ accountId, context, disabled, isSending }: Ticket
         variant={isBlock(verdict?.reason ?? null) ? 'secondary' : 'primary'}
         loading={isSending}
         disabled={disabled || !order || !isReady}
-        onPress={() => order && void submitOrder(accountId, order)}
+        onPress={submit}
       />
     </>
   );

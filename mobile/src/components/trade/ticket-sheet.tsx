@@ -3,24 +3,44 @@ import type { OrderContext } from '@risk-guardian/core/orders';
 import type { AccountView } from '@risk-guardian/core/wire';
 import Eye from 'lucide-react-native/icons/eye';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ComponentProps, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { describeError, useOnline } from '@/api';
+import { describeError, useAccount, useOnline } from '@/api';
+import { useCandles, useLiveContext } from '@/api/market';
 import { useIsSending, useOrderInDoubt } from '@/api/orders';
 import { Banner, Button, Sheet, Skeleton } from '@/components/ui';
+import { useChartChoices } from '@/storage/chart-choices';
 
 import { TicketFooter } from './ticket-footer';
 import { TicketForm } from './ticket-form';
 import { Refusal, RefusalFooter, Unsettled, UnsettledFooter } from './ticket-outcome';
 import { closeTicket, useTicket } from './ticket-state';
+import { TradeChart } from './trade-chart';
 
-interface TicketSheetProps {
-  account: AccountView;
+/** What the fields and the verdict need of the window's height. Where enough is left, the chart is shown too. */
+const TICKET_HEIGHT = 700;
+const CHART_HEIGHT = { least: 120, most: 240 };
+
+interface TicketProps {
+  accountId: string;
   symbol: string;
-  context: OrderContext | undefined;
-  error: Error | null;
-  /** Drawn above the fields. */
-  chart: ReactNode;
+}
+
+/** Its two parts follow prices themselves, since drawing the sheet again on each one is slow. */
+export function TicketSheet({ accountId, symbol }: TicketProps): ReactElement {
+  const isOpen = useTicket((ticket) => ticket.isOpen);
+  return (
+    <Sheet
+      tall
+      title={t`${symbol} order`}
+      open={isOpen}
+      onClose={closeTicket}
+      footer={<Foot accountId={accountId} symbol={symbol} />}
+    >
+      <Body accountId={accountId} symbol={symbol} />
+    </Sheet>
+  );
 }
 
 function obstacleOf({ mode, isLive }: AccountView, isOnline: boolean): ComponentProps<typeof Banner> | null {
@@ -36,47 +56,72 @@ function obstacleOf({ mode, isLive }: AccountView, isOnline: boolean): Component
   return isLive ? null : { title: t`Guard unavailable`, message };
 }
 
-export function TicketSheet({ account, symbol, context, error, chart }: TicketSheetProps): ReactElement {
-  const accountId = account.id;
-  const isOpen = useTicket((ticket) => ticket.isOpen);
-  const refused = useTicket((ticket) => ticket.refused);
-  const unsettled = useOrderInDoubt(accountId);
-  const isSending = useIsSending(accountId);
-  const obstacle = obstacleOf(account, useOnline());
+/** The screen under the ticket does the reading. New prices are drawn in the gaps between keystrokes. */
+function useTicketView({ accountId, symbol }: TicketProps) {
+  const account = useAccount();
+  const { data, error } = useLiveContext(account, symbol, false);
+  const isOnline = useOnline();
+  return {
+    account: useDeferredValue(account),
+    context: useDeferredValue(data),
+    error,
+    obstacle: account ? obstacleOf(account, isOnline) : null,
+    refused: useTicket((ticket) => ticket.refused),
+    unsettled: useOrderInDoubt(accountId),
+    isSending: useIsSending(accountId),
+  };
+}
+
+function Body(props: TicketProps): ReactElement {
+  const { account, context, error, obstacle, refused, unsettled, isSending } = useTicketView(props);
+  const chartHeight = Math.min(useWindowDimensions().height - TICKET_HEIGHT, CHART_HEIGHT.most);
   const notice = obstacle && <Banner tone="warning" {...obstacle} />;
 
-  let body: ReactNode;
-  let footer: ReactNode;
-  if (unsettled) {
-    body = <Unsettled order={unsettled} />;
-    footer = <UnsettledFooter accountId={accountId} order={unsettled} isSending={isSending} />;
-  } else if (refused) {
-    body = <Refusal {...refused} />;
-    footer = <RefusalFooter verdict={refused.verdict} />;
-  } else if (context) {
-    const disabled = obstacle !== null || isSending;
-    body = (
-      <>
-        {notice ?? chart}
-        <TicketForm context={context} disabled={disabled} />
-      </>
+  if (unsettled) return <Unsettled order={unsettled} />;
+  if (refused) return <Refusal {...refused} />;
+  if (!account || !context) {
+    return (
+      notice ?? (error ? <Banner tone="warning" message={describeError(error)} /> : <Skeleton height={48} />)
     );
-    footer = (
-      <TicketFooter accountId={accountId} context={context} disabled={disabled} isSending={isSending} />
-    );
-  } else {
-    const waiting = error ? (
-      <Banner tone="warning" message={describeError(error)} />
-    ) : (
-      <Skeleton height={48} />
-    );
-    body = notice ?? waiting;
-    footer = <Button disabled label={t`Place order`} onPress={closeTicket} />;
   }
-
   return (
-    <Sheet tall title={t`${symbol} order`} open={isOpen} onClose={closeTicket} footer={footer}>
-      {body}
-    </Sheet>
+    <>
+      {notice ??
+        (chartHeight >= CHART_HEIGHT.least && (
+          <DraftChart account={account} context={context} height={chartHeight} />
+        ))}
+      <TicketForm context={context} disabled={obstacle !== null || isSending} />
+    </>
+  );
+}
+
+function DraftChart(props: {
+  account: AccountView;
+  context: OrderContext;
+  height: number;
+}): ReactElement | null {
+  const timeframe = useChartChoices((choices) => choices.timeframe);
+  const candles = useDeferredValue(
+    useCandles(props.account.id, props.context.symbol.name, timeframe, false).data,
+  );
+  const draft = useDeferredValue(useTicket((ticket) => ticket.draft));
+  return candles?.length ? (
+    <TradeChart {...props} draft={draft} candles={candles} timeframe={timeframe} />
+  ) : null;
+}
+
+function Foot(props: TicketProps): ReactElement {
+  const { accountId } = props;
+  const { context, obstacle, refused, unsettled, isSending } = useTicketView(props);
+  if (unsettled) return <UnsettledFooter accountId={accountId} order={unsettled} isSending={isSending} />;
+  if (refused) return <RefusalFooter verdict={refused.verdict} />;
+  if (!context) return <Button disabled label={t`Place order`} onPress={closeTicket} />;
+  return (
+    <TicketFooter
+      accountId={accountId}
+      context={context}
+      disabled={obstacle !== null}
+      isSending={isSending}
+    />
   );
 }

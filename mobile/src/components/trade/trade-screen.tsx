@@ -13,6 +13,7 @@ import { chooseSymbol, useChartChoices } from '@/storage/chart-choices';
 import { Desk } from './desk';
 import { OpenPositions } from './open-positions';
 import { TradeNotices } from './trade-notices';
+import { UnderTicket } from './under-ticket';
 
 const FIRST_SYMBOL = 'EURUSD';
 
@@ -45,7 +46,9 @@ function Trading({ account }: { account: KnownAccount }): ReactElement {
 
   return (
     <>
-      <TradeNotices account={account} />
+      <UnderTicket>
+        <TradeNotices account={account} />
+      </UnderTicket>
       {symbol === undefined ? (
         <Card>
           <ChartStandIn height={200} isLoading={!data} error={error} onRetry={() => void refetch()} />
@@ -58,7 +61,9 @@ function Trading({ account }: { account: KnownAccount }): ReactElement {
           picker={<SymbolPicker symbols={symbols} recents={recents} value={symbol} onChange={show} />}
         />
       )}
-      <OpenPositions account={account} />
+      <UnderTicket>
+        <OpenPositions account={account} />
+      </UnderTicket>
     </>
   );
 }

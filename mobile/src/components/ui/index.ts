@@ -15,6 +15,7 @@ export { goBack, Screen } from './screen';
 export { Segmented } from './segmented';
 export { Sheet } from './sheet';
 export { EmptyState, ErrorState, Skeleton } from './states';
+export { Still } from './still';
 export { Checkbox, Switch } from './switch';
 export { Text } from './text';
 export { useColor, type Tone } from './theme';
