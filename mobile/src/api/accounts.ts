@@ -6,7 +6,7 @@ import { persist } from 'zustand/middleware';
 import { storeStorage } from '@/storage';
 
 import { patchAnswer, useRead } from './hooks';
-import { onSessionEnd } from './session';
+import { onSessionEnd } from './sign-in-state';
 
 const useChoice = create(
   persist(() => ({ accountId: null as string | null }), { name: 'chosen-account', storage: storeStorage() }),
@@ -19,7 +19,7 @@ export function selectAccount(accountId: string | null): void {
 onSessionEnd(() => selectAccount(null));
 
 /** Every account of the user. The socket keeps the selected one live. */
-export function useAccounts(): UseQueryResult<AccountView[]> {
+export function useAccountList(): UseQueryResult<AccountView[]> {
   return useRead(listAccounts, {}, { select: ({ accounts }) => accounts });
 }
 

@@ -15,7 +15,7 @@ import { AppState } from 'react-native';
 import { deviceStorage } from '@/storage';
 
 import { hasErrorCode } from './errors';
-import { onSessionEnd } from './session';
+import { onSessionEnd } from './sign-in-state';
 
 /** Reading the user again is what sends a lapsed subscriber to the Paywall. */
 function noticeLapse(error: Error): void {

@@ -7,7 +7,7 @@ import { call, http } from './call';
 import { describeError, errorFromAnswer } from './errors';
 import { useReachability } from './reachability';
 import { resolveServerAddress } from './server-address';
-import { beginSession, useSession } from './session';
+import { beginSession, useSignInState } from './sign-in-state';
 
 const params = { accountId: 'account-1' };
 const order = { id: 'order-1', symbol: 'EURUSD', side: 'buy', type: 'market', volume: '1' };
@@ -48,7 +48,7 @@ test('a refusal is not retried, and keeps the server’s words', async () => {
 test('a 401 ends the session', async () => {
   fakeServer.on(getMe, refuse('unauthorized', 'Sign in again.'));
   await expect(call(getMe)).rejects.toMatchObject({ code: 'unauthorized' });
-  expect(useSession.getState()).toMatchObject({ token: null, expired: true });
+  expect(useSignInState.getState()).toMatchObject({ token: null, expired: true });
 });
 
 test('a 401 that answers an earlier session leaves the new one alone', async () => {
@@ -56,7 +56,7 @@ test('a 401 that answers an earlier session leaves the new one alone', async () 
   const late = call(getMe);
   beginSession('newer');
   await expect(late).rejects.toMatchObject({ code: 'unauthorized' });
-  expect(useSession.getState().token).toBe('newer');
+  expect(useSignInState.getState().token).toBe('newer');
 });
 
 test('bad input is refused before it is sent, naming the field', async () => {

@@ -2,10 +2,10 @@ import type { AnswerOf, Endpoint, InputOf } from '@risk-guardian/core/wire';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 
-import { ApiError, errorFromAnswer, hasErrorCode } from './errors';
+import { CallFailure, errorFromAnswer, hasErrorCode } from './errors';
 import { useReachability } from './reachability';
 import { serverAddress } from './server-address';
-import { endSession, useSession } from './session';
+import { endSession, useSignInState } from './sign-in-state';
 
 const READ_TIMEOUT_MS = 8000;
 /** Longer than the server waits for the broker, so that an order's verdict is not missed. */
@@ -23,7 +23,7 @@ function encode(schema: z.ZodType | undefined, value: unknown): unknown {
   const issue = result?.error?.issues[0];
   if (!issue) return result?.data;
   const field = issue.path.join('.');
-  throw new ApiError('invalid', `${field}: ${issue.message}`, [field]);
+  throw new CallFailure('invalid', `${field}: ${issue.message}`, [field]);
 }
 
 function requestFor(endpoint: Endpoint, input: Parts): AxiosRequestConfig {
@@ -39,7 +39,7 @@ function requestFor(endpoint: Endpoint, input: Parts): AxiosRequestConfig {
 }
 
 async function send(request: AxiosRequestConfig): Promise<unknown> {
-  const { token } = useSession.getState();
+  const { token } = useSignInState.getState();
   const response = await http
     .request({ ...request, headers: token ? { Authorization: `Bearer ${token}` } : {} })
     .catch((cause: unknown) => {
@@ -49,7 +49,7 @@ async function send(request: AxiosRequestConfig): Promise<unknown> {
   useReachability.setState({ requestsFail: error?.code === 'offline' });
   if (!error) return response?.data;
   // A late answer to an earlier session must not end the current one.
-  if (error.code === 'unauthorized' && token && token === useSession.getState().token) {
+  if (error.code === 'unauthorized' && token && token === useSignInState.getState().token) {
     endSession({ expired: true });
   }
   throw error;

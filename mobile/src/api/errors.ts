@@ -2,37 +2,37 @@ import { t } from '@lingui/core/macro';
 import { errorAnswer, type ErrorCode } from '@risk-guardian/core/wire';
 
 /** `offline` means that our server gave no answer, so a write may or may not have reached it. */
-type ApiErrorCode = ErrorCode | 'offline';
+type CallFailureCode = ErrorCode | 'offline';
 
-export class ApiError extends Error {
-  readonly code: ApiErrorCode;
+export class CallFailure extends Error {
+  readonly code: CallFailureCode;
   readonly fields: string[];
 
-  constructor(code: ApiErrorCode, message: string, fields: string[] = []) {
+  constructor(code: CallFailureCode, message: string, fields: string[] = []) {
     super(message);
     this.code = code;
     this.fields = fields;
   }
 }
 
-export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiError {
-  return error instanceof ApiError && error.code === code;
+export function hasErrorCode(error: unknown, code: CallFailureCode): error is CallFailure {
+  return error instanceof CallFailure && error.code === code;
 }
 
 /** An answer without our error body came from a proxy or a captive portal, and counts as no answer. */
-export function errorFromAnswer(body: unknown): ApiError {
+export function errorFromAnswer(body: unknown): CallFailure {
   const error = errorAnswer.safeParse(body).data?.error;
-  if (error) return new ApiError(error.code, error.message, error.fields);
-  return new ApiError('offline', t`The server did not answer. Check your connection and try again.`);
+  if (error) return new CallFailure(error.code, error.message, error.fields);
+  return new CallFailure('offline', t`The server did not answer. See that you are online, then try again.`);
 }
 
 /** Any failure, as a sentence for the trader. */
 export function describeError(error: unknown): string {
-  if (error instanceof ApiError && error.code !== 'internal') return error.message;
+  if (error instanceof CallFailure && error.code !== 'internal') return error.message;
   return t`Something went wrong on our side. Try again in a moment.`;
 }
 
 /** Whether a write that failed this way may have been carried out all the same. */
 export function isOutcomeUnknown(error: unknown): boolean {
-  return !(error instanceof ApiError) || error.code === 'offline' || error.code === 'internal';
+  return !(error instanceof CallFailure) || error.code === 'offline' || error.code === 'internal';
 }

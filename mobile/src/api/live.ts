@@ -14,7 +14,7 @@ import { queryClient } from './cache';
 import { keyOf, refresh } from './hooks';
 import { forgetQuotes, noteQuotes } from './quotes';
 import { useReachability } from './reachability';
-import { endSession, useSession } from './session';
+import { endSession, useSignInState } from './sign-in-state';
 import { openLink, type Heard, type LiveLink, type SocketListener } from './socket';
 
 const subscribers = new Set<(event: Heard) => void>();
@@ -65,7 +65,7 @@ const listener: SocketListener = {
 
 /** Keeps the cache in step with the server for as long as a user is signed in. */
 export function useLiveUpdates(): void {
-  const token = useSession((session) => session.token);
+  const token = useSignInState((session) => session.token);
   const accountId = useAccountId();
   const link = useRef<LiveLink>(null);
 

@@ -9,7 +9,7 @@ import { storeStorage } from '@/storage';
 import { call } from './call';
 import { isOutcomeUnknown } from './errors';
 import { refresh } from './hooks';
-import { onSessionEnd } from './session';
+import { onSessionEnd } from './sign-in-state';
 
 /** Longer than the gap in a double tap, whose second half must not land on whatever the answer brings up. */
 export const DOUBLE_TAP_MS = 400;

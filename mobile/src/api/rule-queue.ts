@@ -8,7 +8,7 @@ import { storeStorage } from '@/storage';
 import { patchAccount } from './accounts';
 import { call } from './call';
 import { describeError, hasErrorCode, isOutcomeUnknown } from './errors';
-import { onSessionEnd } from './session';
+import { onSessionEnd } from './sign-in-state';
 
 const REFUSALS_KEPT = 10;
 

@@ -3,14 +3,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { call } from './call';
 import { useRead } from './hooks';
-import { endSession } from './session';
+import { endSession } from './sign-in-state';
 
-export function useMe(): UseQueryResult<UserProfile> {
+export function useProfile(): UseQueryResult<UserProfile> {
   return useRead(getMe, {});
 }
 
 export function useEntitled(): boolean {
-  return useMe().data?.entitlementActive ?? false;
+  return useProfile().data?.entitlementActive ?? false;
 }
 
 export function useServerMode(): ServerMode | undefined {

@@ -3,7 +3,7 @@ import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { useReachability } from '@/api/reachability';
-import { endSession, useSession } from '@/api/session';
+import { endSession, useSignInState } from '@/api/sign-in-state';
 
 import { fakeServer } from './fake-server';
 import { anAccount, aUser, NOW } from './fixtures';
@@ -16,7 +16,7 @@ export async function renderApp(
   fakeServer.on(getServer, () => ({ mode: 'sandbox', version: '0.1.0', serverTime: NOW }));
   fakeServer.on(getMe, () => user);
   fakeServer.on(listAccounts, () => ({ accounts }));
-  if (signedIn) useSession.setState({ token: 'test-token', isNew: false });
+  if (signedIn) useSignInState.setState({ token: 'test-token', isNew: false });
   const app = renderRouter('./src/app', { initialUrl: url });
   await settle();
   return app;

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { accountLabel, refresh, selectAccount, useAccount, useAccounts } from '@/api';
+import { accountLabel, refresh, selectAccount, useAccount, useAccountList } from '@/api';
 import { Button, Icon, PickerSheet, Text } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
 
@@ -15,7 +15,7 @@ import { describeStatus } from './account-status';
 /** Names the selected account, and opens the list of the others. */
 export function AccountSwitcher(): ReactElement | null {
   const [open, setOpen] = useState(false);
-  const accounts = useAccounts().data ?? [];
+  const accounts = useAccountList().data ?? [];
   const selected = useAccount();
   if (!selected) return null;
 

@@ -4,7 +4,7 @@ import { router, useIsFocused } from 'expo-router';
 import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useAccount, useAccounts } from '@/api';
+import { useAccount, useAccountList } from '@/api';
 import { Button, EmptyState, ErrorState, Skeleton, Still } from '@/components/ui';
 
 import { describeStatus } from './account-status';
@@ -14,7 +14,7 @@ export type KnownAccount = AccountView & { currency: string };
 
 /** Shows its content for the selected account, or what stands in the way. Switching account starts it afresh. */
 export function WithAccount({ children }: { children: (account: KnownAccount) => ReactNode }): ReactElement {
-  const { data: accounts, error, refetch } = useAccounts();
+  const { data: accounts, error, refetch } = useAccountList();
   const account = useAccount();
   const isFocused = useIsFocused();
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { call } from '@/api';
-import { useSession } from '@/api/session';
+import { useSignInState } from '@/api/sign-in-state';
 import { Banner, Button } from '@/components/ui';
 import { deviceTimezone } from '@/lib/format';
 
@@ -38,7 +38,7 @@ export function SignUpScreen(): ReactElement {
 }
 
 export function SignInScreen(): ReactElement {
-  const expired = useSession((session) => session.expired);
+  const expired = useSignInState((session) => session.expired);
   return (
     <CredentialsFlow
       title={t`Sign in`}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { describeError } from '@/api';
-import { beginSession } from '@/api/session';
+import { beginSession } from '@/api/sign-in-state';
 import { Banner, Button, FormField, Screen } from '@/components/ui';
 
 import { CodeStep, type Attempt } from './code-step';

@@ -8,11 +8,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
 
-import { useSession } from '@/api/session';
+import { useSignInState } from '@/api/sign-in-state';
 import { Button, Card, IconDisc, Screen, Text } from '@/components/ui';
 
 export function WelcomeScreen(): ReactElement {
-  const expired = useSession((session) => session.expired);
+  const expired = useSignInState((session) => session.expired);
   useEffect(() => {
     if (expired) router.push('/sign-in');
   }, [expired]);

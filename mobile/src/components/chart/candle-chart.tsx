@@ -16,7 +16,7 @@ import { ChartLines } from './chart-lines';
 import { tagWidth } from './price-tag';
 import { useViewport } from './use-viewport';
 
-const TIME_AXIS_HEIGHT = 18;
+const TIME_STRIP = 18;
 
 export interface Series {
   /** Oldest first, and at least one. */
@@ -57,7 +57,7 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
                 symbol={symbol}
                 lines={lines}
                 viewport={viewport}
-                plot={{ width: plotWidth, height: height - TIME_AXIS_HEIGHT }}
+                plot={{ width: plotWidth, height: height - TIME_STRIP }}
                 last={last}
               />
             </Svg>
@@ -65,7 +65,7 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
         </View>
       </GestureDetector>
       {viewport.back > 0 && (
-        <View className="absolute" style={{ right: axisWidth + 4, bottom: TIME_AXIS_HEIGHT + 4 }}>
+        <View className="absolute" style={{ right: axisWidth + 4, bottom: TIME_STRIP + 4 }}>
           <IconButton
             icon={ChevronsRight}
             label={t`Back to now`}

@@ -10,7 +10,7 @@ import { matchesSearch } from '@/lib/search';
 
 const MOST_SHOWN = 40;
 
-export type ListedSymbol = Pick<SymbolSpec, 'name' | 'description'>;
+type ListedSymbol = Pick<SymbolSpec, 'name' | 'description'>;
 
 interface SymbolPickerProps {
   symbols: readonly ListedSymbol[];

@@ -9,7 +9,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { call, patchAnswer, selectAccount, useAccounts } from '@/api';
+import { call, patchAnswer, selectAccount, useAccountList } from '@/api';
 import { goBack, Screen } from '@/components/ui';
 
 import { FirmStep, type FirmChoice } from './firm-step';
@@ -27,7 +27,7 @@ async function startConnecting(body: ConnectionRequest): Promise<void> {
 /** With `replaces` in its address, it corrects that failed account, and `server` is the name to try next. */
 export function ConnectScreen(): ReactElement {
   const { replaces, server } = useLocalSearchParams<{ replaces?: string; server?: string }>();
-  const failed = useAccounts().data?.find(({ id }) => id === replaces);
+  const failed = useAccountList().data?.find(({ id }) => id === replaces);
   const [firm, setFirm] = useState<FirmChoice | undefined>(
     // The firm's rule was acknowledged for the attempt that failed.
     failed && { firmId: failed.firm?.id ?? null, acknowledgesHostedAccess: true },

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { AccountView } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 
-import { accountLabel, selectAccount, useAccountId, useAccounts } from '@/api';
+import { accountLabel, selectAccount, useAccountId, useAccountList } from '@/api';
 import { OpenPositions } from '@/components/trade';
 import { Row, RowGroup } from '@/components/ui';
 
@@ -11,7 +11,7 @@ const holdsAnything = ({ positions, orders }: AccountView): boolean => positions
 /** Getting out needs no subscription. Only the selected account is live, so the others are a tap away. */
 export function StillOpen(): ReactElement {
   const selectedId = useAccountId();
-  const accounts = useAccounts().data?.filter(holdsAnything) ?? [];
+  const accounts = useAccountList().data?.filter(holdsAnything) ?? [];
   const selected = accounts.find(({ id }) => id === selectedId);
   const others = accounts.filter((account) => account !== selected);
   return (

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { accountLabel, describeError, selectAccount, useAccounts } from '@/api';
+import { accountLabel, describeError, selectAccount, useAccountList } from '@/api';
 import { describeStatus } from '@/components/accounts';
 import { Row, RowGroup } from '@/components/ui';
 
 export function AccountRows(): ReactElement {
-  const { data: accounts, error, refetch } = useAccounts();
+  const { data: accounts, error, refetch } = useAccountList();
   return (
     <RowGroup label={t`Broker accounts`}>
       {!accounts && error && (

@@ -3,12 +3,12 @@ import { deleteMe } from '@risk-guardian/core/wire';
 import { useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 
-import { describeError, endSession, hasErrorCode, useAccounts, useWrite } from '@/api';
+import { describeError, endSession, hasErrorCode, useAccountList, useWrite } from '@/api';
 import { useEntitlement } from '@/components/paywall/use-subscription';
 import { Banner, Button, FormField, Screen, Text, toast } from '@/components/ui';
 
 export function DeleteUserScreen(): ReactElement {
-  const hasPositions = useAccounts().data?.some(({ positions }) => positions.length > 0);
+  const hasPositions = useAccountList().data?.some(({ positions }) => positions.length > 0);
   const entitlement = useEntitlement().data;
   const isBilledByStore = entitlement?.source === 'apple' || entitlement?.source === 'google';
   const deletion = useWrite(deleteMe, {

@@ -5,7 +5,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { leaveSession, useMe } from '@/api';
+import { leaveSession, useProfile } from '@/api';
 import { confirm, Row, RowGroup, Screen, Text } from '@/components/ui';
 
 import { AccountRows } from './account-rows';
@@ -23,7 +23,7 @@ async function askToSignOut(): Promise<void> {
 }
 
 export function SettingsScreen(): ReactElement | null {
-  const me = useMe().data;
+  const me = useProfile().data;
   if (!me) return null;
   const version = Constants.expoConfig?.version ?? '';
   return (

@@ -1,7 +1,7 @@
 import { deleteMe, editMe, getEntitlement, getMe, listPlans, RequestError } from '@risk-guardian/core/wire';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { useSession } from '@/api/session';
+import { useSignInState } from '@/api/sign-in-state';
 import { anEntitlement, localCatalogue } from '@/lib/billing/testing/fixtures';
 import { fakeServer } from '@/testing/fake-server';
 import { aUser } from '@/testing/fixtures';
@@ -53,9 +53,9 @@ it('deletes the user only with the right password', async () => {
   fireEvent.changeText(screen.getByLabelText('Password'), 'wrong');
   await tap('Delete everything');
   expect(screen.getByText('That is not your password.')).toBeOnTheScreen();
-  expect(useSession.getState().token).not.toBeNull();
+  expect(useSignInState.getState().token).not.toBeNull();
 
   fireEvent.changeText(screen.getByLabelText('Password'), 'right');
   await tap('Delete everything');
-  expect(useSession.getState().token).toBeNull();
+  expect(useSignInState.getState().token).toBeNull();
 });

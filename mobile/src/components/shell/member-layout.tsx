@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { leaveSession, useMe } from '@/api';
+import { leaveSession, useProfile } from '@/api';
 import { useLiveUpdates } from '@/api/live';
 import { useRuleQueue } from '@/components/rules/use-rule-queue';
 import { AlertHost } from '@/components/alerts/alert-host';
@@ -13,7 +13,7 @@ import { useFirstStop } from './first-stop';
 import { StaleStrip } from './strips';
 
 export function MemberLayout(): ReactElement {
-  const me = useMe();
+  const me = useProfile();
   const backgroundColor = useColor('background');
   useLiveUpdates();
   useRuleQueue();

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHeartbeat } from '@/api/heartbeat';
-import { useSession } from '@/api/session';
+import { useSignInState } from '@/api/sign-in-state';
 import { useColor } from '@/components/ui';
 
 import { Providers } from './providers';
@@ -22,7 +22,7 @@ export function RootLayout(): ReactElement {
 }
 
 function RootStack(): ReactElement | null {
-  const signedIn = useSession((session) => session.token !== null);
+  const signedIn = useSignInState((session) => session.token !== null);
   const insets = useSafeAreaInsets();
   const backgroundColor = useColor('background');
   useHeartbeat();

@@ -8,7 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useRead } from '@/api';
 import { useCandles, useLiveContext } from '@/api/market';
 import type { KnownAccount } from '@/components/accounts';
-import { ChartCard, ChartStandIn } from '@/components/chart/chart-card';
+import { SymbolCard, ChartStandIn } from '@/components/chart/symbol-card';
 import { Button, IconButton, Text } from '@/components/ui';
 import { clamp } from '@/lib/chart/geometry';
 import { hasLevels } from '@/lib/trade/draft';
@@ -18,7 +18,7 @@ import { GuardLine } from './guard-line';
 import { marketPrice } from './ticket-form';
 import { TicketSheet } from './ticket-sheet';
 import { clearLevels, openTicket, resetTicket, useTicket } from './ticket-state';
-import { TradeChart } from './trade-chart';
+import { DeskChart } from './desk-chart';
 import { UnderTicket } from './under-ticket';
 
 function DraftStrip(): ReactElement | null {
@@ -59,9 +59,9 @@ export function Desk({ account, symbol, picker }: DeskProps): ReactElement {
   return (
     <>
       <UnderTicket>
-        <ChartCard picker={picker} context={context} timeframe={timeframe}>
+        <SymbolCard picker={picker} context={context} timeframe={timeframe}>
           {context && candles.data?.length ? (
-            <TradeChart
+            <DeskChart
               account={account}
               context={context}
               draft={draft}
@@ -80,7 +80,7 @@ export function Desk({ account, symbol, picker }: DeskProps): ReactElement {
               }}
             />
           )}
-        </ChartCard>
+        </SymbolCard>
         <View className="flex-row gap-3">
           <Button
             className="flex-1 px-2"

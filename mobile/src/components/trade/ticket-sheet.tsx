@@ -16,11 +16,11 @@ import { TicketFooter } from './ticket-footer';
 import { TicketForm } from './ticket-form';
 import { Refusal, RefusalFooter, Unsettled, UnsettledFooter } from './ticket-outcome';
 import { closeTicket, useTicket } from './ticket-state';
-import { TradeChart } from './trade-chart';
+import { DeskChart } from './desk-chart';
 
 /** What the fields and the verdict need of the window's height. Where enough is left, the chart is shown too. */
 const TICKET_HEIGHT = 700;
-const CHART_HEIGHT = { least: 120, most: 240 };
+const CHART_ROOM = { least: 120, most: 240 };
 
 interface TicketProps {
   accountId: string;
@@ -74,7 +74,7 @@ function useTicketView({ accountId, symbol }: TicketProps) {
 
 function Body(props: TicketProps): ReactElement {
   const { account, context, error, obstacle, refused, unsettled, isSending } = useTicketView(props);
-  const chartHeight = Math.min(useWindowDimensions().height - TICKET_HEIGHT, CHART_HEIGHT.most);
+  const chartHeight = Math.min(useWindowDimensions().height - TICKET_HEIGHT, CHART_ROOM.most);
   const notice = obstacle && <Banner tone="warning" {...obstacle} />;
 
   if (unsettled) return <Unsettled order={unsettled} />;
@@ -87,7 +87,7 @@ function Body(props: TicketProps): ReactElement {
   return (
     <>
       {notice ??
-        (chartHeight >= CHART_HEIGHT.least && (
+        (chartHeight >= CHART_ROOM.least && (
           <DraftChart account={account} context={context} height={chartHeight} />
         ))}
       <TicketForm context={context} disabled={obstacle !== null || isSending} />
@@ -106,7 +106,7 @@ function DraftChart(props: {
   );
   const draft = useDeferredValue(useTicket((ticket) => ticket.draft));
   return candles?.length ? (
-    <TradeChart {...props} draft={draft} candles={candles} timeframe={timeframe} />
+    <DeskChart {...props} draft={draft} candles={candles} timeframe={timeframe} />
   ) : null;
 }
 

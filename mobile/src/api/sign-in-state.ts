@@ -10,21 +10,25 @@ interface Session {
   isNew: boolean;
 }
 
-export const useSession = create<Session>(() => ({ token: savedToken.read(), expired: false, isNew: false }));
+export const useSignInState = create<Session>(() => ({
+  token: savedToken.read(),
+  expired: false,
+  isNew: false,
+}));
 
 export function beginSession(token: string): void {
   savedToken.write(token);
-  useSession.setState({ token, expired: false, isNew: true });
+  useSignInState.setState({ token, expired: false, isNew: true });
 }
 
 export function endSession({ expired = false } = {}): void {
   savedToken.erase();
-  useSession.setState({ token: null, expired });
+  useSignInState.setState({ token: null, expired });
 }
 
 /** For whatever is kept per user and must not be shown to the next one. */
 export function onSessionEnd(forget: () => void): void {
-  useSession.subscribe(({ token }) => {
+  useSignInState.subscribe(({ token }) => {
     if (token === null) forget();
   });
 }

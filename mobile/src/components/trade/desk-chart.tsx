@@ -6,7 +6,7 @@ import { CandleChart, type Series } from '@/components/chart/candle-chart';
 import { priceLines } from '@/lib/chart/lines';
 import { hasLevels, readDraft, type Draft } from '@/lib/trade/draft';
 
-interface TradeChartProps extends Series {
+interface DeskChartProps extends Series {
   account: AccountView;
   context: OrderContext;
   draft: Draft | null;
@@ -14,7 +14,7 @@ interface TradeChartProps extends Series {
 }
 
 /** The candles with lines for what is held and what is being typed. */
-export function TradeChart({ account, context, draft, ...chart }: TradeChartProps): ReactElement {
+export function DeskChart({ account, context, draft, ...chart }: DeskChartProps): ReactElement {
   const lines = priceLines(account, draft && hasLevels(draft) ? readDraft(draft, context) : null, context);
   return <CandleChart key={chart.timeframe} {...chart} symbol={context.symbol} lines={lines} />;
 }
