@@ -33,4 +33,5 @@ export const test = base.extend<{ world: World }, { server: ServerProcess }>({
 });
 
 export { expect };
-export { BROKER, EMAIL, EURUSD, INVESTOR_PASSWORD, PASSWORD, START } from './world';
+export { EURUSD } from '../../api/src/testing/scripted-account';
+export { BROKER, EMAIL, INVESTOR_PASSWORD, PASSWORD, START } from './world';

@@ -1,29 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
+import { ApiClient } from '../../api/src/testing/api-client';
+import { SCRIPTED_ACCOUNT } from '../../api/src/testing/scripted-account';
+
 /** A Wednesday morning. The scripted clock stands here until a test moves it. */
 export const START = '2026-03-04T10:00:00.000Z';
 export const EMAIL = 'trader@example.com';
 export const PASSWORD = 'correct horse battery';
 export const BROKER = { platform: 'MT5', server: 'Sandbox', login: '100001', password: 'master-secret' };
 export const INVESTOR_PASSWORD = 'investor-secret';
-
-/** No spread or commission, so one lot moves by exactly 1 USD for each 0.00001. */
-export const EURUSD = {
-  name: 'EURUSD',
-  baseCurrency: 'EUR',
-  profitCurrency: 'USD',
-  digits: 5,
-  tickSize: '0.00001',
-  tickValue: '1',
-  contractSize: '100000',
-  minVolume: '0.01',
-  maxVolume: '100',
-  volumeStep: '0.01',
-  stopsLevel: 0,
-  commissionPerLot: '0',
-  bid: '1.10000',
-  ask: '1.10000',
-};
 
 /** Sets up and drives a scripted server over HTTP, for the steps that a test is not about. */
 export class World {
@@ -38,18 +23,8 @@ export class World {
   }
 
   /** Any route, as the signed-up trader. A refusal throws. */
-  async request(method: string, path: string, body?: object) {
-    const response = await fetch(this.url + path, {
-      method,
-      headers: {
-        ...(this.token && { authorization: `Bearer ${this.token}` }),
-        ...(body && { 'content-type': 'application/json' }),
-      },
-      body: body && JSON.stringify(body),
-    });
-    const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
-    return text ? JSON.parse(text) : undefined;
+  request(method: string, path: string, body?: object) {
+    return new ApiClient(this.url, this.token).ok(method, path, body);
   }
 
   async mailedCode(email = EMAIL): Promise<string> {
@@ -66,16 +41,9 @@ export class World {
 
   /** An account at the simulated broker: 10,000 USD and EURUSD, unless `changes` say otherwise. */
   async openBrokerAccount(changes: object = {}): Promise<void> {
-    const { platform, login, password } = BROKER;
-    const usual = { currency: 'USD', deposit: '10000', netting: false, symbols: [EURUSD], history: [] };
-    await this.request('POST', '/sandbox/accounts', {
-      platform,
-      login,
-      password,
-      investorPassword: INVESTOR_PASSWORD,
-      ...usual,
-      ...changes,
-    });
+    const { login, password } = BROKER;
+    const credentials = { login, password, investorPassword: INVESTOR_PASSWORD };
+    await this.request('POST', '/sandbox/accounts', { ...SCRIPTED_ACCOUNT, ...credentials, ...changes });
   }
 
   /** A subscriber with one connected account, and these rules on it. */

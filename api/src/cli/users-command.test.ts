@@ -1,16 +1,13 @@
-import { mkdtempSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { scratchFolder } from '../testing/scratch-folder';
 import { runCommand, ServerProcess } from '../testing/server-process';
 
 test('a running sandbox sees a grant and its revocation', { timeout: 120_000 }, async () => {
-  const env = { TRG_DATA_DIR: mkdtempSync(join(tmpdir(), 'grants-')) };
+  const env = { TRG_DATA_DIR: scratchFolder() };
   const server = await ServerProcess.start(env);
-  onTestFinished(async () => {
-    await server.stop();
-    rmSync(env.TRG_DATA_DIR, { recursive: true });
-  });
+  onTestFinished(() => server.stop());
   expect(statSync(join(env.TRG_DATA_DIR, 'encryption.key')).mode & 0o777).toBe(0o600);
   const trader = await server.signUp({ entitled: false });
   const shows = (expected) =>

@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS, SECOND_MS, WEEK_MS } from '@risk-guardian/core/values';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { openDatabase } from '../db/open';
 import { openTestDatabase } from '../db/testing/test-database';
+import { scratchFolder } from '../testing/scratch-folder';
 import { runCommand } from '../testing/server-process';
 import { ManualClock } from '../time/manual-clock';
 import { importNews } from './import-news';
@@ -89,10 +89,10 @@ describe('the calendar', () => {
   });
 
   test('notices the command’s import from another process', { timeout: 90_000 }, async () => {
-    const folder = await mkdtemp(join(tmpdir(), 'news-'));
+    const folder = scratchFolder();
     const [file, url] = [join(folder, 'week.csv'), join(folder, 'guardian.sqlite')];
     const db = await openDatabase(url);
-    onTestFinished(() => db.close().then(() => rm(folder, { recursive: true })));
+    onTestFinished(() => db.close());
     const { calendar, clock } = await openCalendar(db, 'live');
     const changed = vi.fn();
     calendar.events.on('changed', changed);

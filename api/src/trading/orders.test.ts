@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@risk-guardian/core/values';
 import { expect, test, vi } from 'vitest';
-import { EURUSD, START } from '../testing/test-server';
+import { EURUSD } from '../testing/scripted-account';
+import { START } from '../testing/test-server';
 import { guardedAccount, iso, pastTrade } from './testing/guarded-account';
 
 test('a refused order is logged and never reaches the broker; its largest size does', async () => {

@@ -3,6 +3,7 @@ import { HOUR_MS, sum } from '@risk-guardian/core/values';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ManualClock } from '../../time/manual-clock';
+import { marketBuy } from '../testing/market-buy';
 import { Broker } from './broker';
 
 function open(terms = {}, now = '2027-01-12T10:00:00Z') {
@@ -13,22 +14,7 @@ function open(terms = {}, now = '2027-01-12T10:00:00Z') {
     investorPassword: 'b',
     ...terms,
   });
-  const order = (fields = {}, parts = undefined) =>
-    account.execute(
-      {
-        type: 'open',
-        clientId: null,
-        symbol: 'EURUSD',
-        side: 'buy',
-        orderType: 'market',
-        volume: '1',
-        price: null,
-        sl: null,
-        tp: null,
-        ...fields,
-      },
-      parts,
-    );
+  const order = (fields = {}, parts = undefined) => account.execute(marketBuy(fields), parts);
   const price = (bid, symbol = 'EURUSD', ask = bid) => account.market.setPrices([{ symbol, bid, ask }]);
   const trades = () => tradesFromDeals(account.dealsFrom(0));
   return { clock, account, order, price, trades };

@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@risk-guardian/core/values';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder } from '../../testing/scratch-folder';
 import { ManualClock, nextTurn } from '../../time/manual-clock';
+import { marketBuy } from '../testing/market-buy';
 import { RecordingListener } from '../testing/recording-listener';
 import { openSandboxBridge } from './sandbox-bridge';
 
@@ -26,17 +27,7 @@ test('accounts, terminals and prices are there after a stop without warning', as
   const account = first.bridge.broker.openAccount({ ...credentials, investorPassword: 'b' });
   const { terminalId } = await first.soon(first.bridge.provision('t', credentials));
   await first.soon(first.bridge.deploy(terminalId));
-  account.execute({
-    type: 'open',
-    clientId: null,
-    symbol: 'XAUUSD',
-    side: 'buy',
-    orderType: 'market',
-    volume: '1',
-    price: null,
-    sl: null,
-    tp: null,
-  });
+  account.execute(marketBuy({ symbol: 'XAUUSD' }));
 
   const listener = new RecordingListener();
   (await start(dataDir, first.clock.now())).bridge.connect(terminalId, listener);

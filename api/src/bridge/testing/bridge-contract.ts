@@ -2,22 +2,12 @@ import { tradesFromDeals } from '@risk-guardian/core/market';
 import { DAY_MS, MINUTE_MS } from '@risk-guardian/core/values';
 import { SANDBOX_SERVER } from '@risk-guardian/core/wire';
 import { describe, expect, test } from 'vitest';
-import type { TradeCommand } from '../bridge';
 import { type BridgeWorld, accountsIn, transactionId, until } from './bridge-world';
+import { marketBuy } from './market-buy';
 import { RecordingListener } from './recording-listener';
 
 const CLIENT_ID = 'a1B2c3D4e5F6g7H8';
-const BUY = {
-  type: 'open',
-  clientId: CLIENT_ID,
-  symbol: 'EURUSD',
-  side: 'buy',
-  orderType: 'market',
-  volume: '1',
-  price: null,
-  sl: null,
-  tp: null,
-} satisfies TradeCommand;
+const BUY = marketBuy({ clientId: CLIENT_ID });
 
 /** A decimal, however many zeros follow it. */
 const decimal = (value: number): unknown =>

@@ -4,8 +4,9 @@ import { Broker } from '../../bridge/simulated/broker';
 import { scriptedInstrument } from '../../bridge/simulated/instruments';
 import { Market } from '../../bridge/simulated/market';
 import { SimulatedBridge } from '../../bridge/simulated/simulated-bridge';
+import { marketBuy } from '../../bridge/testing/market-buy';
 import { openDatabase } from '../../db/open';
-import { EURUSD } from '../../testing/test-server';
+import { EURUSD } from '../../testing/scripted-account';
 import { ManualClock, nextTurn } from '../../time/manual-clock';
 import { GOLD } from '../../trading/testing/guarded-account';
 import { Guards } from '../guards';
@@ -54,17 +55,7 @@ export async function laggingGuard(rules, terms = {}) {
       await guards.flush();
     },
     price: (bid, symbol = 'EURUSD') => market.setPrices([{ symbol, bid, ask: bid }]),
-    open: (fields) =>
-      account.execute({
-        type: 'open',
-        clientId: null,
-        orderType: 'market',
-        price: null,
-        sl: null,
-        tp: null,
-        ...BUY,
-        ...fields,
-      }).orderId,
+    open: (fields) => account.execute(marketBuy({ ...BUY, ...fields })).orderId,
     close: (positionId) => account.execute({ type: 'close', positionId, volume: null }),
     setFaults: (faults) => bridge.setFaults('1', faults),
     /** Gives the updates that `work` causes, undelivered. Its ticks are lost. */

@@ -1,4 +1,5 @@
-import { EURUSD, START, startTestServer } from '../../testing/test-server';
+import { EURUSD } from '../../testing/scripted-account';
+import { START, startTestServer } from '../../testing/test-server';
 
 export const GOLD = {
   ...EURUSD,

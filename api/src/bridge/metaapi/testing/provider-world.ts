@@ -4,10 +4,10 @@ import { pino } from 'pino';
 import { expect, onTestFinished, vi } from 'vitest';
 import { type Clock, systemClock } from '../../../time/clock';
 import { ManualClock } from '../../../time/manual-clock';
-import type { TradeCommand } from '../../bridge';
 import { type AccountTerms, Broker } from '../../simulated/broker';
 import { LISTED_INSTRUMENTS, roundTheClock } from '../../simulated/instruments';
 import { Market } from '../../simulated/market';
+import { marketBuy } from '../../testing/market-buy';
 import { RecordingListener } from '../../testing/recording-listener';
 import { MetaApiBridge } from '../metaapi-bridge';
 import { type Certificate, confineToLoopback, makeCertificate } from './loopback';
@@ -15,19 +15,9 @@ import { STAND_IN_TOKEN, StandIn } from './stand-in';
 import type { RestCall } from './stand-in-routes';
 
 export const PASSWORD = 'master-password-that-must-reach-no-log';
-export const BUY = {
-  type: 'open',
-  clientId: 'a1B2c3D4e5F6g7H8',
-  symbol: 'EURUSD',
-  side: 'buy',
-  orderType: 'market',
-  volume: '1',
-  price: null,
-  sl: null,
-  tp: null,
-} satisfies TradeCommand;
+export const BUY = marketBuy({ clientId: 'a1B2c3D4e5F6g7H8' });
 /** The same order, made in another terminal. */
-export const OUTSIDE_BUY = { ...BUY, clientId: null };
+export const OUTSIDE_BUY = marketBuy();
 
 export const certificate: Certificate = makeCertificate();
 confineToLoopback(certificate.cert);
