@@ -1,4 +1,4 @@
-import { type Big, type Decimal, big, inSteps } from '../values';
+import { type Big, type Decimal, big, stepsWorth } from '../values';
 import type { Side } from './position';
 import type { Quote, SymbolSpec } from './symbol';
 
@@ -17,7 +17,7 @@ export function favourableMove(side: Side, from: Decimal, to: Decimal): Big {
 
 /** What a price move is worth on one lot. */
 export function valuePerLot(move: Big, tickSize: Decimal, tickValue: Decimal): Big {
-  return inSteps(move.times(big(tickValue)), tickSize);
+  return stepsWorth(move, tickSize, tickValue);
 }
 
 export function isCurrencyPair({ baseCurrency, profitCurrency }: SymbolSpec): boolean {

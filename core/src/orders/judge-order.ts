@@ -1,4 +1,4 @@
-import { big } from '../values';
+import { big, wholeSteps } from '../values';
 import type { SizeCheck, TimingCheck, TimingContext } from './checks/check';
 import { checkDrawdown } from './checks/drawdown';
 import { checkGreen } from './checks/green';
@@ -74,8 +74,8 @@ export function judgeOrder(order: Order, context: OrderContext): Verdict {
   if (refusal?.until !== undefined) verdict.until = refusal.until;
   if (stopDistance && targetDistance) verdict.rewardToRisk = rewardToRisk(targetDistance, stopDistance);
   if (risk && Number(context.equity) > 0) {
-    const thousandthsOfPercent = risk.times(100_000).dividedToIntegerBy(big(context.equity));
-    verdict.risk = { amount: risk.toFixed(), pct: thousandthsOfPercent.times(big('0.001')).toFixed() };
+    const thousandthsOfPercent = wholeSteps(risk, big(context.equity), '0.00001');
+    verdict.risk = { amount: risk.toFixed(), pct: big('0.001').times(thousandthsOfPercent).toFixed() };
   }
   return verdict;
 }

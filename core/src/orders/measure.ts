@@ -1,6 +1,6 @@
 import { remainingDD } from '../limits';
 import { type Quote, favourableMove, openingPrice, valuePerLot } from '../market';
-import { type Big, type Decimal, ZERO, big, floorToStep, greatest, percentOf } from '../values';
+import { type Big, type Decimal, ZERO, big, floorToStep, greatest, percentOf, wholeSteps } from '../values';
 import type { Order, OrderContext } from './order';
 
 /** An order's numbers, worked out once for all checks. */
@@ -41,8 +41,7 @@ export function roomLeft(context: OrderContext): Big | null {
 
 /** The most lots whose loss fits in `allowance`, on the broker's step; 0 below the minimum lot. */
 export function lotsWithin(allowance: Big, lossPerLot: Big, { symbol }: OrderContext): Big {
-  const step = big(symbol.volumeStep);
-  const lots = allowance.dividedToIntegerBy(lossPerLot.times(step)).times(step);
+  const lots = big(symbol.volumeStep).times(wholeSteps(allowance, lossPerLot, symbol.volumeStep));
   if (lots.gt(big(symbol.maxVolume))) return floorToStep(big(symbol.maxVolume), symbol.volumeStep);
   return lots.lt(big(symbol.minVolume)) ? ZERO : lots;
 }

@@ -1,16 +1,10 @@
-import {
-  type Quote,
-  type Side,
-  type SymbolSpec,
-  closingPrice,
-  favourableMove,
-  openingPrice,
-} from '../market';
-import { type Big, type Decimal, ZERO, big, isOnStep } from '../values';
+import { type Quote, type Side, type SymbolSpec, closingPrice, openingPrice } from '../market';
+import { type Decimal, big, isOnStep } from '../values';
 import { entryPrice } from './measure';
 import type { Order } from './order';
 
 type Level = 'stop-loss' | 'take-profit';
+type Where = 'above' | 'below';
 
 export function volumeProblem(
   volume: Decimal,
@@ -28,14 +22,19 @@ function gridProblem(what: string, price: Decimal, { name, tickSize }: SymbolSpe
     : `The ${what} ${price} is not a price in ${name}, which moves in steps of ${tickSize}.`;
 }
 
-function sideWord(level: Level, side: Side): string {
+function placeOf(level: Level, side: Side): Where {
   return (level === 'stop-loss') === (side === 'buy') ? 'below' : 'above';
 }
 
-function distanceFrom(reference: Decimal, level: Level, price: Decimal, side: Side): Big {
-  return level === 'stop-loss'
-    ? favourableMove(side, price, reference)
-    : favourableMove(side, reference, price);
+/** Whether `price` is on that side of `reference` by `margin` or more. */
+function isClearOf(reference: Decimal, price: Decimal, where: Where, margin: Decimal): boolean {
+  const higher = big(where === 'above' ? price : reference);
+  const lower = big(where === 'above' ? reference : price);
+  return big(margin).isZero() ? higher.gte(lower) : higher.minus(lower).gte(big(margin));
+}
+
+function marginWords({ minDistance }: SymbolSpec): string {
+  return big(minDistance).isZero() ? '' : `at least ${minDistance} `;
 }
 
 /** `reference` is where the broker measures from: the closing price, or a pending order's own price. */
@@ -46,21 +45,18 @@ export function levelProblem(
   reference: Decimal,
   symbol: SymbolSpec,
 ): string | null {
-  if (distanceFrom(reference, level, price, side).gte(big(symbol.minDistance)))
-    return gridProblem(level, price, symbol);
-  const margin = big(symbol.minDistance).isZero() ? '' : `at least ${symbol.minDistance} `;
-  return `The ${level} must be ${margin}${sideWord(level, side)} ${reference}.`;
+  const where = placeOf(level, side);
+  if (isClearOf(reference, price, where, symbol.minDistance)) return gridProblem(level, price, symbol);
+  return `The ${level} must be ${marginWords(symbol)}${where} ${reference}.`;
 }
 
 function pendingPriceProblem({ type, side, price }: Order, quote: Quote, symbol: SymbolSpec): string | null {
   if (type === 'market') return null;
   if (!price) return `A ${type} order needs a price.`;
   const market = openingPrice(side, quote);
-  const isBelow = (type === 'limit') === (side === 'buy');
-  const distance = isBelow ? big(market).minus(price) : big(price).minus(market);
-  if (distance.gte(big(symbol.minDistance))) return gridProblem('price', price, symbol);
-  const margin = big(symbol.minDistance).isZero() ? '' : `at least ${symbol.minDistance} `;
-  return `A ${side} ${type} must be ${margin}${isBelow ? 'below' : 'above'} the market price, ${market}.`;
+  const where = (type === 'limit') === (side === 'buy') ? 'below' : 'above';
+  if (isClearOf(market, price, where, symbol.minDistance)) return gridProblem('price', price, symbol);
+  return `A ${side} ${type} must be ${marginWords(symbol)}${where} the market price, ${market}.`;
 }
 
 /** Why no broker would take this order, whatever the trader's rules. */
@@ -70,9 +66,10 @@ export function orderProblem(order: Order, quote: Quote, symbol: SymbolSpec): st
   const reference = order.type === 'market' ? closingPrice(side, quote) : entry;
   const problemWith = (level: Level, price: Decimal | null | undefined): string | null => {
     if (!price) return null;
-    if (distanceFrom(entry, level, price, side).gt(ZERO))
+    const where = placeOf(level, side);
+    if (big(price).comparedTo(big(entry)) === (where === 'above' ? 1 : -1))
       return levelProblem(level, price, side, reference, symbol);
-    return `The ${level} of a ${side} must be ${sideWord(level, side)} the entry, ${entry}.`;
+    return `The ${level} of a ${side} must be ${where} the entry, ${entry}.`;
   };
   return (
     volumeProblem(order.volume, symbol) ??

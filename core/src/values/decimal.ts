@@ -6,7 +6,6 @@ export type Decimal = string;
 export type Big = BigNumber;
 
 export const ZERO: Big = new BigNumber(0);
-const ONE_HUNDREDTH = new BigNumber('0.01');
 
 /** Parsing costs more than the arithmetic, and the same few limits, steps and prices are parsed again and again. */
 const parsed = new Map<Decimal, Big>();
@@ -23,17 +22,36 @@ export function big(value: Decimal | number): Big {
   return known;
 }
 
-const RECIPROCALS = new Map<Decimal, Big>(
-  Array.from({ length: 11 }, (_, places) => [
-    new BigNumber(`1e-${places}`).toFixed(),
-    new BigNumber(`1e${places}`),
-  ]),
+/** Nearly every step is 1, 0.1, 0.01 or the like, which spares a long division. */
+const PLACES_OF_STEP = new Map<Decimal, number>(
+  Array.from({ length: 11 }, (_, places) => [new BigNumber(`1e-${places}`).toFixed(), places]),
 );
 
-/** How many steps `value` is. Nearly every step is 1, 0.1, 0.01 or the like, which spares a long division. */
-export function inSteps(value: Big, step: Decimal): Big {
-  const reciprocal = RECIPROCALS.get(step);
-  return reciprocal ? value.times(reciprocal) : value.dividedBy(big(step));
+/** What `distance` comes to at `perStep` for each `step` of it. */
+export function stepsWorth(distance: Big, step: Decimal, perStep: Decimal): Big {
+  const places = PLACES_OF_STEP.get(step);
+  return places === undefined
+    ? distance.times(big(perStep)).dividedBy(big(step))
+    : distance.times(big(`${perStep}e${places}`));
+}
+
+/** Right to 14 digits. `toNumber` would go through a string. */
+function roughly({ s: sign, c: limbs, e: exponent }: Big): number {
+  const [first = NaN, second = 0] = limbs ?? [];
+  return (sign ?? NaN) * (first + second / 1e14) * 1e14 ** Math.floor((exponent ?? 0) / 14);
+}
+
+const DOUBT = 1e-11;
+
+/**
+ * How many whole steps `dividend / divisor` is, exactly. The long division is made only where an estimate, a hundred
+ * times surer than `DOUBT`, lies too near a whole number to tell.
+ */
+export function wholeSteps(dividend: Big, divisor: Big, step: Decimal): Big | number {
+  const estimate = roughly(dividend) / (roughly(divisor) * Number(step));
+  const count = Math.trunc(estimate * (1 - DOUBT));
+  const isCertain = Number.isFinite(count) && count === Math.trunc(estimate * (1 + DOUBT));
+  return isCertain ? count : dividend.dividedToIntegerBy(divisor.times(big(step)));
 }
 
 export function sum(values: readonly (Big | Decimal)[]): Big {
@@ -49,7 +67,7 @@ export function greatest(first: Big, second: Big): Big {
 }
 
 export function percentOf(percent: Decimal, whole: Big | Decimal): Big {
-  return ONE_HUNDREDTH.times(big(percent)).times(typeof whole === 'string' ? big(whole) : whole);
+  return big(`${percent}e-2`).times(typeof whole === 'string' ? big(whole) : whole);
 }
 
 export function floorToStep(value: Big, step: Decimal): Big {
@@ -57,9 +75,8 @@ export function floorToStep(value: Big, step: Decimal): Big {
 }
 
 export function isOnStep(value: Big, step: Decimal): boolean {
-  return RECIPROCALS.has(step)
-    ? (value.decimalPlaces() ?? 0) <= Math.max(0, step.length - 2)
-    : value.modulo(big(step)).isZero();
+  const places = PLACES_OF_STEP.get(step);
+  return places === undefined ? value.modulo(big(step)).isZero() : (value.decimalPlaces() ?? 0) <= places;
 }
 
 /** For sentences, such as "1,250.00 USD". */

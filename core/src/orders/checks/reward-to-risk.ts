@@ -1,9 +1,11 @@
-import { type Big, type Decimal, big } from '../../values';
+import { type Big, type Decimal, big, wholeSteps } from '../../values';
 import type { SizeCheck } from './check';
 
 /** Rounded down, so that a ratio just short of the minimum never reads as the minimum. */
 export function rewardToRisk(targetDistance: Big, stopDistance: Big): Decimal {
-  return targetDistance.times(100).dividedToIntegerBy(stopDistance).times(big('0.01')).toFixed();
+  return big('0.01')
+    .times(wholeSteps(targetDistance, stopDistance, '0.01'))
+    .toFixed();
 }
 
 export const checkRewardToRisk: SizeCheck = ({ rules: { minRR } }, { stopDistance, targetDistance }) => {
