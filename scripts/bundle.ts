@@ -5,7 +5,10 @@ import manifest from '../package.json';
 
 await rm('dist/chunks', { recursive: true, force: true });
 await build({
-  entryPoints: { cli: 'api/src/cli/main.ts' },
+  entryPoints: {
+    cli: 'api/src/cli/main.ts',
+    'transport-thread': 'api/src/bridge/metaapi/rest/transport-thread.ts',
+  },
   outdir: 'dist',
   chunkNames: 'chunks/[name]-[hash]',
   bundle: true,

@@ -4,9 +4,9 @@ import { platform } from '@risk-guardian/core/market';
 import { SECOND_MS } from '@risk-guardian/core/values';
 import { pino } from 'pino';
 import { z } from 'zod';
-import { MetaApiBridge } from '../bridge/metaapi/metaapi-bridge';
 import { systemClock as clock } from '../time/clock';
 import { BridgeCheck, type StepResult } from './bridge-check';
+import { openProviderBridge } from './provider-bridge';
 import { readSettings } from './settings';
 
 const NOT_SECONDS = '--seconds must be a number from 1 to 600';
@@ -44,7 +44,7 @@ export async function bridgeCheckCommand(given: unknown): Promise<void> {
   const password = process.env.TRG_BROKER_PASSWORD || (await askPassword());
 
   const log = pino({ level: 'warn' }, { write: (line) => console.log(`      ${JSON.parse(line).msg}`) });
-  const bridge = new MetaApiBridge({ token, domain, region, clock, log });
+  const bridge = openProviderBridge({ token, domain, region, clock, log });
   const request = {
     credentials: { ...account, password },
     symbol,

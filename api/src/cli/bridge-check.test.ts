@@ -27,7 +27,7 @@ async function checked({ newBridge, credentials }, request = {}) {
 
 test('the command passes each step, trades once, prints no secret, leaves nothing and ends', async () => {
   const { standIn, account, credentials } = await tickingProvider();
-  const { command, env } = confinedCommand(standIn);
+  const { command, env } = await confinedCommand(standIn);
   const args = `bridge check --platform MT5 --server Sandbox --login ${credentials.login} --seconds 1 --trade`;
   const { code, output } = await runCommand(
     args.split(' '),

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Clock } from '../../time/clock';
+import type { Sender } from './rest/transport';
 
 export interface ProviderOptions {
   token: string;
@@ -7,6 +8,8 @@ export interface ProviderOptions {
   domain: string;
   /** Where new terminals run; left out, the provider chooses. */
   region?: string;
+  /** Carries closes and cancels. The bridge closes it. */
+  exits: Sender;
   clock: Clock;
   log: Logger;
 }

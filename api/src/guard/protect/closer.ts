@@ -63,8 +63,9 @@ export class Closer {
     const { holdings, state } = this.account;
     const orders = holdings?.orders.filter(({ id }) => state.cancelling[id]) ?? [];
     if (positions.length + orders.length + this.#attempts.size === 0) return Infinity;
+    const isAnyDue = positions.some((position) => (this.attemptAt(position)?.dueAt ?? now) <= now);
     const targets: Target[] = [
-      ...this.#inClosingOrder(positions).map((position): Target => ({
+      ...(isAnyDue ? this.#inClosingOrder(positions) : positions).map((position): Target => ({
         key: keyOf(position),
         symbol: position.symbol,
         command: { type: 'close', positionId: position.id, volume: null },

@@ -3,7 +3,15 @@ import { type Clock, sleep } from '../../../time/clock';
 import type { ProviderOptions } from '../options';
 import { bodyOf } from './answers';
 import { RateLimits } from './rate-limits';
-import { type Answer, type Call, type NoAnswer, type Origin, Transport, originOf } from './transport';
+import {
+  type Answer,
+  type Call,
+  type NoAnswer,
+  type Origin,
+  type Sender,
+  Transport,
+  originOf,
+} from './transport';
 
 export interface TerminalRecord {
   _id: string;
@@ -32,15 +40,17 @@ export function terminalPath(terminalId: string): string {
 export class ProviderApi {
   readonly clock: Clock;
   readonly #transport: Transport;
+  readonly #exits: Sender;
   readonly #provisioningHost: Origin;
   readonly #tradingLimits: RateLimits;
   readonly #provisioningLimits: RateLimits;
   readonly #regions = new Map<string, RegionHosts>();
   #regionDomain: Promise<string> | null = null;
 
-  constructor({ token, domain, clock }: ProviderOptions) {
+  constructor({ token, domain, exits, clock }: ProviderOptions) {
     this.clock = clock;
     this.#transport = new Transport(token, clock);
+    this.#exits = exits;
     this.#provisioningHost = originOf(`mt-provisioning-api-v1.${domain}`);
     this.#tradingLimits = new RateLimits(clock);
     this.#provisioningLimits = new RateLimits(clock);
@@ -79,12 +89,12 @@ export class ProviderApi {
     const call: Call = { origin, method: 'GET', path: '/hashing-ignored-field-lists', deadlineMs: 5000 };
     if (this.#tradingLimits.waitMs('', false) > 0) return;
     void this.#transport.send({ ...call, lane: 'order' });
-    for (let count = 0; count < exitConnections; count++)
-      void this.#transport.send({ ...call, lane: 'exit' });
+    for (let count = 0; count < exitConnections; count++) void this.#exits.send({ ...call, lane: 'exit' });
   }
 
   close(): void {
     this.#transport.close();
+    this.#exits.close();
   }
 
   async #askRegionDomain(): Promise<string> {
@@ -113,7 +123,7 @@ export class ProviderApi {
         await sleep(this.clock, waitMs);
         continue;
       }
-      const result = await this.#transport.send({ ...call, deadlineMs: leftMs });
+      const result = await (isExit ? this.#exits : this.#transport).send({ ...call, deadlineMs: leftMs });
       if (result.status !== 429) return result;
       limits.note(key, isExit, result);
     }

@@ -40,6 +40,12 @@ export interface NoAnswer {
   reason: string;
 }
 
+/** Each call is made once, within its deadline, and never rejects. */
+export interface Sender {
+  send(call: Call): Promise<Answer | NoAnswer>;
+  close(): void;
+}
+
 const LATE_ANSWER_MS = 20_000;
 
 /** The limits are for each host. Without them a rush of calls turns into a rush of handshakes, which stalls them all. */
@@ -65,8 +71,8 @@ function parsed(text: string): unknown {
   }
 }
 
-/** HTTPS over kept-alive connections. Each call is made once, within its deadline, and never rejects. */
-export class Transport {
+/** HTTPS over kept-alive connections. */
+export class Transport implements Sender {
   readonly #lanes = openLanes();
   readonly #token: string;
   readonly #clock: Clock;

@@ -36,7 +36,7 @@ export class ReplicaSet {
 
   /**
    * The SDK needs a history storage, and writes files unless given one. Being that storage also saves a listener, and
-   * the SDK sets a timer for each listener on each tick.
+   * the SDK awaits each listener on each tick.
    *
    * Its own terminal state is told only what it needs to cache symbols, without which it refuses to subscribe. Having no
    * positions, it never offers the provider a hash of them, so each sync lists them in full.

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@risk-guardian/core/values';
 import type MetaApi from 'metaapi.cloud-sdk';
 import { withDeadline } from '../../../time/clock';
 import type { ProviderOptions } from '../options';
-import { type SdkModule, loadSdk, sdkOptions } from './sdk';
+import { type SdkModule, loadSdk, newSdkClient } from './sdk';
 
 /** Unsubscribing is answered by the provider's front server, so a slow answer means a dead socket. */
 const LONGEST_RELEASE_MS = 2 * SECOND_MS;
@@ -99,7 +99,7 @@ export class SdkPool {
   }
 
   #newClient(): SdkClient {
-    const api = new this.sdk.default(this.#options.token, sdkOptions(this.#options));
+    const api = newSdkClient(this.sdk, this.#options);
     const client = { api, eventsHeard: 0, terminals: new Map() };
     this.#clients.add(client);
     return client;

@@ -16,7 +16,7 @@ export function loadSdk(): SdkModule {
   return sdk;
 }
 
-export function sdkOptions({ domain }: Pick<ProviderOptions, 'domain'>): MetaApiOpts {
+function sdkOptions(domain: string): MetaApiOpts {
   // The SDK falls back to the real service when the domain is empty.
   if (!domain) throw new Error("The bridge provider's domain is not set");
   return {
@@ -26,4 +26,27 @@ export function sdkOptions({ domain }: Pick<ProviderOptions, 'domain'>): MetaApi
     requestTimeout: 10,
     retryOpts: { retries: 0 },
   };
+}
+
+interface ClientInternals {
+  _metaApiWebsocketClient: {
+    _processEvent(work: () => unknown, label: string, mayReject?: boolean): Promise<void>;
+  };
+}
+
+export function newSdkClient(sdk: SdkModule, { token, domain }: ProviderOptions): MetaApi {
+  const client = new sdk.default(token, sdkOptions(domain));
+  // The SDK's own version keeps two timers alive for a second after each tick, only to log slow listeners.
+  (client as unknown as ClientInternals)._metaApiWebsocketClient._processEvent = async (
+    work,
+    _,
+    mayReject,
+  ) => {
+    try {
+      await work();
+    } catch (error) {
+      if (mayReject) throw error;
+    }
+  };
+  return client;
 }

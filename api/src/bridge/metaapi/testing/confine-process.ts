@@ -1,4 +1,4 @@
 import { confineToLoopback } from './loopback';
 
-// Preloaded into a child process that is to talk to the stand-in.
+// Loaded first by a child process or a thread that is to talk to the stand-in.
 confineToLoopback(process.env.STAND_IN_CERT!);

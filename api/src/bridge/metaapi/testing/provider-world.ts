@@ -2,6 +2,7 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import { expect, onTestFinished, vi } from 'vitest';
+import { bundled } from '../../../testing/bundled';
 import { type Clock, systemClock } from '../../../time/clock';
 import { ManualClock } from '../../../time/manual-clock';
 import { type AccountTerms, Broker } from '../../simulated/broker';
@@ -10,6 +11,7 @@ import { Market } from '../../simulated/market';
 import { marketBuy } from '../../testing/market-buy';
 import { RecordingListener } from '../../testing/recording-listener';
 import { MetaApiBridge } from '../metaapi-bridge';
+import { Transport } from '../rest/transport';
 import { type Certificate, confineToLoopback, makeCertificate } from './loopback';
 import { STAND_IN_TOKEN, StandIn } from './stand-in';
 import type { RestCall } from './stand-in-routes';
@@ -35,7 +37,9 @@ export async function openProvider<C extends Clock>(clock: C, brokerClock: Clock
   let logins = 700_000;
 
   function newBridge(token = STAND_IN_TOKEN) {
-    bridges.push(new MetaApiBridge({ token, domain: standIn.domain, clock, log }));
+    // In this thread, so that the test's clock sets its deadlines.
+    const exits = new Transport(token, clock);
+    bridges.push(new MetaApiBridge({ token, domain: standIn.domain, exits, clock, log }));
     return bridges.at(-1)!;
   }
 
@@ -146,11 +150,12 @@ export async function providerWorld() {
 }
 
 /** How to run `risk-guardian` from source, able to reach nothing but the stand-in. */
-export function confinedCommand(standIn: StandIn) {
-  const source = (path: string) => fileURLToPath(new URL(path, import.meta.url));
-  const preloads = ['--import', 'tsx', '--import', source('confine-process.ts')];
+export async function confinedCommand(standIn: StandIn) {
+  // Threads inherit a preload, but not the means to read TypeScript.
+  const confinement = await bundled(new URL('confine-process.ts', import.meta.url));
+  const main = fileURLToPath(new URL('../../../cli/main.ts', import.meta.url));
   return {
-    command: [process.execPath, ...preloads, source('../../../cli/main.ts')],
+    command: [process.execPath, '--import', confinement, '--import', 'tsx', main],
     env: {
       STAND_IN_CERT: certificate.cert,
       TRG_METAAPI_DOMAIN: standIn.domain,
