@@ -60,6 +60,14 @@ export class Accounts {
     return this.#store.get(accountId)?.user_id;
   }
 
+  /** How each account stands. One that should be running and has no guard is unprotected. */
+  standings(): { isLive: boolean; isUnprotected: boolean }[] {
+    const { guards } = this.#services;
+    return this.#store
+      .all()
+      .map(({ id, phase }) => guards.get(id) ?? { isLive: false, isUnprotected: phase === 'running' });
+  }
+
   /** From memory. Undefined also for an account whose guard has not started. */
   view(accountId: string): AccountView | undefined {
     const row = this.#store.get(accountId);
@@ -201,15 +209,10 @@ export class Accounts {
     };
   }
 
+  /** The guards go last: without the database one could not be opened again, were the removal to fail. */
   async #delete(rows: readonly AccountRow[], alongside?: Effects['write']): Promise<void> {
+    await this.#store.remove(rows, alongside);
     for (const row of rows) this.#services.guards.remove(row.id);
-    try {
-      await this.#store.remove(rows, alongside);
-    } catch (error) {
-      // The accounts are still there, so they must still be guarded.
-      await this.#opener.open(rows);
-      throw error;
-    }
   }
 
   #checkReplaceable(row: AccountRow): void {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, type Instant, MINUTE_MS } from '@risk-guardian/core/values';
+import { countText, HOUR_MS, type Instant, MINUTE_MS } from '@risk-guardian/core/values';
 import { RequestError } from '@risk-guardian/core/wire';
 import type { Queries } from '../db/database';
 import type { Failure } from './account-row';
@@ -16,8 +16,7 @@ export interface Attempt {
 }
 
 function waitText(waitMs: number): string {
-  const minutes = Math.ceil(waitMs / MINUTE_MS);
-  return minutes === 1 ? 'a minute' : `${minutes} minutes`;
+  return countText(Math.ceil(waitMs / MINUTE_MS), 'minute');
 }
 
 /** The provider may bill each failed login, so hopeless and excessive attempts stop here. */

@@ -48,11 +48,21 @@ test('a terminal that arrives after its account was removed is removed too', asy
   expect(provider.deploy).not.toHaveBeenCalled();
 });
 
-test('a removal that cannot be stored leaves the account guarded', async () => {
+test('a removal that cannot be stored leaves the account guarded, while the database stays down too', async () => {
   const { server, provider, trader } = await withTrader();
   const account = await trader.connect({ rules: { dailyLossLimit: '500' } });
-  vi.spyOn(server.db, 'write').mockRejectedValueOnce(new Error('disk full'));
+  await account.order();
+  const down = new Error('the database is down');
+  const faults = [
+    vi.spyOn(server.db, 'write').mockRejectedValue(down),
+    vi.spyOn(server.db.read, 'selectFrom').mockThrow(down),
+  ];
   await expect(trader.ok('DELETE', account.path)).rejects.toMatchObject({ status: 500 });
+  const atBroker = server.bridge.broker.account(account.login);
+  atBroker.market.setPrices([{ symbol: 'EURUSD', bid: '1.0952', ask: '1.0952' }]);
+  await vi.waitFor(() => expect(atBroker.positions()).toEqual([]));
+
+  for (const fault of faults) fault.mockRestore();
   await shows(trader, account.id, { status: 'connected', protection: 'protected' });
   expect(provider.remove).not.toHaveBeenCalled();
 });

@@ -1,34 +1,37 @@
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 import type { Guards } from '../guard/guards';
 
-export interface OutboxDepth {
-  depth(): Promise<{ channel: string; count: number }[]>;
+interface Standing {
+  isLive: boolean;
+  isUnprotected: boolean;
 }
 
-export function collectMetrics(guards: Guards, outbox: OutboxDepth): Registry {
+interface Measured {
+  guards: Pick<Guards, 'events'>;
+  accounts: { standings(): Standing[] };
+  outbox: { depth(): Promise<{ channel: string; count: number }[]> };
+}
+
+export function collectMetrics({ guards, accounts, outbox }: Measured): Registry {
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({ register: registry });
 
-  const accountGauge = (
-    name: string,
-    help: string,
-    counts: (guard: { isLive: boolean; isUnprotected: boolean }) => boolean,
-  ) =>
+  const accountGauge = (name: string, help: string, counts: (account: Standing) => boolean) =>
     new Gauge({
       name,
       help,
       registers,
       collect() {
-        this.set([...guards.all()].filter(counts).length);
+        this.set(accounts.standings().filter(counts).length);
       },
     });
   accountGauge('trg_accounts', 'Broker accounts, whatever their state', () => true);
-  accountGauge('trg_accounts_guarded', 'Accounts in sync with their broker', (guard) => guard.isLive);
+  accountGauge('trg_accounts_guarded', 'Accounts in sync with their broker', ({ isLive }) => isLive);
   accountGauge(
     'trg_accounts_unprotected',
-    'Accounts whose link or feed has been lost for 30 s',
-    (guard) => guard.isUnprotected,
+    'Accounts whose link or feed has been lost for 30 s, or whose guard did not start',
+    ({ isUnprotected }) => isUnprotected,
   );
 
   const tickToClose = new Histogram({

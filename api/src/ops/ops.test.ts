@@ -45,3 +45,17 @@ it('keeps secrets out of the log', () => {
   expect(JSON.parse(lines[0])).toMatchObject({ level: 'error', err: { message: 'refused' } });
   expect(lines[0]).not.toContain('secret');
 });
+
+it('counts an account whose guard did not start as unprotected', async () => {
+  const server = await startTestServer({ env: { TRG_METRICS_TOKEN } });
+  await (await server.signUp()).connect();
+  await server.restart(() =>
+    server.db.write((queries) => queries.updateTable('guards').set({ rules: 'damaged' }).execute()),
+  );
+  const metrics = await new ApiClient(server.url, TRG_METRICS_TOKEN).ok('GET', '/metrics');
+  expect(metrics.match(/^trg_accounts.*/gm)).toEqual([
+    'trg_accounts 1',
+    'trg_accounts_guarded 0',
+    'trg_accounts_unprotected 1',
+  ]);
+});
