@@ -135,7 +135,7 @@ export class Renewals {
     const { read } = this.#services.db;
     const grants = await read
       .selectFrom('subscriptions')
-      .selectAll()
+      .select(['user_id', 'is_active', 'expires_at'])
       .where('source', '=', 'operator')
       .execute();
     for (const grant of grants) {

@@ -57,8 +57,10 @@ export async function bridgeCheckCommand(given: unknown): Promise<void> {
     if (!result.hasPassed) failures.push(result.name);
   });
 
-  // A terminal left behind is billed, so Ctrl-C also removes it.
-  const interrupted = once(process, 'SIGINT').then(() => failures.push('interrupted'));
+  // A terminal left behind is billed, so a stopped check also removes it.
+  const interrupted = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(() =>
+    failures.push('interrupted'),
+  );
   try {
     await Promise.race([check.run(), interrupted]);
   } finally {

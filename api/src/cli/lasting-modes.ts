@@ -11,6 +11,7 @@ import { smtpMailer, terminalMailer } from '../notify/mailer';
 import { registerSimulatedAccountRoutes } from '../sandbox/simulated-account-routes';
 import { systemClock as clock } from '../time/clock';
 import { assembleServer } from './assemble';
+import { explainingFailure } from './database-failure';
 import { listenAsSet } from './listen';
 import { sandboxKey } from './sandbox-key';
 import { databaseUrlOf, type LiveSettings, type Settings } from './settings';
@@ -62,9 +63,9 @@ export async function startLive(settings: LiveSettings, run: Run): Promise<strin
 
 async function openOwnDatabase(mode: 'sandbox' | 'live', settings: Settings, run: Run): Promise<Database> {
   const url = databaseUrlOf(settings);
-  const lock = await lockDatabase(url, run.onDatabaseTaken);
+  const lock = await explainingFailure(url, () => lockDatabase(url, run.onDatabaseTaken));
   run.teardown.add(() => lock.release());
-  const db = run.teardown.closes(await openDatabase(url));
+  const db = run.teardown.closes(await explainingFailure(url, () => openDatabase(url)));
   await claimMode(db, mode);
   return db;
 }

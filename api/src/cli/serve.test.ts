@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { copyFileSync, cpSync, readdirSync, statSync } from 'node:fs';
+import { copyFileSync, cpSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { postgresUrl, takeDown, testDatabaseUrl } from '../db/testing/test-database';
@@ -121,13 +121,36 @@ it.runIf(postgresUrl)(
   },
 );
 
-it('makes no empty database for a backup', async () => {
+it('runs no operator’s command on a database that no server has used', async () => {
+  const env = await emptyStorage();
+  for (const args of [
+    ['backup', join(env.TRG_DATA_DIR, 'backup')],
+    ['users', 'grant', 'ana@example.com'],
+  ]) {
+    expect(await runCommand(args, env)).toEqual({
+      code: 1,
+      output: expect.stringContaining('No server has used'),
+    });
+  }
+  expect(readdirSync(env.TRG_DATA_DIR)).toEqual([]);
+});
+
+it('says which database it cannot open, and keeps the password out', async () => {
   const TRG_DATA_DIR = scratchFolder();
-  expect(await runCommand(['backup', join(TRG_DATA_DIR, 'backup')], { TRG_DATA_DIR })).toEqual({
+  writeFileSync(join(TRG_DATA_DIR, 'guardian.sqlite'), 'Not a database. '.repeat(100));
+  expect(await runCommand(['serve'], { TRG_DATA_DIR })).toEqual({
     code: 1,
-    output: expect.stringContaining('There is no database'),
+    output: `Cannot open the database at ${TRG_DATA_DIR}/guardian.sqlite: file is not a database\n`,
   });
-  expect(readdirSync(TRG_DATA_DIR)).toEqual([]);
+  expect(
+    await runCommand(['serve'], {
+      TRG_DATA_DIR,
+      TRG_DATABASE_URL: 'postgres://guardian:pass/word#@127.0.0.1/guardian',
+    }),
+  ).toEqual({
+    code: 1,
+    output: 'Cannot open the database in TRG_DATABASE_URL: Invalid URL\n',
+  });
 });
 
 it('has no simulated broker in live mode, and logs only JSON', async () => {

@@ -26,10 +26,16 @@ it('reads lists and addresses as people write them', () => {
 
 it('names every problem at once, and repeats no value', () => {
   const read = () =>
-    readLiveSettings({ TRG_PORT: 'eighty', TRG_ENCRYPTION_KEY: 'hunter2', TRG_CORS_ORIGINS: 'nowhere' });
+    readLiveSettings({
+      TRG_PORT: 'eighty',
+      TRG_ENCRYPTION_KEY: 'hunter2',
+      TRG_CORS_ORIGINS: 'nowhere',
+      TRG_TRUSTED_PROXIES: '10.0.0.0/99',
+    });
   for (const name of [
     'PORT',
     'CORS_ORIGINS',
+    'TRUSTED_PROXIES must list',
     'ENCRYPTION_KEY',
     'METAAPI_TOKEN',
     'SMTP_URL',

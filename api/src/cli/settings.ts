@@ -1,4 +1,3 @@
-import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { isPostgres } from '../db/postgres';
@@ -30,9 +29,7 @@ const variables = z.object({
     .default(8080),
   TRG_PUBLIC_URL: webAddress.transform((url) => url.replace(/\/+$/, '')).optional(),
   TRG_TRUSTED_PROXIES: listOf(
-    z
-      .string()
-      .refine((entry) => isIP(entry.replace(/\/\d{1,3}$/, '')) > 0, 'must list IP addresses or ranges'),
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges'),
   ),
   TRG_CORS_ORIGINS: listOf(webAddress.transform((url) => new URL(url).origin)),
   TRG_WEB_DIR: path.default(BUNDLED_WEB_FOLDER),
