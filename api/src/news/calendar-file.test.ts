@@ -5,6 +5,8 @@ const JOBS = { currency: 'USD', title: 'Jobs report', impact: 'high', at: Date.p
 const NEW_YORK = { zone: 'America/New_York' };
 const csv = (...rows) => ['Date,Time,Currency,Event,Impact', ...rows].join('\n');
 const timed = (date, time) => csv(`"${date}",${time},USD,Jobs report,High`);
+const inOneColumn = (...dates) =>
+  ['Date,Currency,Event,Impact', ...dates.map((date) => `${date},USD,Jobs report,High`)].join('\n');
 
 describe('reads', () => {
   test.each([
@@ -70,6 +72,11 @@ test('rows without a time are reported, and never take one from another column o
   expect(untimed.map(({ place }) => place)).toEqual(['line 3', 'line 4', 'line 5', 'line 6', 'line 7']);
 });
 
+test('a date alone is reported as having no time', () => {
+  const text = inOneColumn('2027-07-16 8:30', '2027-07-16', '16 July 2027 All Day', '2027-07-16 Day 2');
+  expect(parseCalendar(text, NEW_YORK)).toMatchObject({ events: [JOBS], untimed: { length: 3 } });
+});
+
 test.each([
   [timed('2027-07-16', '8:30am'), {}, /line 2.*no time zone.*--zone/],
   [timed('2027-07-16', '8:30am'), { zone: 'EST' }, /"EST" is not a time zone/],
@@ -77,8 +84,11 @@ test.each([
   [timed('03/04/2027', '8:30'), NEW_YORK, /--date-order/],
   [timed('2027-02-30', '8:30'), NEW_YORK, /"2027-02-30" is not a date/],
   [timed('Fri Jul 16', '8:30'), NEW_YORK, /is not a date/],
-  [timed('2027-07-16', '25:00'), NEW_YORK, /"25:00" is not a time/],
-  [timed('2027-07-16', '0.354166'), NEW_YORK, /is not a time/],
+  [timed('2027-07-16', '25:00'), NEW_YORK, /"25:00" holds no time/],
+  [timed('2027-07-16', '0.354166'), NEW_YORK, /holds no time/],
+  [inOneColumn('2027-07-15 8:30', '2027-07-16 14h30'), NEW_YORK, /line 3: "2027-07-16 14h30" holds no time/],
+  [csv('2027-07-16,8:30,USD,,High'), NEW_YORK, /line 2: The event has no title/],
+  ['// This week\n[]', NEW_YORK, /JSON must begin with/],
   [csv('2027-07-16,8:30,US,Jobs,High'), NEW_YORK, /"US" is not a currency/],
   [csv('2027-07-16,8:30,USD,Jobs,3'), NEW_YORK, /"3" is not an impact/],
   [csv(), NEW_YORK, /no event/],

@@ -21,9 +21,9 @@ export interface CalendarFile {
 function eventFrom({ currency, title, impact: word }: CalendarRow, at: number): NewsEvent {
   if (!/^[a-z]{3}$/i.test(currency))
     throw new CalendarFileError(`"${currency}" is not a currency code such as USD.`);
-  if (title === '' || title.length > LONGEST_TITLE) {
-    throw new CalendarFileError(`The event needs a title of at most ${LONGEST_TITLE} characters.`);
-  }
+  if (title === '') throw new CalendarFileError('The event has no title.');
+  if (title.length > LONGEST_TITLE)
+    throw new CalendarFileError(`The title is over ${LONGEST_TITLE} characters.`);
   const impact = (['high', 'medium', 'low'] as const).find((level) => IMPACT_WORDS[level].test(word));
   if (!impact) throw new CalendarFileError(`"${word}" is not an impact. Write High, Medium or Low.`);
   return { currency: currency.toUpperCase(), title, impact, at };

@@ -90,7 +90,9 @@ function csvRows(text: string): CalendarRow[] {
         .map(({ cells, line }) => readRow(cells, `line ${line}`));
     }
   }
-  throw new CalendarFileError(`No row of headings was found. The file needs columns for ${NEEDED_TEXT}.`);
+  throw new CalendarFileError(
+    `No row of headings was found. CSV needs columns for ${NEEDED_TEXT}, and JSON must begin with [ or {.`,
+  );
 }
 
 function jsonRows(text: string): CalendarRow[] {

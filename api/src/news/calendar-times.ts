@@ -24,6 +24,8 @@ const CLOCK_TIME =
 const EPOCH = /^\d{10}(\d{3})?$/;
 /** What calendars write where an event has no time, such as "All Day", "Tentative", "Day 2" or "Sep Data". */
 const NO_TIME = /^(\D*|day \d+|\d+(st|nd|rd|th)\b.*|.* data)$/i;
+/** No date has this many digits, so the rest is a time. */
+const DATE_AND_TIME = /(\d\D*){9}/;
 const YEAR_FIRST = /^(\d{4})[-/.]?(\d\d?)[-/.]?(\d\d?)$/;
 const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
@@ -97,11 +99,15 @@ export function timeReader(
     if (row.date === '') return null;
     const text = row.time ?? row.date;
     const match = CLOCK_TIME.exec(text.replace(/^(\d\d?)[.h](\d\d)(?![.\d])/, '$1:$2'));
-    if (!match && (row.time === null || NO_TIME.test(text))) return null;
+    if (
+      !match &&
+      (row.time === null ? !DATE_AND_TIME.test(text.replace(/day \d+$/i, '')) : NO_TIME.test(text))
+    )
+      return null;
     const [, , givenHour, minute = '00', second = 0, half, statedZone = ''] = match ?? [];
     const hour = half ? (Number(givenHour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(givenHour);
     if (!(hour < 24 && Number(givenHour) <= (half ? 12 : 23) && Number(minute) < 60)) {
-      throw new CalendarFileError(`"${text}" is not a time. Write it as 14:30 or 2:30pm.`);
+      throw new CalendarFileError(`"${text}" holds no time that can be read. Write it as 14:30 or 2:30pm.`);
     }
     if (statedZone && offsetMs(statedZone) === null) {
       throw new CalendarFileError(`"${text}" ends in a zone that is not certain. Remove it and give --zone.`);

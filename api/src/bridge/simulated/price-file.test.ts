@@ -15,7 +15,8 @@ test.each([
 });
 
 test.each([
-  ['', 'header'],
+  ['', 'empty'],
+  ['time,bid\n2013-02-01 09:00,1.1', 'header'],
   ['time,bid,ask\n2013-02-01 09:00,"41,000","41,000.5"', 'line 2 has the price "41,000.5"'],
   ['time,bid,ask\n', 'no prices'],
   ['time,bid,ask\n01/02/2013 09:00,1.1,1.2', 'line 2 has the time "01/02/2013 09:00"'],
