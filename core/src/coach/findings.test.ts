@@ -80,6 +80,15 @@ describe('insights', () => {
     return finder.insights('USD');
   }
 
+  test('an average that rounds to nothing has no sign', () => {
+    const trades = Array.from({ length: 30 }, (_, index) =>
+      trade(MORNING + (index >> 1) * DAY_MS + (index % 2) * HOUR_MS, index === 0 ? -0.01 : index % 2),
+    );
+    const finder = new PatternFinder(trades, defaultRules('UTC'));
+    for (const one of finder.inOrderOfEntry) finder.count(one);
+    expect(finder.insights('USD')[0].groups.map(({ averageNet }) => averageNet)).toEqual(['0.00', '1.00']);
+  });
+
   test('none come from too few trades', () => expect(insightsOf(9)).toEqual([]));
 
   test('each compares groups and states their sizes, with hours in the trader’s zone', () => {

@@ -1,9 +1,8 @@
-import { tzOffset } from '@date-fns/tz';
 import { type ResetClock, tradingDayFinder } from '../limits';
 import type { RuleSet } from '../rules';
-import { type Big, HOUR_MS, MINUTE_MS, ZERO, big, moneyText } from '../values';
-import type { Insight } from '../wire/coach';
+import { type Big, HOUR_MS, MINUTE_MS, ZERO, big, moneyText, wallClock } from '../values';
 import { type ClosedTrade, openedSoonAfterLoss } from './closed-trades';
+import type { Insight } from './findings';
 import { REVENGE_WINDOW_MS } from './tilt';
 
 export const TRADES_FOR_INSIGHTS = 30;
@@ -35,7 +34,8 @@ class Tally {
         label: labelOf(key),
         trades,
         winPct: Math.round((100 * wins) / trades),
-        averageNet: net.dividedBy(trades).toFixed(MONEY_PLACES),
+        // Rounded first, or a small loss would be written "-0.00".
+        averageNet: net.dividedBy(trades).decimalPlaces(MONEY_PLACES).toFixed(MONEY_PLACES),
       }));
   }
 }
@@ -77,8 +77,7 @@ export class PatternFinder {
   count(trade: ClosedTrade): void {
     const { date } = this.#dayAt(trade.openAt);
     this.#today = { date, trades: date === this.#today.date ? this.#today.trades + 1 : 1 };
-    const wallTime = trade.openAt + tzOffset(this.#zone, new Date(trade.openAt)) * MINUTE_MS;
-    this.#byHour.add(Math.floor(wallTime / HOUR_MS) % 24, trade);
+    this.#byHour.add(Math.floor(wallClock(trade.openAt, this.#zone) / HOUR_MS) % 24, trade);
     this.#afterLoss.add(this.#isAfterLoss(trade) ? 0 : 1, trade);
     this.#byNumber.add(Math.min(this.#today.trades, LAST_TRADE_NUMBER), trade);
   }

@@ -30,8 +30,7 @@ export const planFields = z.strictObject({
     .string()
     .trim()
     .min(1, 'must say what you will do')
-    .max(PLAN_MAX_LENGTH, `must be at most ${PLAN_MAX_LENGTH} characters`)
-    .refine((action) => !action.includes('\0'), 'must not hold a NUL character'),
+    .max(PLAN_MAX_LENGTH, `must be at most ${PLAN_MAX_LENGTH} characters`),
   active: z.boolean(),
 });
 export type PlanFields = z.output<typeof planFields>;

@@ -1,8 +1,8 @@
 import type { Conduct } from '../discipline';
 import { type RuleSet, ruleValues } from '../rules';
 import { type Big, MINUTE_MS, ZERO, countText, moneyText, sum } from '../values';
-import type { SessionReview } from '../wire/coach';
 import { type ClosedTrade, isLoss, openedSoonAfterLoss } from './closed-trades';
+import type { SessionReview } from './findings';
 import { REVENGE_WINDOW_MS } from './tilt';
 
 /** A lower cap would be a verdict on one day's luck. */

@@ -56,6 +56,6 @@ export function revengeSignal(
   return {
     kind: habits.lossesInARow >= 2 ? 'tilt' : 'revenge',
     ...scored(volume, big(usual).times(REVENGE_FACTOR).toFixed()),
-    message: `${volume} lots of ${symbol} within 10 minutes of a loss, against ${against}.`,
+    message: `${volume} lots of ${symbol} within ${REVENGE_WINDOW_MS / MINUTE_MS} minutes of a loss, against ${against}.`,
   };
 }

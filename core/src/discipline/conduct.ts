@@ -1,5 +1,3 @@
-import type { EventKind } from '../wire/events';
-
 /** One day's events that bear on discipline. */
 export interface Conduct {
   blocks: number;
@@ -15,7 +13,7 @@ const COUNTED_AS = {
   coolOff: 'coolOffs',
   autoClose: 'autoCloses',
   breach: 'limitsBreached',
-} as const satisfies Partial<Record<EventKind, keyof Conduct>>;
+} as const satisfies Record<string, keyof Conduct>;
 
 export type ConductKind = keyof typeof COUNTED_AS;
 export const CONDUCT_KINDS = Object.keys(COUNTED_AS) as ConductKind[];

@@ -1,6 +1,6 @@
 import { type Decimal, sum } from '../values';
-import type { DayRecord } from '../wire/discipline';
 import { type Conduct, breachesIn } from './conduct';
+import type { DayRecord } from './records';
 
 /** A day whose worst loss reached the limit has a breach event, so the events alone say whether it was clean. */
 export function dayRecordOf(

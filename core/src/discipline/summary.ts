@@ -1,5 +1,5 @@
-import type { DayRecord, Discipline } from '../wire/discipline';
 import { streaksOf } from './days';
+import type { DayRecord, Discipline } from './records';
 import { weeklyReports } from './weeks';
 
 /** `days` is oldest first. */

@@ -1,5 +1,5 @@
 import { DAY_MS, countText, isoWeekday } from '../values';
-import type { DayRecord, Grade, WeeklyReport } from '../wire/discipline';
+import type { DayRecord, Grade, WeeklyReport } from './records';
 
 const FULL_SCORE = 100;
 const PENALTIES = { block: 10, breach: 25, coolOff: 5 };

@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { plan, planFields } from '../coach';
+import { insight, plan, planFields, sessionReview, suggestedRule } from '../coach';
 import { lockout } from '../limits';
-import { ruleSet, ruleValues } from '../rules';
-import { decimal, instant } from '../values';
+import { ruleSet } from '../rules';
+import { instant } from '../values';
 import { accountParams, emptyAnswer, endpoint, id, pageQuery } from './endpoint';
 
-export const coachView = z.object({
+export type { Insight, SessionReview } from '../coach';
+
+const coachView = z.object({
   state: z.enum(['calm', 'elevated', 'coolingOff']),
   /** Scores run from 0 to 1; a cool-off starts at 0.7. */
   signals: z.array(z.object({ kind: z.enum(['tilt', 'revenge', 'overtrade']), score: z.number() })),
@@ -68,31 +70,6 @@ export const deleteIfThenPlan = endpoint({
   response: emptyAnswer,
 });
 
-const suggestedRule = ruleValues
-  .pick({ maxTradesPerDay: true, cooldownMinutes: true, requireSL: true })
-  .partial();
-
-export const sessionReview = z.object({
-  /** A session is one trading day. */
-  date: z.iso.date(),
-  /** Today's review covers the day so far. */
-  isOngoing: z.boolean(),
-  trades: z.number(),
-  net: decimal,
-  highlights: z.array(z.string()),
-  suggestion: z
-    .object({
-      /** Such as "Max 3 trades a day". */
-      title: z.string(),
-      why: z.string(),
-      rule: suggestedRule,
-      /** The account's rules are already this tight, so there is nothing to add. */
-      isInForce: z.boolean(),
-    })
-    .nullable(),
-});
-export type SessionReview = z.output<typeof sessionReview>;
-
 export const listReviews = endpoint({
   method: 'GET',
   path: '/accounts/:accountId/reviews',
@@ -114,20 +91,6 @@ export const adoptSuggestion = endpoint({
   }),
   response: z.object({ rules: ruleSet }),
 });
-
-export const insight = z.object({
-  kind: z.enum(['byHour', 'afterLoss', 'byTradeNumber']),
-  title: z.string(),
-  /** What the history shows, in a sentence. */
-  text: z.string(),
-  /** The trades that the sentence rests on. */
-  sampleSize: z.number(),
-  /** Only groups with enough trades to mean something. */
-  groups: z.array(
-    z.object({ label: z.string(), trades: z.number(), winPct: z.number(), averageNet: decimal }),
-  ),
-});
-export type Insight = z.output<typeof insight>;
 
 export const listInsights = endpoint({
   method: 'GET',

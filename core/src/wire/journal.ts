@@ -21,10 +21,7 @@ export type JournalDay = z.output<typeof journalDay>;
 
 export const tradeNotes = z
   .strictObject({
-    note: z
-      .string()
-      .max(NOTE_MAX_LENGTH, `must be at most ${NOTE_MAX_LENGTH} characters`)
-      .refine((note) => !note.includes('\0'), 'must not hold a NUL character'),
+    note: z.string().max(NOTE_MAX_LENGTH, `must be at most ${NOTE_MAX_LENGTH} characters`),
     tags: z
       .array(
         z
