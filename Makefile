@@ -1,5 +1,7 @@
 # Every target installs and builds what it needs. TRG_* variables reach the server, and so does a .env file.
 
+# An old make, such as macOS's, looks for a plain command on the PATH it was started with, unless SHELL is changed.
+SHELL := /usr/bin/env sh
 export PATH := $(CURDIR)/node_modules/.bin:$(PATH)
 export EXPO_OFFLINE ?= 1
 export EXPO_NO_TELEMETRY ?= 1
@@ -19,7 +21,7 @@ ifNewer = $(if $(shell find $(2) -newer $(1) -print -quit 2>/dev/null),always)
 install = npm $(if $(wildcard $(1)),install --no-save,ci) --no-audit --no-fund --loglevel=error
 step = @printf '\n\033[1m==> %s\033[0m\n' $(1)
 
-.PHONY: help up build web check test test-api test-app test-e2e test-install bench simulate demo-seed format chromium always
+.PHONY: help up build web check test test-api test-app test-e2e test-install bench simulate demo-seed format chromium openssl always
 
 test-api bench: export TRG_TEST_CLI := $(CURDIR)/$(SERVER)
 
@@ -43,7 +45,7 @@ check: $(SERVER_PACKAGES) $(APP_PACKAGES) ## Check format, lint and types
 	tsc
 	cd mobile && npm run -s lint && npm run -s typecheck
 
-test-api: $(SERVER) ## Test core and the API, then the API on Postgres if TRG_TEST_POSTGRES_URL is set
+test-api: $(SERVER) openssl ## Test core and the API, then the API on Postgres if TRG_TEST_POSTGRES_URL is set
 	$(call step,"Testing core and the API on SQLite")
 	env -u TRG_TEST_POSTGRES_URL vitest run
 ifdef TRG_TEST_POSTGRES_URL
@@ -62,7 +64,7 @@ test-e2e: $(SERVER) $(WEB) chromium ## Tap through the web app in Chromium
 test-install: $(SERVER) $(WEB) ## Install from a tarball and from git, and have each refuse an order
 	tsx scripts/testing/install.ts
 
-bench: $(SERVER) $(WEB) chromium ## Run the benchmarks, or those in BENCHMARKS=
+bench: $(SERVER) $(WEB) chromium openssl ## Run the benchmarks, or those in BENCHMARKS=
 	@failed=; for file in $(BENCHMARKS); do \
 	  printf '\n\033[1m==> %s\033[0m\n' $$file; tsx $$file || failed="$$failed $$file"; \
 	done; [ -z "$$failed" ] || { echo "Failed:$$failed"; exit 1; }
@@ -77,7 +79,10 @@ format: $(SERVER_PACKAGES) ## Format the code
 	oxfmt
 
 chromium:
-	@scripts/ensure-chromium.sh
+	@[ -n "$$TRG_CHROMIUM" ] || scripts/ensure-installed.sh chromium chromium chromium-browser google-chrome
+
+openssl:
+	@scripts/ensure-installed.sh openssl openssl
 
 $(SERVER_PACKAGES): package-lock.json
 	$(call step,"Installing the server's packages (up to two minutes if SQLite has to be compiled)")
