@@ -43,7 +43,59 @@ test('check 8: under a lock the daily limit cannot be raised, and can be lowered
   await field(sheet, 'New value').fill('400');
   await button(sheet, 'Save').tap();
   await expect(row(page, 'Daily loss limit')).toContainText('Today’s floor is $9,600.00');
+  await page.reload();
+  await expect(row(page, 'Daily loss limit')).toContainText('$400.00 a day');
   expect((await world.account()).rules.dailyLossLimit).toBe('400');
+});
+
+test('check 8: the server refuses a raise that the form let through, and saves a lower limit', async ({
+  page,
+  world,
+}) => {
+  await world.trader({ rules: { armed: true, dailyLossLimit: '500' } });
+  await world.open('/rules');
+  const sheet = await typeRule(page, 'Daily loss limit', '600');
+
+  // The rules are locked from another phone while the raise is on its way.
+  await page.route(
+    /\/rules(\?|$)/,
+    async (route) => {
+      await world.request('POST', `/accounts/${world.accountId}/rules/lock`);
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  const answer = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await button(sheet, 'Save').tap();
+  expect((await answer).status()).toBe(409);
+  await expect(sheet.getByRole('alert')).toHaveText(
+    'Your rules are locked until the reset, and this change would loosen: Daily loss limit.',
+  );
+  expect((await world.account()).rules.dailyLossLimit).toBe('500');
+
+  await field(sheet, 'New value').fill('400');
+  await button(sheet, 'Save').tap();
+  await expect(page.getByText('Rules are locked')).toBeVisible();
+  await expect(row(page, 'Daily loss limit')).toContainText('$400.00 a day');
+  expect((await world.account()).rules.dailyLossLimit).toBe('400');
+});
+
+test('a preset with no known reset asks for it, and setting it leaves the sessions alone', async ({
+  page,
+  world,
+}) => {
+  const sessions = [{ days: [3], start: '09:00', end: '11:00' }];
+  await world.trader({ rules: { sessions } });
+  await world.open('/rules/presets/fintokei');
+  await button(page, 'Apply preset').tap();
+  await expect(button(page, 'Correct today’s floor')).toBeVisible();
+  await expect(page.getByText(/Yours starts at 00:00 UTC/)).toBeVisible();
+
+  await row(page, 'Reset time zone').tap();
+  await field(page, 'Search').fill('athens');
+  await row(page, 'Europe/Athens').tap();
+  await expect(page.getByText('The next reset is on Wed 4 Mar, 22:00, your time.')).toBeVisible();
+  expect((await world.account()).rules).toMatchObject({ sessions, sessionTimezone: 'UTC' });
 });
 
 test('a preset is found, applied in one tap, and its floor corrected', async ({ page, world }) => {
@@ -58,7 +110,7 @@ test('a preset is found, applied in one tap, and its floor corrected', async ({ 
 
   await expect(page.getByText('$95,000.00', { exact: true })).toBeVisible();
   await expect(page.getByText('$90,000.00', { exact: true })).toBeVisible();
-  await expect(page.getByText('23:00', { exact: true })).toBeVisible();
+  await expect(page.getByText('The next reset is on Wed 4 Mar, 23:00, your time.')).toBeVisible();
   await button(page, 'Correct today’s floor').tap();
   await field(page, 'The floor on your firm’s dashboard').fill('95.120,50');
   await button(page, 'Save').tap();

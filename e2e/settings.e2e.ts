@@ -4,7 +4,7 @@ test('alerts and the reset timezone are saved', async ({ page, world }) => {
   await world.trader();
   await world.open('/settings');
   await page.getByRole('switch', { name: 'E-mail alerts' }).tap();
-  await page.getByRole('button', { name: /Timezone/ }).tap();
+  await page.getByRole('button', { name: /Time zone/ }).tap();
   await page.getByLabel('Search').fill('new york');
   await page.getByRole('button', { name: 'America/New York' }).tap();
   await expect(page.getByRole('button', { name: /Timezone.*America\/New York/ })).toBeVisible();

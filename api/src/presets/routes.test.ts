@@ -32,3 +32,12 @@ test('switching presets leaves nothing of the last firm, and keeps personal rule
     status: 400,
   });
 });
+
+test('a preset with no known clock leaves the account’s reset as it is', async () => {
+  const trader = await (await startTestServer()).signUp();
+  const clock = { resetTimezone: 'Asia/Dubai', resetTime: '01:30' };
+  const account = await trader.connect({ rules: clock });
+  const { resetsAt } = await account.view();
+  await account.setRules({ presetId: 'fintokei:protrader:funded:10000' });
+  expect(await account.view()).toMatchObject({ resetsAt, rules: { ...clock, maxDrawdown: '1000' } });
+});

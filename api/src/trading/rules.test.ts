@@ -30,6 +30,37 @@ test('an edit made offline is judged against the rules it arrives at', async () 
   expect(status).toBe(409);
 });
 
+// It is 10:00 UTC, which is 11:00 in Prague.
+const MORNING = [{ days: [2], start: '09:30', end: '10:30' }];
+const FTMO = 'ftmo:2-step:phase-1:10000';
+
+test('a preset on another clock leaves the sessions at their hours, and logs their zone', async () => {
+  const account = await guardedAccount({ sessions: MORNING });
+  const { rules } = await account.setRules({ presetId: FTMO });
+  expect(rules).toMatchObject({ resetTimezone: 'Europe/Prague', sessions: MORNING, sessionTimezone: 'UTC' });
+  expect((await account.logged('ruleChange'))[0].message).toContain(
+    'Session time zone: the reset zone → UTC.',
+  );
+  expect(await account.order({ volume: '0.01' })).toMatchObject({ result: 'placed' });
+  await account.server.advance(HOUR_MS);
+  expect(await account.order({ volume: '0.01' })).toMatchObject({ reason: 'session' });
+});
+
+test('under a lock, a preset passes with sessions set only if the clock stays', async () => {
+  const account = await guardedAccount({ sessions: MORNING, startBalance: '10000' });
+  await account.lock();
+  await expect(account.setRules({ presetId: FTMO })).rejects.toMatchObject({ code: 'rulesLocked' });
+  for (const edit of [
+    { presetId: FTMO, resetTimezone: 'UTC' },
+    { presetId: 'generic:3-daily-6-static:any:10000' },
+  ]) {
+    expect((await account.setRules(edit)).rules).toMatchObject({
+      resetTimezone: 'UTC',
+      sessionTimezone: null,
+    });
+  }
+});
+
 test('an edit that cannot be stored changes nothing', async () => {
   const account = await guardedAccount({ dailyLossLimit: '300' });
   const write = vi.spyOn(account.server.db, 'write').mockRejectedValue(new Error('disk full'));

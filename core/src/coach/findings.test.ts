@@ -27,15 +27,15 @@ describe('a session review', () => {
     expect(review(hourly(100, 50.5, 20, -80, -1200), {}, ['blocked', 'blocked', 'autoClose'])).toMatchObject({
       net: '-1109.5',
       highlights: [
-        '5 trades closed, 2 at a loss, for -1,109.50 USD after costs.',
-        'You were up 170.50 USD after trade 3, then lost 1,280.00 USD.',
-        'The largest loss was 1,200.00 USD, on EURUSD.',
+        '5 trades closed, 2 at a loss, for -$1,109.50 after costs.',
+        'You were up $170.50 after trade 3, then lost $1,280.00.',
+        'The largest loss was $1,200.00, on EURUSD.',
         'Auto-protect closed positions.',
         'The guard refused 2 orders.',
       ],
       suggestion: {
         rule: { maxTradesPerDay: 3 },
-        why: 'The 2 trades after your first 3 lost 1,280.00 USD.',
+        why: 'The 2 trades after your first 3 lost $1,280.00.',
         isInForce: false,
       },
     });
@@ -94,11 +94,11 @@ describe('insights', () => {
   test('each compares groups and states their sizes, with hours in the trader’s zone', () => {
     expect(insightsOf(10).map(({ text, sampleSize }) => [text, sampleSize])).toEqual([
       [
-        'Entries within 10 minutes of a loss averaged -45.00 USD over 10 trades. Other entries averaged 10.00 USD over 20 trades.',
+        'Entries within 10 minutes of a loss averaged -$45.00 over 10 trades. Other entries averaged $10.00 over 20 trades.',
         30,
       ],
-      ['Trade 3 averaged -45.00 USD over 10 trades. Trade 1 averaged 30.00 USD over 10 trades.', 30],
-      ['14:00–15:00 averaged -27.50 USD over 20 trades. 13:00–14:00 averaged 30.00 USD over 10 trades.', 30],
+      ['Trade 3 averaged -$45.00 over 10 trades. Trade 1 averaged $30.00 over 10 trades.', 30],
+      ['14:00–15:00 averaged -$27.50 over 20 trades. 13:00–14:00 averaged $30.00 over 10 trades.', 30],
     ]);
   });
 });

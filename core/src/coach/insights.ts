@@ -1,5 +1,5 @@
 import { type ResetClock, tradingDayFinder } from '../limits';
-import type { RuleSet } from '../rules';
+import { type RuleSet, sessionZoneOf } from '../rules';
 import { type Big, HOUR_MS, MINUTE_MS, ZERO, big, moneyText, wallClock } from '../values';
 import { type ClosedTrade, openedSoonAfterLoss } from './closed-trades';
 import type { Insight } from './findings';
@@ -69,7 +69,7 @@ export class PatternFinder {
   /** `trades` is in order of closing. */
   constructor(trades: readonly ClosedTrade[], rules: ResetClock & Pick<RuleSet, 'sessionTimezone'>) {
     this.inOrderOfEntry = [...trades].sort((first, second) => first.openAt - second.openAt);
-    this.#zone = rules.sessionTimezone ?? rules.resetTimezone;
+    this.#zone = sessionZoneOf(rules);
     this.#dayAt = tradingDayFinder(rules);
     this.#isAfterLoss = openedSoonAfterLoss(trades);
   }

@@ -67,7 +67,7 @@ test('the checks answer in order', () => {
 
 test('a refusal gives its numbers and the largest size', () => {
   expect(judge({}, { dailyLossLimit: '600' }, { equity: '19530', commissionPerLot: '6' }).message).toBe(
-    'This order risks 256.00 USD with commission; you have 130.00 USD of room left. The largest size allowed is 0.5 lots.',
+    'This order risks $256.00 with commission; you have $130.00 of room left. The largest size allowed is 0.5 lots.',
   );
 });
 

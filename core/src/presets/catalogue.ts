@@ -72,12 +72,8 @@ const firm = z.strictObject({
   hostedAccess: z
     .strictObject({ status: z.enum(['banned', 'restricted', 'unknown']), note: sentence })
     .nullable(),
-  reset: z.strictObject({
-    time: timeOfDay,
-    timezone: timeZone,
-    /** False where no source gives the firm's clock, so the trader must check it. */
-    isKnown: z.boolean().default(true),
-  }),
+  /** Null where no source gives the firm's clock: the account then keeps its own. */
+  reset: z.strictObject({ time: timeOfDay, timezone: timeZone }).nullable(),
   ...notes,
   programmes: listWithIds(programme),
 });

@@ -6,22 +6,24 @@ import type { Catalogue, Firm, Phase, Programme } from './catalogue';
 const BUFFER_PCT = '10';
 const COMMON_SIZES = ['5000', '10000', '25000', '50000', '100000', '200000'];
 
-/** Every preset sets all of these and nothing else, so no trace of the last firm survives a switch. */
-const firmValues = ruleValues.pick({
-  startBalance: true,
-  dailyLossLimit: true,
-  dailyLossBasis: true,
-  dailyPercentOf: true,
-  dayStartBasis: true,
-  maxDrawdown: true,
-  drawdownType: true,
-  trailOn: true,
-  trailStopsAtStart: true,
-  resetTimezone: true,
-  resetTime: true,
-  newsBlackoutMinutes: true,
-  autoProtectBufferPct: true,
-});
+/** Every preset sets all of these, so that no limit of the last firm survives a switch; the clock only if it is known. */
+const firmValues = ruleValues
+  .pick({
+    startBalance: true,
+    dailyLossLimit: true,
+    dailyLossBasis: true,
+    dailyPercentOf: true,
+    dayStartBasis: true,
+    maxDrawdown: true,
+    drawdownType: true,
+    trailOn: true,
+    trailStopsAtStart: true,
+    resetTimezone: true,
+    resetTime: true,
+    newsBlackoutMinutes: true,
+    autoProtectBufferPct: true,
+  })
+  .partial({ resetTimezone: true, resetTime: true });
 
 export const preset = z.object({
   /** `firm:programme:phase:size`. Any size may be put in. */
@@ -74,8 +76,7 @@ export function presetFor({ firm, programme, phase, size: givenSize }: PresetCho
       drawdownType: trailOn ? 'trailing' : 'static',
       trailOn: trailOn ?? 'closedBalance',
       trailStopsAtStart: stopsAtStart,
-      resetTimezone: firm.reset.timezone,
-      resetTime: firm.reset.time,
+      ...(firm.reset && { resetTimezone: firm.reset.timezone, resetTime: firm.reset.time }),
       newsBlackoutMinutes: inPhase(programme.news, phase)?.minutes ?? null,
       autoProtectBufferPct: BUFFER_PCT,
     },

@@ -5,7 +5,7 @@ import { CATALOGUE, allPresets, firmById, presetById } from './bundled';
 import { catalogue, needsAcknowledgement } from './catalogue';
 import { offeredSizes, presetChoiceOf, presetNotes } from './preset';
 
-const rulesOf = (id) => ({ ...defaultRules('UTC'), ...presetById(id).values });
+const rulesOf = (id) => ({ ...defaultRules('UTC'), resetTime: '03:15', ...presetById(id).values });
 const floorsOf = (id, from) => {
   const { dailyLoss, drawdown } = limitsOf(rulesOf(id), from);
   return [dailyLoss && Number(dailyLoss.floor), Number(drawdown.floor)];
@@ -77,6 +77,8 @@ const FIRM_FLOORS = {
   'generic:3-daily-6-trailing': [99000, 96500, 117000, 100000, null, null],
 };
 
+const OWN_RESETS = '03:15 03:15 03:15';
+
 /** The reset in UTC: in January, on 20 March (only the US is on summer time), and in July. */
 const FIRM_RESETS = {
   ftmo: '23:00 23:00 22:00',
@@ -91,9 +93,9 @@ const FIRM_RESETS = {
   maven: '00:00 00:00 00:00',
   brightfunded: '22:59 22:59 21:59',
   'funded-trading-plus': '21:59 20:59 20:59',
-  'city-traders-imperium': '22:00 21:00 21:00',
-  fintokei: '22:00 21:00 21:00',
-  generic: '22:00 21:00 21:00',
+  'city-traders-imperium': OWN_RESETS,
+  fintokei: OWN_RESETS,
+  generic: OWN_RESETS,
 };
 
 describe.each(programmes.map(({ firm, programme }) => [`${firm.id}:${programme.id}`, firm, programme]))(
@@ -108,7 +110,7 @@ describe.each(programmes.map(({ firm, programme }) => [`${firm.id}:${programme.i
       expect([...floorsOf(last, EARLY), ...floorsOf(last, LATE), ...news]).toEqual(FIRM_FLOORS[key]);
     });
 
-    test('resets on the firm’s clock', () => {
+    test('resets on the firm’s clock, or on the account’s own where that is unknown', () => {
       const resets = ['2027-01-12', '2027-03-20', '2027-07-01'].map((date) =>
         new Date(tradingDayAt(Date.parse(`${date}T10:00Z`), rulesOf(first)).resetsAt)
           .toISOString()
@@ -121,7 +123,7 @@ describe.each(programmes.map(({ firm, programme }) => [`${firm.id}:${programme.i
 
 test('where sources conflict or give no clock, the preset says what it took', () => {
   const doubtful = programmes.filter(
-    ({ firm, programme }) => programme.confidence === 'conflicting' || !firm.reset.isKnown,
+    ({ firm, programme }) => programme.confidence === 'conflicting' || !firm.reset,
   );
   for (const { firm, programme } of doubtful) {
     expect(presetNotes({ firm, programme, phase: programme.phases[0] }).readings, programme.name).not.toEqual(
@@ -140,7 +142,8 @@ test('every preset is a valid edit of the same fields, none of them personal', (
       autoProtectBufferPct: '10',
     });
   }
-  const fields = new Set(presets.map(({ values }) => Object.keys(values).join()));
+  const besidesClock = (values) => Object.keys(values).filter((field) => !field.startsWith('reset'));
+  const fields = new Set(presets.map(({ values }) => besidesClock(values).join()));
   expect(fields.size).toBe(1);
   const untouched = Object.keys(rulePatch.shape).filter((field) => !(field in presets[0].values));
   expect(untouched.join(' ')).toBe(

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { sampleRules } from '../orders/testing/sample-context';
-import { ruleValueText, sessionOpensAt } from '.';
+import { applyPatch, keepingSessionHours, ruleValueText, sessionOpensAt } from '.';
 
 const rules = sampleRules({
   sessionTimezone: 'Asia/Tokyo',
@@ -27,4 +27,24 @@ test('sessions follow the reset zone unless they have their own', () => {
 test('sessions read as words', () => {
   expect(ruleValueText('sessions', rules, 'USD')).toBe('Wed Sun 21:00–03:00');
   expect(ruleValueText('sessions', sampleRules(), 'USD')).toBe('any time');
+});
+
+test('sessions that followed the reset zone keep their real hours when it moves, summer and winter', () => {
+  const before = { ...rules, sessionTimezone: null, resetTimezone: 'Asia/Tokyo' };
+  const after = applyPatch(before, keepingSessionHours(before, { resetTimezone: 'Europe/Prague' }));
+  for (const now of ['2027-02-03T09:00Z', '2027-07-07T13:00Z', '2027-07-07T19:30Z'].map(Date.parse)) {
+    expect(sessionOpensAt(now, after)).toBe(sessionOpensAt(now, before));
+  }
+  expect(after).toMatchObject({ resetTimezone: 'Europe/Prague', sessionTimezone: 'Asia/Tokyo' });
+});
+
+test.each([
+  ['there are none', { sessions: [] }, { resetTimezone: 'Europe/Prague' }],
+  ['they have their own', { sessionTimezone: 'Asia/Dubai' }, { resetTimezone: 'Europe/Prague' }],
+  ['the zone stays', {}, { resetTimezone: 'UTC', resetTime: '21:00' }],
+  ['the edit has no clock', {}, { maxDrawdown: '100' }],
+  ['the edit names their zone', {}, { resetTimezone: 'Europe/Prague', sessionTimezone: null }],
+])('sessions are given no zone when %s', (_, changes, patch) => {
+  const before = { ...rules, sessionTimezone: null, resetTimezone: 'UTC', ...changes };
+  expect(keepingSessionHours(before, patch)).toEqual(patch);
 });

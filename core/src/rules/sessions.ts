@@ -7,7 +7,7 @@ import {
   wallClock,
   wallTimeInstant,
 } from '../values';
-import type { RuleSet, Session } from './rule-set';
+import type { RulePatch, RuleSet, Session } from './rule-set';
 
 const DAY_MINUTES = 1440;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
@@ -40,13 +40,24 @@ export function allowsMoreTime(before: readonly Session[], after: readonly Sessi
   );
 }
 
+/** The zone that the sessions' hours are in. */
+export function sessionZoneOf(rules: Pick<RuleSet, 'sessionTimezone' | 'resetTimezone'>): string {
+  return rules.sessionTimezone ?? rules.resetTimezone;
+}
+
+/** An edit that moves the reset zone, made to leave behind the sessions that followed it, at the same real hours. */
+export function keepingSessionHours(rules: RuleSet, patch: RulePatch): RulePatch {
+  const { sessions, sessionTimezone, resetTimezone } = rules;
+  const followsReset = sessions.length > 0 && sessionTimezone === null && patch.sessionTimezone === undefined;
+  const movesReset = (patch.resetTimezone ?? resetTimezone) !== resetTimezone;
+  return followsReset && movesReset ? { ...patch, sessionTimezone: resetTimezone } : patch;
+}
+
 /** When trading is next allowed; null while it is. */
-export function sessionOpensAt(
-  now: Instant,
-  { sessions, sessionTimezone, resetTimezone }: RuleSet,
-): Instant | null {
+export function sessionOpensAt(now: Instant, rules: RuleSet): Instant | null {
+  const { sessions } = rules;
   if (sessions.length === 0) return null;
-  const zone = sessionTimezone ?? resetTimezone;
+  const zone = sessionZoneOf(rules);
   const wall = wallClock(now, zone);
   const today = Math.floor(wall / DAY_MS);
   const minute = Math.floor((wall % DAY_MS) / MINUTE_MS);

@@ -79,9 +79,27 @@ export function isOnStep(value: Big, step: Decimal): boolean {
   return places === undefined ? value.modulo(big(step)).isZero() : (value.decimalPlaces() ?? 0) <= places;
 }
 
-/** For sentences, such as "1,250.00 USD". */
-export function moneyText(amount: Big | Decimal, currency: string): string {
-  return `${new BigNumber(amount).toFormat(2)} ${currency}`;
+const CURRENCY_SIGNS: Record<string, string> = { USD: '$', EUR: '€', GBP: '£', JPY: '¥' };
+
+interface MoneyStyle {
+  /** Puts a plus before a gain. */
+  signed?: boolean;
+  /** Leaves out the cents. */
+  whole?: boolean;
+}
+
+/** Money as screens and sentences write it: "$1,250.00", or "99.00 CZK" where the sign is not well known. */
+export function moneyText(
+  amount: Big | Decimal,
+  currency: string,
+  { signed, whole }: MoneyStyle = {},
+): string {
+  const places = whole || currency === 'JPY' ? 0 : 2;
+  const value = new BigNumber(amount).decimalPlaces(places);
+  const sign = value.lt(ZERO) ? '-' : signed && value.gt(ZERO) ? '+' : '';
+  const digits = value.abs().toFormat(places);
+  const currencySign = CURRENCY_SIGNS[currency];
+  return currencySign ? `${sign}${currencySign}${digits}` : `${sign}${digits} ${currency}`;
 }
 
 /** A decimal that we worked out or the broker gave. */

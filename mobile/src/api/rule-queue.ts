@@ -1,5 +1,6 @@
-import type { RulePatch } from '@risk-guardian/core/rules';
-import { editRules } from '@risk-guardian/core/wire';
+import { t } from '@lingui/core/macro';
+import { sessionZoneOf, type RulePatch } from '@risk-guardian/core/rules';
+import { editRules, getAccount } from '@risk-guardian/core/wire';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -7,19 +8,21 @@ import { storeStorage } from '@/storage';
 
 import { patchAccount } from './accounts';
 import { call } from './call';
-import { describeError, hasErrorCode, isOutcomeUnknown } from './errors';
+import { CallFailure, describeError, hasErrorCode, isOutcomeUnknown } from './errors';
 import { onSessionEnd } from './sign-in-state';
 
 const REFUSALS_KEPT = 10;
 
-export interface QueuedEdit {
+interface QueuedEdit {
   accountId: string;
   patch: RulePatch;
   /** The edit in words. */
   text: string;
+  /** For an edit of the sessions: the zone that its hours were typed in. */
+  sessionZone?: string;
 }
 
-export type RefusedEdit = QueuedEdit & { why: string };
+type RefusedEdit = QueuedEdit & { why: string };
 
 interface RuleQueue {
   /** Tightening edits made offline, oldest first. A newer edit of a field replaces the older, which bounds the list. */
@@ -60,6 +63,14 @@ export function dismissRefusedEdits(accountId: string): void {
   }));
 }
 
+/** Another phone may have moved the zone meanwhile, by a preset or by hand, and the hours would then be other hours. */
+async function checkSessionZone({ accountId, sessionZone }: QueuedEdit): Promise<void> {
+  if (sessionZone === undefined) return;
+  const { rules } = await call(getAccount, { params: { accountId } });
+  if (sessionZoneOf(rules) !== sessionZone)
+    throw new CallFailure('invalid', t`The account’s time zone has changed since, so enter these hours again.`);
+}
+
 let isSending = false;
 
 /** Sends what waits, in order, for the server to judge against the rules then in force. It stops at the first silence. */
@@ -71,6 +82,7 @@ export async function sendQueuedEdits(): Promise<{ saved: QueuedEdit[]; refused:
     if (!useQueuedEdits.getState().waiting.includes(edit)) continue;
     const { accountId, patch } = edit;
     try {
+      await checkSessionZone(edit);
       const { rules } = await call(editRules, {
         params: { accountId },
         query: { only: 'tighten' },

@@ -1,29 +1,17 @@
 import { TZDate } from '@date-fns/tz';
 import { t } from '@lingui/core/macro';
-import { big, type Decimal } from '@risk-guardian/core/values';
 import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
 
-const CURRENCY_SIGNS: Record<string, string> = { USD: '$', EUR: '€', GBP: '£', JPY: '¥' };
+export { moneyText as formatMoney } from '@risk-guardian/core/values';
 
 export function deviceTimezone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
 }
 
-interface MoneyStyle {
-  /** Puts a plus before a gain. */
-  signed?: boolean;
-  /** Leaves out the cents. */
-  whole?: boolean;
-}
-
-export function formatMoney(amount: Decimal, currency: string, { signed, whole }: MoneyStyle = {}): string {
-  const places = whole || currency === 'JPY' ? 0 : 2;
-  const value = big(amount).decimalPlaces(places);
-  const sign = value.lt(0) ? '-' : signed && value.gt(0) ? '+' : '';
-  const digits = value.abs().toFormat(places);
-  const currencySign = CURRENCY_SIGNS[currency];
-  return currencySign ? `${sign}${currencySign}${digits}` : `${sign}${digits} ${currency}`;
+/** America/New York */
+export function zoneLabel(zone: string): string {
+  return zone.replaceAll('_', ' ');
 }
 
 /** An instant in a date-fns pattern. Times are shown in the phone's zone unless another is named. */

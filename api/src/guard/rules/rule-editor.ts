@@ -7,6 +7,7 @@ import {
   applyPatch,
   changedFields,
   isLocked,
+  keepingSessionHours,
   ruleConflict,
   ruleValueText,
 } from '@risk-guardian/core/rules';
@@ -30,7 +31,7 @@ function rulesAfter(rules: RuleSet, { presetId, confirmClose: _, ...patch }: Rul
   const preset = presetId ? presetById(presetId) : undefined;
   if (presetId && !preset)
     throw new RequestError('invalid', `There is no preset named ${presetId}.`, ['presetId']);
-  const next = applyPatch(applyPatch(rules, preset?.values ?? {}), patch);
+  const next = applyPatch(rules, preset ? keepingSessionHours(rules, { ...preset.values, ...patch }) : patch);
   const conflict = ruleConflict(next);
   if (conflict) throw new RequestError('invalid', conflict.message, [conflict.field]);
   return presetId === undefined ? next : { ...next, presetId };
@@ -134,9 +135,9 @@ export async function editRules(
   const loosened = loosenedFields(rules, next, account.baseline);
   if (loosened.length > 0 && (onlyTighten || isLocked(rules, account.now()))) {
     const why = isLocked(rules, account.now())
-      ? 'Your rules are locked until the reset'
-      : 'This edit may only tighten your rules';
-    throw new RequestError('rulesLocked', `${why}, and it would loosen: ${labelsOf(loosened)}.`, loosened);
+      ? 'Your rules are locked until the reset, and this change'
+      : 'This edit may only tighten your rules, and it';
+    throw new RequestError('rulesLocked', `${why} would loosen: ${labelsOf(loosened)}.`, loosened);
   }
 
   if (trailsEndOfDay(next) && state.day && !(trailsEndOfDay(rules) && hasSameClock(rules, next))) {

@@ -13,7 +13,7 @@ const alert = {
   kind: 'autoClose',
   accountId: 'account-1',
   title: 'Positions closed',
-  body: 'Equity reached 9,549.00 USD.',
+  body: 'Equity reached $9,549.00.',
   at: NOW,
   isUrgent: true,
   isSeen: false,
@@ -44,7 +44,7 @@ async function arrive() {
 test('a missed alert shows on opening, and counts as seen only once dismissed', async () => {
   unseen = [alert];
   await renderApp('/');
-  expect(screen.getByText('Equity reached 9,549.00 USD.')).toBeTruthy();
+  expect(screen.getByText('Equity reached $9,549.00.')).toBeTruthy();
   expect(fakeServer.received(markNotificationsSeen)).toEqual([]);
 
   fireEvent.press(screen.getByText('Got it'));

@@ -15,6 +15,7 @@ import { describeError, usePages, useWrite } from '@/api';
 import {
   Badge,
   Banner,
+  Bullets,
   Button,
   Card,
   EmptyState,
@@ -71,18 +72,7 @@ function Review({
   const day = review.isOngoing ? t`Today so far` : formatDate(review.date, 'EEEE d MMM');
   return (
     <Card label={day} accessory={<Money pnl variant="strong" amount={review.net} currency={currency} />}>
-      <View className="gap-1.5">
-        {review.highlights.map((highlight) => (
-          <View key={highlight} className="flex-row gap-2">
-            <Text aria-hidden variant="small" tone="muted">
-              •
-            </Text>
-            <Text variant="small" className="flex-1">
-              {highlight}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <Bullets points={review.highlights} />
       {review.suggestion && <Suggestion accountId={accountId} {...review.suggestion} />}
     </Card>
   );

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { getCatalogue, needsAcknowledgement, type Firm } from '@risk-guardian/core/wire';
+import { needsAcknowledgement, type Firm } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useRead } from '@/api';
+import { useCatalogue } from '@/components/presets/use-catalogue';
 import { Banner, Button, Checkbox, ErrorState, PickerField, Skeleton, Text } from '@/components/ui';
 
 const NO_FIRM = 'none';
@@ -20,7 +20,7 @@ interface FirmStepProps {
 }
 
 export function FirmStep({ choice, onChange, onDone }: FirmStepProps): ReactElement {
-  const { data: catalogue, error, refetch } = useRead(getCatalogue, {});
+  const { data: catalogue, error, refetch } = useCatalogue();
   if (!catalogue) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton count={2} />;
 
   const firms = catalogue.firms.filter(({ hostedAccess }) => hostedAccess !== null);

@@ -13,6 +13,7 @@ import { Banner, Button, Icon, Row, RowGroup, Screen, Skeleton, Text } from '@/c
 import { billing, describeBillingError } from '@/lib/billing';
 
 import { LapseNotice } from './lapse-notice';
+import { LegalLinks } from './legal-links';
 import { PlanOption } from './plan-option';
 import { termsText } from './plan-text';
 import { StillOpen } from './still-open';
@@ -69,7 +70,9 @@ function Paywall(): ReactElement {
         onPress={() => checkout.mutate('restore')}
       />
     </>
-  ); // After a lapse the buttons scroll with the page, so that they hide no position's Close.
+  );
+
+  // After a lapse the buttons scroll with the page, so that they hide no position's Close.
   return (
     <Screen title={t`Choose a plan`} footer={!hasLapsed && purchase}>
       {hasLapsed ? <LapseNotice protectionEndsBy={entitlement.protectionEndsBy} /> : <Benefits />}
@@ -96,6 +99,7 @@ function Paywall(): ReactElement {
         <Row icon={Play} title={t`Watch demo`} onPress={() => router.push('/demo')} />
         <Row icon={Settings} title={t`Settings`} onPress={() => router.navigate('/settings')} />
       </RowGroup>
+      <LegalLinks />
     </Screen>
   );
 }

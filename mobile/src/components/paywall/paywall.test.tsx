@@ -7,6 +7,7 @@ import {
   restorePurchases,
 } from '@risk-guardian/core/wire';
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { anEntitlement, localCatalogue, NO_ENTITLEMENT } from '@/lib/billing/testing/fixtures';
 import { fakeServer } from '@/testing/fake-server';
@@ -54,4 +55,14 @@ it('tells a lapsed trader when protection ends, and offers no second trial', asy
   await renderApp('/paywall', { user });
   expect(screen.getByText(/Thu 5 Mar, 11:00 at the latest/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+});
+
+it('links to the pages that the build names, and to no others', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  process.env.EXPO_PUBLIC_TERMS_URL = 'https://example.com/terms';
+  await renderApp('/paywall', { user, accounts: [] });
+  await tap('Terms of use', 'link');
+  delete process.env.EXPO_PUBLIC_TERMS_URL;
+  expect(openURL.mock.calls).toEqual([['https://example.com/terms']]);
+  expect(screen.queryByText('Privacy policy')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { applyPatch, RULE_LABELS } from '@risk-guardian/core/rules';
+import { applyPatch, keepingSessionHours, RULE_LABELS } from '@risk-guardian/core/rules';
 import {
   CONFIDENCE_LABELS,
   needsAcknowledgement,
@@ -12,8 +12,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { KnownAccount } from '@/components/accounts';
-import { Badge, Banner, Card, Detail, Money, Stat, Text } from '@/components/ui';
-import { formatInstant } from '@/lib/format';
+import { Badge, Bullets, Card, Detail, Money, Stat, Text } from '@/components/ui';
+import { formatDate, zoneLabel } from '@/lib/format';
 import { limitsUnder } from '@/lib/rules/describe';
 import { presetChanges } from '@/lib/rules/preset-fit';
 
@@ -36,6 +36,8 @@ export function PresetChanges({
   const preset = presetFor(choice);
   const changes = presetChanges(preset, account);
   const { dailyLoss, drawdown } = limitsUnder(applyPatch(account.rules, preset.values), account);
+  const { sessionTimezone } = keepingSessionHours(account.rules, preset.values);
+  const sessionZone = sessionTimezone && zoneLabel(sessionTimezone);
   return (
     <Card label={t`What will change`}>
       <View className="flex-row gap-3">
@@ -57,28 +59,14 @@ export function PresetChanges({
             </Text>
           </Detail>
         ))}
+        {sessionZone && (
+          <Text variant="caption">{t`Your trading sessions keep their hours, in ${sessionZone} time.`}</Text>
+        )}
         <Text variant="caption">
           {changes.length > 0 ? t`Your other rules stay as they are.` : t`Nothing: your rules already match.`}
         </Text>
       </View>
     </Card>
-  );
-}
-
-function Points({ points }: { points: string[] }): ReactElement {
-  return (
-    <View className="gap-2">
-      {points.map((point) => (
-        <View key={point} className="flex-row gap-2">
-          <Text variant="small" tone="muted" aria-hidden>
-            •
-          </Text>
-          <Text variant="small" className="flex-1">
-            {point}
-          </Text>
-        </View>
-      ))}
-    </View>
   );
 }
 
@@ -94,12 +82,6 @@ export function PresetNotes(choice: Omit<PresetChoice, 'size'>): ReactElement {
   } as const;
   return (
     <>
-      {!firm.reset.isKnown && (
-        <Banner
-          tone="warning"
-          message={t`The reset time is a guess. Check it against your firm’s dashboard.`}
-        />
-      )}
       {firm.hostedAccess && (
         <Card label={t`Hosted access`} accessory={<Badge {...access[firm.hostedAccess.status]} />}>
           <Text variant="small">{firm.hostedAccess.note}</Text>
@@ -110,7 +92,7 @@ export function PresetNotes(choice: Omit<PresetChoice, 'size'>): ReactElement {
       )}
       {notEnforced.length > 0 && (
         <Card label={t`Not enforced by the guard`}>
-          <Points points={notEnforced} />
+          <Bullets points={notEnforced} />
         </Card>
       )}
       <Card label={t`Where this comes from`}>
@@ -123,13 +105,11 @@ export function PresetNotes(choice: Omit<PresetChoice, 'size'>): ReactElement {
           </Text>
           {confidence !== 'generic' && (
             <Text variant="small" tone="muted">
-              {readOn
-                ? t`Read on ${formatInstant(Date.parse(readOn), 'd MMMM yyyy', 'UTC')}`
-                : t`The copy we read had no date`}
+              {readOn ? t`Read on ${formatDate(readOn, 'd MMMM yyyy')}` : t`The copy we read had no date`}
             </Text>
           )}
         </View>
-        {readings.length > 0 && <Points points={readings} />}
+        {readings.length > 0 && <Bullets points={readings} />}
         <Text variant="caption">{t`Firms change their rules, and their own terms are what counts.`}</Text>
       </Card>
     </>

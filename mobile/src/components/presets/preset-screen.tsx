@@ -4,9 +4,7 @@ import {
   editRules,
   listAccounts,
   offeredSizes,
-  presetChoiceOf,
   presetFor,
-  type Catalogue,
   type Firm,
   type PresetChoice,
 } from '@risk-guardian/core/wire';
@@ -41,7 +39,8 @@ import { presetDoubts, suggestedSize } from '@/lib/rules/preset-fit';
 import { parseTyped } from '@/lib/typed-decimal';
 
 import { PresetChanges, PresetNotes, programmeSummary } from './preset-details';
-import { useCatalogue } from './use-catalogue';
+import { UnknownReset } from './unknown-reset';
+import { useCatalogue, usePresetInForce } from './use-catalogue';
 
 export function PresetScreen(): ReactElement {
   const { firmId } = useLocalSearchParams<{ firmId: string }>();
@@ -57,7 +56,7 @@ export function PresetScreen(): ReactElement {
   if (!firm) return <Redirect href="/rules/presets" />;
   return (
     <AccountScreen title={firm.name}>
-      {(account) => <PresetForm account={account} catalogue={catalogue} firm={firm} />}
+      {(account) => <PresetForm account={account} firm={firm} />}
     </AccountScreen>
   );
 }
@@ -84,13 +83,12 @@ async function applyPreset(account: KnownAccount, choice: PresetChoice): Promise
 
 interface PresetFormProps {
   account: KnownAccount;
-  catalogue: Catalogue;
   firm: Firm;
 }
 
-function PresetForm({ account, catalogue, firm }: PresetFormProps): ReactElement | null {
+function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
   const { rules, currency } = account;
-  const inForce = rules.presetId ? presetChoiceOf(catalogue, rules.presetId) : undefined;
+  const inForce = usePresetInForce(rules);
   const [programmeId, setProgrammeId] = useState(inForce?.programme.id);
   const [phaseId, setPhaseId] = useState(inForce?.phase.id);
   const [sizeText, setSizeText] = useState<string | null>(null);
@@ -184,6 +182,7 @@ function PresetForm({ account, catalogue, firm }: PresetFormProps): ReactElement
       </Card>
       {choice &&
         presetDoubts(choice, account).map((doubt) => <Banner key={doubt} tone="warning" message={doubt} />)}
+      <UnknownReset firm={firm} rules={rules} />
       {choice ? (
         <PresetChanges choice={choice} account={account} />
       ) : (

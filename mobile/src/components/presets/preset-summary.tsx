@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { presetChoiceOf, presetFor } from '@risk-guardian/core/wire';
+import { presetFor } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import Scale from 'lucide-react-native/icons/scale';
@@ -12,13 +12,12 @@ import { formatMoney } from '@/lib/format';
 import { presetChanges } from '@/lib/rules/preset-fit';
 
 import { openPresets } from './open-presets';
-import { useCatalogue } from './use-catalogue';
+import { usePresetInForce } from './use-catalogue';
 
 /** Which preset the rules came from, and the way to another. */
 export function PresetSummary({ account }: { account: KnownAccount }): ReactElement {
   const { rules, currency, dailyFloor, drawdownFloor } = account;
-  const catalogue = useCatalogue().data;
-  const choice = catalogue && rules.presetId ? presetChoiceOf(catalogue, rules.presetId) : undefined;
+  const choice = usePresetInForce(rules);
 
   if (dailyFloor === null && drawdownFloor === null) {
     return (

@@ -7,11 +7,14 @@ import { View } from 'react-native';
 
 import { useOnline } from '@/api';
 import type { KnownAccount } from '@/components/accounts';
+import { UnknownReset } from '@/components/presets/unknown-reset';
+import { usePresetInForce } from '@/components/presets/use-catalogue';
 import { Banner, Button, Card, Detail, Money, Screen, Sheet, Text, toast } from '@/components/ui';
-import { formatDay, formatMoney, formatTime } from '@/lib/format';
+import { formatDateTime, formatMoney } from '@/lib/format';
 
 import { AccountScreen } from './account-screen';
 import { FloorCorrection } from './floor-correction';
+import { RuleList } from './rule-list';
 import { useRuleEditing } from './use-rule-editing';
 
 const toRules = (): void => router.dismissTo('/rules');
@@ -33,7 +36,21 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
   const estimate = warnings.find(({ code }) => code === 'dayStartEstimated');
   const isTrailing = rules.drawdownType === 'trailing';
   const limit = limits[corrected];
-  const firmClock = `${rules.resetTime} ${rules.resetTimezone.replaceAll('_', ' ')}`;
+  const firm = usePresetInForce(rules)?.firm;
+
+  const isClockKnown = firm?.reset !== null;
+  const nextReset = formatDateTime(resetsAt);
+  const clock = (
+    <RuleList
+      account={account}
+      groups={[
+        {
+          footnote: t`The next reset is on ${nextReset}, your time.`,
+          fields: ['resetTime', 'resetTimezone'],
+        },
+      ]}
+    />
+  );
 
   const correctButton = (name: LimitName, label: string): ReactNode => (
     <Button
@@ -66,6 +83,8 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
         )
       }
     >
+      {firm && <UnknownReset firm={firm} rules={rules} />}
+      {!isClockKnown && clock}
       {estimate && <Banner tone="warning" message={estimate.message} />}
       <Card label={t`Today’s floor`}>
         {dailyLoss && dayStart ? (
@@ -97,14 +116,8 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
           <Text tone="muted">{t`There is no maximum drawdown.`}</Text>
         )}
       </Card>
-      <Card label={t`Next reset, your time`}>
-        <Text variant="hero">{formatTime(resetsAt)}</Text>
-        <View className="gap-1">
-          <Detail label={t`On`}>{formatDay(resetsAt)}</Detail>
-          <Detail label={t`The firm’s clock`}>{firmClock}</Detail>
-        </View>
-      </Card>
-      <Button variant="ghost" label={t`A limit or the reset differs: edit the rules`} onPress={toRules} />
+      {isClockKnown && clock}
+      <Button variant="ghost" label={t`A limit differs: edit the rules`} onPress={toRules} />
       <Sheet
         title={corrected === 'dailyLoss' ? t`Correct today’s floor` : t`Correct the overall floor`}
         open={isOpen}

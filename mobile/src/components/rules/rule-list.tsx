@@ -1,5 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { applyPatch, RULE_LABELS, type RuleField, type RulePatch } from '@risk-guardian/core/rules';
+import {
+  applyPatch,
+  keepingSessionHours,
+  RULE_LABELS,
+  type RuleField,
+  type RulePatch,
+} from '@risk-guardian/core/rules';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -7,7 +13,7 @@ import { useQueuedEdits } from '@/api/rule-queue';
 import type { KnownAccount } from '@/components/accounts';
 import { PickerSheet, RowGroup, Sheet, toast, ZoneSheet } from '@/components/ui';
 import { explainRule, ruleValue } from '@/lib/rules/describe';
-import { choicesFor, isChoiceField, isNumberField, ruleGroups } from '@/lib/rules/fields';
+import { choicesFor, isChoiceField, isNumberField, type RuleGroup } from '@/lib/rules/fields';
 
 import { RuleRow, SwitchRow } from './rule-row';
 import { useRuleEditing } from './use-rule-editing';
@@ -16,7 +22,7 @@ import { NumberEditor, ResetTimeEditor } from './value-editors';
 /** Any change to these could move a floor or the end of the day, so none counts as tighter. */
 const NEVER_TIGHTER: readonly RuleField[] = ['startBalance', 'resetTime', 'resetTimezone'];
 
-export function RuleList({ account }: { account: KnownAccount }): ReactElement {
+export function RuleList({ account, groups }: { account: KnownAccount; groups: RuleGroup[] }): ReactElement {
   const { rules, currency } = account;
   const { isLocked, isSaving, restriction, whyNot, save } = useRuleEditing(account);
   const waiting = useQueuedEdits((queue) => queue.waiting);
@@ -71,9 +77,8 @@ export function RuleList({ account }: { account: KnownAccount }): ReactElement {
 
   return (
     <>
-      <RowGroup>{row('armed')}</RowGroup>
-      {ruleGroups(rules).map(({ label, footnote, fields }) => (
-        <RowGroup key={label} label={label} footnote={footnote}>
+      {groups.map(({ label, footnote, fields }) => (
+        <RowGroup key={fields[0]} label={label} footnote={footnote}>
           {fields.map(row)}
         </RowGroup>
       ))}
@@ -98,7 +103,9 @@ export function RuleList({ account }: { account: KnownAccount }): ReactElement {
         {...sheet}
         open={isOpen && edited === 'resetTimezone'}
         value={rules.resetTimezone}
-        onChange={(resetTimezone) => resetTimezone !== rules.resetTimezone && void saveNow({ resetTimezone })}
+        onChange={(resetTimezone) =>
+          resetTimezone !== rules.resetTimezone && void saveNow(keepingSessionHours(rules, { resetTimezone }))
+        }
       />
     </>
   );

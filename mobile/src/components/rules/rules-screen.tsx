@@ -15,6 +15,7 @@ import { openPresets } from '@/components/presets/open-presets';
 import { PresetSummary } from '@/components/presets/preset-summary';
 import { Banner, Button, Card, confirm, CountdownRing, Screen, Text, toast } from '@/components/ui';
 import { formatDateTime, formatDuration } from '@/lib/format';
+import { ruleGroups } from '@/lib/rules/fields';
 import { serverNow, useServerNow } from '@/lib/server-clock';
 
 import { RuleList } from './rule-list';
@@ -30,7 +31,7 @@ export function RulesScreen(): ReactElement {
             <QueueNotices accountId={account.id} />
             <PresetSummary account={account} />
             <RuleLock account={account} />
-            <RuleList account={account} />
+            <RuleList account={account} groups={ruleGroups(account.rules)} />
           </>
         )}
       </WithAccount>

@@ -36,7 +36,6 @@ export function SessionCard({ number, session, onChange, onRemove }: SessionCard
     <DecimalField
       className="flex-1"
       label={label}
-
       value={session[edge]}
       onChangeText={(text) => onChange({ ...session, [edge]: text })}
       onBlur={() => onChange({ ...session, [edge]: times[edge] ?? session[edge] })}

@@ -1,5 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { applyPatch, changedFields, ruleValues, type Session } from '@risk-guardian/core/rules';
+import {
+  applyPatch,
+  changedFields,
+  ruleValues,
+  sessionZoneOf,
+  type Session,
+} from '@risk-guardian/core/rules';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactElement } from 'react';
 
@@ -24,7 +30,7 @@ export function SessionsScreen(): ReactElement {
 function SessionsEditor({ account }: { account: KnownAccount }): ReactElement {
   const { rules } = account;
   const { isSaving, restriction, whyNot, save } = useRuleEditing(account);
-  const savedZone = rules.sessionTimezone ?? rules.resetTimezone;
+  const savedZone = sessionZoneOf(rules);
   const [typed, setTyped] = useState(rules.sessions);
   const [zone, setZone] = useState(savedZone);
   const [failure, setFailure] = useState<string | null>(null);

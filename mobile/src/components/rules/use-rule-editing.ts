@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { loosenedFields } from '@risk-guardian/core/limits';
-import { applyPatch, isLocked, type RulePatch } from '@risk-guardian/core/rules';
+import { applyPatch, isLocked, sessionZoneOf, type RulePatch } from '@risk-guardian/core/rules';
 import { editRules, listAccounts } from '@risk-guardian/core/wire';
 import { useState } from 'react';
 
@@ -57,7 +57,7 @@ export function useRuleEditing({ id: accountId, rules, baseline, currency }: Kno
 
   const queue = (patch: RulePatch): SaveOutcome => {
     const text = patchText(patch, rules, currency);
-    queueEdit({ accountId, patch, text });
+    queueEdit({ accountId, patch, text, sessionZone: patch.sessions && sessionZoneOf(rules) });
     toast({ tone: 'warning', title: t`Not yet in force`, message: t`It is sent when you are back online.` });
     return { isSaved: true };
   };

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { KnownAccount } from '@/components/accounts';
 import { Button, DecimalField, Segmented, Text } from '@/components/ui';
+import { zoneLabel } from '@/lib/format';
 import { explainRule } from '@/lib/rules/describe';
 import { canBeOff, NUMBER_UNITS, readRuleNumber, type NumberField, type Unit } from '@/lib/rules/fields';
 import { parseTime } from '@/lib/typed-time';
@@ -57,6 +58,7 @@ export function NumberEditor({ field, ...props }: EditorProps & { field: NumberF
           ]}
           onChange={(chosen) => {
             setUnit(chosen);
+            clearFailure();
             // 500 dollars must not turn into 500 percent, nor 5 percent into 5 dollars.
             setText(chosen === savedUnit ? savedText : '');
           }}
@@ -71,7 +73,7 @@ export function NumberEditor({ field, ...props }: EditorProps & { field: NumberF
           clearFailure();
         }}
         onSubmitEditing={() => void submit(patch)}
-        error={problem ?? refusal ?? failure}
+        error={problem ?? failure ?? refusal}
         hint={explainRule(field, applyPatch(rules, patch ?? (canBeOff(field) ? off : {})), account)}
       />
       <Button
@@ -109,15 +111,14 @@ export function ResetTimeEditor(props: EditorProps): ReactElement {
     <>
       <DecimalField
         label={t`New value`}
-
-        suffix={rules.resetTimezone.replaceAll('_', ' ')}
+        suffix={zoneLabel(rules.resetTimezone)}
         value={text}
         onChangeText={(typed) => {
           setText(typed);
           clearFailure();
         }}
         onSubmitEditing={() => void submit(patch)}
-        error={patch ? (refusal ?? failure) : t`Enter a time, such as 17:00 or 1700.`}
+        error={patch ? (failure ?? refusal) : t`Enter a time, such as 17:00 or 1700.`}
         hint={explainRule('resetTime', applyPatch(rules, patch ?? {}), account)}
       />
       <Button

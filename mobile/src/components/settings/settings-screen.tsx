@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { leaveSession, useProfile } from '@/api';
+import { LegalLinks } from '@/components/paywall/legal-links';
 import { confirm, Row, RowGroup, Screen, Text } from '@/components/ui';
 
 import { AccountRows } from './account-rows';
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactElement | null {
       <Text variant="caption" className="px-4 pt-2 text-center">
         {t`Trading Risk Guardian ${version} is a risk and discipline tool. It gives no advice or signals, is not a broker and holds no funds.`}
       </Text>
+      <LegalLinks />
     </Screen>
   );
 }

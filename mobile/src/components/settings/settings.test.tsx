@@ -27,8 +27,8 @@ it('offers the phone’s zone, and names an account whose reset did not move', a
       unmovedAccounts: [{ accountId: 'account-1', label: '100001', reason: 'locked' }],
     };
   });
-  await tap(/Timezone/);
-  await tap(/This phone’s timezone/);
+  await tap(/Time zone/);
+  await tap(/This phone’s time zone/);
   expect(screen.getByText('Europe/Berlin')).toBeOnTheScreen();
   expect(screen.getByText('100001 keeps its reset, because its rules are locked.')).toBeOnTheScreen();
 });

@@ -2,7 +2,8 @@ import { t } from '@lingui/core/macro';
 import type { AnswerOf, editMe } from '@risk-guardian/core/wire';
 import { useState, type ReactElement } from 'react';
 
-import { Banner, Row, RowGroup, zoneLabel, ZoneSheet } from '@/components/ui';
+import { Banner, Row, RowGroup, ZoneSheet } from '@/components/ui';
+import { zoneLabel } from '@/lib/format';
 
 import { useEditMe } from './use-edit-me';
 
@@ -27,10 +28,10 @@ export function TimezoneRows({ zone }: { zone: string }): ReactElement {
     <>
       <RowGroup
         label={t`Daily reset`}
-        footnote={t`The trading day starts at 00:00 in this zone. An account with a preset follows its firm’s clock instead.`}
+        footnote={t`The trading day starts at 00:00 in this zone. An account with a preset, or a reset set in its rules, keeps that one.`}
       >
         <Row
-          title={t`Timezone`}
+          title={t`Time zone`}
           subtitle={zoneLabel(zone)}
           disabled={edit.isPending}
           onPress={() => setOpen(true)}
@@ -38,7 +39,7 @@ export function TimezoneRows({ zone }: { zone: string }): ReactElement {
       </RowGroup>
       {unmoved.length > 0 && <Banner tone="warning" message={unmoved.map(whyUnmoved).join('\n')} />}
       <ZoneSheet
-        title={t`Timezone`}
+        title={t`Time zone`}
         open={open}
         onClose={() => setOpen(false)}
         value={zone}

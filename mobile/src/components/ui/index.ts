@@ -1,4 +1,5 @@
 export { Banner } from './banner';
+export { Bullets } from './bullets';
 export { Button, IconButton } from './button';
 export { Card, Detail, Stat } from './card';
 export { Badge, Chip, ChipBar } from './chip';
@@ -21,4 +22,4 @@ export { Text } from './text';
 export { useColor, type Tone } from './theme';
 export { toast, ToastHost } from './toast';
 export { useLeaveGuard } from './leave-guard';
-export { ZoneField, zoneLabel, ZoneSheet } from './zone-picker';
+export { ZoneField, ZoneSheet } from './zone-picker';

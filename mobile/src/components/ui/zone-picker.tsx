@@ -2,14 +2,10 @@ import { t } from '@lingui/core/macro';
 import zoneNames from '@vvo/tzdb/time-zones-names.json';
 import type { ReactElement } from 'react';
 
-import { deviceTimezone } from '@/lib/format';
+import { deviceTimezone, zoneLabel } from '@/lib/format';
 
 import { PickerField, PickerSheet, type PickerOption } from './picker';
 import type { SheetProps } from './sheet';
-
-export function zoneLabel(zone: string): string {
-  return zone.replaceAll('_', ' ');
-}
 
 /** The phone's zone and the chosen one lead the list. Phones cannot list zones, so the names come from a package. */
 function zoneOptions(chosen: string): PickerOption<string>[] {
@@ -17,7 +13,7 @@ function zoneOptions(chosen: string): PickerOption<string>[] {
   return [...new Set([own, chosen, 'UTC', ...zoneNames])].map((zone) => ({
     value: zone,
     label: zoneLabel(zone),
-    description: zone === own ? t`This phone’s timezone` : undefined,
+    description: zone === own ? t`This phone’s time zone` : undefined,
   }));
 }
 

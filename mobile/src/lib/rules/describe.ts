@@ -4,6 +4,7 @@ import {
   applyPatch,
   RULE_LABELS,
   ruleValueText,
+  sessionZoneOf,
   type RuleField,
   type RulePatch,
   type RuleSet,
@@ -11,7 +12,7 @@ import {
 import { big, percentOf, type Decimal } from '@risk-guardian/core/values';
 import type { AccountView } from '@risk-guardian/core/wire';
 
-import { formatMoney, formatTime } from '../format';
+import { formatMoney, formatTime, zoneLabel } from '../format';
 
 export type RuleAccount = Pick<
   AccountView,
@@ -120,7 +121,7 @@ export function explainRule(field: RuleField, rules: RuleSet, account: RuleAccou
     case 'sessions':
     case 'sessionTimezone': {
       if (rules.sessions.length === 0) return t`The hours in which you may open trades.`;
-      const zone = (rules.sessionTimezone ?? rules.resetTimezone).replaceAll('_', ' ');
+      const zone = zoneLabel(sessionZoneOf(rules));
       return `${ruleValue('sessions', rules, currency)} (${zone})`;
     }
     case 'maxTradesPerDay':

@@ -99,12 +99,19 @@ export function readRuleNumber(
   };
 }
 
+export interface RuleGroup {
+  label?: string;
+  footnote?: string;
+  fields: RuleField[];
+}
+
 /** The rows of the Rules screen. A field that has no effect under the other rules is left out. */
-export function ruleGroups(rules: RuleSet): { label: string; footnote?: string; fields: RuleField[] }[] {
+export function ruleGroups(rules: RuleSet): RuleGroup[] {
   const when = (applies: boolean, ...fields: RuleField[]): RuleField[] => (applies ? fields : []);
   const hasDailyLimit = rules.dailyLossLimit !== null;
   const hasDrawdown = rules.maxDrawdown !== null;
   return [
+    { fields: ['armed'] },
     {
       label: t`The day`,
       fields: [

@@ -69,7 +69,7 @@ export function presetDoubts(choice: PresetChoice, { balance, currency }: FitAcc
   return doubts;
 }
 
-export interface RuleChange {
+interface RuleChange {
   field: RuleField;
   from: string;
   to: string;

@@ -18,9 +18,7 @@ const ftmo = (size) => presetChoiceOf(CATALOGUE, `ftmo:2-step:phase-1:${size}`);
 test('every rule has a row, or is edited inside another’s', () => {
   const rules = rulesWith({ dailyLossBasis: 'percent', dailyLossLimit: '5', drawdownType: 'trailing' });
   const rows = ruleGroups(rules).flatMap(({ fields }) => fields);
-  expect([...rows, 'armed', 'dailyLossBasis', 'sessionTimezone'].sort()).toEqual(
-    [...ruleField.options].sort(),
-  );
+  expect([...rows, 'dailyLossBasis', 'sessionTimezone'].sort()).toEqual([...ruleField.options].sort());
 });
 
 test('a percentage is explained in money', () => {
