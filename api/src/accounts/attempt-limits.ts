@@ -8,7 +8,7 @@ import { explainFailure } from './failure-text';
 const FAILURES_AN_HOUR = 5;
 const RESEND_AFTER_MS = 10 * MINUTE_MS;
 
-export interface Attempt {
+interface Attempt {
   userId: string;
   /** The vault's fingerprint of the credentials. */
   hash: string;

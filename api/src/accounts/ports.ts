@@ -16,7 +16,7 @@ export interface AccountAlert {
 }
 
 /** Answers from memory. */
-export interface Subscribers {
+interface Subscribers {
   /** Null unless the trader's entitlement has lapsed. */
   protectionEndsBy(userId: string): Instant | null;
   events: { on(name: 'changed', listener: (userId: string) => void): unknown };

@@ -8,7 +8,7 @@ import type { Clock } from '../time/clock';
 import { ALREADY_REGISTERED_MAIL, CODE_LIFETIME_MINUTES, codeMail, type Purpose } from './code-mail';
 import { fingerprint, newCode } from './secrets';
 
-export type Attempt = Tables['auth_attempts'];
+type Attempt = Tables['auth_attempts'];
 type User = Selectable<Tables['users']>;
 
 export interface CodeEntry {

@@ -20,7 +20,7 @@ import { Attempts, type CodeEntry, type CodePost, userByEmail } from './attempts
 import { hashPassword, isPassword } from './secrets';
 import type { Sessions } from './sessions';
 
-export interface AuthServices {
+interface AuthServices {
   db: Database;
   clock: Clock;
   outbox: CodePost;

@@ -16,7 +16,7 @@ import { askStore, Renewals, type RenewalServices } from './renewals';
 import { STORE_NAMES, type StoreStanding } from './store';
 import { ended, fromStanding, localPeriod, storeSubscription, type Subscription } from './subscription';
 
-export interface BillingServices extends EntitlementServices, RenewalServices {
+interface BillingServices extends EntitlementServices, RenewalServices {
   /** Local billing entitles without payment, so it is never on in live mode. */
   isLocal: boolean;
 }

@@ -12,7 +12,7 @@ const STREAM_LIMIT_MS = 15 * SECOND_MS;
 /** Unless the request for every tick took effect, quotes come 2.5 s apart. */
 const THROTTLED_GAP_MS = 2000;
 
-export interface CheckRequest {
+interface CheckRequest {
   credentials: Credentials;
   symbol?: string | undefined;
   quoteWindowMs: number;

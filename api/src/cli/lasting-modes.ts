@@ -18,7 +18,7 @@ import { databaseUrlOf, type LiveSettings, type Settings } from './settings';
 import { storeSettingsOf } from './store-settings';
 import type { Teardown } from './teardown';
 
-export interface Run {
+interface Run {
   log: Logger;
   teardown: Teardown;
   onDatabaseTaken(reason: Error): void;

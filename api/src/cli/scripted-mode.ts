@@ -18,7 +18,7 @@ import type { Settings } from './settings';
 import type { Surroundings } from './surroundings';
 import { Teardown } from './teardown';
 
-export interface ScriptedOptions {
+interface ScriptedOptions {
   settings: Settings;
   log: Logger;
   now?: Instant;
@@ -28,7 +28,7 @@ export interface ScriptedOptions {
 }
 
 /** What a restart keeps and a reset does not. */
-export interface ScriptedWorld {
+interface ScriptedWorld {
   clock: ManualClock;
   db: WatchedDatabase;
   bridge: SimulatedBridge;

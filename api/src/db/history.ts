@@ -9,7 +9,7 @@ import type { Database } from './database';
 const SLICE_ROWS = 200;
 
 /** The start is included and the end is not. */
-export interface Span {
+interface Span {
   from?: Instant;
   until?: Instant;
 }

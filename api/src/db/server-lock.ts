@@ -3,7 +3,7 @@ import pg from 'pg';
 import { isPostgres, postgresSettings } from './postgres';
 import { openFile } from './sqlite';
 
-export interface ServerLock {
+interface ServerLock {
   release(): Promise<void>;
 }
 

@@ -5,8 +5,6 @@ import { AccountGuard, type GuardEvents } from './account-guard';
 import type { GuardServices, GuardedAccount } from './ports';
 import { loadGuard } from './records/queries';
 
-export type { AccountGuard };
-
 type Events = { [Name in keyof GuardEvents]: [guard: AccountGuard, ...details: GuardEvents[Name]] };
 
 /** Every account's guard, and what they announce. */

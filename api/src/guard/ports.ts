@@ -35,7 +35,7 @@ export interface Alert {
   isUrgent: boolean;
 }
 
-export interface AlertOutbox {
+interface AlertOutbox {
   /** Part of the caller's write, so that an alert and its cause are stored together. */
   addAlert(queries: Queries, alert: Alert): Promise<void>;
   /** Called after that write has committed. */

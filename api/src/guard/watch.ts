@@ -22,7 +22,7 @@ export interface WatchEvents {
   closesSent: [afterMs: number];
 }
 
-export type Announce = <Name extends keyof WatchEvents>(name: Name, ...details: WatchEvents[Name]) => void;
+type Announce = <Name extends keyof WatchEvents>(name: Name, ...details: WatchEvents[Name]) => void;
 
 const NO_SYMBOLS: readonly string[] = [];
 

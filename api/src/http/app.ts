@@ -11,7 +11,7 @@ import { serveWebApp } from './web-app';
 
 export const BODY_LIMIT_BYTES = 64 * 1024;
 
-export interface HttpOptions {
+interface HttpOptions {
   access: AccessControl;
   log: FastifyBaseLogger;
   version: string;

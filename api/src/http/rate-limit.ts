@@ -14,7 +14,7 @@ export const DEFAULT_RATE_LIMIT: RateLimit = { max: 600, windowMs: MINUTE_MS };
 /** Enough that a flood of other keys cannot push a counter out within its window. */
 const KEYS_REMEMBERED = 100_000;
 
-export type RateCheck = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+type RateCheck = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
 /** The check counts a request, and throws once it is over the limit. */
 export function rateCheck(app: FastifyInstance, { max, windowMs, by }: RateLimit): RateCheck {

@@ -18,9 +18,9 @@ declare module 'fastify' {
   }
 }
 
-export type RouteInput<E extends Endpoint> = InputOf<E> & (E['access'] extends 'public' ? unknown : Caller);
+type RouteInput<E extends Endpoint> = InputOf<E> & (E['access'] extends 'public' ? unknown : Caller);
 
-export interface RouteOptions<E extends Endpoint> {
+interface RouteOptions<E extends Endpoint> {
   rateLimit?: RateLimit | readonly RateLimit[];
   /** True for a request that gets out of a trade, which needs no entitlement and meets no rate limit. */
   isExit?: (input: RouteInput<E>) => boolean;

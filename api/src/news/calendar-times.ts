@@ -8,7 +8,7 @@ import {
 } from '@risk-guardian/core/values';
 import { CalendarFileError, type CalendarRow } from './calendar-rows';
 
-export type DateOrder = 'dmy' | 'mdy';
+type DateOrder = 'dmy' | 'mdy';
 
 export interface TimeOptions {
   /** For times that state none: an IANA zone, or an offset such as UTC+8. */

@@ -13,7 +13,7 @@ import { newsRevision, storeNews, storedNews } from './news-store';
 const KEPT_PAST_MS = 2 * DAY_MS;
 const LOOK_FOR_IMPORTS_MS = 2 * SECOND_MS;
 
-export interface NewsCalendarOptions {
+interface NewsCalendarOptions {
   db: Database;
   clock: Clock;
   log: Logger;

@@ -8,7 +8,7 @@ import { type Channel, Courier, type OutboxRow } from './courier';
 import type { Mail, Mailer } from './mailer';
 import type { PushGateway } from './push-gateway';
 
-export interface UserAlert {
+interface UserAlert {
   userId: string;
   accountId: string | null;
   kind: NotificationKind;
@@ -19,14 +19,14 @@ export interface UserAlert {
   isUrgent: boolean;
 }
 
-export interface OutgoingMail extends Mail {
+interface OutgoingMail extends Mail {
   /** Deleting this user drops the mail. */
   userId: string | null;
   /** How long it is worth trying to deliver. */
   lifetimeMs?: number;
 }
 
-export interface OutboxServices {
+interface OutboxServices {
   db: Database;
   clock: Clock;
   log: Logger;

@@ -1,7 +1,7 @@
 import { notification, type Notification } from '@risk-guardian/core/wire';
 import { z } from 'zod';
 
-export interface Device {
+interface Device {
   platform: string;
   token: string;
 }

@@ -19,7 +19,7 @@ const SOCKETS_A_USER = 20;
 const MESSAGE_LIMIT = { max: 100, windowMs: 10 * SECOND_MS };
 const SIGN_IN_WITHIN_MS = 10 * SECOND_MS;
 
-export interface SocketServices extends RoomSources {
+interface SocketServices extends RoomSources {
   sessions: { events: { on(name: 'signedOut', listener: (sessionId: string) => void): unknown } };
   outbox: {
     events: { on(name: 'notified', listener: (userId: string, sent: Notification) => void): unknown };

@@ -6,7 +6,7 @@ interface Timer {
   run: () => void;
 }
 
-export interface AdvanceHooks {
+interface AdvanceHooks {
   /** Called at each instant that has timers, before they run. */
   beforeTimers?(): void;
   /** Waits for what those timers started. By default, one turn of the event loop. */

@@ -9,7 +9,7 @@ import { moveResets, type ZonedGuard } from './reset-zone';
 
 type User = Selectable<Tables['users']>;
 
-export interface UserServices {
+interface UserServices {
   db: Database;
   isPassword(password: string, passwordHash: string): Promise<boolean>;
   guardsOf(userId: string): readonly ZonedGuard[];

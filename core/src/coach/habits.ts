@@ -2,7 +2,7 @@ import type { Trade } from '../market';
 import { type Decimal, HOUR_MS, type Instant, big, greatest, ZERO } from '../values';
 
 /** A median needs this many trades to mean something. */
-export const TRADES_FOR_A_MEDIAN = 20;
+const TRADES_FOR_A_MEDIAN = 20;
 
 /** What the guard keeps of a whole history: small, and plain enough to store as JSON. */
 export interface Habits {

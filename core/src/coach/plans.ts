@@ -2,10 +2,10 @@ import { z } from 'zod';
 import type { LockoutCause } from '../limits';
 import { type VerdictReason, blockReason } from '../orders';
 
-export const PLAN_MAX_LENGTH = 280;
+const PLAN_MAX_LENGTH = 280;
 
 /** A refusal's code or a lockout's cause. `lockout` stands for a lockout of any cause. */
-export const planTrigger = z.enum([...blockReason.options, 'cooldown', 'dailyLoss', 'coolOff']);
+const planTrigger = z.enum([...blockReason.options, 'cooldown', 'dailyLoss', 'coolOff']);
 export type PlanTrigger = z.output<typeof planTrigger>;
 
 /** Each completes "If …". */

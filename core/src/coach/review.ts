@@ -10,7 +10,7 @@ const LOWEST_TRADE_CAP = 3;
 const SUGGESTED_COOLDOWN_MINUTES = 30;
 const SOON = `within ${REVENGE_WINDOW_MS / MINUTE_MS} minutes of a loss`;
 
-export interface TradingSession {
+interface TradingSession {
   date: string;
   isOngoing: boolean;
   /** Closed that day, in order of closing. */

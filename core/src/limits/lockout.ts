@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { type Instant, instant } from '../values';
 
-export const lockoutCause = z.enum(['cooldown', 'dailyLoss', 'drawdown', 'coolOff', 'maxTrades', 'green']);
+const lockoutCause = z.enum(['cooldown', 'dailyLoss', 'drawdown', 'coolOff', 'maxTrades', 'green']);
 export type LockoutCause = z.output<typeof lockoutCause>;
 
 export const lockout = z.object({ cause: lockoutCause, since: instant, until: instant });

@@ -20,7 +20,7 @@ export function valuePerLot(move: Big, tickSize: Decimal, tickValue: Decimal): B
   return stepsWorth(move, tickSize, tickValue);
 }
 
-export function isCurrencyPair({ baseCurrency, profitCurrency }: SymbolSpec): boolean {
+function isCurrencyPair({ baseCurrency, profitCurrency }: SymbolSpec): boolean {
   return baseCurrency !== '' && baseCurrency !== profitCurrency;
 }
 

@@ -14,7 +14,7 @@ export const blockReason = z.enum([
   'risk',
   'drawdown',
 ]);
-export type BlockReason = z.output<typeof blockReason>;
+type BlockReason = z.output<typeof blockReason>;
 
 const verdictReason = z.enum([
   ...blockReason.options,

@@ -10,7 +10,7 @@ import { guardView } from './guard-view';
  * `disconnected`: the link is down and comes back by itself, or protection ended with the subscription.
  * `failed`: it stays down until the trader acts.
  */
-export const accountStatus = z.enum(['connecting', 'deployed', 'connected', 'failed', 'disconnected']);
+const accountStatus = z.enum(['connecting', 'deployed', 'connected', 'failed', 'disconnected']);
 export type AccountStatus = z.output<typeof accountStatus>;
 
 const explainedFailure = z.object({

@@ -19,7 +19,7 @@ const plan = z.object({
 });
 export type Plan = z.output<typeof plan>;
 
-export const entitlement = z.object({
+const entitlement = z.object({
   active: z.boolean(),
   /** Of the subscription that counts, or else of the last one. Null for a trader who never had one. */
   source: z.enum(['local', 'apple', 'google', 'operator']).nullable(),
@@ -34,7 +34,7 @@ export const entitlement = z.object({
 export type Entitlement = z.output<typeof entitlement>;
 
 /** `token` is Apple's signed transaction (JWS), or Google's purchase token. */
-export const storeReceipt = z.strictObject({
+const storeReceipt = z.strictObject({
   store: appStore,
   token: z
     .string()

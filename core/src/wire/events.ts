@@ -33,7 +33,7 @@ const closeStep = z.object({
 });
 export type CloseStep = z.output<typeof closeStep>;
 
-export const receipt = z.object({
+const receipt = z.object({
   line: decimal,
   floor: decimal,
   equity: decimal,

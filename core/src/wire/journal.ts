@@ -3,11 +3,11 @@ import { trade } from '../market';
 import { decimal } from '../values';
 import { accountParams, endpoint, id, pageQuery } from './endpoint';
 
-export const NOTE_MAX_LENGTH = 4000;
-export const TAG_MAX_LENGTH = 32;
-export const MAX_TAGS = 12;
+const NOTE_MAX_LENGTH = 4000;
+const TAG_MAX_LENGTH = 32;
+const MAX_TAGS = 12;
 
-export const journalTrade = trade.extend({
+const journalTrade = trade.extend({
   /** The trading day of its close (of its entry while it is open), by the account's reset clock. */
   date: z.iso.date(),
   note: z.string(),
@@ -16,7 +16,7 @@ export const journalTrade = trade.extend({
 export type JournalTrade = z.output<typeof journalTrade>;
 
 /** Totals of the whole day, also where a page holds only part of it. */
-export const journalDay = z.object({ date: z.iso.date(), net: decimal, trades: z.number() });
+const journalDay = z.object({ date: z.iso.date(), net: decimal, trades: z.number() });
 export type JournalDay = z.output<typeof journalDay>;
 
 export const tradeNotes = z

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { instant } from '../values';
 import { emptyAnswer, endpoint, pageQuery } from './endpoint';
 
-export const notificationKind = z.enum([
+const notificationKind = z.enum([
   'autoClose',
   'closeFailing',
   'breach',

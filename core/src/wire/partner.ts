@@ -3,7 +3,7 @@ import { instant } from '../values';
 import { emailAddress } from './auth';
 import { emptyAnswer, endpoint } from './endpoint';
 
-export const partner = z.object({
+const partner = z.object({
   email: z.string(),
   status: z.enum(['invited', 'accepted', 'declined']),
   invitedAt: instant,

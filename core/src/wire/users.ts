@@ -11,7 +11,7 @@ const preferences = z.strictObject({
   notifyByEmail: z.boolean(),
 });
 
-export const userProfile = z.object({
+const userProfile = z.object({
   id: z.string(),
   email: z.string(),
   createdAt: instant,
@@ -56,7 +56,7 @@ export const deleteMe = endpoint({
   response: emptyAnswer,
 });
 
-export const serverMode = z.enum(['sandbox', 'scripted', 'live']);
+const serverMode = z.enum(['sandbox', 'scripted', 'live']);
 export type ServerMode = z.output<typeof serverMode>;
 
 export const getServer = endpoint({

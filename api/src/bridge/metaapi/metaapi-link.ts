@@ -18,7 +18,7 @@ const STEADY_ROUNDS = 60;
 const WATCH_WAIT_MS = 2 * SECOND_MS;
 const NO_CANDLES_STATUSES = [400, 403, 404];
 
-export interface LinkServices {
+interface LinkServices {
   clock: Clock;
   log: Logger;
   pool: SdkPool;

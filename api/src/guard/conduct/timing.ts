@@ -11,7 +11,7 @@ const LOOK_AHEAD_MS = 6 * HOUR_MS;
 const EVERY_CURRENCY = 'ALL';
 
 /** High-impact events in a symbol's currencies whose blackout is on at `at`, or begins within `aheadMs`. */
-export function newsFor(
+function newsFor(
   { rules, prices, services }: Account,
   symbol: string,
   at: Instant,

@@ -11,7 +11,7 @@ const QUICK_RETRIES = 8;
 /** In case a market opens without a tick, or earlier than its hours say. */
 const CLOSED_MARKET_RECHECK_MS = MINUTE_MS;
 
-export interface Attempt {
+interface Attempt {
   symbol: string;
   count: number;
   sentAt: Instant;

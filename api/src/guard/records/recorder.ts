@@ -29,7 +29,7 @@ class Batch {
 }
 
 /** A change of rules is stored before it takes effect, and is not tried again. */
-export interface RuleChange {
+interface RuleChange {
   rules: RuleSet;
   events: GuardEvent[];
 }

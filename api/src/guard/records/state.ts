@@ -21,7 +21,7 @@ export interface DayOpening {
 }
 
 /** What is kept of deals too old to be held in memory. */
-export interface Archive {
+interface Archive {
   /** Trades closed and entries made before this are counted in `habits`. */
   through: Instant;
   habits: Habits;

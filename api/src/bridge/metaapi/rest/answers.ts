@@ -1,7 +1,7 @@
 import { type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
 import type { Answer, NoAnswer } from './transport';
 
-export interface ErrorBody {
+interface ErrorBody {
   error?: string;
   message?: string;
   details?: string | { code?: string; serversByBrokers?: Record<string, string[]> };

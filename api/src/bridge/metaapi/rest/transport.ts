@@ -10,7 +10,7 @@ export interface Origin {
 }
 
 /** Each has connections of its own, so that closes and cancels (`exit`) wait for nothing else, nor orders for reads. */
-export type Lane = 'exit' | 'order' | 'other';
+type Lane = 'exit' | 'order' | 'other';
 
 export interface Call {
   origin: Origin;

@@ -14,7 +14,7 @@ interface Quoted {
   quote: Quote | null;
 }
 
-export type Holdings = Pick<AccountReading, 'positions' | 'orders'>;
+type Holdings = Pick<AccountReading, 'positions' | 'orders'>;
 
 /** Everything about the holdings that a price cannot change. */
 function termsOf({ positions, orders }: Holdings): string {

@@ -12,7 +12,7 @@ const TERMINALS_A_CLIENT = 100;
 const SYNCS_AT_ONCE = 15;
 const LONGEST_TURN_MS = 5 * SECOND_MS;
 
-export interface SdkClient {
+interface SdkClient {
   readonly api: MetaApi;
   /** Counts the events of all its accounts. */
   eventsHeard: number;

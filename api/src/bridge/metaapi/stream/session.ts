@@ -16,7 +16,7 @@ import { Watchdog } from './watchdog';
 const CLOCK_CHECK_ROUNDS = 20;
 
 /** What outlives a session. */
-export interface SessionOwner {
+interface SessionOwner {
   clock: Clock;
   log: Logger;
   feed: AccountFeed;

@@ -4,7 +4,7 @@ const QUOTES: MarketDataSubscription = { type: 'quotes' };
 const RETRY_ROUNDS = 10;
 const DOWNGRADE_ROUNDS = 60;
 
-export interface QuoteSource {
+interface QuoteSource {
   /** The SDK's typings lack the last parameter, which its source documents. */
   subscribeToMarketData(
     symbol: string,

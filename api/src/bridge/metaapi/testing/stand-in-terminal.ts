@@ -7,7 +7,7 @@ import { dealShape, orderShape, positionShape, priceShape, symbolShape } from '.
 const DEALS_A_PACKET = 1000;
 let lastSequenceTimestamp = 0;
 
-export type Packet = { type: string } & Record<string, unknown>;
+type Packet = { type: string } & Record<string, unknown>;
 
 export interface Session {
   id: string;

@@ -25,7 +25,7 @@ const STATUS_EVERY_MS = 10_000;
 const NO_IGNORED_FIELDS = { specification: [], position: [], order: [] };
 
 /** `usual` does what the provider would have done. Null drops the connection with no answer. */
-export type Interception = (call: RestCall, usual: () => Reply) => Reply | null | Promise<Reply | null>;
+type Interception = (call: RestCall, usual: () => Reply) => Reply | null | Promise<Reply | null>;
 
 /**
  * The bridge provider on loopback, in front of the simulated broker. It is built from the SDK's source and the

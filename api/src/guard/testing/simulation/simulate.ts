@@ -39,7 +39,7 @@ export interface Outcome {
   counts: Map<string, number>;
 }
 
-export interface Options {
+interface Options {
   print?(line: string): void;
   /** Lets a test break the guard, to show that the auditor notices. */
   sabotage?(world: Surroundings, server: SimulatedServer, auditor: Auditor): void;

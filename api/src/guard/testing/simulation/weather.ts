@@ -19,7 +19,7 @@ const FAULTS = [
   'failedWrite',
   'crash',
 ] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 /** A dropped update is made good by a sync within a minute, and a closed market is tried again as often. */
 export const RECOVERY_MS = 75 * SECOND_MS;
