@@ -5,6 +5,8 @@ COPY . .
 RUN make build && npm prune --omit=dev --ignore-scripts
 
 FROM node:22-bookworm-slim
+# pg_dump, for `risk-guardian backup` on Postgres. Its version is that of the server in compose.yaml.
+RUN apt-get update && apt-get install -y --no-install-recommends postgresql-client-15 && rm -rf /var/lib/apt/lists/*
 WORKDIR /app
 COPY --from=build /app/package.json ./
 COPY --from=build /app/node_modules node_modules

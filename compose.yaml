@@ -1,6 +1,6 @@
 # Untested: no Docker engine has run this file. A live server, with its settings in .env.
 # For Postgres, set POSTGRES_PASSWORD and TRG_DATABASE_URL=postgres://guardian:PASSWORD@postgres/guardian there,
-# and add `--profile postgres`.
+# and add `--profile postgres`. The app stores' key files need a volume of their own.
 services:
   guardian:
     build: .
@@ -27,7 +27,8 @@ services:
     volumes: ['postgres:/var/lib/postgresql/data']
     restart: unless-stopped
     healthcheck:
-      test: pg_isready -U guardian
+      # Over TCP, since the image's first-run server answers on the socket alone and then stops.
+      test: pg_isready -h 127.0.0.1 -U guardian
       interval: 2s
 
 volumes:
