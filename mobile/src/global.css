@@ -4,7 +4,7 @@
 
 @theme {
   --radius-card: 14px;
-  --radius-control: 12px;
+  --radius-touch: 12px;
 }
 
 /* Hex only: the certificate's image capture cannot read newer colour spaces. */

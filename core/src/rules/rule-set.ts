@@ -4,7 +4,7 @@ import { instant, percent, positiveDecimal, timeOfDay, timeZone } from '../value
 const MINUTES_A_DAY = 1440;
 
 /** `days` are the ISO weekdays (Monday is 1) on which it starts. The end is exclusive and may be past midnight. */
-export const session = z.strictObject({
+const session = z.strictObject({
   days: z.array(z.int().min(1).max(7)).min(1, 'needs at least one day').max(7),
   start: timeOfDay,
   end: timeOfDay,
@@ -40,7 +40,7 @@ export const ruleValues = z.strictObject({
   profitTargetDaily: positiveDecimal.nullable(),
   closeOutsideTrades: z.boolean(),
 });
-export type RuleValues = z.output<typeof ruleValues>;
+type RuleValues = z.output<typeof ruleValues>;
 
 export const ruleField = ruleValues.keyof();
 export type RuleField = keyof RuleValues;

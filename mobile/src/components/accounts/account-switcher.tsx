@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { accountLabel, refresh, selectAccount, useAccount, useAccountList } from '@/api';
-import { Button, Icon, PickerSheet, Text } from '@/components/ui';
+import { Button, Icon, ChoiceSheet, Text } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
 
 import { describeStatus } from './account-status';
@@ -46,7 +46,7 @@ export function AccountSwitcher(): ReactElement | null {
         </Text>
         <Icon icon={ChevronDown} tone="muted" size={16} />
       </Pressable>
-      <PickerSheet
+      <ChoiceSheet
         title={t`Accounts`}
         open={open}
         onClose={() => setOpen(false)}

@@ -5,7 +5,7 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useAccount, useAccountList } from '@/api';
-import { Button, EmptyState, ErrorState, Skeleton, Still } from '@/components/ui';
+import { Button, Placard, LoadFailure, Skeleton, Still } from '@/components/ui';
 
 import { describeStatus } from './account-status';
 
@@ -18,29 +18,29 @@ export function WithAccount({ children }: { children: (account: KnownAccount) =>
   const account = useAccount();
   const isFocused = useIsFocused();
 
-  if (!accounts) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={140} />;
+  if (!accounts) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton height={140} />;
   if (!account) {
     return (
-      <EmptyState
+      <Placard
         icon={Link2}
         title={t`No account yet`}
         message={t`Connect your MT4 or MT5 account, and the guard can start watching its limits.`}
       >
         <Button label={t`Connect account`} onPress={() => router.push('/connect')} />
-      </EmptyState>
+      </Placard>
     );
   }
   if (account.currency === null) {
     const { label, tone } = describeStatus(account.status);
     return (
-      <EmptyState
+      <Placard
         icon={Link2}
         tone={tone}
         title={label}
         message={account.failure?.message ?? t`This account is not protected until the broker has been read.`}
       >
         <Button label={t`View connection`} onPress={() => router.push('/connection')} />
-      </EmptyState>
+      </Placard>
     );
   }
   return (

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 
 import { usePages } from '@/api';
 import { WithAccount } from '@/components/accounts';
-import { Chip, ChipBar, EmptyState, IconButton, PickerSheet, Screen } from '@/components/ui';
+import { Chip, ChipBar, Placard, IconButton, ChoiceSheet, Screen } from '@/components/ui';
 
 import { EventSheet } from './event-sheet';
 import { describeKind } from './kinds';
@@ -42,7 +42,7 @@ export function ActivityScreen(): ReactElement {
       <WithAccount>
         {({ id, currency }) => <Events key={filter} accountId={id} currency={currency} filter={filter} />}
       </WithAccount>
-      <PickerSheet<Filter>
+      <ChoiceSheet<Filter>
         title={t`Show`}
         open={choosing}
         onClose={() => setChoosing(false)}
@@ -85,7 +85,7 @@ function Events({ accountId, currency, filter }: EventsProps): ReactElement {
           );
         }}
         empty={
-          <EmptyState
+          <Placard
             icon={ScrollText}
             title={kind ? t`None of these` : t`Nothing logged yet`}
             message={

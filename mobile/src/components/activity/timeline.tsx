@@ -5,7 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Button, ErrorState, IconDisc, Skeleton, Text, type Tone } from '@/components/ui';
+import { Button, LoadFailure, IconDisc, Skeleton, Text, type Tone } from '@/components/ui';
 import { formatDay, formatTime } from '@/lib/format';
 
 interface TimelineProps<Entry> {
@@ -23,7 +23,7 @@ export function Timeline<Entry extends { id: string; at: number }>({
   renderEntry,
   empty,
 }: TimelineProps<Entry>): ReactElement {
-  if (!entries && error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!entries && error) return <LoadFailure error={error} onRetry={refetch} />;
   if (!entries) {
     return (
       <View className="p-4">

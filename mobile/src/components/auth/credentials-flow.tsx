@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 import { describeError } from '@/api';
 import { beginSession } from '@/api/sign-in-state';
-import { Banner, Button, FormField, Screen } from '@/components/ui';
+import { Banner, Button, BoundField, Screen } from '@/components/ui';
 
 import { CodeStep, type Attempt } from './code-step';
 
@@ -67,7 +67,7 @@ export function CredentialsFlow(props: CredentialsFlowProps): ReactElement {
       <View className="gap-4 pt-2">
         <form.Field name="email">
           {(field) => (
-            <FormField
+            <BoundField
               field={field}
               label={t`E-mail`}
               placeholder="name@example.com"
@@ -80,7 +80,7 @@ export function CredentialsFlow(props: CredentialsFlowProps): ReactElement {
         </form.Field>
         <form.Field name="password">
           {(field) => (
-            <FormField
+            <BoundField
               field={field}
               label={passwordLabel}
               hint={isNewPassword ? t`At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}

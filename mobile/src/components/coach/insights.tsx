@@ -5,17 +5,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useRead } from '@/api';
-import { Badge, Card, EmptyState, ErrorState, Money, Skeleton, Text } from '@/components/ui';
+import { Badge, Card, Placard, LoadFailure, Money, Skeleton, Text } from '@/components/ui';
 
 export function Insights({ accountId, currency }: { accountId: string; currency: string }): ReactElement {
   const { data, error, refetch } = useRead(listInsights, { params: { accountId } });
   if (!data)
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton count={2} height={160} />;
+    return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={2} height={160} />;
 
   const { insights, tradesRead, tradesNeeded } = data;
   if (insights.length === 0) {
     return (
-      <EmptyState
+      <Placard
         icon={ChartColumn}
         title={t`No patterns yet`}
         message={

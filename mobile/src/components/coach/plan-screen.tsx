@@ -22,9 +22,9 @@ import {
   Banner,
   Button,
   confirm,
-  EmptyState,
-  ErrorState,
-  FormField,
+  Placard,
+  LoadFailure,
+  BoundField,
   goBack,
   PickerField,
   Row,
@@ -52,10 +52,8 @@ export function PlanScreen(): ReactElement {
   if (planId === undefined || opened) return <PlanForm plan={opened} />;
   return (
     <Screen back>
-      {data && (
-        <EmptyState icon={ListChecks} title={t`This plan is gone`} message={t`It has been deleted.`} />
-      )}
-      {!data && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
+      {data && <Placard icon={ListChecks} title={t`This plan is gone`} message={t`It has been deleted.`} />}
+      {!data && (error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />)}
     </Screen>
   );
 }
@@ -116,7 +114,7 @@ function PlanForm({ plan }: { plan: Plan | undefined }): ReactElement {
       </form.Field>
       <form.Field name="action">
         {(field) => (
-          <FormField
+          <BoundField
             multiline
             field={field}
             label={t`Your plan`}

@@ -9,22 +9,22 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useRead } from '@/api';
-import { Badge, Button, EmptyState, ErrorState, Icon, Skeleton, Text } from '@/components/ui';
+import { Badge, Button, Placard, LoadFailure, Icon, Skeleton, Text } from '@/components/ui';
 
 export function Plans(): ReactElement {
   const { data, error, refetch } = useRead(listIfThenPlans, {});
-  if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton count={2} />;
+  if (!data) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={2} />;
 
   const add = <Button label={t`New plan`} icon={Plus} onPress={() => router.push('/coach/plan')} />;
   if (data.plans.length === 0) {
     return (
-      <EmptyState
+      <Placard
         icon={ListChecks}
         title={t`No if-then plans yet`}
         message={t`Decide now what you will do when a rule stops you. You will see it at that moment.`}
       >
         {add}
-      </EmptyState>
+      </Placard>
     );
   }
   return (

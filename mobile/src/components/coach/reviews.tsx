@@ -18,8 +18,8 @@ import {
   Bullets,
   Button,
   Card,
-  EmptyState,
-  ErrorState,
+  Placard,
+  LoadFailure,
   Money,
   Skeleton,
   Text,
@@ -31,11 +31,11 @@ export function Reviews({ accountId, currency }: { accountId: string; currency: 
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage, isFetchNextPageError } =
     usePages(listReviews, { params: { accountId }, query: {} });
   if (!data)
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton count={2} height={140} />;
+    return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={2} height={140} />;
   const reviews = data.pages.flatMap((page) => page.reviews);
   if (reviews.length === 0) {
     return (
-      <EmptyState
+      <Placard
         icon={ClipboardList}
         title={t`No reviews yet`}
         message={t`Each day on which you close a trade gets a review here.`}
@@ -86,7 +86,7 @@ function Suggestion({ accountId, title, why, rule, isInForce }: SuggestionProps)
     onSuccess: () => toast({ title: t`Added to your rules` }),
   });
   return (
-    <View className="gap-2 rounded-control bg-fill p-3">
+    <View className="gap-2 rounded-touch bg-fill p-3">
       <View>
         <Text variant="strong">{title}</Text>
         <Text variant="caption">{why}</Text>

@@ -18,7 +18,7 @@ import {
   Card,
   CountdownRing,
   Detail,
-  ErrorState,
+  LoadFailure,
   IconDisc,
   Skeleton,
   Text,
@@ -62,7 +62,7 @@ export function TiltCard({ accountId }: { accountId: string }): ReactElement {
   const refetchInterval = useIsFocused() && MINUTE_MS / 4;
   const { data: coach, error, refetch } = useRead(getCoach, { params: { accountId } }, { refetchInterval });
   if (!coach)
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton count={1} height={170} />;
+    return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={1} height={170} />;
 
   const { title, message, tone, icon } = describeState(coach);
   const { coolOff, tradesLastHour, hourlyThreshold } = coach;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useCatalogue } from '@/components/presets/use-catalogue';
-import { Banner, Button, Checkbox, ErrorState, PickerField, Skeleton, Text } from '@/components/ui';
+import { Banner, Button, Checkbox, LoadFailure, PickerField, Skeleton, Text } from '@/components/ui';
 
 const NO_FIRM = 'none';
 
@@ -21,7 +21,7 @@ interface FirmStepProps {
 
 export function FirmStep({ choice, onChange, onDone }: FirmStepProps): ReactElement {
   const { data: catalogue, error, refetch } = useCatalogue();
-  if (!catalogue) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton count={2} />;
+  if (!catalogue) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={2} />;
 
   const firms = catalogue.firms.filter(({ hostedAccess }) => hostedAccess !== null);
   const firm = firms.find(({ id }) => id === choice?.firmId);

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 
 import { describeError } from '@/api';
-import { Banner, Button, FormField, Segmented } from '@/components/ui';
+import { Banner, Button, BoundField, Segmented } from '@/components/ui';
 
 import { brokerPasswordInput, PasswordKinds } from './password-kinds';
 
@@ -52,7 +52,7 @@ export function LoginStep({
       </form.Field>
       <form.Field name="server">
         {(field) => (
-          <FormField
+          <BoundField
             field={field}
             label={t`Server`}
             placeholder={t`As in MetaTrader’s login window`}
@@ -63,7 +63,7 @@ export function LoginStep({
       </form.Field>
       <form.Field name="login">
         {(field) => (
-          <FormField
+          <BoundField
             field={field}
             label={t`Login`}
             placeholder={t`The account’s number`}
@@ -74,7 +74,7 @@ export function LoginStep({
       </form.Field>
       <form.Field name="password">
         {(field) => (
-          <FormField
+          <BoundField
             field={field}
             label={t`Password`}
             {...brokerPasswordInput}

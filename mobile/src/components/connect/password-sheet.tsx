@@ -4,7 +4,7 @@ import { revalidateLogic, useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 
 import { describeError, useWrite } from '@/api';
-import { Button, FormField, Sheet, toast } from '@/components/ui';
+import { Button, BoundField, Sheet, toast } from '@/components/ui';
 
 import { brokerPasswordInput, PasswordKinds } from './password-kinds';
 
@@ -39,7 +39,7 @@ function PasswordForm({ accountId, onClose }: PasswordFormProps): ReactElement {
     <>
       <form.Field name="password">
         {(field) => (
-          <FormField
+          <BoundField
             field={field}
             label={t`New password`}
             hint={t`Your history, rules and locks stay as they are.`}

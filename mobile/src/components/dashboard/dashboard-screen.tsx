@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { AccountSwitcher, WithAccount, type KnownAccount } from '@/components/accounts';
 import { Banner, Screen } from '@/components/ui';
 
-import { EquityCard } from './equity-card';
+import { AccountFigures } from './account-figures';
 import { LockoutsCard } from './lockouts-card';
 import { ProtectionCard } from './protection-card';
 import { RoomCard } from './room-card';
@@ -30,7 +30,7 @@ function Dashboard({ account }: { account: KnownAccount }): ReactElement {
         <Banner key={message} tone={code === 'stillClosing' ? 'danger' : 'warning'} message={message} />
       ))}
       <LockoutsCard lockouts={account.lockouts} />
-      <EquityCard account={account} />
+      <AccountFigures account={account} />
       <Shortcuts />
       <TodayRows account={account} />
     </>

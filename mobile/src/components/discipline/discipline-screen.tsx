@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { refresh, useRead, useRefreshOnChange, useSocketEvent } from '@/api';
 import { WithAccount } from '@/components/accounts';
-import { Card, ErrorState, Screen, Skeleton, Text } from '@/components/ui';
+import { Card, LoadFailure, Screen, Skeleton, Text } from '@/components/ui';
 
 import { ShareCertificate } from './share-certificate';
 import { PartnerCard } from './partner-card';
@@ -37,7 +37,7 @@ function Record({
   const { data, error, refetch } = useRead(getDiscipline, { params: { accountId } }, { staleTime: 0 });
   useRefreshOnChange(mark, getDiscipline);
   useSocketEvent('guardEvent', () => void refresh(getDiscipline));
-  if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={160} />;
+  if (!data) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton height={160} />;
 
   const { streak, bestStreak, days, today, reports, certificate } = data;
   return (

@@ -17,8 +17,8 @@ import {
   Button,
   Card,
   confirm,
-  ErrorState,
-  FormField,
+  LoadFailure,
+  BoundField,
   Skeleton,
   Text,
   toast,
@@ -58,7 +58,7 @@ function describePartner({ status, invitedAt, lastCheckInAt }: Partner): {
 export function PartnerCard(): ReactElement {
   const { data, error, refetch } = useRead(getPartner, {});
   if (!data)
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton count={1} height={160} />;
+    return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={1} height={160} />;
   return data.partner ? <CurrentPartner partner={data.partner} /> : <Invitation />;
 }
 
@@ -114,7 +114,7 @@ function Invitation(): ReactElement {
       </Text>
       <form.Field name="email">
         {(field) => (
-          <FormField
+          <BoundField
             field={field}
             label={t`Partner’s e-mail`}
             error={invitation.error && describeError(invitation.error)}

@@ -82,7 +82,7 @@ export function Wall({
       </View>
       <View className="px-2">
         {shown ? (
-          <DaySummary day={shown} currency={currency} />
+          <DayLine day={shown} currency={currency} />
         ) : (
           <Text variant="caption">{t`No trading days this month. A day without trading neither adds to your streak nor ends it.`}</Text>
         )}
@@ -133,7 +133,7 @@ function Day({ date, record, isToday, isShown, onPress }: DayProps): ReactElemen
   );
 }
 
-function DaySummary({ day, currency }: { day: DayRecord; currency: string }): ReactElement {
+function DayLine({ day, currency }: { day: DayRecord; currency: string }): ReactElement {
   const counts = [
     plural(day.trades, { one: '# trade closed', other: '# trades closed' }),
     day.blocks > 0 && plural(day.blocks, { one: '# blocked order', other: '# blocked orders' }),

@@ -46,7 +46,7 @@ function Report({ weekStart, isOngoing, grade, score, summary }: WeeklyReport): 
   const tone = GRADE_TONES[grade];
   return (
     <View className="flex-row items-center gap-3 px-4 py-3">
-      <View className={`size-11 items-center justify-center rounded-control ${washTone[tone]}`}>
+      <View className={`size-11 items-center justify-center rounded-touch ${washTone[tone]}`}>
         <Text variant="figure" tone={tone} maxFontSizeMultiplier={1.3} aria-label={t`Grade ${grade}`}>
           {grade}
         </Text>

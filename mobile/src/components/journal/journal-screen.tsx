@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { describeError, usePages, useRefreshOnChange } from '@/api';
 import { AccountSwitcher, WithAccount } from '@/components/accounts';
-import { Banner, Button, EmptyState, ErrorState, Screen, Skeleton, Text } from '@/components/ui';
+import { Banner, Button, Placard, LoadFailure, Screen, Skeleton, Text } from '@/components/ui';
 
 import { forgetLaterPages, journalInput, journalItems, type JournalItem } from './journal-pages';
 import { DayHeading, TradeRow } from './trade-row';
@@ -53,7 +53,7 @@ function TradeList({ accountId, currency, mark }: TradeListProps): ReactElement 
   }
 
   if (!data) {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (error) return <LoadFailure error={error} onRetry={refetch} />;
     return (
       <View className="px-4">
         <Skeleton count={6} height={68} />
@@ -63,7 +63,7 @@ function TradeList({ accountId, currency, mark }: TradeListProps): ReactElement 
   const items = journalItems(data.pages);
   if (items.length === 0) {
     return (
-      <EmptyState
+      <Placard
         icon={BookOpen}
         title={t`No closed trades yet`}
         message={t`Each trade appears here once it closes, wherever you placed it.`}

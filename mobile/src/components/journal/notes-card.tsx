@@ -11,11 +11,11 @@ import { keyOf } from '@/api/hooks';
 import { Banner, Button, Card, Chip, confirm, Field, IconButton, Text, toast } from '@/components/ui';
 
 import { replaceListedTrade } from './journal-pages';
-import { allTags, setNoteDraft, settleNoteDraft, useNoteDraft, type NoteDraft } from './note-drafts';
+import { allTags, setUnsavedNote, settleUnsavedNote, useUnsavedNote, type UnsavedNote } from './note-drafts';
 
 export function NotesCard({ accountId, trade }: { accountId: string; trade: JournalTrade }): ReactElement {
   const params = { accountId, tradeId: trade.id };
-  const draft = useNoteDraft(accountId, trade.id);
+  const draft = useUnsavedNote(accountId, trade.id);
   const shown = draft ?? { note: trade.note, tags: trade.tags, typedTag: '' };
   const body = { note: shown.note, tags: allTags(shown) };
   const issues = tradeNotes.safeParse(body).error?.issues ?? [];
@@ -24,11 +24,11 @@ export function NotesCard({ accountId, trade }: { accountId: string; trade: Jour
 
   const write = useWrite(editTradeNotes);
 
-  function change(part: Partial<NoteDraft>): void {
+  function change(part: Partial<UnsavedNote>): void {
     const next = { ...shown, ...part };
     const isAsSaved =
       next.note === trade.note && next.typedTag === '' && next.tags.join('\n') === trade.tags.join('\n');
-    setNoteDraft(accountId, trade.id, isAsSaved ? undefined : next);
+    setUnsavedNote(accountId, trade.id, isAsSaved ? undefined : next);
   }
 
   function addTag(): void {
@@ -41,7 +41,7 @@ export function NotesCard({ accountId, trade }: { accountId: string; trade: Jour
     if (!answer) return;
     queryClient.setQueryData(keyOf(getTrade, { params }), answer);
     replaceListedTrade(accountId, answer.trade);
-    settleNoteDraft(accountId, trade.id, shown);
+    settleUnsavedNote(accountId, trade.id, shown);
     toast({ title: t`Note saved` });
   }
 
@@ -54,7 +54,7 @@ export function NotesCard({ accountId, trade }: { accountId: string; trade: Jour
       destructive: true,
     });
     if (!discards) return;
-    setNoteDraft(accountId, trade.id, undefined);
+    setUnsavedNote(accountId, trade.id, undefined);
     write.reset();
   }
 

@@ -10,7 +10,7 @@ import { Icon, Money, Text } from '@/components/ui';
 import { formatDate, formatTime } from '@/lib/format';
 import { formatLots } from '@/lib/trade/levels';
 
-import { useNoteDraft } from './note-drafts';
+import { useUnsavedNote } from './note-drafts';
 import { tradePrice } from './trade-prices';
 
 export function DayHeading({ day, currency }: { day: JournalDay; currency: string }): ReactElement {
@@ -31,7 +31,7 @@ interface TradeRowProps {
 }
 
 export function TradeRow({ accountId, currency, trade }: TradeRowProps): ReactElement {
-  const hasDraft = useNoteDraft(accountId, trade.id) !== undefined;
+  const hasDraft = useUnsavedNote(accountId, trade.id) !== undefined;
   const remarks = [...trade.tags, trade.note.trim()].filter(Boolean).join(' · ');
   return (
     <View className="px-4 pb-2">

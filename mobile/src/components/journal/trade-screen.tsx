@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useRead } from '@/api';
 import { WithAccount } from '@/components/accounts';
 import { SideBadge } from '@/components/trade';
-import { Card, Detail, ErrorState, Money, Screen, Skeleton, Stat, Text } from '@/components/ui';
+import { Card, Detail, LoadFailure, Money, Screen, Skeleton, Stat, Text } from '@/components/ui';
 import { formatDuration, formatInstant } from '@/lib/format';
 import { formatLots } from '@/lib/trade/levels';
 
@@ -35,7 +35,7 @@ function Entry({
 }: Record<'accountId' | 'tradeId' | 'currency', string>): ReactElement {
   const { data, error, refetch } = useRead(getTrade, { params: { accountId, tradeId } }, { persist: false });
   const trade = data?.trade ?? listedTrade(accountId, tradeId);
-  if (!trade) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={160} />;
+  if (!trade) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton height={160} />;
   return (
     <>
       <View className="flex-row items-center gap-3">

@@ -3,7 +3,7 @@ import type { Firm } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { ErrorState, Field, Row, RowGroup, Screen, Skeleton, Text } from '@/components/ui';
+import { LoadFailure, Field, Row, RowGroup, Screen, Skeleton, Text } from '@/components/ui';
 import { matchesSearch } from '@/lib/search';
 
 import { useCatalogue } from './use-catalogue';
@@ -36,7 +36,7 @@ export function FirmsScreen(): ReactElement {
   return (
     <Screen back title={t`Pick your firm`}>
       {!catalogue &&
-        (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton count={6} height={60} />)}
+        (error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={6} height={60} />)}
       {catalogue && (
         <>
           <Field

@@ -26,7 +26,7 @@ import {
   ChipBar,
   confirm,
   DecimalField,
-  ErrorState,
+  LoadFailure,
   PickerField,
   Screen,
   Segmented,
@@ -48,7 +48,7 @@ export function PresetScreen(): ReactElement {
   if (!catalogue) {
     return (
       <Screen back title={t`Preset`}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+        {error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />}
       </Screen>
     );
   }

@@ -11,7 +11,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useQueuedEdits } from '@/api/rule-queue';
 import type { KnownAccount } from '@/components/accounts';
-import { PickerSheet, RowGroup, Sheet, toast, ZoneSheet } from '@/components/ui';
+import { ChoiceSheet, RowGroup, Sheet, toast, ZoneSheet } from '@/components/ui';
 import { explainRule, ruleValue } from '@/lib/rules/describe';
 import { choicesFor, isChoiceField, isNumberField, type RuleGroup } from '@/lib/rules/fields';
 
@@ -89,7 +89,7 @@ export function RuleList({ account, groups }: { account: KnownAccount; groups: R
           <ResetTimeEditor account={account} onDone={sheet.onClose} />
         )}
       </Sheet>
-      <PickerSheet
+      <ChoiceSheet
         {...sheet}
         open={isOpen && isChoiceField(edited)}
         value={String(rules[edited])}

@@ -14,7 +14,7 @@ import { Banner, Button, Card, goBack, Screen, Text, useLeaveGuard, ZoneField } 
 import { parseTime } from '@/lib/typed-time';
 
 import { AccountScreen } from './account-screen';
-import { SessionCard } from './session-card';
+import { HoursCard } from './hours-card';
 import { useRuleEditing } from './use-rule-editing';
 
 const NEW_SESSION: Session = { days: [1, 2, 3, 4, 5], start: '08:00', end: '17:00' };
@@ -83,7 +83,7 @@ function SessionsEditor({ account }: { account: KnownAccount }): ReactElement {
         </Card>
       )}
       {typed.map((session, index) => (
-        <SessionCard
+        <HoursCard
           key={index}
           number={index + 1}
           session={session}

@@ -14,9 +14,9 @@ import { patchText } from '@/lib/rules/describe';
 import { useServerNow } from '@/lib/server-clock';
 
 /** `problem` is null when the trader backed out. */
-export type SaveOutcome = { isSaved: true } | { isSaved: false; problem: string | null };
+type SaveOutcome = { isSaved: true } | { isSaved: false; problem: string | null };
 
-export interface RuleEditing {
+interface RuleEditing {
   isLocked: boolean;
   isSaving: boolean;
   /** Why nothing may be loosened just now; null when anything may. */

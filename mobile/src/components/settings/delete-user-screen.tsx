@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { describeError, endSession, hasErrorCode, useAccountList, useWrite } from '@/api';
 import { useEntitlement } from '@/components/paywall/use-subscription';
-import { Banner, Button, FormField, Screen, Text, toast } from '@/components/ui';
+import { Banner, Button, BoundField, Screen, Text, toast } from '@/components/ui';
 
 export function DeleteUserScreen(): ReactElement {
   const hasPositions = useAccountList().data?.some(({ positions }) => positions.length > 0);
@@ -56,7 +56,7 @@ export function DeleteUserScreen(): ReactElement {
       )}
       <form.Field name="password">
         {(field) => (
-          <FormField
+          <BoundField
             field={field}
             label={t`Password`}
             hint={t`The one you sign in with, not your broker’s.`}

@@ -6,7 +6,7 @@ import { leaveSession, useProfile } from '@/api';
 import { useLiveUpdates } from '@/api/live';
 import { useRuleQueue } from '@/components/rules/use-rule-queue';
 import { AlertHost } from '@/components/alerts/alert-host';
-import { Button, ErrorState, Screen, Skeleton, useColor } from '@/components/ui';
+import { Button, LoadFailure, Screen, Skeleton, useColor } from '@/components/ui';
 
 import { gateScreen } from './entitlement-gate';
 import { useFirstStop } from './first-stop';
@@ -22,7 +22,7 @@ export function MemberLayout(): ReactElement {
   if (!me.data) {
     return (
       <Screen footer={me.error && <Button label={t`Sign out`} variant="ghost" onPress={leaveSession} />}>
-        {me.error ? <ErrorState error={me.error} onRetry={me.refetch} /> : <Skeleton height={140} />}
+        {me.error ? <LoadFailure error={me.error} onRetry={me.refetch} /> : <Skeleton height={140} />}
       </Screen>
     );
   }

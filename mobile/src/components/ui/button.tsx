@@ -46,7 +46,7 @@ export function Button({
       isDisabled={disabled || loading}
       aria-busy={loading}
       className={twMerge(
-        'h-auto rounded-control py-2',
+        'h-auto rounded-touch py-2',
         small ? 'min-h-11 px-3' : 'min-h-12.5',
         ground,
         className,

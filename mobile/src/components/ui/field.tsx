@@ -47,7 +47,7 @@ export function Field({
       </Text>
       <View
         className={twMerge(
-          'flex-row items-center rounded-control border-[1.5px] border-transparent bg-fill',
+          'flex-row items-center rounded-touch border-[1.5px] border-transparent bg-fill',
           focused && 'border-accent',
           error && 'border-danger',
           disabled && 'opacity-50',
@@ -103,7 +103,7 @@ export function Field({
 }
 
 /** A `Field` bound to a TanStack Form field. */
-export function FormField({ field, error, ...props }: FieldProps & { field: AnyFieldApi }): ReactElement {
+export function BoundField({ field, error, ...props }: FieldProps & { field: AnyFieldApi }): ReactElement {
   const value: string = useStore(field.store, (state) => state.value);
   const issue: string | { message: string } | undefined = useStore(
     field.store,

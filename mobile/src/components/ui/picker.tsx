@@ -27,16 +27,16 @@ interface Choice<Value> {
   onChange: (value: Value) => void;
 }
 
-type PickerSheetProps<Value> = Choice<Value> & Omit<SheetProps, 'children'> & { footer?: ReactNode };
+type ChoiceSheetProps<Value> = Choice<Value> & Omit<SheetProps, 'children'> & { footer?: ReactNode };
 
 /** One choice from a list. A long list gets a search field. */
-export function PickerSheet<Value extends string | number>({
+export function ChoiceSheet<Value extends string | number>({
   options,
   value,
   onChange,
   footer,
   ...sheet
-}: PickerSheetProps<Value>): ReactElement {
+}: ChoiceSheetProps<Value>): ReactElement {
   return (
     <Sheet tall={options.length >= SEARCH_FROM} {...sheet}>
       <Options
@@ -94,7 +94,7 @@ interface PickerFieldProps<Value> extends Choice<Value> {
   disabled?: boolean;
 }
 
-/** A form field that opens a `PickerSheet`. */
+/** A form field that opens a `ChoiceSheet`. */
 export function PickerField<Value extends string | number>({
   label,
   placeholder = t`Choose`,
@@ -116,7 +116,7 @@ export function PickerField<Value extends string | number>({
         disabled={disabled}
         onPress={() => setOpen(true)}
         className={twMerge(
-          'min-h-12.5 flex-row items-center gap-2 rounded-control bg-fill px-3.5 py-2 active:opacity-70',
+          'min-h-12.5 flex-row items-center gap-2 rounded-touch bg-fill px-3.5 py-2 active:opacity-70',
           disabled && 'opacity-50',
         )}
       >
@@ -126,7 +126,7 @@ export function PickerField<Value extends string | number>({
         <Icon icon={ChevronDown} tone="muted" size={18} />
       </Pressable>
       {hint !== undefined && <Text variant="caption">{hint}</Text>}
-      <PickerSheet title={label} open={open} onClose={() => setOpen(false)} {...choice} />
+      <ChoiceSheet title={label} open={open} onClose={() => setOpen(false)} {...choice} />
     </View>
   );
 }

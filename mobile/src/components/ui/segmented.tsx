@@ -29,7 +29,7 @@ export function Segmented<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={twMerge('flex-row rounded-control bg-fill', className)}
+      className={twMerge('flex-row rounded-touch bg-fill', className)}
     >
       {options.map((option) => {
         const chosen = option.value === value;

@@ -28,7 +28,7 @@ export function Skeleton({ count = 3, height = 88 }: { count?: number; height?: 
   );
 }
 
-interface EmptyStateProps {
+interface PlacardProps {
   icon: LucideIcon;
   title: string;
   message: string;
@@ -37,7 +37,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactElement {
+export function Placard({ icon, title, message, tone, children }: PlacardProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-10">
       <IconDisc icon={icon} tone={tone} size={64} />
@@ -52,10 +52,10 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
   return (
-    <EmptyState icon={CloudOff} tone="muted" title={t`This did not load`} message={describeError(error)}>
+    <Placard icon={CloudOff} tone="muted" title={t`This did not load`} message={describeError(error)}>
       <Button label={t`Try again`} variant="secondary" onPress={() => onRetry()} />
-    </EmptyState>
+    </Placard>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { deviceTimezone, zoneLabel } from '@/lib/format';
 
-import { PickerField, PickerSheet, type PickerOption } from './picker';
+import { PickerField, ChoiceSheet, type PickerOption } from './picker';
 import type { SheetProps } from './sheet';
 
 /** The phone's zone and the chosen one lead the list. Phones cannot list zones, so the names come from a package. */
@@ -23,7 +23,7 @@ interface ZoneChoice {
 }
 
 export function ZoneSheet(props: ZoneChoice & Omit<SheetProps, 'children'>): ReactElement {
-  return <PickerSheet options={zoneOptions(props.value)} {...props} />;
+  return <ChoiceSheet options={zoneOptions(props.value)} {...props} />;
 }
 
 export function ZoneField(

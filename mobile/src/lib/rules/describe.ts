@@ -14,10 +14,7 @@ import type { AccountView } from '@risk-guardian/core/wire';
 
 import { formatMoney, formatTime, zoneLabel } from '../format';
 
-export type RuleAccount = Pick<
-  AccountView,
-  'rules' | 'baseline' | 'equity' | 'tradesToday' | 'serverTime'
-> & {
+type RuleAccount = Pick<AccountView, 'rules' | 'baseline' | 'equity' | 'tradesToday' | 'serverTime'> & {
   currency: string;
 };
 

@@ -15,7 +15,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7].map((day) => ({
   name: formatInstant(A_SUNDAY + day * DAY_MS, 'EEE', 'UTC'),
 }));
 
-interface SessionCardProps {
+interface HoursCardProps {
   number: number;
   /** With its times as typed. */
   session: Session;
@@ -23,7 +23,7 @@ interface SessionCardProps {
   onRemove: () => void;
 }
 
-export function SessionCard({ number, session, onChange, onRemove }: SessionCardProps): ReactElement {
+export function HoursCard({ number, session, onChange, onRemove }: HoursCardProps): ReactElement {
   const { days } = session;
   const times = { start: parseTime(session.start), end: parseTime(session.end) };
   const toggle = (day: number): void =>
@@ -71,7 +71,7 @@ export function SessionCard({ number, session, onChange, onRemove }: SessionCard
               className="min-h-11 flex-1 p-0.5 active:opacity-60"
             >
               <View
-                className={`grow items-center justify-center rounded-control border ${isOn ? 'border-accent bg-accent-wash' : 'border-transparent bg-fill'}`}
+                className={`grow items-center justify-center rounded-touch border ${isOn ? 'border-accent bg-accent-wash' : 'border-transparent bg-fill'}`}
               >
                 <Text
                   variant="caption"

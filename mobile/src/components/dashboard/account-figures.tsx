@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { KnownAccount } from '@/components/accounts';
 import { Card, Money, Stat } from '@/components/ui';
 
-export function EquityCard({ account }: { account: KnownAccount }): ReactElement {
+export function AccountFigures({ account }: { account: KnownAccount }): ReactElement {
   const { currency } = account;
   return (
     <Card>
