@@ -29,9 +29,6 @@
       --warning: #964900;
       --danger: #b71c24;
       --danger-foreground: #ffffff;
-      --color-accent-hover: #4c32bf;
-      --color-default-hover: #d6d6de;
-      --color-danger-hover: #9e171e;
       --color-accent-wash: #e9e5fb;
       --color-success-wash: #dff2e5;
       --color-warning-wash: #fbedd0;
@@ -57,9 +54,6 @@
       --warning: #f2b544;
       --danger: #ff7b7b;
       --danger-foreground: #2b0708;
-      --color-accent-hover: #c0b4ff;
-      --color-default-hover: #3e3e46;
-      --color-danger-hover: #ff9898;
       --color-accent-wash: #2a2545;
       --color-success-wash: #173022;
       --color-warning-wash: #352a13;

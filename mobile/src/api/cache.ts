@@ -12,7 +12,7 @@ import { getMe } from '@risk-guardian/core/wire';
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 
-import { deviceStorage } from '@/storage';
+import { deviceStorage, eraseDeviceStorage } from '@/storage';
 
 import { hasErrorCode } from './errors';
 import { onSessionEnd } from './sign-in-state';
@@ -57,5 +57,6 @@ AppState.addEventListener('change', (state) => focusManager.setFocused(state ===
 
 onSessionEnd(() => {
   queryClient.clear();
-  void persister.removeClient();
+  // All of it, since a screen that was not opened after this launch has had no chance to forget its own part.
+  eraseDeviceStorage();
 });

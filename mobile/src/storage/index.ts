@@ -10,6 +10,10 @@ export const deviceStorage = {
   removeItem: (key: string): void => void mmkv.remove(key),
 };
 
+export function eraseDeviceStorage(): void {
+  mmkv.clearAll();
+}
+
 /** The `storage` option of zustand's `persist`. */
 export function storeStorage<State>(): PersistStorage<State> | undefined {
   return createJSONStorage<State>(() => deviceStorage);

@@ -13,10 +13,13 @@ jest.mock('react-native-nitro-modules', () => ({}));
 // The router's test library swaps in Reanimated's mock, which is too thin for the UI library.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottom-sheet'));
-jest.mock('uniwind', () => ({
-  ...jest.requireActual('uniwind'),
-  useCSSVariable: (name) => (Array.isArray(name) ? name.map(() => '#808080') : '#808080'),
-}));
+jest.mock('uniwind', () => {
+  const greys = Array(100).fill('#808080');
+  return {
+    ...jest.requireActual('uniwind'),
+    useCSSVariable: (name) => (Array.isArray(name) ? greys : greys[0]),
+  };
+});
 jest.mock('socket.io-client', () => ({ io: require('./fake-socket').openFakeSocket }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Berlin' }] }));
 jest.mock('expo-secure-store', () => {

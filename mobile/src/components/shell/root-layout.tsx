@@ -7,17 +7,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHeartbeat } from '@/api/heartbeat';
 import { useSignInState } from '@/api/sign-in-state';
-import { useColor } from '@/components/ui';
+import { Palette, useColor, usePalette } from '@/components/ui/theme';
 
 import { Providers } from './providers';
 import { SimulatedStrip } from './strips';
 
 export function RootLayout(): ReactElement {
   return (
-    <Providers>
-      <StatusBar style="auto" />
-      <RootStack />
-    </Providers>
+    <Palette value={usePalette()}>
+      <Providers>
+        <StatusBar style="auto" />
+        <RootStack />
+      </Providers>
+    </Palette>
   );
 }
 

@@ -8,7 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useRead } from '@/api';
 import { useCandles, useLiveContext } from '@/api/market';
 import type { KnownAccount } from '@/components/accounts';
-import { SymbolCard, ChartStandIn } from '@/components/chart/symbol-card';
+import { CandlePanel, ChartStandIn } from '@/components/chart/candle-panel';
 import { Button, IconButton, Text } from '@/components/ui';
 import { clamp } from '@/lib/chart/geometry';
 import { hasLevels } from '@/lib/trade/draft';
@@ -59,7 +59,7 @@ export function Desk({ account, symbol, picker }: DeskProps): ReactElement {
   return (
     <>
       <UnderTicket>
-        <SymbolCard picker={picker} context={context} timeframe={timeframe}>
+        <CandlePanel picker={picker} context={context} timeframe={timeframe}>
           {context && candles.data?.length ? (
             <DeskChart
               account={account}
@@ -80,7 +80,7 @@ export function Desk({ account, symbol, picker }: DeskProps): ReactElement {
               }}
             />
           )}
-        </SymbolCard>
+        </CandlePanel>
         <View className="flex-row gap-3">
           <Button
             className="flex-1 px-2"

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useRead, useSocketEvent } from '@/api';
 import { AccountSwitcher, WithAccount, type KnownAccount } from '@/components/accounts';
-import { ChartStandIn } from '@/components/chart/symbol-card';
+import { ChartStandIn } from '@/components/chart/candle-panel';
 import { SymbolPicker } from '@/components/chart/symbol-picker';
 import { Card, Screen } from '@/components/ui';
 import { chooseSymbol, useChartChoices } from '@/storage/chart-choices';

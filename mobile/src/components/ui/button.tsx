@@ -1,19 +1,19 @@
-import { Button as HeroButton } from 'heroui-native/button';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Icon } from './icon';
+import { Text } from './text';
 import { useColor, type Tone } from './theme';
 
 const variants = {
-  primary: { base: 'primary', ground: '', ink: 'accent-foreground' },
-  secondary: { base: 'tertiary', ground: '', ink: 'foreground' },
-  ghost: { base: 'ghost', ground: '', ink: 'accent' },
-  danger: { base: 'danger', ground: '', ink: 'danger-foreground' },
-  dangerSoft: { base: 'ghost', ground: 'bg-danger-wash', ink: 'danger' },
-  successSoft: { base: 'ghost', ground: 'bg-success-wash', ink: 'success' },
+  primary: { ground: 'bg-accent', ink: 'accent-foreground' },
+  secondary: { ground: 'bg-default', ink: 'foreground' },
+  ghost: { ground: '', ink: 'accent' },
+  danger: { ground: 'bg-danger', ink: 'danger-foreground' },
+  dangerSoft: { ground: 'bg-danger-wash', ink: 'danger' },
+  successSoft: { ground: 'bg-success-wash', ink: 'success' },
 } as const;
 
 interface ButtonProps {
@@ -38,29 +38,31 @@ export function Button({
   className,
   ...props
 }: ButtonProps): ReactElement {
-  const { base, ground, ink } = variants[variant];
+  const { ground, ink } = variants[variant];
   const color = useColor(ink);
   return (
-    <HeroButton
-      variant={base}
-      isDisabled={disabled || loading}
+    <Pressable
+      role="button"
+      disabled={disabled || loading}
       aria-busy={loading}
       className={twMerge(
-        'h-auto rounded-touch py-2',
-        small ? 'min-h-11 px-3' : 'min-h-12.5',
+        'flex-row items-center justify-center gap-2 rounded-touch py-2 active:opacity-70',
+        small ? 'min-h-11 px-3' : 'min-h-12.5 px-4',
         ground,
+        (disabled || loading) && 'opacity-50',
         className,
       )}
       {...props}
     >
       {loading ? <ActivityIndicator aria-hidden color={color} /> : Glyph && <Glyph color={color} size={18} />}
-      <HeroButton.Label
-        className={twMerge('shrink text-center font-semibold', small && 'text-sm')}
+      <Text
+        variant={small ? 'small' : 'strong'}
+        className="shrink text-center font-semibold tabular-nums"
         style={{ color }}
       >
         {label}
-      </HeroButton.Label>
-    </HeroButton>
+      </Text>
+    </Pressable>
   );
 }
 

@@ -12,14 +12,14 @@ import { chooseTimeframe } from '@/storage/chart-choices';
 const TIMEFRAMES: Timeframe[] = ['1m', '5m', '15m', '1h', '4h', '1d'];
 const TIMEFRAME_OPTIONS = TIMEFRAMES.map((value) => ({ value, label: value }));
 
-interface SymbolCardProps {
+interface CandlePanelProps {
   picker: ReactNode;
   context: OrderContext | undefined;
   timeframe: Timeframe;
   children: ReactNode;
 }
 
-export function SymbolCard({ picker, context, timeframe, children }: SymbolCardProps): ReactElement {
+export function CandlePanel({ picker, context, timeframe, children }: CandlePanelProps): ReactElement {
   return (
     <Card className="pt-3">
       <View className="flex-row items-center gap-3">
