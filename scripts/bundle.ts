@@ -7,6 +7,7 @@ await rm('dist/chunks', { recursive: true, force: true });
 await build({
   entryPoints: {
     cli: 'api/src/cli/main.ts',
+    'disk-thread': 'api/src/db/disk-thread.ts',
     'transport-thread': 'api/src/bridge/metaapi/rest/transport-thread.ts',
   },
   outdir: 'dist',

@@ -16,7 +16,7 @@ import { registerOrderRoutes } from '../trading/order-routes';
 import { registerRuleRoutes } from '../trading/rule-routes';
 import { registerUserRoutes } from '../users/routes';
 import type { Services } from './assemble-services';
-import { VERSION } from './installation';
+import { VERSION } from '../installation';
 import type { Surroundings } from './surroundings';
 import type { Teardown } from './teardown';
 

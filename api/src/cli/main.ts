@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command, Option } from 'commander';
 import type { TimeOptions } from '../news/calendar-times';
-import { VERSION } from './installation';
+import { VERSION } from '../installation';
 
 // Each command is loaded when it is used, so that none waits for another's packages.
 const program = new Command('risk-guardian')

@@ -1,7 +1,7 @@
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { isPostgres } from '../db/postgres';
-import { BUNDLED_WEB_FOLDER } from './installation';
+import { bundledFile } from '../installation';
 import { storeProblems, storeVariables } from './store-settings';
 
 const NOT_A_PORT = 'must be a port number, 0 to 65535';
@@ -32,7 +32,7 @@ const variables = z.object({
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges'),
   ),
   TRG_CORS_ORIGINS: listOf(webAddress.transform((url) => new URL(url).origin)),
-  TRG_WEB_DIR: path.default(BUNDLED_WEB_FOLDER),
+  TRG_WEB_DIR: path.default(bundledFile('web')),
   TRG_DATA_DIR: path.prefault('data'),
   TRG_DATABASE_URL: z.string().refine(isPostgres, 'must be a postgres:// address').optional(),
   TRG_LOG_LEVEL: z

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { GroupCommitDatabase } from './group-commit';
 import { openTestDatabase } from './testing/test-database';
 import { insertUser } from './testing/users';
 
@@ -65,5 +66,44 @@ describe('write', () => {
     await expect(
       db.write((queries) => queries.insertInto('sessions').values(orphan).execute()),
     ).rejects.toThrow(/foreign key/i);
+  });
+});
+
+describe('with a disk to flush', () => {
+  async function onSlowDisk() {
+    const flushes = [];
+    const disk = {
+      failure: null,
+      flush: () => new Promise((resolve, reject) => flushes.push({ resolve, reject })),
+    };
+    return { db: new GroupCommitDatabase((await openTestDatabase()).read, 1, disk), disk, flushes };
+  }
+
+  it('acknowledges a write only by a flush that began after its commit', async () => {
+    const { db, flushes } = await onSlowDisk();
+    const acknowledged = [];
+    const insert = (id) => insertUser(db, { id }).then(() => acknowledged.push(id));
+    const first = insert('a');
+    await vi.waitFor(() => expect(flushes).toHaveLength(1));
+    const later = [insert('b'), insert('c')];
+    await vi.waitFor(async () => expect(await userIds(db)).toEqual(['a', 'b', 'c']));
+    expect(acknowledged).toEqual([]);
+    flushes[0].resolve();
+    await first;
+    await vi.waitFor(() => expect(flushes).toHaveLength(2));
+    expect(acknowledged).toEqual(['a']);
+    flushes[1].resolve();
+    await later[0];
+    expect(acknowledged.slice(0, 2)).toEqual(['a', 'b']);
+  });
+
+  it('fails the writes of a flush that fails, and takes no more', async () => {
+    const { db, disk, flushes } = await onSlowDisk();
+    const written = insertUser(db, { id: 'a' });
+    await vi.waitFor(() => expect(flushes).toHaveLength(1));
+    flushes[0].reject((disk.failure = new Error('EIO')));
+    await expect(written).rejects.toThrow('EIO');
+    await expect(insertUser(db, { id: 'b' })).rejects.toThrow('restart the server');
+    expect(await userIds(db)).not.toContain('b');
   });
 });

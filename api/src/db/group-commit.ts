@@ -3,44 +3,57 @@ import type { Database, Queries } from './database';
 
 interface Write {
   work: (queries: Queries) => Promise<unknown>;
+  result?: unknown;
   resolve: (result: unknown) => void;
   reject: (error: unknown) => void;
 }
 
+/** For a database whose commits are not durable by themselves. */
+export interface Disk {
+  /** Makes all earlier commits durable. One flush ends before the next is asked for. */
+  flush(): Promise<void>;
+  /** A flush that failed may have left a hole, so no later one can be believed. */
+  readonly failure: Error | null;
+  close(): Promise<void>;
+}
+
 /** Reached only when the database has stopped answering. */
 const MOST_WAITING = 100_000;
-/** On a slow disk a commit may work for as long as a flush takes, or flushing would leave no time for writing. */
-const SLOW_DISK_BUDGET_MS = 5;
 
-/** Shares one commit, and so one flush to disk, among the writes that are waiting. */
+/** Shares one commit among the writes that are waiting, and one flush among the commits. */
 export class GroupCommitDatabase implements Database {
-  readonly read: Queries;
-  readonly #commitBudgetMs: number;
   readonly #waiting: Write[] = [];
+  readonly #unflushed: Write[] = [];
   #draining: Promise<void> | null = null;
-  #usualFlushMs = 0;
+  #flushing: Promise<void> | null = null;
   #isClosed = false;
 
   /** A commit takes on no further write after `commitBudgetMs`, and the event loop turns before the next. */
-  constructor(queries: Queries, commitBudgetMs: number) {
-    this.read = queries;
-    this.#commitBudgetMs = commitBudgetMs;
-  }
+  constructor(
+    readonly read: Queries,
+    private readonly commitBudgetMs: number,
+    private readonly disk: Disk | null = null,
+  ) {}
 
   write<T>(work: (queries: Queries) => Promise<T>): Promise<T> {
     if (this.#isClosed) return Promise.reject(new Error('The database is closed'));
-    if (this.#waiting.length >= MOST_WAITING)
+    if (this.disk?.failure) {
+      const message = 'The database’s disk has failed. Mend it, and restart the server';
+      return Promise.reject(new Error(message, { cause: this.disk.failure }));
+    }
+    if (this.#waiting.length + this.#unflushed.length >= MOST_WAITING)
       return Promise.reject(new Error('The database is not keeping up'));
     return new Promise<T>((resolve, reject) => {
-      this.#waiting.push({ work, resolve: resolve as Write['resolve'], reject });
+      this.#waiting.push({ work, result: undefined, resolve: resolve as Write['resolve'], reject });
       this.#draining ??= this.#drain();
     });
   }
 
   async close(): Promise<void> {
-    while (this.#draining) await this.#draining;
+    while (this.#draining ?? this.#flushing) await (this.#draining ?? this.#flushing);
     if (this.#isClosed) return;
     this.#isClosed = true;
+    await this.disk?.close();
     await this.read.destroy();
   }
 
@@ -55,32 +68,47 @@ export class GroupCommitDatabase implements Database {
 
   /** Returns how many writes the next commit may take. */
   async #commit(atMost: number): Promise<number> {
-    const results: unknown[] = [];
-    let flushStartedMs = 0;
+    let done = 0;
     let stage = 'begin' as 'begin' | 'work' | 'commit';
     try {
       await this.read.transaction().execute(async (transaction) => {
         stage = 'work';
-        const deadline =
-          performance.now() +
-          Math.max(this.#commitBudgetMs, Math.min(this.#usualFlushMs, SLOW_DISK_BUDGET_MS));
-        do results.push(await this.#waiting[results.length]!.work(transaction));
-        while (results.length < atMost && performance.now() < deadline);
+        const deadline = performance.now() + this.commitBudgetMs;
+        do {
+          const write = this.#waiting[done]!;
+          write.result = await write.work(transaction);
+        } while ((done += 1) < atMost && performance.now() < deadline);
         stage = 'commit';
-        flushStartedMs = performance.now();
       });
-      this.#usualFlushMs += (performance.now() - flushStartedMs - this.#usualFlushMs) / 8;
     } catch (error) {
       if (stage === 'work') {
         // The writes before the failed one were rolled back with it. They go again alone, so none runs a third time.
-        this.#waiting.splice(results.length, 1)[0]!.reject(error);
-        return results.length || Infinity;
+        this.#waiting.splice(done, 1)[0]!.reject(error);
+        return done || Infinity;
       }
-      for (const write of this.#waiting.splice(0, stage === 'begin' ? atMost : results.length))
-        write.reject(error);
+      for (const write of this.#waiting.splice(0, stage === 'begin' ? atMost : done)) write.reject(error);
       return Infinity;
     }
-    this.#waiting.splice(0, results.length).forEach((write, index) => write.resolve(results[index]));
+    const committed = this.#waiting.splice(0, done);
+    if (this.disk) {
+      this.#unflushed.push(...committed);
+      this.#flushing ??= this.#flush(this.disk);
+    } else committed.forEach(acknowledge);
     return Infinity;
   }
+
+  async #flush(disk: Disk): Promise<void> {
+    while (this.#unflushed.length > 0) {
+      const writes = this.#unflushed.splice(0);
+      await disk.flush().then(
+        () => writes.forEach(acknowledge),
+        (error: unknown) => writes.forEach(({ reject }) => reject(error)),
+      );
+    }
+    this.#flushing = null;
+  }
+}
+
+function acknowledge({ resolve, result }: Write): void {
+  resolve(result);
 }

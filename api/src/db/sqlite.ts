@@ -18,11 +18,11 @@ const POSTGRES_PLACEHOLDER = /\$\d+/g;
 export function sqliteDialect(path: string): Dialect {
   const connection = openFile(path, { timeout: 1000 });
   connection.pragma('journal_mode = WAL');
-  // A reopened WAL file falls back to NORMAL, which can lose acknowledged commits in a power cut.
-  connection.pragma('synchronous = FULL');
+  // No write is acknowledged before `SqliteDisk` has flushed it.
+  connection.pragma('synchronous = NORMAL');
   connection.pragma('foreign_keys = ON');
-  // A checkpoint runs inside a commit, so small and frequent ones keep the event loop free.
-  connection.pragma('wal_autocheckpoint = 200');
+  // Only when writes never pause for long enough that the disk's thread can finish a checkpoint.
+  connection.pragma('wal_autocheckpoint = 4000');
   const config = { database: withStatementCache(connection) };
   return new (class extends SqliteDialect {
     override createDriver(): Driver {

@@ -4,8 +4,10 @@ import { dirname, join } from 'node:path';
 // By the package's own name, since the source and the bundle lie at different depths.
 const require = createRequire(import.meta.url);
 const MANIFEST = 'risk-guardian/package.json';
-const DIST = join(dirname(require.resolve(MANIFEST)), 'dist');
 
 export const VERSION = (require(MANIFEST) as { version: string }).version;
-export const BUNDLED_WEB_FOLDER = join(DIST, 'web');
-export const BUNDLED_TRANSPORT_THREAD = join(DIST, 'transport-thread.js');
+
+/** Something that the build puts in `dist`. A thread's program is run from there even when the rest runs from source. */
+export function bundledFile(name: 'web' | 'disk-thread.js' | 'transport-thread.js'): string {
+  return join(dirname(require.resolve(MANIFEST)), 'dist', name);
+}
