@@ -9,7 +9,7 @@ import { systemClock } from '../time/clock';
 import type { Surroundings } from './surroundings';
 import type { Teardown } from './teardown';
 
-/** Only scripted mode has no key, and it keeps its database in memory. */
+/** For scripted mode, whose passwords are all made up. The other modes always have a key. */
 const SIMULATION_KEY = 'not a secret: simulated accounts only';
 
 export interface Services {

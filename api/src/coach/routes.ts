@@ -14,8 +14,9 @@ import type { Database } from '../db/database';
 import type { AccountGuard } from '../guard/account-guard';
 import type { Guards } from '../guard/guards';
 import { route } from '../http/route';
-import { insightsOf, reviewsPage } from './findings';
+import { insightsOf } from './insights';
 import { addPlan, changePlan, plansOf, removePlan } from './plans';
+import { reviewsPage } from './reviews';
 
 /** About three quarters of the way to a cool-off. Trading at one's usual pace scores 0.35. */
 const ELEVATED_SCORE = 0.5;

@@ -7,6 +7,7 @@ export * from './rules';
 export * from './trading';
 export * from './auth';
 export * from './notifications';
+export * from './server';
 export * from './users';
 export * from './accounts';
 export * from './billing';

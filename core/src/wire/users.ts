@@ -55,14 +55,3 @@ export const deleteMe = endpoint({
   body: z.strictObject({ password: givenPassword }),
   response: emptyAnswer,
 });
-
-const serverMode = z.enum(['sandbox', 'scripted', 'live']);
-export type ServerMode = z.output<typeof serverMode>;
-
-export const getServer = endpoint({
-  method: 'GET',
-  path: '/server',
-  summary: 'The server’s mode, version and clock',
-  access: 'public',
-  response: z.object({ mode: serverMode, version: z.string(), serverTime: instant }),
-});

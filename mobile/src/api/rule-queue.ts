@@ -68,7 +68,10 @@ async function checkSessionZone({ accountId, sessionZone }: QueuedEdit): Promise
   if (sessionZone === undefined) return;
   const { rules } = await call(getAccount, { params: { accountId } });
   if (sessionZoneOf(rules) !== sessionZone)
-    throw new CallFailure('invalid', t`The account’s time zone has changed since, so enter these hours again.`);
+    throw new CallFailure(
+      'invalid',
+      t`The account’s time zone has changed since, so enter these hours again.`,
+    );
 }
 
 let isSending = false;

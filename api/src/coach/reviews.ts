@@ -1,25 +1,11 @@
-import {
-  type ClosedTrade,
-  PatternFinder,
-  TRADES_FOR_INSIGHTS,
-  reviewSession,
-} from '@risk-guardian/core/coach';
+import { reviewSession } from '@risk-guardian/core/coach';
 import { conductOf } from '@risk-guardian/core/discipline';
-import {
-  type AnswerOf,
-  RequestError,
-  type SessionReview,
-  type listInsights,
-  type listReviews,
-} from '@risk-guardian/core/wire';
+import { type AnswerOf, RequestError, type SessionReview, type listReviews } from '@risk-guardian/core/wire';
 import type { Database } from '../db/database';
-import { closedByDay, closedTrades, conductEventsByDate } from '../db/history';
+import { closedByDay, conductEventsByDate } from '../db/history';
 import type { AccountGuard } from '../guard/account-guard';
-import { pacer } from '../time/pacer';
 
 const REVIEWS_A_PAGE = 7;
-/** Habits change, so insights follow the latest trades. */
-const MOST_TRADES_READ = 2000;
 
 export async function reviewsPage(
   db: Database,
@@ -41,23 +27,4 @@ export async function reviewsPage(
     reviews.push(reviewSession(session, rules, currency ?? ''));
   }
   return { reviews, nextCursor: null };
-}
-
-export async function insightsOf(db: Database, guard: AccountGuard): Promise<AnswerOf<typeof listInsights>> {
-  const { rules, currency } = guard.view();
-  const trades: ClosedTrade[] = [];
-  for await (const trade of closedTrades(db, guard.account.id)) {
-    if (trades.push(trade) === MOST_TRADES_READ) break;
-  }
-  const finder = new PatternFinder(trades.reverse(), rules);
-  const pause = pacer();
-  for (const trade of finder.inOrderOfEntry) {
-    finder.count(trade);
-    await pause();
-  }
-  return {
-    insights: finder.insights(currency ?? ''),
-    tradesRead: trades.length,
-    tradesNeeded: TRADES_FOR_INSIGHTS,
-  };
 }
