@@ -19,7 +19,7 @@ export function figuresOf(account: Account): Figures {
   const risk = holdings && openRisk(account, holdings);
   return {
     serverTime: account.now(),
-    lastTickAt: prices.lastTickAt,
+    lastTickAt: Number.isFinite(prices.lastTickAt) ? prices.lastTickAt : null,
     balance: holdings && holdings.balance,
     equity: holdings && holdings.equity,
     equityAtStops: risk && !risk.unpriced ? risk.equityAtStops.toFixed() : null,

@@ -31,6 +31,9 @@ export class Watch implements BrokerListener {
   readonly #feed: Feed;
   readonly #protector: Protector;
   #silentSymbols = NO_SYMBOLS;
+  /** Whether a tick could end a silence or make a close due. */
+  #isListening = false;
+  /** Never later than the reset. */
   #reviewAt: Instant = Infinity;
   #wakeAt: Instant = Infinity;
   #cancelWake: Cancel | null = null;
@@ -92,20 +95,25 @@ export class Watch implements BrokerListener {
     this.#reviewSince(startedMs);
   }
 
-  /** The hot path: no decimals, no time zones and no database, unless a line is reached. */
+  /**
+   * The hot path: no decimals, no time zones and no database, unless a line is reached. With thousands of accounts its
+   * cost is the number of objects that it touches.
+   */
   ticked(tick: Tick): void {
     const { account } = this;
+    const { wakeBelow, peak } = this.#protector;
     const now = account.now();
-    let needsReview = now >= account.today.resetsAt && this.#passReset();
+    let needsReview = now >= this.#reviewAt && this.#passReset();
     if (this.#feed.tick(tick, now) && account.holdings) {
-      const protector = this.#protector;
       const equity = Number(account.holdings.equity);
-      if (equity <= protector.wakeBelow) needsReview = true;
-      else if (equity > protector.peak && protector.notePeak(account.holdings)) needsReview = true;
+      if (equity <= wakeBelow) needsReview = true;
+      else if (equity > peak && this.#protector.notePeak(account.holdings)) needsReview = true;
     }
-    for (const { symbol } of tick.quotes) {
-      if (this.#protector.closer.notesTick(symbol, now) || this.#silentSymbols.includes(symbol))
-        needsReview = true;
+    if (this.#isListening) {
+      for (const { symbol } of tick.quotes) {
+        if (this.#protector.closer.notesTick(symbol, now) || this.#silentSymbols.includes(symbol))
+          needsReview = true;
+      }
     }
     if (needsReview) this.review();
     this.announce('ticked', tick.quotes);
@@ -169,6 +177,7 @@ export class Watch implements BrokerListener {
   #checkHealth(): void {
     const { silentSymbols, recheckAt } = checkLinkHealth(this.account, this.account.now());
     this.#silentSymbols = silentSymbols.length > 0 ? silentSymbols : NO_SYMBOLS;
+    this.#isListening = silentSymbols.length > 0 || this.#protector.closer.isAtWork;
     this.#wakeUpAt(Math.min(recheckAt, this.#reviewAt));
   }
 

@@ -83,7 +83,7 @@ export class Room {
     const schema: z.ZodType = accountEvents[name];
     try {
       // An event that cannot be sent still takes its number, and the gap makes the app fetch again.
-      const event = z.encode(schema, { ...content, accountId: this.#accountId, sequence: ++this.#sequence });
+      const event = z.encode(schema, { accountId: this.#accountId, sequence: ++this.#sequence, ...content });
       for (const listener of this.listeners) listener.emit(name, event);
     } catch (error) {
       this.#services.log.error(

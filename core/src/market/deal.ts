@@ -1,4 +1,4 @@
-import { type Big, type Decimal, type Instant, big } from '../values';
+import { type Big, type Decimal, type Instant, sum } from '../values';
 import type { Side } from './position';
 
 interface Booking {
@@ -36,5 +36,5 @@ export interface MoneyDeal extends Booking {
 export type Deal = TradeDeal | MoneyDeal;
 
 export function dealNet(deal: Deal): Big {
-  return big(deal.profit).plus(deal.commission).plus(deal.swap);
+  return sum([deal.profit, deal.commission, deal.swap]);
 }

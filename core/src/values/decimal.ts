@@ -55,7 +55,12 @@ export function wholeSteps(dividend: Big, divisor: Big, step: Decimal): Big | nu
 }
 
 export function sum(values: readonly (Big | Decimal)[]): Big {
-  return values.reduce<Big>((total, value) => total.plus(value), ZERO);
+  let total = ZERO;
+  for (const value of values) {
+    const term = typeof value === 'string' ? big(value) : value;
+    if (!term.isZero()) total = total === ZERO ? term : total.plus(term);
+  }
+  return total;
 }
 
 export function least(first: Big, second: Big): Big {

@@ -1,8 +1,16 @@
 import { tzOffset } from '@date-fns/tz';
 import { DAY_MS, type Instant, MINUTE_MS, minutesOfDay } from './time';
 
+/** Asking Intl costs as much as a whole order check, and offsets change only on the minute. */
+const offsets = { minute: NaN, byZone: new Map<string, number>() };
+
 function offsetMs(at: Instant, zone: string): number {
-  return tzOffset(zone, new Date(at)) * MINUTE_MS;
+  const minute = Math.floor(at / MINUTE_MS);
+  if (minute !== offsets.minute) offsets.byZone.clear();
+  offsets.minute = minute;
+  const offset = offsets.byZone.get(zone) ?? tzOffset(zone, new Date(at)) * MINUTE_MS;
+  offsets.byZone.set(zone, offset);
+  return offset;
 }
 
 /** What clocks in `zone` show, counted as if it were UTC. */

@@ -66,7 +66,7 @@ export function checkOpening(account: Account, holdings: Holdings): void {
   if (day?.startsAt !== today.startsAt || !day.seen || bookedInLastHour(account).eq(day.seen.lastHour))
     return;
   const opening = openingFromHistory(account, holdings, today);
-  state.day = { ...opening, seen: seenSoFar(account, holdings, day.seen.peakBefore) };
+  state.day = { seen: seenSoFar(account, holdings, day.seen.peakBefore), ...opening };
   if (day.seen.peakBefore !== null && big(state.peaks.endOfDayBalance).eq(day.balance))
     state.peaks.endOfDayBalance = day.seen.peakBefore;
   raisePeak(account, 'endOfDayBalance', opening.balance);
@@ -77,7 +77,7 @@ export function checkOpening(account: Account, holdings: Holdings): void {
 export function refreshLimits(account: Account): void {
   const { state, holdings, today } = account;
   if (holdings && account.isLive && state.day?.startsAt !== today.startsAt) {
-    state.day = { ...openingFromHistory(account, holdings, today), seen: seenSoFar(account, holdings, null) };
+    state.day = { seen: seenSoFar(account, holdings, null), ...openingFromHistory(account, holdings, today) };
     account.recorder.saveState();
   }
   account.baseline =
@@ -97,10 +97,8 @@ export function passReset(account: Account): boolean {
     const opening = openingFromHistory(account, holdings, account.today);
     const floating = big(holdings.equity).minus(holdings.balance).minus(holdings.credit);
     const isWitnessed = now - opening.startsAt < STALE_AFTER_MS && holdings.positions.length > 0;
-    state.day = isWitnessed
-      ? { ...opening, equity: floating.plus(opening.equity).toFixed(), isEstimated: false }
-      : opening;
-    state.day.seen = seenSoFar(account, holdings, state.peaks.endOfDayBalance);
+    const witnessed = isWitnessed && { equity: floating.plus(opening.equity).toFixed(), isEstimated: false };
+    state.day = { seen: seenSoFar(account, holdings, state.peaks.endOfDayBalance), ...opening, ...witnessed };
     raisePeak(account, 'endOfDayBalance', opening.balance);
     account.ledger.retire(now);
   }

@@ -64,10 +64,11 @@ export class Feed {
     }
     this.#held = null;
 
-    const { mode, currency, isNetting, balance, credit, equity, positions, orders, sequence } = snapshot;
+    const { mode, currency, isNetting, sequence } = snapshot;
     const known = sequence < this.#holdingsSequence ? account.holdings : null;
-    const shown = known ?? { balance, credit, equity, positions, orders, unexplained: ZERO };
-    account.holdings = { ...shown, mode, currency, isNetting };
+    const { balance, credit, equity, positions, orders } = known ?? snapshot;
+    const unexplained = known?.unexplained ?? ZERO;
+    account.holdings = { equity, positions, orders, balance, credit, unexplained, mode, currency, isNetting };
     this.#holdingsSequence = this.#equitySequence = Math.max(sequence, this.#holdingsSequence);
     if (!account.isLive) account.linkChangedAt = account.now();
     account.isLive = true;
@@ -86,9 +87,10 @@ export class Feed {
   tick({ sequence, quotes, equity }: Tick, now: Instant): boolean {
     if (sequence < this.#equitySequence) return false;
     const { holdings, prices, isLive } = this.account;
-    if (!prices.take(quotes, now) || !holdings || !isLive) return false;
+    const positions = holdings?.positions;
+    if (!prices.take(quotes, now) || !positions || !isLive) return false;
     this.#equitySequence = sequence;
-    const isGiven = equity !== null && equity !== '0' && !prices.hasZeroFor(holdings.positions);
+    const isGiven = equity !== null && equity !== '0' && !prices.hasZeroFor(positions);
     holdings.equity = isGiven ? equity : ownEquity(prices, holdings).equity.toFixed();
     return true;
   }

@@ -10,14 +10,14 @@ import {
   trustedTickValue,
   valuePerLot,
 } from '@risk-guardian/core/market';
-import { type Big, type Decimal, type Instant, SECOND_MS, big } from '@risk-guardian/core/values';
+import { type Big, type Decimal, type Instant, SECOND_MS, big, sum } from '@risk-guardian/core/values';
 
 export const STALE_AFTER_MS = 30 * SECOND_MS;
 
 /** One account's symbols and their latest usable quotes. */
 export class Prices {
   symbols: ReadonlyMap<string, SymbolSpec> = new Map();
-  lastTickAt: Instant | null = null;
+  lastTickAt: Instant = -Infinity;
   #currency = '';
   readonly #quotes = new Map<string, Quote>();
   /** Symbols whose latest quote was zero. Most accounts never have one. */
@@ -95,7 +95,7 @@ export class Prices {
     const price = quote && quote.at >= position.openAt ? closingPrice(position.side, quote) : null;
     const gain = price ? this.gain(position, position.openPrice, price) : null;
     return price && gain
-      ? { price, profit: gain.plus(big(position.costs)) }
+      ? { price, profit: sum([gain, position.costs]) }
       : { price: position.currentPrice, profit: big(position.profit) };
   }
 }

@@ -114,7 +114,7 @@ export function reviewTrades(account: Account, now: Instant): void {
     if (state.judged[key]) continue;
     if (!entry) judgeClosing(account, trade, at);
     else if (!state.ownOrderIds.includes(entry.orderId)) {
-      if (couldBeOurs(account, { ...entry, symbol: trade.symbol, side: trade.side })) continue;
+      if (couldBeOurs(account, { symbol: trade.symbol, side: trade.side, ...entry })) continue;
       judgeOutsideEntry(account, trade, entry);
     }
     state.judged[key] = true;

@@ -27,17 +27,19 @@ export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: s
   const { prices, amendments } = account;
   const now = account.now();
   const risk: OpenRisk = { equityAtStops: ZERO, hasPositionWithoutStop: false, unpriced: null };
+  const atOwnStop = (holding: Position | PendingOrder): Big | null => {
+    risk.hasPositionWithoutStop ||= holding.sl === null;
+    if (!holding.sl) return null;
+    const gain = prices.gain(holding, 'price' in holding ? holding.price : holding.openPrice, holding.sl);
+    if (!gain) risk.unpriced = holding.symbol;
+    return gain;
+  };
   /** A change in flight may yet be refused, so the worse of the two stops counts. */
   const atStop = (holding: Position | PendingOrder): Big | null => {
-    const gains = [...new Set([holding, amendments.applied(holding, now)])].flatMap((version) => {
-      risk.hasPositionWithoutStop ||= version.sl === null;
-      const gain =
-        version.sl &&
-        prices.gain(version, 'price' in version ? version.price : version.openPrice, version.sl);
-      if (version.sl && !gain) risk.unpriced = version.symbol;
-      return gain ? [gain] : [];
-    });
-    return gains.length > 0 ? gains.reduce(least) : null;
+    const amended = amendments.applied(holding, now);
+    const asItIs = atOwnStop(holding);
+    const asAmended = amended === holding ? null : atOwnStop(amended);
+    return asItIs && asAmended ? least(asItIs, asAmended) : (asItIs ?? asAmended);
   };
 
   let [floatingWithStop, outcome, isAnyUnstopped] = [ZERO, ZERO, false];
@@ -67,7 +69,8 @@ export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: s
   const base = isAnyUnstopped
     ? big(holdings.equity).minus(floatingWithStop)
     : big(holdings.balance).plus(holdings.credit);
-  return { ...risk, equityAtStops: base.plus(outcome) };
+  risk.equityAtStops = base.plus(outcome);
+  return risk;
 }
 
 /** What a position will hold once the exits in flight are through. */

@@ -112,6 +112,20 @@ export function claimOrder({ state, holdings }: Account, intent: EntryIntent, or
   state.ownOrderIds = [...state.ownOrderIds.filter(isNeeded), orderId];
 }
 
+function entryFills({ ledger }: Account, { request, sentAt }: EntryIntent): Arrival[] {
+  const deals = new Map(ledger.dealsSince(sentAt - CLOCK_SLACK_MS).map((deal) => [deal.id, deal]));
+  const fills: Arrival[] = [];
+  for (const { symbol, side, entries } of ledger.trades) {
+    if (symbol !== request.symbol) continue;
+    for (const { orderId, clientId, volume, at, dealId } of entries) {
+      const deal = deals.get(dealId);
+      const { sl, tp }: Partial<Arrival> = deal?.kind === 'trade' ? deal : {};
+      fills.push({ orderId, clientId, symbol, side, volume, at, sl, tp });
+    }
+  }
+  return fills;
+}
+
 /** On a netting account an order may only reduce a position that came in the meantime, and so make no entry. */
 function nettedFills({ ledger }: Account, { isNetting }: Holdings, intent: EntryIntent): Arrival[] {
   if (!isNetting) return [];
@@ -125,19 +139,9 @@ function nettedFills({ ledger }: Account, { isNetting }: Holdings, intent: Entry
 
 /** Whether the stream shows all of the order. It notes a partial fill on the way. */
 function showsEntry(account: Account, holdings: Holdings, intent: EntryIntent): boolean {
-  const { state, ledger } = account;
-  const deals = new Map(ledger.dealsSince(intent.sentAt - CLOCK_SLACK_MS).map((deal) => [deal.id, deal]));
-  const stopsAt = (dealId: string): Pick<Arrival, 'sl' | 'tp'> => {
-    const deal = deals.get(dealId);
-    return deal?.kind === 'trade' ? { sl: deal.sl, tp: deal.tp } : {};
-  };
-  const fills: Arrival[] = ledger.trades.flatMap(({ symbol, side, entries }) =>
-    symbol === intent.request.symbol
-      ? entries.map((entry) => ({ ...entry, symbol, side, ...stopsAt(entry.dealId) }))
-      : [],
-  );
-  fills.push(...nettedFills(account, holdings, intent));
-  const working = holdings.orders.map((order) => ({ ...order, orderId: order.id, at: order.placedAt }));
+  const { state } = account;
+  const fills = [...entryFills(account, intent), ...nettedFills(account, holdings, intent)];
+  const working = holdings.orders.map((order) => ({ orderId: order.id, at: order.placedAt, ...order }));
   const arrivals: Arrival[] = [...fills, ...working];
   const isUnclaimed = ({ orderId }: Arrival): boolean =>
     !state.ownOrderIds.includes(orderId) && !state.judged[`in:${orderId}`];

@@ -71,7 +71,7 @@ export function resetRisk(
 export function linesReached(limits: Limits, equity: Big): NamedLimit[] {
   return LIMIT_NAMES.flatMap((name) => {
     const limit = limits[name];
-    return limit && equity.lte(limit.line) ? [{ ...limit, name }] : [];
+    return limit && equity.lte(limit.line) ? [{ name, ...limit }] : [];
   }).sort((first, second) => Number(second.line) - Number(first.line));
 }
 
@@ -98,5 +98,5 @@ export function tripOf(
   const name = rules.armed ? LIMIT_NAMES.find((cause) => hasLockout(account, cause)) : undefined;
   if (!name) return null;
   const unset = { amount: '0', floor: '0', line: '0' };
-  return { cause: name, limit: { ...(limits[name] ?? unset), name }, isLockoutOnly: true };
+  return { cause: name, limit: { name, ...(limits[name] ?? unset) }, isLockoutOnly: true };
 }

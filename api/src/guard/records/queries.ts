@@ -41,7 +41,7 @@ async function upsert(queries: Queries, table: string, key: string, rows: readon
     const shape = `${table} ${some.length}`;
     const text = upsertTexts.get(shape) ?? upsertText(table, key, some);
     upsertTexts.set(shape, text);
-    await runSql(queries, text, some.flatMap(Object.values));
+    await runSql(queries, text, ([] as unknown[]).concat(...some.map(Object.values)));
   }
 }
 

@@ -193,7 +193,7 @@ export class AccountFeed {
     if (news.length === 0 && before === `${this.#footing} ${this.#terms} ${this.#equity}`) return;
     // If it lags on prices, its copy of the latest tick puts equity right again.
     for (const quoted of this.#quoted.values()) quoted.source = replica;
-    this.#listener.updated({ ...reading, sequence: this.nextSequence() });
+    this.#listener.updated({ sequence: this.nextSequence(), ...reading });
   }
 
   #takeDeals(replica: Replica, news: readonly Deal[]): Deal[] {

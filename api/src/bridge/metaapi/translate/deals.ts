@@ -18,7 +18,6 @@ const MONEY_KINDS: Record<string, MoneyDeal['kind']> = {
 export function toDeal(deal: ProviderDeal, isMt4: boolean): Deal {
   const ticket = String(deal.id);
   const booking = {
-    id: ticket,
     at: instantOf(deal.time),
     profit: decimalOf(deal.profit),
     commission: decimalOf(deal.commission ?? 0),
@@ -26,9 +25,8 @@ export function toDeal(deal: ProviderDeal, isMt4: boolean): Deal {
   };
   const entry = ENTRIES[deal.entryType ?? ''];
   const isTrade = deal.type === 'DEAL_TYPE_BUY' || deal.type === 'DEAL_TYPE_SELL';
-  if (!isTrade || !entry) return { ...booking, kind: MONEY_KINDS[deal.type] ?? 'charge' };
+  if (!isTrade || !entry) return { id: ticket, kind: MONEY_KINDS[deal.type] ?? 'charge', ...booking };
   return {
-    ...booking,
     // MT4 has no deals of its own, so a ticket's entry and exit may come under one id.
     id: isMt4 ? `${ticket}-${entry}` : ticket,
     kind: 'trade',
@@ -43,6 +41,7 @@ export function toDeal(deal: ProviderDeal, isMt4: boolean): Deal {
     price: decimalOf(deal.price ?? 0),
     sl: stopOf(deal.stopLoss),
     tp: stopOf(deal.takeProfit),
+    ...booking,
   };
 }
 
