@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
-import type { Cancel, Clock } from '../time/clock';
+import { type Cancel, type Clock, withDeadline } from '../time/clock';
 import { Undeliverable } from './mailer';
 
 export type OutboxRow = Tables['outbox'];
@@ -12,6 +12,8 @@ export type Channel = OutboxRow['channel'];
 const BATCH_SIZE = 25;
 const FIRST_RETRY_MS = 5 * SECOND_MS;
 const LONGEST_RETRY_MS = 10 * MINUTE_MS;
+/** Nobody is guarded until the next start, so a stop does not wait long for a mail server. The message stays stored. */
+const CLOSING_PATIENCE_MS = 2 * SECOND_MS;
 
 /** Delivers one channel of the outbox, at least once and soonest to expire first. No channel waits for another. */
 export class Courier {
@@ -55,8 +57,9 @@ export class Courier {
   }
 
   async close(): Promise<void> {
+    if (this.#isClosed) return;
     this.#isClosed = true;
-    await this.idle();
+    await withDeadline(this.#services.clock, CLOSING_PATIENCE_MS, this.idle(), undefined);
     this.#cancelTimer?.();
   }
 
@@ -74,7 +77,8 @@ export class Courier {
       }
     } while ((this.#isAwaited || waitMs === 0) && !this.#isClosed);
     this.#cancelTimer?.();
-    this.#cancelTimer = waitMs === null ? undefined : clock.after(waitMs, () => this.wake());
+    this.#cancelTimer =
+      waitMs === null || this.#isClosed ? undefined : clock.after(waitMs, () => this.wake());
     this.#round = null;
   }
 

@@ -102,6 +102,19 @@ describe('an alert', () => {
 describe('mail', () => {
   const mail = { userId: null, to: 'x@example.com', subject: 'Hello', text: 'Hello' };
 
+  it('that hangs does not hold up a stop, and leaves at the next start', async () => {
+    let tries = 0;
+    const { clock, outbox, open, add, mailer } = await setUp({ send: () => new Promise(() => (tries += 1)) });
+    await add((queries) => outbox.addMail(queries, mail));
+    await expect.poll(() => tries).toBe(1);
+    await Promise.all([outbox.close(), clock.advanceBy(2 * SECOND_MS)]);
+
+    const next = open();
+    next.wake();
+    await next.idle();
+    expect(mailer.messagesTo(mail.to)).toHaveLength(1);
+  });
+
   it('backs off, and is given up when it expires', async () => {
     const tries = [];
     const { clock, outbox, add, advance } = await setUp({
