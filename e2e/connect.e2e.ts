@@ -64,8 +64,7 @@ test('an investor password only monitors, until the master password is entered',
   await expect(page.getByRole('heading', { name: 'Monitor only' })).toBeVisible();
 
   await button(page, 'Enter the master password').tap();
-  await button(page, 'Enter a new password').tap();
-  await page.getByLabel('New password').fill(BROKER.password);
+  await page.getByLabel('MetaTrader password').fill(BROKER.password);
   await button(page, 'Save and reconnect').tap();
   await expect(page.getByText('Full', { exact: true })).toBeVisible();
 

@@ -66,6 +66,8 @@ async function seed(teardown: Teardown): Promise<void> {
     if (isoWeekday(day) <= 5) await trader.tradeDay(day * DAY_MS);
   }
   await noteLatestLoss(sandbox, accountId);
+  const [newest] = (await sandbox.call(wire.listNotifications, {})).notifications;
+  if (newest) await sandbox.call(wire.markNotificationsSeen, { body: { upToId: newest.id } });
 
   const { days, reports } = await sandbox.call(wire.getDiscipline, { params: { accountId } });
   const trades = days.reduce((total, day) => total + day.trades, 0);

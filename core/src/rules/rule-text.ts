@@ -12,13 +12,18 @@ const CHOICES: Record<string, string> = {
   endOfDayBalance: 'end-of-day balance',
 };
 
+/** "Mon–Fri" for three or more days in a row, else each day's name. */
+function daysText(days: readonly number[]): string {
+  const names = WEEKDAYS.filter((_, index) => days.includes(index + 1));
+  const isRun = names.length > 2 && Math.max(...days) - Math.min(...days) === names.length - 1;
+  return isRun ? `${names[0]}–${names.at(-1)}` : names.join(' ');
+}
+
 /** One rule's value as it reads in a sentence, such as "5%" or "30 min". */
 export function ruleValueText(field: RuleField, rules: RuleSet, currency: string): string {
   const value = rules[field];
   if (Array.isArray(value)) {
-    const spans = value.map(
-      ({ days, start, end }) => `${days.map((day) => WEEKDAYS[day - 1]).join(' ')} ${start}–${end}`,
-    );
+    const spans = value.map(({ days, start, end }) => `${daysText(days)} ${start}–${end}`);
     return spans.join(', ') || 'any time';
   }
   if (value === null) return field === 'sessionTimezone' ? 'the reset zone' : 'off';

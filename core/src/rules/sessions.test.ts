@@ -26,6 +26,13 @@ test('sessions follow the reset zone unless they have their own', () => {
 
 test('sessions read as words', () => {
   expect(ruleValueText('sessions', rules, 'USD')).toBe('Wed Sun 21:00–03:00');
+  const sessions = [
+    [5, 1, 2, 3, 4],
+    [1, 2, 4],
+  ].map((days) => ({ days, start: '08:00', end: '12:00' }));
+  expect(ruleValueText('sessions', { ...rules, sessions }, 'USD')).toBe(
+    'Mon–Fri 08:00–12:00, Mon Tue Thu 08:00–12:00',
+  );
   expect(ruleValueText('sessions', sampleRules(), 'USD')).toBe('any time');
 });
 

@@ -7,7 +7,7 @@ export const emailAddress = z
   .trim()
   .toLowerCase()
   .max(254, { error: 'must be at most 254 characters', abort: true })
-  .regex(z.regexes.email, 'must be an e-mail address, such as name@example.com');
+  .regex(z.regexes.email, 'must look like name@example.com');
 
 /** A password to check. It is never trimmed. */
 export const givenPassword = z.string().min(1, 'is required').max(256, 'must be at most 256 characters');

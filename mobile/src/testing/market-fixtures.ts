@@ -1,23 +1,11 @@
-import type { Position, Quote, SymbolSpec } from '@risk-guardian/core/market';
+import type { Position, Quote } from '@risk-guardian/core/market';
 import type { OrderContext } from '@risk-guardian/core/orders';
+
+import { EURUSD } from '@/components/demo/demo-account';
 
 import { anAccount, NOW } from './fixtures';
 
-/** One lot moves by 1 USD for each 0.00001. */
-export const EURUSD: SymbolSpec = {
-  name: 'EURUSD',
-  description: 'Euro vs US Dollar',
-  baseCurrency: 'EUR',
-  profitCurrency: 'USD',
-  digits: 5,
-  tickSize: '0.00001',
-  contractSize: '100000',
-  minVolume: '0.01',
-  maxVolume: '100',
-  volumeStep: '0.01',
-  minDistance: '0',
-  tradingHours: null,
-};
+export { EURUSD };
 
 export const aQuote = (price = '1.1', at = NOW): Quote => ({
   symbol: 'EURUSD',

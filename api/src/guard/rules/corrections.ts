@@ -60,7 +60,7 @@ export function correctBaseline(
   }
   const message = changes
     .map(({ label, from, to }) => `${label}: ${account.money(from)} → ${account.money(to)}.`)
-    .join(' ');
+    .join('\n');
   account.log('ruleChange', 'correction', message, {
     changes: changes.map(({ field, from, to }) => ({ field, from, to })),
   });

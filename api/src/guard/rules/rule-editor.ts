@@ -106,7 +106,7 @@ function changeEvents(
     ruleValueText(field, of, holdings?.currency ?? '').trim();
   const message = fields
     .map((field) => `${RULE_LABELS[field]}: ${text(field, rules)} → ${text(field, next)}.`)
-    .join(' ');
+    .join('\n');
   const changes = fields.map((field) => ({ field, from: rules[field], to: next[field] }));
   const events = [account.newEvent('ruleChange', source, message, { changes })];
   if (loosened.length > 0 && activeLockouts(account.state.lockouts, account.now()).length > 0) {

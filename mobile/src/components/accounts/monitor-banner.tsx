@@ -4,9 +4,15 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 
 import { useAccount } from '@/api';
-import { Banner, Button } from '@/components/ui';
+import { Banner } from '@/components/ui';
 
-export function MonitorBanner(): ReactElement | null {
+const toPassword = (): void => router.push('/connection?password=1');
+
+export function MonitorBanner({
+  onEnterPassword = toPassword,
+}: {
+  onEnterPassword?: () => void;
+}): ReactElement | null {
   if (useAccount()?.mode !== 'monitor') return null;
   return (
     <Banner
@@ -14,13 +20,7 @@ export function MonitorBanner(): ReactElement | null {
       icon={Eye}
       title={t`Monitor only`}
       message={t`With the investor password the guard can alert you, but cannot place orders or close positions.`}
-    >
-      <Button
-        small
-        variant="secondary"
-        label={t`Enter the master password`}
-        onPress={() => router.push('/connection')}
-      />
-    </Banner>
+      action={{ label: t`Enter the master password`, onPress: onEnterPassword }}
+    />
   );
 }

@@ -36,7 +36,7 @@ export function WithAccount({ children }: { children: (account: KnownAccount) =>
       <Placard
         icon={Link2}
         tone={tone}
-        title={label}
+        title={account.failure ? t`The account did not connect` : label}
         message={account.failure?.message ?? t`This account is not protected until the broker has been read.`}
       >
         <Button label={t`View connection`} onPress={() => router.push('/connection')} />

@@ -5,7 +5,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactElement } from 'react';
 
 import { usePages } from '@/api';
-import { WithAccount } from '@/components/accounts';
+import { AccountSwitcher, WithAccount } from '@/components/accounts';
 import { Chip, ChipBar, Placard, IconButton, ChoiceSheet, Screen } from '@/components/ui';
 
 import { EventSheet } from './event-sheet';
@@ -27,7 +27,12 @@ export function ActivityScreen(): ReactElement {
       title={t`Activity`}
       back
       scroll={false}
-      actions={<IconButton icon={ListFilter} label={t`More filters`} onPress={() => setChoosing(true)} />}
+      actions={
+        <>
+          <AccountSwitcher />
+          <IconButton icon={ListFilter} label={t`More filters`} onPress={() => setChoosing(true)} />
+        </>
+      }
     >
       <ChipBar>
         {chips.map((chip) => (

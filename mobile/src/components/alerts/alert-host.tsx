@@ -13,7 +13,7 @@ import { deliverPush, push } from '@/lib/push';
 import { alertTone } from './alert-entry';
 import { enableSystemAlerts, sendPushToken } from './device';
 
-const MOST_MISSED_SHOWN = 5;
+const MOST_MISSED_SHOWN = 3;
 
 function showBanner(alert: Notification): void {
   haptics.warning();

@@ -44,7 +44,7 @@ function InsightCard({ insight, currency }: { insight: Insight; currency: string
       label={insight.title}
       accessory={<Badge label={plural(insight.sampleSize, { one: '# trade', other: '# trades' })} />}
     >
-      <Text>{insight.text}</Text>
+      <Text variant="small">{insight.text}</Text>
       <View className="gap-2">
         <Line isHeading label="" trades={t`Trades`} won={t`Won`}>
           <Text variant="caption">{t`Average`}</Text>

@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { isLocked } from '@risk-guardian/core/rules';
 import { listAccounts, removeAccount, type AccountView } from '@risk-guardian/core/wire';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
 import { accountLabel, call, describeError, refresh, useAccount, useOnline } from '@/api';
-import { WithAccount } from '@/components/accounts';
+import { MonitorBanner, WithAccount } from '@/components/accounts';
 import { Banner, Button, confirm, goBack, Row, RowGroup, Screen, toast } from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
 
@@ -16,6 +16,7 @@ import { LinkRow } from './link-row';
 import { PasswordSheet } from './password-sheet';
 import { Progress } from './progress';
 
+/** With `password` in its address, it opens asking for one. */
 export function ConnectionScreen(): ReactElement {
   const account = useAccount();
   return (
@@ -45,7 +46,8 @@ async function askToRemove(account: AccountView): Promise<void> {
 }
 
 function Connection({ account }: { account: AccountView }): ReactElement {
-  const [askingPassword, setAskingPassword] = useState(false);
+  const { password } = useLocalSearchParams();
+  const [askingPassword, setAskingPassword] = useState(password !== undefined);
   // A trader who watched it connect keeps the steps on screen, ticked.
   const [isSettingUp] = useState(account.status !== 'connected' || account.protection === 'noLimits');
   const online = useOnline();
@@ -66,6 +68,7 @@ function Connection({ account }: { account: AccountView }): ReactElement {
           message={t`The link to your broker is down. Manage open positions in MetaTrader until it is back.`}
         />
       )}
+      {status === 'connected' && <MonitorBanner onEnterPassword={() => setAskingPassword(true)} />}
       {(status === 'connecting' || status === 'deployed' || (status === 'connected' && isSettingUp)) && (
         <Progress status={status} />
       )}
@@ -79,7 +82,7 @@ function Connection({ account }: { account: AccountView }): ReactElement {
         {mode !== null && (
           <Row
             title={t`Access`}
-            subtitle={mode === 'trade' ? t`Master password` : t`Investor password: no orders or auto-close`}
+            subtitle={mode === 'trade' ? t`Master password` : t`Investor password`}
             value={mode === 'trade' ? t`Full` : t`Monitor only`}
           />
         )}

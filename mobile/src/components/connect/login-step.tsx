@@ -43,6 +43,7 @@ export function LoginStep({
       <form.Field name="platform">
         {(field) => (
           <Segmented
+            showsLabel
             label={t`Platform`}
             options={platform.options.map((value) => ({ value, label: value }))}
             value={field.state.value}

@@ -30,7 +30,7 @@ export function PasswordKinds(): ReactElement {
       />
       <Note
         icon={Lock}
-        text={t`The hosted terminal keeps it to stay logged in. Our server erases its own copy after set-up.`}
+        text={t`The hosted terminal keeps your password. Our server erases its own copy after set-up.`}
       />
     </View>
   );

@@ -41,7 +41,7 @@ function PasswordForm({ accountId, onClose }: PasswordFormProps): ReactElement {
         {(field) => (
           <BoundField
             field={field}
-            label={t`New password`}
+            label={t`MetaTrader password`}
             hint={t`Your history, rules and locks stay as they are.`}
             error={change.error && describeError(change.error)}
             {...brokerPasswordInput}

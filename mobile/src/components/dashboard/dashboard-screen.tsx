@@ -30,8 +30,8 @@ function Dashboard({ account }: { account: KnownAccount }): ReactElement {
         <Banner key={message} tone={code === 'stillClosing' ? 'danger' : 'warning'} message={message} />
       ))}
       <LockoutsCard lockouts={account.lockouts} />
-      <AccountFigures account={account} />
       <Shortcuts />
+      <AccountFigures account={account} />
       <TodayRows account={account} />
     </>
   );

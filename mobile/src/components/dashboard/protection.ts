@@ -8,7 +8,7 @@ interface Protection {
   title: string;
   detail: string;
   /** The way to mend it. */
-  remedy?: { label: string; href: '/rules' | '/rules?preset=1' | '/connection' };
+  remedy?: { label: string; href: '/rules' | '/rules?preset=1' | '/connection' | '/connection?password=1' };
 }
 
 function reportedProtection({ protection, isLive, failure, warnings }: AccountView): Protection {
@@ -29,7 +29,7 @@ function reportedProtection({ protection, isLive, failure, warnings }: AccountVi
         tone: 'warning',
         title: t`No limits set`,
         detail: t`The guard has nothing to enforce yet.`,
-        remedy: { label: t`Choose a preset`, href: '/rules?preset=1' },
+        remedy: { label: t`Pick a preset`, href: '/rules?preset=1' },
       };
     case 'autoProtectOff':
       return {
@@ -43,7 +43,7 @@ function reportedProtection({ protection, isLive, failure, warnings }: AccountVi
         tone: 'warning',
         title: t`Monitor only`,
         detail: t`The investor password allows alerts, but no orders or auto-close.`,
-        remedy: { label: t`Enter the master password`, href: '/connection' },
+        remedy: { label: t`Enter the master password`, href: '/connection?password=1' },
       };
   }
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { refresh, useRead, useRefreshOnChange, useSocketEvent } from '@/api';
-import { WithAccount } from '@/components/accounts';
+import { AccountSwitcher, WithAccount } from '@/components/accounts';
 import { Card, LoadFailure, Screen, Skeleton, Text } from '@/components/ui';
 
 import { ShareCertificate } from './share-certificate';
@@ -14,7 +14,7 @@ import { WeeklyReports } from './weekly-reports';
 
 export function DisciplineScreen(): ReactElement {
   return (
-    <Screen back title={t`Discipline`}>
+    <Screen back title={t`Discipline`} actions={<AccountSwitcher />}>
       <WithAccount>
         {({ id, currency, balance, tradesToday, resetsAt }) => (
           <Record accountId={id} currency={currency} mark={[balance, tradesToday, resetsAt].join()} />

@@ -82,7 +82,7 @@ it('checks and tidies a partner’s address', async () => {
   await renderApp('/discipline');
   fireEvent.changeText(screen.getByLabelText('Partner’s e-mail'), 'partner');
   await tap('Send invitation');
-  expect(screen.getByText(/must be an e-mail address/)).toBeOnTheScreen();
+  expect(screen.getByText(/must look like name@/)).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText('Partner’s e-mail'), ' Partner@Example.com ');
   await tap('Send invitation');
   expect(screen.getByText('partner@example.com')).toBeOnTheScreen();

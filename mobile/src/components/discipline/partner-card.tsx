@@ -117,6 +117,7 @@ function Invitation(): ReactElement {
           <BoundField
             field={field}
             label={t`Partner’s e-mail`}
+            placeholder="name@example.com"
             error={invitation.error && describeError(invitation.error)}
             inputMode="email"
             autoCapitalize="none"

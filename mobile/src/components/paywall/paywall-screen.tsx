@@ -79,9 +79,12 @@ function Paywall(): ReactElement {
       <StillOpen />
       {offers.isPending && <Skeleton count={2} height={66} />}
       {offers.error && !offers.data && (
-        <Banner tone="warning" title={t`No plans to show`} message={describeBillingError(offers.error)}>
-          <Button small variant="secondary" label={t`Try again`} onPress={() => void offers.refetch()} />
-        </Banner>
+        <Banner
+          tone="warning"
+          title={t`No plans to show`}
+          message={describeBillingError(offers.error)}
+          action={{ label: t`Try again`, onPress: () => void offers.refetch() }}
+        />
       )}
       <View role="radiogroup" aria-label={t`Plan`} className="gap-2">
         {offers.data?.map((offered) => (

@@ -10,12 +10,20 @@ import { useCatalogue } from './use-catalogue';
 
 const programmeNames = ({ programmes }: Firm): string[] => programmes.map(({ name }) => name);
 
+const MOST_NAMED = 3;
+
+function programmeList(firm: Firm): string {
+  const names = programmeNames(firm);
+  const more = names.length - MOST_NAMED;
+  return (more > 1 ? [...names.slice(0, MOST_NAMED), `+${more}`] : names).join(' · ');
+}
+
 function firmRow(firm: Firm): ReactElement {
   return (
     <Row
       key={firm.id}
       title={firm.name}
-      subtitle={programmeNames(firm).join(' · ')}
+      subtitle={programmeList(firm)}
       onPress={() => router.push({ pathname: '/rules/presets/[firmId]', params: { firmId: firm.id } })}
     />
   );

@@ -1,30 +1,27 @@
 import { t } from '@lingui/core/macro';
+import { RULE_LABELS } from '@risk-guardian/core/rules';
 import {
   accountSize,
-  editRules,
-  listAccounts,
   offeredSizes,
   presetFor,
   type Firm,
   type PresetChoice,
+  type Programme,
 } from '@risk-guardian/core/wire';
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { call, describeError, refresh, useOnline } from '@/api';
-import { supersedeEdits } from '@/api/rule-queue';
+import { describeError, useOnline } from '@/api';
 import type { KnownAccount } from '@/components/accounts';
 import { AccountScreen } from '@/components/rules/account-screen';
-import { useRuleEditing, withCloseQuestion } from '@/components/rules/use-rule-editing';
+import { useRuleEditing } from '@/components/rules/use-rule-editing';
 import {
   Banner,
   Button,
   Card,
   Chip,
-  ChipBar,
-  confirm,
   DecimalField,
   LoadFailure,
   PickerField,
@@ -34,11 +31,12 @@ import {
   Text,
 } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
-import { haptics } from '@/lib/haptics';
 import { presetDoubts, suggestedSize } from '@/lib/rules/preset-fit';
 import { parseTyped } from '@/lib/typed-decimal';
 
-import { PresetChanges, PresetNotes, programmeSummary } from './preset-details';
+import { applyPreset } from './apply-preset';
+import { PresetChanges } from './preset-changes';
+import { PresetNotes } from './preset-notes';
 import { UnknownReset } from './unknown-reset';
 import { useCatalogue, usePresetInForce } from './use-catalogue';
 
@@ -61,24 +59,13 @@ export function PresetScreen(): ReactElement {
   );
 }
 
-async function applyPreset(account: KnownAccount, choice: PresetChoice): Promise<void> {
-  const doubts = presetDoubts(choice, account);
-  const question = {
-    title: t`Is this the right size?`,
-    message: doubts.join(' '),
-    confirmLabel: t`Apply anyway`,
-  };
-  if (doubts.length > 0 && !(await confirm(question))) return;
-
-  const { id: presetId, values } = presetFor(choice);
-  const answer = await withCloseQuestion((confirmClose) =>
-    call(editRules, { params: { accountId: account.id }, query: {}, body: { presetId, confirmClose } }),
-  );
-  if (!answer) return;
-  supersedeEdits(account.id, values);
-  await refresh(listAccounts);
-  haptics.success();
-  router.replace('/rules/floors');
+/** 5% daily · 10% static */
+function programmeSummary({ daily, overall }: Programme): string {
+  const [dailyPct, overallPct] = [daily?.pct, overall.pct];
+  return [
+    dailyPct ? t`${dailyPct}% daily` : t`No daily limit`,
+    overall.trailOn ? t`${overallPct}% trailing` : t`${overallPct}% static`,
+  ].join(' · ');
 }
 
 interface PresetFormProps {
@@ -93,7 +80,7 @@ function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
   const [phaseId, setPhaseId] = useState(inForce?.phase.id);
   const [sizeText, setSizeText] = useState<string | null>(null);
   const isOnline = useOnline();
-  const { whyNot } = useRuleEditing(account);
+  const { restriction, loosened } = useRuleEditing(account);
   const apply = useMutation({ mutationFn: (chosen: PresetChoice) => applyPreset(account, chosen) });
 
   const programme = firm.programmes.find(({ id }) => id === programmeId) ?? firm.programmes[0];
@@ -105,9 +92,12 @@ function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
   const size = accountSize.safeParse(typed.value).data;
   const choice = size ? { firm, programme, phase, size } : null;
   const balance = formatMoney(account.balance ?? '0', currency);
-  const refusal = isOnline
-    ? choice && whyNot(presetFor(choice).values)
-    : t`Applying a preset needs a connection.`;
+  const looser = (choice ? loosened(presetFor(choice).values) : [])
+    .map((field) => RULE_LABELS[field])
+    .join(', ');
+  const lockRefusal =
+    restriction && looser ? `${restriction} ${t`This preset would loosen: ${looser}.`}` : null;
+  const refusal = isOnline ? lockRefusal : t`Applying a preset needs a connection.`;
   const problem = refusal ?? (apply.error && describeError(apply.error));
 
   return (
@@ -142,12 +132,13 @@ function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
           options={firm.programmes.map((option) => ({
             value: option.id,
             label: option.name,
-            description: programmeSummary(option),
+            description: firm.hostedAccess ? programmeSummary(option) : undefined,
           }))}
-          hint={programmeSummary(programme)}
+          hint={firm.hostedAccess ? programmeSummary(programme) : undefined}
         />
         {programme.phases.length > 1 && (
           <Segmented
+            showsLabel
             label={t`Phase`}
             value={phase.id}
             onChange={setPhaseId}
@@ -167,17 +158,15 @@ function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
               : t`Your balance is ${balance}.`
           }
         />
-        <View className="-mx-4 -my-2">
-          <ChipBar>
-            {offeredSizes(programme).map((offered) => (
-              <Chip
-                key={offered}
-                label={`${Number(offered) / 1000}k`}
-                selected={offered === size}
-                onPress={() => setSizeText(offered)}
-              />
-            ))}
-          </ChipBar>
+        <View className="-my-2 flex-row flex-wrap gap-x-1.5">
+          {offeredSizes(programme).map((offered) => (
+            <Chip
+              key={offered}
+              label={`${Number(offered) / 1000}k`}
+              selected={offered === size}
+              onPress={() => setSizeText(offered)}
+            />
+          ))}
         </View>
       </Card>
       {choice &&

@@ -10,7 +10,7 @@ import type { KnownAccount } from '@/components/accounts';
 import { UnknownReset } from '@/components/presets/unknown-reset';
 import { usePresetInForce } from '@/components/presets/use-catalogue';
 import { Banner, Button, Card, Detail, Money, Screen, Sheet, Text, toast } from '@/components/ui';
-import { formatDateTime, formatMoney } from '@/lib/format';
+import { formatDay, formatMoney, formatTime, zoneLabel } from '@/lib/format';
 
 import { AccountScreen } from './account-screen';
 import { FloorCorrection } from './floor-correction';
@@ -38,20 +38,6 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
   const limit = limits[corrected];
   const firm = usePresetInForce(rules)?.firm;
 
-  const isClockKnown = firm?.reset !== null;
-  const nextReset = formatDateTime(resetsAt);
-  const clock = (
-    <RuleList
-      account={account}
-      groups={[
-        {
-          footnote: t`The next reset is on ${nextReset}, your time.`,
-          fields: ['resetTime', 'resetTimezone'],
-        },
-      ]}
-    />
-  );
-
   const correctButton = (name: LimitName, label: string): ReactNode => (
     <Button
       small
@@ -74,7 +60,7 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
     <Screen
       back
       title={t`Check your floors`}
-      subtitle={t`Open your firm’s dashboard. These should match it to the cent.`}
+      subtitle={t`Equity must stay above these. They should match your firm’s dashboard to the cent.`}
       footer={
         rules.armed ? (
           <Button label={t`They match`} onPress={toRules} />
@@ -84,7 +70,9 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
       }
     >
       {firm && <UnknownReset firm={firm} rules={rules} />}
-      {!isClockKnown && clock}
+      {firm?.reset === null && (
+        <RuleList account={account} groups={[{ fields: ['resetTime', 'resetTimezone'] }]} />
+      )}
       {estimate && <Banner tone="warning" message={estimate.message} />}
       <Card label={t`Today’s floor`}>
         {dailyLoss && dayStart ? (
@@ -116,8 +104,14 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
           <Text tone="muted">{t`There is no maximum drawdown.`}</Text>
         )}
       </Card>
-      {isClockKnown && clock}
-      <Button variant="ghost" label={t`A limit differs: edit the rules`} onPress={toRules} />
+      <Card label={t`Next reset, your time`}>
+        <Text variant="hero">{formatTime(resetsAt)}</Text>
+        <View className="gap-1">
+          <Detail label={t`On`}>{formatDay(resetsAt)}</Detail>
+          <Detail label={t`Set as`}>{`${rules.resetTime} ${zoneLabel(rules.resetTimezone)}`}</Detail>
+        </View>
+      </Card>
+      <Button variant="ghost" label={t`Something differs: edit the rules`} onPress={toRules} />
       <Sheet
         title={corrected === 'dailyLoss' ? t`Correct today’s floor` : t`Correct the overall floor`}
         open={isOpen}

@@ -64,7 +64,9 @@ test('under a lock, switches go only the tighter way', async () => {
 test('under a lock, a preset that would move the reset cannot be applied', async () => {
   await open('/rules/presets/ftmo', LOCKED);
   expect(button('Apply preset')).toBeDisabled();
-  expect(screen.getByText(/rules can only be tightened/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/rules can only be tightened. This preset would loosen: .*Reset time zone/),
+  ).toBeOnTheScreen();
 });
 
 test('a failed save is shown, and what was typed stays', async () => {

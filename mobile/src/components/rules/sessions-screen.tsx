@@ -82,6 +82,17 @@ function SessionsEditor({ account }: { account: KnownAccount }): ReactElement {
           <Text tone="muted">{t`With no session, you may trade at any time.`}</Text>
         </Card>
       )}
+      {typed.length > 0 && (
+        <Card>
+          <ZoneField
+            label={t`Time zone of these hours`}
+            value={zone}
+            onChange={setZone}
+            disabled={restriction !== null}
+            hint={restriction ?? undefined}
+          />
+        </Card>
+      )}
       {typed.map((session, index) => (
         <HoursCard
           key={index}
@@ -98,17 +109,6 @@ function SessionsEditor({ account }: { account: KnownAccount }): ReactElement {
         disabled={!schema.safeParse([NEW_SESSION, ...typed.map(() => NEW_SESSION)]).success}
         onPress={() => change([...typed, { ...NEW_SESSION }])}
       />
-      {typed.length > 0 && (
-        <Card>
-          <ZoneField
-            label={t`These times are in`}
-            value={zone}
-            onChange={setZone}
-            disabled={restriction !== null}
-            hint={restriction ?? undefined}
-          />
-        </Card>
-      )}
     </Screen>
   );
 }

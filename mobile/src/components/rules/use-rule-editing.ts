@@ -1,6 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { loosenedFields } from '@risk-guardian/core/limits';
-import { applyPatch, isLocked, sessionZoneOf, type RulePatch } from '@risk-guardian/core/rules';
+import {
+  applyPatch,
+  isLocked,
+  sessionZoneOf,
+  type RuleField,
+  type RulePatch,
+} from '@risk-guardian/core/rules';
 import { editRules, listAccounts } from '@risk-guardian/core/wire';
 import { useState } from 'react';
 
@@ -21,6 +27,7 @@ interface RuleEditing {
   isSaving: boolean;
   /** Why nothing may be loosened just now; null when anything may. */
   restriction: string | null;
+  loosened: (patch: RulePatch) => RuleField[];
   /** The restriction, if this edit runs into it. */
   whyNot: (patch: RulePatch) => string | null;
   save: (patch: RulePatch) => Promise<SaveOutcome>;
@@ -52,8 +59,9 @@ export function useRuleEditing({ id: accountId, rules, baseline, currency }: Kno
   const lockEnd = locked && rules.lockedUntil !== null ? formatTime(rules.lockedUntil) : null;
   const offline = isOnline ? null : t`Offline: rules can only be tightened.`;
   const restriction = lockEnd === null ? offline : t`Locked until ${lockEnd}: rules can only be tightened.`;
-  const loosens = (patch: RulePatch): boolean =>
-    loosenedFields(rules, applyPatch(rules, patch), baseline).length > 0;
+  const loosened = (patch: RulePatch): RuleField[] =>
+    loosenedFields(rules, applyPatch(rules, patch), baseline);
+  const loosens = (patch: RulePatch): boolean => loosened(patch).length > 0;
 
   const queue = (patch: RulePatch): SaveOutcome => {
     const text = patchText(patch, rules, currency);
@@ -90,6 +98,7 @@ export function useRuleEditing({ id: accountId, rules, baseline, currency }: Kno
     isLocked: locked,
     isSaving,
     restriction,
+    loosened,
     whyNot: (patch) => (restriction !== null && loosens(patch) ? restriction : null),
     save,
   };

@@ -50,7 +50,7 @@ export function NotificationRows({ me }: { me: UserProfile }): ReactElement {
           icon={BellOff}
           tone="warning"
           title={t`Allow notifications`}
-          subtitle={t`Alerts now show in the app only`}
+          subtitle={t`Until then, alerts show in the app only`}
           onPress={() => void askForPermission().then(() => permission.refetch())}
         />
       )}

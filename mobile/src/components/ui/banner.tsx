@@ -7,6 +7,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 import { washTone, type Tone } from './theme';
@@ -25,7 +26,8 @@ interface BannerProps {
   icon?: LucideIcon;
   title?: string;
   message?: string;
-  /** What to do about it: usually a small button. */
+  /** What to do about it. */
+  action?: { label: string; onPress: () => void };
   children?: ReactNode;
   className?: string;
 }
@@ -35,6 +37,7 @@ export function Banner({
   icon,
   title,
   message,
+  action,
   children,
   className,
 }: BannerProps): ReactElement {
@@ -52,6 +55,9 @@ export function Banner({
         )}
         {message !== undefined && <Text variant="small">{message}</Text>}
         {children && <View className="gap-2 pt-1.5">{children}</View>}
+        {action && (
+          <Button small variant="secondary" className="mt-1.5 self-start bg-surface px-4" {...action} />
+        )}
       </View>
     </View>
   );

@@ -62,7 +62,7 @@ export function Field({
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={twMerge(
             'min-h-12 min-w-0 flex-1 px-3 text-[16px] text-foreground web:outline-none',
-            props.multiline && 'min-h-24 py-3',
+            props.multiline && 'min-h-24 py-3 web:resize-none',
           )}
           onFocus={(event) => {
             setFocused(true);

@@ -5,6 +5,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { matchesSearch } from '@/lib/search';
+
 import { Field } from './field';
 import { Icon } from './icon';
 import { Row } from './rows';
@@ -54,15 +56,15 @@ export function ChoiceSheet<Value extends string | number>({
 
 function Options<Value extends string | number>({ options, value, onChange }: Choice<Value>): ReactElement {
   const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
-  const matches = options.filter((option) =>
-    `${option.label} ${option.description ?? ''}`.toLowerCase().includes(wanted),
+  const matches = options.filter(({ label, description = '' }) =>
+    matchesSearch(search, [label, description]),
   );
   return (
     <>
       {options.length >= SEARCH_FROM && (
         <Field
           label={t`Search`}
+          placeholder={t`Part of its name`}
           value={search}
           onChangeText={setSearch}
           autoCapitalize="none"

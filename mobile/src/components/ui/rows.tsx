@@ -64,12 +64,20 @@ export function Row({
   disabled,
   className,
 }: RowProps): ReactElement {
-  const layout = twMerge('min-h-13 flex-row items-center gap-3 px-4', disabled && 'opacity-50', className);
+  const layout = twMerge('min-h-13 flex-row items-center gap-3 px-4', className);
+  // The subtitle stays readable, since it may say why the row cannot be used.
+  const dimmed = disabled ? 'opacity-50' : undefined;
   const content = (
     <>
-      {icon && <Icon icon={icon} tone={tone ?? 'muted'} />}
+      {icon && (
+        <View className={dimmed}>
+          <Icon icon={icon} tone={tone ?? 'muted'} />
+        </View>
+      )}
       <View className="flex-1 py-2.5">
-        <Text tone={tone}>{title}</Text>
+        <Text tone={tone} className={dimmed}>
+          {title}
+        </Text>
         {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
       </View>
       {value !== undefined && (
@@ -77,7 +85,11 @@ export function Row({
           {value}
         </Text>
       )}
-      {trailing === undefined && onPress ? <Icon icon={ChevronRight} tone="muted" size={18} /> : trailing}
+      {trailing === undefined && onPress && !disabled ? (
+        <Icon icon={ChevronRight} tone="muted" size={18} />
+      ) : (
+        trailing
+      )}
     </>
   );
   if (!onPress) return <View className={layout}>{content}</View>;

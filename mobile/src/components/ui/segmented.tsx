@@ -10,6 +10,8 @@ import { washTone, type Tone } from './theme';
 interface SegmentedProps<Value> {
   /** Read aloud as the name of the group. */
   label: string;
+  /** In a form, the name is shown above it too. */
+  showsLabel?: boolean;
   options: readonly { value: Value; label: string; tone?: Tone; disabled?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
@@ -19,13 +21,14 @@ interface SegmentedProps<Value> {
 
 export function Segmented<Value extends string | number>({
   label,
+  showsLabel,
   options,
   value,
   onChange,
   disabled,
   className,
 }: SegmentedProps<Value>): ReactElement {
-  return (
+  const choices = (
     <View
       role="radiogroup"
       aria-label={label}
@@ -63,6 +66,15 @@ export function Segmented<Value extends string | number>({
           </Pressable>
         );
       })}
+    </View>
+  );
+  if (!showsLabel) return choices;
+  return (
+    <View className="gap-1.5">
+      <Text variant="small" className="font-medium">
+        {label}
+      </Text>
+      {choices}
     </View>
   );
 }

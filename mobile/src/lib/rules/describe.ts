@@ -114,7 +114,7 @@ export function explainRule(field: RuleField, rules: RuleSet, account: RuleAccou
       return t`Risking ${risk} needs a target of ${reward} or more.`;
     }
     case 'requireSL':
-      return t`Refuses an order that has no stop-loss.`;
+      return t`Refuses an order without one.`;
     case 'sessions':
     case 'sessionTimezone': {
       if (rules.sessions.length === 0) return t`The hours in which you may open trades.`;
@@ -122,7 +122,7 @@ export function explainRule(field: RuleField, rules: RuleSet, account: RuleAccou
       return `${ruleValue('sessions', rules, currency)} (${zone})`;
     }
     case 'maxTradesPerDay':
-      return t`${tradesToday} made today. A pending order holds a place too.`;
+      return t`${tradesToday} made today. Pending orders count.`;
     case 'cooldownMinutes':
       return t`A pause on new orders after a trade closes at a loss.`;
     case 'newsBlackoutMinutes':
@@ -136,10 +136,10 @@ export function explainRule(field: RuleField, rules: RuleSet, account: RuleAccou
       return t`Stop when green: no new orders once today’s closed profit reaches this.`;
     case 'resetTime': {
       const local = formatTime(tradingDayAt(account.serverTime, rules).resetsAt);
-      return t`When your firm’s day starts: ${local} on this phone.`;
+      return t`The day starts at ${local}, your time.`;
     }
     case 'resetTimezone':
-      return t`The zone of the reset time, daylight saving included.`;
+      return t`Its daylight saving is followed.`;
     case 'closeOutsideTrades':
       return t`Closes one opened in a lockout, a blackout or outside your sessions.`;
   }
