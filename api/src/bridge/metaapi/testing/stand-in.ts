@@ -29,7 +29,7 @@ type Interception = (call: RestCall, usual: () => Reply) => Reply | null | Promi
 
 /**
  * The bridge provider on loopback, in front of the simulated broker. It is built from the SDK's source and the
- * provider's documentation, so it shows that the unmodified SDK and the adapter work together, and not that the real
+ * provider's documentation, so it shows that the SDK and the adapter work together, and not that the real
  * service behaves this way.
  */
 export class StandIn {
