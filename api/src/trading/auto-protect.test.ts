@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@risk-guardian/core/values';
+import { DAY_MS, HOUR_MS } from '@risk-guardian/core/values';
 import { expect, test } from 'vitest';
 import { guardedAccount, pastTrade } from './testing/guarded-account';
 
@@ -84,6 +84,23 @@ test('a floor touched is one breach a day, with auto-protect off too', async () 
   for (const price of ['1.096', '1.1', '1.095']) await account.quote(price);
   expect(await account.logged('breach')).toMatchObject([{ reason: 'dailyLoss' }]);
   expect(await account.heldAtBroker()).toHaveLength(1);
+});
+
+test('an account left below its floor has a new breach only on a day with trading, or after a recovery', async () => {
+  const account = await guardedAccount({ maxDrawdown: '1000' });
+  const breachesAfter = async (days) => {
+    await account.server.advance(days * DAY_MS);
+    return (await account.logged('breach')).length;
+  };
+  await account.order();
+  await account.quote('1.085');
+  expect(await breachesAfter(14)).toBe(1);
+  expect((await account.trader.ok('GET', `${account.path}/discipline`)).reports).toHaveLength(1);
+  await account.openElsewhere();
+  expect(await breachesAfter(1)).toBe(2);
+  await account.act('cash', { amount: '1500' });
+  await account.act('cash', { amount: '-1500' });
+  expect(await breachesAfter(1)).toBe(3);
 });
 
 test('deposits and payouts shift the day, and a payout lowers no peak', async () => {

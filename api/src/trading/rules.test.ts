@@ -132,6 +132,76 @@ test('a peak corrected downwards stays so after a resync', async () => {
   expect((await account.view()).drawdownFloor).toBe('8500');
 });
 
+test.each([
+  ['closedBalance', 'equity'],
+  ['endOfDayBalance', 'closedBalance'],
+])('a corrected %s peak holds when a locked drawdown moves on to %s', async (trailOn, stricter) => {
+  const account = await guardedAccount({ maxDrawdown: '1000', drawdownType: 'trailing', trailOn });
+  await correct(account, { peak: '10700' });
+  await account.lock();
+  await account.setRules({ trailOn: stricter });
+  expect((await account.view()).drawdownFloor).toBe('9700');
+});
+
+test('a correction made in an outage hides no peak that was reached in it', async () => {
+  const account = await guardedAccount({ maxDrawdown: '2000', drawdownType: 'trailing' });
+  await account.lock();
+  await account.act('link', { up: false });
+  for (const price of ['1.109', '1.101']) {
+    const { id } = await account.openElsewhere();
+    await account.quote(price);
+    await account.act('close', { id });
+  }
+  await account.server.advance(1000);
+  await correct(account, { peak: '10000' });
+  await account.act('link', { up: true });
+  expect(await account.view()).toMatchObject({ balance: '10100', drawdownFloor: '8900' });
+});
+
+test('correcting one peak does not cut the history of the end-of-day peak', async () => {
+  const history = [pastTrade('600', 100), pastTrade('300', 51), pastTrade('-800', 50)];
+  const account = await guardedAccount({ maxDrawdown: '2000', drawdownType: 'trailing' }, { history });
+  await correct(account, { peak: '10850' });
+  await account.setRules({ trailOn: 'endOfDayBalance' });
+  expect((await account.view()).drawdownFloor).toBe('8600');
+});
+
+test('a change of clock that is not confirmed leaves the end-of-day peak alone', async () => {
+  const history = [pastTrade('900', 110), pastTrade('-900', 107)];
+  const account = await guardedAccount(
+    { maxDrawdown: '900', drawdownType: 'trailing', trailOn: 'endOfDayBalance' },
+    { history },
+  );
+  await account.order();
+  await expect(
+    account.setRules({ resetTimezone: 'America/New_York', resetTime: '17:00' }),
+  ).rejects.toMatchObject({ code: 'confirmClose' });
+  await account.quote('1.0999');
+  await account.server.restart();
+  expect(await account.view()).toMatchObject({ drawdownFloor: '9100', positions: { length: 1 } });
+});
+
+test('a correction downwards in a lockout is a rule break', async () => {
+  const account = await guardedAccount({ dailyLossLimit: '500' });
+  await account.order();
+  await account.quote('1.0952');
+  await correct(account, { dayStart: '10001' });
+  await correct(account, { dayStart: '9600' });
+  expect(await account.logged('ruleBreak')).toMatchObject([
+    { message: 'Loosened during a lockout: Today’s start.' },
+  ]);
+});
+
+test('an edit of another rule does not excuse a trade made in an outage', async () => {
+  const account = await guardedAccount({ sessions: [{ days: [1], start: '09:00', end: '10:00' }] });
+  await account.act('link', { up: false });
+  await account.openElsewhere();
+  await account.server.advance(10_000);
+  await account.setRules({ minRR: '2' });
+  await account.act('link', { up: true });
+  expect(await account.logged('ruleBreak')).toMatchObject([{ reason: 'session' }]);
+});
+
 test('a long history gives the same figures and journal after a restart', async () => {
   const history = Array.from({ length: 400 }, (_, index) =>
     pastTrade(index < 250 ? '4' : '-3', 400 - index, { commission: '-1' }),

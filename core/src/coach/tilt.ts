@@ -1,5 +1,5 @@
 import type { Trade } from '../market';
-import { type Decimal, type Instant, MINUTE_MS, big } from '../values';
+import { type Decimal, type Instant, MINUTE_MS, big, lotsText } from '../values';
 import { type Habits, medianTradesAnHour, medianVolume } from './habits';
 
 export const COOL_OFF_MS = 30 * MINUTE_MS;
@@ -56,6 +56,6 @@ export function revengeSignal(
   return {
     kind: habits.lossesInARow >= 2 ? 'tilt' : 'revenge',
     ...scored(volume, big(usual).times(REVENGE_FACTOR).toFixed()),
-    message: `${volume} lots of ${symbol} within ${REVENGE_WINDOW_MS / MINUTE_MS} minutes of a loss, against ${against}.`,
+    message: `${lotsText(volume)} of ${symbol} within ${REVENGE_WINDOW_MS / MINUTE_MS} minutes of a loss, against ${against}.`,
   };
 }

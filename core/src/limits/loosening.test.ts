@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { judgeOrder } from '../orders';
 import { NOW, flatBaseline, sampleContext, sampleOrder, sampleRules } from '../orders/testing/sample-context';
-import { applyPatch, sessionOpensAt } from '../rules';
+import { applyPatch, ruleConflict, sessionOpensAt } from '../rules';
 import { MINUTE_MS } from '../values';
-import { loosenedFields } from '.';
+import { limitsOf, loosenedFields, withPeak } from '.';
 
 const weekdays = (start, end) => [{ days: [1, 2, 3, 4, 5], start, end }];
 const STRICT = sampleRules({
@@ -60,9 +60,33 @@ test('without the day’s figures, a change of unit cannot be shown to be tighte
   expect(loosened({ dailyLossLimit: '1', dailyLossBasis: 'percent' }, STRICT, null)).toContain(
     'dailyLossBasis',
   );
+  const share = { ...STRICT, dailyLossLimit: '4', dailyLossBasis: 'percent', dailyPercentOf: 'dayStart' };
+  expect(loosened({ dayStartBasis: 'higher' }, share, null)).toEqual(['dayStartBasis']);
 });
 
-test('no run of edits accepted under a lock lets through an order that was refused', () => {
+test('without the figures, neither can a change of peak, nor a smaller drawdown that may have stopped trailing', () => {
+  expect(loosened({ maxDrawdown: '1500' }, STRICT, null)).toEqual([]);
+  expect(loosened({ trailOn: 'equity' }, STRICT, null)).toEqual(['trailOn']);
+  expect(loosened({ maxDrawdown: '1500' }, { ...STRICT, trailStopsAtStart: true }, null)).toEqual([
+    'maxDrawdown',
+  ]);
+});
+
+test('a corrected peak takes the others along only as far as their order demands', () => {
+  const peaks = { endOfDayBalance: '100', closedBalance: '110', equity: '130' };
+  expect(withPeak(peaks, 'endOfDayBalance', '120')).toEqual({
+    endOfDayBalance: '120',
+    closedBalance: '120',
+    equity: '130',
+  });
+  expect(withPeak(peaks, 'equity', '105')).toEqual({
+    endOfDayBalance: '100',
+    closedBalance: '105',
+    equity: '105',
+  });
+});
+
+test('no run of edits accepted under a lock lowers a floor or line, or lets through an order that was refused', () => {
   const oneOf = (...values) => fc.constantFrom(...values);
   const fields = {
     armed: oneOf(true, true, true, false),
@@ -94,11 +118,9 @@ test('no run of edits accepted under a lock lets through an order that was refus
     .subarray(Object.keys(fields), { minLength: 1, maxLength: 3 })
     .chain((names) => fc.record(Object.fromEntries(names.map((name) => [name, fields[name]]))));
   const money = oneOf('19400', '20000', '20300', '21500');
-  const peaks = oneOf(flatBaseline().peaks, {
-    endOfDayBalance: '20500',
-    closedBalance: '21500',
-    equity: '23000',
-  });
+  // In any order, as corrections made before they were kept in order left them.
+  const peak = oneOf('20000', '20500', '21500', '23000');
+  const peaks = fc.record({ endOfDayBalance: peak, closedBalance: peak, equity: peak });
   const world = fc.record({
     equity: money,
     slotsUsed: fc.nat(3),
@@ -123,11 +145,20 @@ test('no run of edits accepted under a lock lets through an order that was refus
           });
           return orders.filter((order) => judgeOrder(order, context).result === 'refused');
         };
+        const levelsUnder = (rules) =>
+          Object.values(limitsOf(rules, figures.baseline)).flatMap((limit) =>
+            [limit?.floor, limit?.line].map((level) => Number(level ?? -Infinity)),
+          );
         let rules = sampleRules(first);
+        fc.pre(!ruleConflict(rules));
         let refused = refusedUnder(rules);
         for (const patch of edits) {
-          if (loosened(patch, rules, figures.baseline).length > 0) continue;
+          if (ruleConflict(applyPatch(rules, patch))) continue;
+          // Either judgement may be the one that the server makes.
+          if ([figures.baseline, null].every((known) => loosened(patch, rules, known).length > 0)) continue;
+          const levels = levelsUnder(rules);
           rules = applyPatch(rules, patch);
+          expect(levelsUnder(rules).filter((level, index) => level < levels[index])).toEqual([]);
           const refusedNow = refusedUnder(rules);
           expect(refused.filter((order) => !refusedNow.includes(order))).toEqual([]);
           refused = refusedNow;

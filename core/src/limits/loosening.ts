@@ -1,6 +1,7 @@
 import { type RuleField, type RuleSet, allowsMoreTime, changedFields } from '../rules';
 import { type Decimal, big } from '../values';
 import { type Baseline, type Limit, limitsOf } from './limits';
+import { PEAKS_RISING } from './peaks';
 
 type Amount = Decimal | number | null;
 
@@ -12,27 +13,37 @@ function loweredOrOff(before: Amount, after: Amount): boolean {
   return before !== null && (after === null || big(after).lt(before));
 }
 
-const TRAIL_STRICTNESS = { endOfDayBalance: 0, closedBalance: 1, equity: 2 } as const;
+function isLower(before: Limit | null, after: Limit | null): boolean {
+  return (
+    before !== null &&
+    (after === null || big(after.floor).lt(before.floor) || big(after.line).lt(before.line))
+  );
+}
 
 /**
- * The changed fields that make the rules looser: what a lock refuses. Without a baseline the daily limit cannot be
- * compared in money, so only a lower number in the same unit counts as tighter.
+ * The changed fields that make the rules looser: what a lock refuses. Without a baseline nothing can be
+ * compared in money, so only what is tighter whatever the figures counts as tighter.
  */
 export function loosenedFields(before: RuleSet, after: RuleSet, baseline: Baseline | null): RuleField[] {
   const changed = changedFields(before, after);
   const [was, is] = baseline ? [limitsOf(before, baseline), limitsOf(after, baseline)] : [];
   const amountOf = (limit: Limit | null): Amount => limit && limit.amount;
+  const isShareOfDayStart = after.dailyLossBasis === 'percent' && after.dailyPercentOf === 'dayStart';
   const isDailyLarger =
     was && is
       ? raisedOrOff(amountOf(was.dailyLoss), amountOf(is.dailyLoss))
       : raisedOrOff(before.dailyLossLimit, after.dailyLossLimit) ||
         (before.dailyLossLimit !== null &&
-          (changed.includes('dailyLossBasis') || changed.includes('dailyPercentOf')));
-  // Once a trailing floor has stopped, a smaller drawdown only shrinks the buffer above it.
-  const isBufferThinner = Boolean(
-    was?.drawdown && is?.drawdown && big(is.drawdown.line).lt(was.drawdown.line),
-  );
+          (changed.includes('dailyLossBasis') ||
+            changed.includes('dailyPercentOf') ||
+            (changed.includes('dayStartBasis') && isShareOfDayStart)));
   const trails = (rules: RuleSet): boolean => rules.maxDrawdown !== null && rules.drawdownType === 'trailing';
+  // A stricter-looking edit can still lower it: a corrected peak is left behind, or a stopped floor's buffer shrinks.
+  const isDrawdownLower =
+    was && is
+      ? isLower(was.drawdown, is.drawdown)
+      : trails(before) &&
+        (changed.includes('trailOn') || (before.trailStopsAtStart && after.trailStopsAtStart));
   const startsTrailing = !trails(before) && trails(after);
   const startsDailyLimit = before.dailyLossLimit === null && after.dailyLossLimit !== null;
 
@@ -45,7 +56,7 @@ export function loosenedFields(before: RuleSet, after: RuleSet, baseline: Baseli
       case 'dayStartBasis':
         return isDailyLarger || (after.dayStartBasis !== 'higher' && !startsDailyLimit);
       case 'maxDrawdown':
-        return raisedOrOff(before[field], after[field]) || isBufferThinner;
+        return raisedOrOff(before[field], after[field]) || isDrawdownLower;
       case 'riskPerTradePct':
       case 'maxTradesPerDay':
       case 'profitTargetDaily':
@@ -65,7 +76,10 @@ export function loosenedFields(before: RuleSet, after: RuleSet, baseline: Baseli
       case 'drawdownType':
         return after.drawdownType === 'static';
       case 'trailOn':
-        return !startsTrailing && TRAIL_STRICTNESS[after.trailOn] < TRAIL_STRICTNESS[before.trailOn];
+        return (
+          isDrawdownLower ||
+          (!startsTrailing && PEAKS_RISING.indexOf(after.trailOn) < PEAKS_RISING.indexOf(before.trailOn))
+        );
       case 'trailStopsAtStart':
         return !startsTrailing && after.trailStopsAtStart;
       case 'startBalance':

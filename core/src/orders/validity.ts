@@ -1,5 +1,5 @@
 import { type Quote, type Side, type SymbolSpec, closingPrice, openingPrice } from '../market';
-import { type Decimal, big, isOnStep } from '../values';
+import { type Decimal, big, isOnStep, lotsText } from '../values';
 import { entryPrice } from './measure';
 import type { Order } from './order';
 
@@ -11,9 +11,9 @@ export function volumeProblem(
   { name, minVolume, maxVolume, volumeStep }: SymbolSpec,
 ): string | null {
   const lots = big(volume);
-  if (lots.lt(big(minVolume))) return `The smallest size in ${name} is ${minVolume} lots.`;
-  if (lots.gt(big(maxVolume))) return `The broker’s largest size in ${name} is ${maxVolume} lots.`;
-  return isOnStep(lots, volumeStep) ? null : `Sizes in ${name} go in steps of ${volumeStep} lots.`;
+  if (lots.lt(big(minVolume))) return `The smallest size in ${name} is ${lotsText(minVolume)}.`;
+  if (lots.gt(big(maxVolume))) return `The broker’s largest size in ${name} is ${lotsText(maxVolume)}.`;
+  return isOnStep(lots, volumeStep) ? null : `Sizes in ${name} go in steps of ${lotsText(volumeStep)}.`;
 }
 
 function gridProblem(what: string, price: Decimal, { name, tickSize }: SymbolSpec): string | null {

@@ -13,3 +13,8 @@ export function countWhile<Item>(sorted: readonly Item[], passes: (item: Item) =
 export function countText(count: number, noun: string, plural = `${noun}s`): string {
   return `${count} ${count === 1 ? noun : plural}`;
 }
+
+/** Such as "1 lot" and "0.25 lots". */
+export function lotsText(volume: string): string {
+  return `${volume} ${Number(volume) === 1 ? 'lot' : 'lots'}`;
+}

@@ -7,7 +7,7 @@ import {
   plainVerdict,
   volumeProblem,
 } from '@risk-guardian/core/orders';
-import { type Decimal, SECOND_MS, ZERO, big, greatest } from '@risk-guardian/core/values';
+import { type Decimal, SECOND_MS, ZERO, big, greatest, lotsText } from '@risk-guardian/core/values';
 import { RequestError } from '@risk-guardian/core/wire';
 import type { BrokerLink, TradeCommand } from '../../bridge/bridge';
 import { withDeadline } from '../../time/clock';
@@ -58,7 +58,7 @@ async function sendBlind(
 }
 
 function partProblem(account: Account, position: Position, volume: Decimal): string | null {
-  if (big(volume).gt(position.volume)) return `The position holds only ${position.volume} lots.`;
+  if (big(volume).gt(position.volume)) return `The position holds only ${lotsText(position.volume)}.`;
   const symbol = account.prices.symbols.get(position.symbol);
   return symbol && !big(volume).eq(position.volume) ? volumeProblem(volume, symbol) : null;
 }

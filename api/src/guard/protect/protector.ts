@@ -1,7 +1,7 @@
 import { LIMIT_NAMES, LOCKOUT_REASONS } from '@risk-guardian/core/limits';
 import type { Position } from '@risk-guardian/core/market';
 import type { Warning } from '@risk-guardian/core/orders';
-import { type Big, type Instant, big } from '@risk-guardian/core/values';
+import { type Big, type Instant } from '@risk-guardian/core/values';
 import type { Account, Holdings } from '../account/account';
 import { raisePeak, refreshLimits } from '../account/day';
 import type { Feed } from '../account/feed';
@@ -93,7 +93,7 @@ export class Protector {
         startCancelling(account, order, trip.limit.name, LOCKOUT_REASONS[trip.limit.name]);
     }
     this.#noteLines(holdings, equity);
-    this.#noteFloors(equity);
+    this.#noteFloors(holdings, equity);
     this.#noteResetRisk(risk, equity);
 
     // Lines already passed need no second look. A fall on a flat account does: it shows a position that we missed.
@@ -143,16 +143,18 @@ export class Protector {
     );
   }
 
-  #noteLines({ mode }: Holdings, equity: Big): void {
+  #noteLines(holdings: Holdings, equity: Big): void {
+    const { mode } = holdings;
     const { account } = this;
     const { state, rules, limits } = account;
     const reached = rules.autoProtect ? linesReached(limits, equity) : [];
     // Equity that merely stays inside the drawdown buffer starts no new lockout each day.
     const [fresh] = reached.filter(({ name }) => name === 'dailyLoss' || !state.isInsideDrawdownBuffer);
     if (fresh && mode === 'trade') this.#lockOut(fresh, equity);
-    for (const { name, floor } of mode === 'monitor' ? reached : []) {
-      if (!account.tellsToday(`limitNear ${name}`)) continue;
-      const numbers = `Equity is ${account.money(equity)} and the ${LIMIT_WORDS[name]} floor is ${account.money(floor)}.`;
+    for (const name of mode === 'monitor' ? LIMIT_NAMES : []) {
+      const limit = reached.find((one) => one.name === name);
+      if (!this.#isNews(`limitNear ${name}`, limit !== undefined, holdings) || !limit) continue;
+      const numbers = `Equity is ${account.money(equity)} and the ${LIMIT_WORDS[name]} floor is ${account.money(limit.floor)}.`;
       account.alert(
         'limitNear',
         'You are near a limit',
@@ -165,15 +167,32 @@ export class Protector {
     account.recorder.saveState();
   }
 
-  #noteFloors(equity: Big): void {
+  #noteFloors(holdings: Holdings, equity: Big): void {
     const { account } = this;
     for (const name of LIMIT_NAMES) {
       const limit = account.limits[name];
-      if (!limit || big(limit.floor).lt(equity) || !account.tellsToday(`breach ${name}`)) continue;
+      const isTouched = limit !== null && equity.lte(limit.floor);
+      if (!this.#isNews(`breach ${name}`, isTouched, holdings) || !limit) continue;
       const message = `Equity of ${account.money(equity)} touched the ${LIMIT_WORDS[name]} floor of ${account.money(limit.floor)}.`;
       account.log('breach', name, message);
       account.alert('breach', 'A limit was breached', message);
     }
+  }
+
+  /** Being past a level is told once a day, but not on each idle day of an account that was left there. */
+  #isNews(topic: string, isPast: boolean, { positions }: Holdings): boolean {
+    const { account } = this;
+    const { state, ledger, today, recorder } = account;
+    if (state.toldOn[topic] === undefined) return isPast && account.tellsToday(topic);
+    if (account.hasToldToday(topic)) return false;
+    if (!isPast) {
+      delete state.toldOn[topic];
+      recorder.touchState();
+      return false;
+    }
+    const isIdle =
+      positions.length === 0 && !ledger.dealsSince(today.startsAt).some(({ kind }) => kind === 'trade');
+    return !isIdle && account.tellsToday(topic);
   }
 
   #noteResetRisk({ tomorrow }: ResetRisk, equity: Big): void {

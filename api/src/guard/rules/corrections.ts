@@ -1,10 +1,10 @@
-import { type Baseline, dayStartOf, limitsOf } from '@risk-guardian/core/limits';
+import { type Baseline, dayStartOf, limitsOf, withPeak } from '@risk-guardian/core/limits';
 import { type RuleSet, isLocked } from '@risk-guardian/core/rules';
 import { type Decimal, big, least } from '@risk-guardian/core/values';
 import { type BaselineCorrection, RequestError } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 import { refreshLimits } from '../account/day';
-import { askBeforeClosing } from './rule-editor';
+import { askBeforeClosing, ruleBreakEvents } from './rule-editor';
 
 function withDayStart(baseline: Baseline, { dayStartBasis }: RuleSet, dayStart: Decimal): Baseline {
   if (dayStartBasis === 'balance') return { ...baseline, dayBalance: dayStart };
@@ -24,7 +24,7 @@ export function correctBaseline(
   if (!baseline || !state.day)
     throw new RequestError('unavailable', 'Today’s figures are not known until the broker has been read.');
   let next = dayStart ? withDayStart(baseline, rules, dayStart) : baseline;
-  if (peak) next = { ...next, peaks: { ...next.peaks, [rules.trailOn]: peak } };
+  if (peak) next = { ...next, peaks: withPeak(next.peaks, rules.trailOn, peak) };
 
   const changes = [
     { field: 'dayStart', label: 'Today’s start', from: dayStartOf(rules, baseline), to: dayStart },
@@ -55,7 +55,9 @@ export function correctBaseline(
     };
   }
   if (peak) {
-    state.peaks = { ...state.peaks, [rules.trailOn]: peak, since: account.now() };
+    // History would undo only a correction downwards. Cutting it off for any other could hide a peak not yet seen.
+    const since = lowered.some(({ field }) => field === 'peak') ? account.now() : state.peaks.since;
+    state.peaks = { ...withPeak(state.peaks, rules.trailOn, peak), since };
     if (state.day.seen) state.day.seen.peakBefore = null;
   }
   const message = changes
@@ -64,5 +66,10 @@ export function correctBaseline(
   account.log('ruleChange', 'correction', message, {
     changes: changes.map(({ field, from, to }) => ({ field, from, to })),
   });
+  for (const event of ruleBreakEvents(
+    account,
+    lowered.map(({ label }) => label),
+  ))
+    account.recorder.saveEvent(event);
   refreshLimits(account);
 }

@@ -1,4 +1,10 @@
-import { activeLockouts, limitsOf, loosenedFields, tradingDayAt } from '@risk-guardian/core/limits';
+import {
+  type Baseline,
+  activeLockouts,
+  limitsOf,
+  loosenedFields,
+  tradingDayAt,
+} from '@risk-guardian/core/limits';
 import { presetById } from '@risk-guardian/core/presets';
 import {
   RULE_LABELS,
@@ -11,10 +17,10 @@ import {
   ruleConflict,
   ruleValueText,
 } from '@risk-guardian/core/rules';
-import { big } from '@risk-guardian/core/values';
+import { type Decimal, ZERO, big, greatest, least } from '@risk-guardian/core/values';
 import { type GuardEvent, RequestError, type RuleEdit } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
-import { baselineOf, openingFromHistory, raisePeak, refreshLimits } from '../account/day';
+import { baselineOf, openingFromHistory, refreshLimits } from '../account/day';
 import { runInSlices, trailsEndOfDay, walkBalance } from '../account/history';
 import { type Terms, resetRisk, tripOf } from '../protect/lines';
 
@@ -24,8 +30,19 @@ export interface EditOptions {
   onlyTighten?: boolean;
 }
 
-const labelsOf = (fields: readonly RuleField[]): string =>
-  fields.map((field) => RULE_LABELS[field]).join(', ');
+const labelsOf = (fields: readonly RuleField[]): string[] => fields.map((field) => RULE_LABELS[field]);
+
+/** A trade made elsewhere is judged only if these are as they were when it opened. */
+const TIMING_FIELDS: ReadonlySet<RuleField> = new Set([
+  'armed',
+  'closeOutsideTrades',
+  'maxTradesPerDay',
+  'newsBlackoutMinutes',
+  'resetTime',
+  'resetTimezone',
+  'sessions',
+  'sessionTimezone',
+]);
 
 function rulesAfter(rules: RuleSet, { presetId, confirmClose: _, ...patch }: RuleEdit): RuleSet {
   const preset = presetId ? presetById(presetId) : undefined;
@@ -42,14 +59,15 @@ function hasSameClock(first: RuleSet, second: RuleSet): boolean {
 }
 
 /** The day and the limits as they would be under other rules; null while they cannot be told. */
-function termsUnder(account: Account, rules: RuleSet): Terms | null {
+function termsUnder(account: Account, rules: RuleSet, peaks: Partial<Baseline['peaks']>): Terms | null {
   const { holdings, state } = account;
   if (!holdings) return null;
   const today = tradingDayAt(account.now(), rules);
-  const baseline = baselineOf(
+  const known = baselineOf(
     account,
     state.day?.startsAt === today.startsAt ? state.day : openingFromHistory(account, holdings, today),
   );
+  const baseline = { ...known, peaks: { ...known.peaks, ...peaks } };
   return { rules, baseline, limits: limitsOf(rules, baseline), today };
 }
 
@@ -81,16 +99,23 @@ export function askBeforeClosing(
 }
 
 /** End-of-day balances depend on the clock, so they are read from the broker's whole history when they begin to matter. */
-async function endOfDayPeak(account: Account, rules: RuleSet): Promise<string> {
+async function endOfDayPeak(account: Account, rules: RuleSet): Promise<Decimal> {
   const { link, state } = account;
-  const reading = await link?.read(state.peaks.since).catch(() => undefined);
+  // A correction speaks for the peak that was being trailed, and for no other.
+  const wasTrailed = trailsEndOfDay(account.rules);
+  const from = wasTrailed ? state.peaks.since : 0;
+  const reading = await link?.read(from).catch(() => undefined);
   if (!reading)
     throw new RequestError(
       'unavailable',
       'An end-of-day drawdown needs your broker’s history, which cannot be read just now.',
     );
-  const walk = await runInSlices(walkBalance(reading, state.peaks.since + 1, account.now(), rules));
-  return walk.highestAtReset?.toFixed() ?? '0';
+  const walk = await runInSlices(walkBalance(reading, from + 1, account.now(), rules));
+  const inHistory = walk.highestAtReset ?? ZERO;
+  const { endOfDayBalance, closedBalance } = state.peaks;
+  return (
+    wasTrailed ? greatest(inHistory, big(endOfDayBalance)) : least(inHistory, big(closedBalance))
+  ).toFixed();
 }
 
 function changeEvents(
@@ -108,13 +133,16 @@ function changeEvents(
     .map((field) => `${RULE_LABELS[field]}: ${text(field, rules)} → ${text(field, next)}.`)
     .join('\n');
   const changes = fields.map((field) => ({ field, from: rules[field], to: next[field] }));
-  const events = [account.newEvent('ruleChange', source, message, { changes })];
-  if (loosened.length > 0 && activeLockouts(account.state.lockouts, account.now()).length > 0) {
-    events.push(
-      account.newEvent('ruleBreak', 'loosened', `Loosened during a lockout: ${labelsOf(loosened)}.`),
-    );
-  }
-  return events;
+  return [
+    account.newEvent('ruleChange', source, message, { changes }),
+    ...ruleBreakEvents(account, labelsOf(loosened)),
+  ];
+}
+
+/** Loosening anything during a lockout is allowed without a lock, and logged. */
+export function ruleBreakEvents(account: Account, loosened: readonly string[]): GuardEvent[] {
+  if (loosened.length === 0 || activeLockouts(account.state.lockouts, account.now()).length === 0) return [];
+  return [account.newEvent('ruleBreak', 'loosened', `Loosened during a lockout: ${loosened.join(', ')}.`)];
 }
 
 async function store(account: Account, rules: RuleSet, events: GuardEvent[]): Promise<void> {
@@ -137,22 +165,25 @@ export async function editRules(
     const why = isLocked(rules, account.now())
       ? 'Your rules are locked until the reset, and this change'
       : 'This edit may only tighten your rules, and it';
-    throw new RequestError('rulesLocked', `${why} would loosen: ${labelsOf(loosened)}.`, loosened);
+    throw new RequestError('rulesLocked', `${why} would loosen: ${labelsOf(loosened).join(', ')}.`, loosened);
   }
 
-  if (trailsEndOfDay(next) && state.day && !(trailsEndOfDay(rules) && hasSameClock(rules, next))) {
-    const peak = await endOfDayPeak(account, next);
-    if (trailsEndOfDay(rules)) raisePeak(account, 'endOfDayBalance', peak);
-    else state.peaks.endOfDayBalance = peak;
-  }
-  askBeforeClosing(account, termsUnder(account, next), edit.confirmClose);
+  const needsPeak =
+    trailsEndOfDay(next) && state.day && !(trailsEndOfDay(rules) && hasSameClock(rules, next));
+  const peaks = needsPeak ? { endOfDayBalance: await endOfDayPeak(account, next) } : {};
+  askBeforeClosing(account, termsUnder(account, next, peaks), edit.confirmClose);
 
-  await store(
-    account,
-    next,
-    changeEvents(account, next, source ?? (edit.presetId ? 'preset' : 'edit'), loosened),
-  );
-  state.rulesChangedAt = account.now();
+  // The peak is stored in the same write as the rules that need it.
+  const { endOfDayBalance } = state.peaks;
+  Object.assign(state.peaks, peaks);
+  const events = changeEvents(account, next, source ?? (edit.presetId ? 'preset' : 'edit'), loosened);
+  await store(account, next, events).catch((error: unknown) => {
+    if (needsPeak) state.peaks.endOfDayBalance = endOfDayBalance;
+    throw error;
+  });
+  if (changedFields(rules, next).some((field) => TIMING_FIELDS.has(field)))
+    state.rulesChangedAt = account.now();
+  account.recorder.touchState();
   if (!hasSameClock(rules, next)) account.today = tradingDayAt(account.now(), next);
   refreshLimits(account);
 }

@@ -1,4 +1,4 @@
-import type { Big } from '../../values';
+import { type Big, lotsText } from '../../values';
 import type { Measures } from '../measure';
 import type { OrderContext } from '../order';
 import type { Refusal } from '../verdict';
@@ -16,5 +16,5 @@ export function largestSizeSentence(largestSize: Big | null): string {
   if (!largestSize) return '';
   return largestSize.isZero()
     ? ' No size is allowed with this stop.'
-    : ` The largest size allowed is ${largestSize.toFixed()} lots.`;
+    : ` The largest size allowed is ${lotsText(largestSize.toFixed())}.`;
 }
