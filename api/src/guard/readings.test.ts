@@ -4,14 +4,14 @@ import { ManualClock } from '../time/manual-clock';
 import { IDLE_LINK, SYMBOL_NAMES, handDrivenGuards, quoteAt } from './testing/hand-driven';
 
 /** Five lots, a line at 99,100, and a bridge that says only what the test has it say. */
-async function guarded(rules = {}) {
+async function guarded(rules = {}, reply = new Promise(() => {})) {
   const clock = new ManualClock(Date.parse('2027-02-03T09:30:00Z'));
   const [closes, reads, alerts] = [[], [], []];
   const link = {
     ...IDLE_LINK,
     send: (command) => {
       closes.push(command.positionId);
-      return new Promise(() => {});
+      return reply;
     },
     read: () => new Promise((resolve) => reads.push(resolve)),
   };
@@ -29,7 +29,7 @@ async function guarded(rules = {}) {
       equity,
       quotes: Object.entries(prices).map(([symbol, price]) => quoteAt(symbol, price, at)),
     });
-  return { clock, guard, snapshot, closes, reads, alerts, tick };
+  return { clock, guards, guard, snapshot, closes, reads, alerts, tick };
 }
 
 test('every close leaves inside the tick, the largest loser first, and again each second without a reply', async () => {
@@ -38,6 +38,37 @@ test('every close leaves inside the tick, the largest loser first, and again eac
   expect(closes).toEqual(['40000002', '40000001', '40000003', '40000004', '40000000']);
   await clock.advanceBy(2000);
   expect(closes).toHaveLength(15);
+});
+
+const refusedFor = (cause) => Promise.resolve({ status: 'refused', cause, message: 'No.' });
+
+test('a close that a shut market refused waits, and leaves again with that symbol’s next tick', async () => {
+  const { clock, guard, closes, tick } = await guarded({}, refusedFor('marketClosed'));
+  tick(1, '99100', { AUDUSD: '0.991' });
+  await guard.flush();
+  await clock.advanceBy(10_000);
+  expect(closes).toHaveLength(5);
+  tick(2, '99100', { GBPUSD: '1' });
+  expect(closes.slice(5)).toEqual(['40000001']);
+});
+
+test('a broker that keeps refusing is asked once a second, and its like refusals set off no further review', async () => {
+  const { clock, guards, closes, tick } = await guarded({}, refusedFor('other'));
+  tick(1, '99100', { AUDUSD: '0.991' });
+  await clock.advanceBy(10_500);
+  const before = closes.length;
+  let reviews = 0;
+  guards.events.on('changed', () => (reviews += 1));
+  await clock.advanceBy(3000);
+  expect({ closes: closes.length - before, reviews }).toEqual({ closes: 15, reviews: 3 });
+});
+
+test('a tick that comes before the reset’s timer starts the new day first', async () => {
+  const { clock, guard, tick } = await guarded();
+  const { resetsAt } = guard.view();
+  clock.now = () => resetsAt;
+  tick(1, '100010', { EURUSD: '1.0001' });
+  expect(guard.view()).toMatchObject({ resetsAt: resetsAt + 86_400_000, baseline: { dayEquity: '100000' } });
 });
 
 test('zero, stale and out-of-order readings close nothing', async () => {
