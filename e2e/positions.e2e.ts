@@ -79,7 +79,7 @@ test('a position is closed while the socket is down', async ({ page, world }) =>
 });
 
 test('a pending order is placed, judged again when edited, and cancelled', async ({ page, world }) => {
-  await world.trader({ rules: RULES });
+  await world.trader({ rules: { ...RULES, dailyLossLimit: '400', maxTradesPerDay: 1 } });
   await world.open('/trade');
   const ticket = await fillTicket(page, { 'Stop-loss': '1.0930', Volume: '1' });
   await ticket.getByRole('radio', { name: 'Limit' }).tap();
@@ -89,9 +89,16 @@ test('a pending order is placed, judged again when edited, and cancelled', async
 
   await button(page, 'Edit').tap();
   const sheet = page.getByRole('dialog');
+  const figures = sheet.getByRole('group', { name: 'Order figures' });
+  await expect(figures).toContainText('$200.00');
+  // With its old self counted as well, this would break the daily limit and the count of trades.
+  await field(sheet, 'Entry price').fill('1.0960');
+  await expect(figures).toContainText('$300.00');
+  await expect(sheet.getByText('Within your rules.')).toBeVisible();
   await field(sheet, 'Entry price').fill('1.0990');
+  await expect(sheet.getByText('Would be refused · Risk per trade')).toBeVisible();
   await button(sheet, 'Save').tap();
-  await expect(sheet.getByRole('alert')).toContainText('Risk per trade');
+  await expect(sheet.getByText('Risk per trade', { exact: true })).toBeVisible();
   await field(sheet, 'Entry price').fill('1.0940');
   await button(sheet, 'Save').tap();
   await expect(page.getByRole('group', { name: 'Buy limit 1.00 EURUSD' })).toContainText('1.09400');

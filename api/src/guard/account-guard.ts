@@ -108,9 +108,9 @@ export class AccountGuard {
     return [...this.#live.prices.symbols.values()];
   }
 
-  async orderContext(symbol: string): Promise<OrderContext> {
+  async orderContext(symbol: string, exceptOrderId?: string): Promise<OrderContext> {
     await quoteSymbol(this.#live, symbol);
-    const context = orderContext(this.#live, symbol);
+    const context = orderContext(this.#live, symbol, exceptOrderId);
     if (isVerdict(context))
       throw new RequestError(context.reason === 'invalid' ? 'notFound' : 'unavailable', context.message);
     return context;

@@ -10,7 +10,7 @@ export function registerMarketRoutes(app: FastifyInstance, guards: Guards): void
     symbols: guards.owned(userId, params.accountId).symbols(),
   }));
   route(app, getOrderContext, ({ userId, params, query }) =>
-    guards.owned(userId, params.accountId).orderContext(query.symbol),
+    guards.owned(userId, params.accountId).orderContext(query.symbol, query.replacing),
   );
   route(
     app,

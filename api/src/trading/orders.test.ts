@@ -124,7 +124,11 @@ test('a target change keeps the stop, and a wider stop needs room', async () => 
 test('an edited pending order is judged in place of its old self', async () => {
   const account = await guardedAccount({ dailyLossLimit: '300', maxTradesPerDay: 1 });
   await account.order({ type: 'limit', price: '1.09', sl: '1.088' });
-  const path = `${account.path}/orders/${(await account.view()).orders[0].id}`;
+  const [{ id }] = (await account.view()).orders;
+  const path = `${account.path}/orders/${id}`;
+  const context = (query) => account.trader.ok('GET', `${account.path}/order-context?symbol=EURUSD${query}`);
+  expect(await context('')).toMatchObject({ slotsUsed: 1, equityAtStops: '9800' });
+  expect(await context(`&replacing=${id}`)).toMatchObject({ slotsUsed: 0, equityAtStops: '10000' });
   expect((await account.trader.ok('PATCH', path, { price: '1.091' })).result).toBe('placed');
   expect((await account.trader.ok('PATCH', path, { price: '1.0911' })).reason).toBe('drawdown');
   expect((await account.trader.ok('POST', `${path}/cancel`)).result).toBe('placed');

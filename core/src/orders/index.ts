@@ -1,10 +1,11 @@
 export type { TimingContext } from './checks/check';
 export { checkNews } from './checks/news';
+export * from './judge-edit';
 export * from './judge-order';
 export * from './judge-stops';
 export { entryPrice } from './measure';
 export * from './order';
 export * from './ticket-maths';
-export { volumeProblem } from './validity';
+export { placeOf, volumeProblem } from './validity';
 export * from './verdict';
 export { NEWS_UNKNOWN, POSITION_WITHOUT_STOP } from './warnings';

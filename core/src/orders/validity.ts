@@ -22,7 +22,8 @@ function gridProblem(what: string, price: Decimal, { name, tickSize }: SymbolSpe
     : `The ${what} ${price} is not a price in ${name}, which moves in steps of ${tickSize}.`;
 }
 
-function placeOf(level: Level, side: Side): Where {
+/** Which side of the price a level belongs on. */
+export function placeOf(level: Level, side: Side): Where {
   return (level === 'stop-loss') === (side === 'buy') ? 'below' : 'above';
 }
 

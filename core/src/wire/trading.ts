@@ -99,7 +99,10 @@ export const getOrderContext = endpoint({
     'What a ticket needs to judge orders in one symbol. It also starts that symbol’s quotes on the socket',
   access: 'entitled',
   params: accountParams,
-  query: order.pick({ symbol: true }),
+  query: z.object({
+    symbol: order.shape.symbol,
+    replacing: id.optional().describe('A pending order to leave out, so that a change to it can be judged'),
+  }),
   response: orderContext,
 });
 

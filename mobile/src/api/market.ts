@@ -20,16 +20,20 @@ interface Reading<Data> {
   refetch: () => void;
 }
 
-/** All that is needed to judge an order in one symbol without asking the server. Unless `isActive`, it only follows what another caller reads. */
+/**
+ * All that is needed to judge an order in one symbol without asking the server, or a change to the pending order
+ * `replacing`. Unless `isActive`, it only follows what another caller reads.
+ */
 export function useLiveContext(
   account: AccountView | undefined,
   symbol: string,
   isActive: boolean,
+  replacing?: string,
 ): Reading<OrderContext> {
   const { data, error, refetch } = useRead(
     getOrderContext,
-    { params: { accountId: account?.id ?? '' }, query: { symbol } },
-    { enabled: isActive, staleTime: 0, refetchInterval: CONTEXT_INTERVAL_MS },
+    { params: { accountId: account?.id ?? '' }, query: { symbol, replacing } },
+    { enabled: isActive, persist: !replacing, staleTime: 0, refetchInterval: CONTEXT_INTERVAL_MS },
   );
   const readAgain = (): void => {
     if (isActive) void refetch();
@@ -41,7 +45,10 @@ export function useLiveContext(
 
   const quote = useQuote(symbol);
   const now = useServerNow();
-  return { data: data && account && liveContext(data, account, quote, now), error, refetch: readAgain };
+  if (!data || !account) return { data: undefined, error, refetch: readAgain };
+  // The streamed figure counts the order that is being replaced.
+  const streamed = replacing ? { ...account, equityAtStops: data.equityAtStops } : account;
+  return { data: liveContext(data, streamed, quote, now), error, refetch: readAgain };
 }
 
 /** A symbol's candles, oldest first, with each streamed quote folded in. */

@@ -3,11 +3,11 @@ import {
   type Stops,
   type Verdict,
   guardUnavailable,
-  judgeOrder,
+  judgeEdit,
   judgeStops,
   widensStop,
 } from '@risk-guardian/core/orders';
-import { type Decimal, big } from '@risk-guardian/core/values';
+import type { Decimal } from '@risk-guardian/core/values';
 import { RequestError } from '@risk-guardian/core/wire';
 import type { TradeCommand } from '../../bridge/bridge';
 import type { Account } from '../account/account';
@@ -81,7 +81,6 @@ export async function moveStops(
   return sendChange(account, held, stops, { type: 'modifyPosition', positionId, ...stops }, verdict);
 }
 
-/** A pending order is judged afresh, in place of its old self, unless its stop is only tightened. */
 export async function editOrder(
   { account }: Desk,
   orderId: string,
@@ -92,23 +91,8 @@ export async function editOrder(
   const held = find(account.holdings.orders, orderId, 'order');
   const pending = account.amendments.applied(held, account.now());
   const levels = { ...changed(pending, change), price: change.price ?? pending.price };
-  const { symbol, side, type, volume } = pending;
-  const order = { symbol, side, type, volume, ...levels };
-
-  const isSame = (first: Decimal | null, second: Decimal | null): boolean => big(first ?? 0).eq(second ?? 0);
-  const onlyTightens =
-    isSame(levels.price, pending.price) &&
-    isSame(levels.tp, pending.tp) &&
-    !widensStop(side, pending.sl, levels.sl);
-  const context = orderContext(account, symbol, orderId);
-  const verdict = isVerdict(context) ? context : judgeOrder(order, context);
-  const isRefused = verdict.result === 'refused' && (!onlyTightens || verdict.reason === 'invalid');
-  if (isRefused) return refuse(account, `Changing an order to ${describeOrder(order)}`, verdict);
-  return sendChange(
-    account,
-    held,
-    levels,
-    { type: 'modifyOrder', orderId, ...levels },
-    verdict.reason ? placed('') : verdict,
-  );
+  const verdict = judgeEdit(pending, levels, orderContext(account, pending.symbol, orderId));
+  if (verdict.result === 'refused')
+    return refuse(account, `Changing an order to ${describeOrder({ ...pending, ...levels })}`, verdict);
+  return sendChange(account, held, levels, { type: 'modifyOrder', orderId, ...levels }, verdict);
 }

@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
 import type { Candle, SymbolSpec, Timeframe } from '@risk-guardian/core/market';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import { IconButton, useColor } from '@/components/ui';
-import { candlePaths, candlesInView, priceRange, type Plot, type Viewport } from '@/lib/chart/geometry';
+import { candlePaths, candlesInView, priceRange, type PlacedCandle, type Plot, type PriceRange, type Viewport } from '@/lib/chart/geometry';
 import type { PriceLine } from '@/lib/chart/lines';
 import { formatPrice } from '@/lib/trade/levels';
 
@@ -35,8 +35,8 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
   const { name, digits } = symbol;
   const last = Number(candles.at(-1)?.close);
   const axisWidth = tagWidth(last.toFixed(digits));
-  const plotWidth = width - axisWidth;
-  const { viewport, gesture, showLatest } = useViewport(candles.length, plotWidth);
+  const plot = useMemo(() => ({ width: width - axisWidth, height: height - TIME_STRIP }), [width, axisWidth, height]);
+  const { viewport, gesture, showLatest } = useViewport(candles.length, plot.width);
   const spoken = lines.map(({ label, price }) => `${label} ${formatPrice(price, digits)}`);
 
   return (
@@ -49,7 +49,7 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
           collapsable={false}
           className="flex-1"
         >
-          {plotWidth > 0 && (
+          {plot.width > 0 && (
             <Svg width={width} height={height}>
               <Drawing
                 candles={candles}
@@ -57,7 +57,7 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
                 symbol={symbol}
                 lines={lines}
                 viewport={viewport}
-                plot={{ width: plotWidth, height: height - TIME_STRIP }}
+                plot={plot}
                 last={last}
               />
             </Svg>
@@ -81,24 +81,39 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
 type DrawingProps = Omit<CandleChartProps, 'height'> & { viewport: Viewport; plot: Plot; last: number };
 
 function Drawing({ candles, timeframe, symbol, lines, viewport, plot, last }: DrawingProps): ReactElement {
-  const gain = useColor('success');
-  const loss = useColor('danger');
-  const inView = candlesInView(candles, viewport, plot.width);
-  const range = priceRange(
+  // These keep their identity, so that a line that leaves the scale as it is redraws nothing but the lines.
+  const inView = useMemo(() => candlesInView(candles, viewport, plot.width), [candles, viewport, plot]);
+  const { low, high } = priceRange(
     inView,
     lines.map(({ price }) => Number(price)),
     Number(symbol.tickSize),
   );
-  const { rising, falling } = candlePaths(inView, range, viewport.pitch, plot.height);
-  const scale = { range, plot, digits: symbol.digits };
+  const range = useMemo(() => ({ low, high }), [low, high]);
+  const { digits } = symbol;
   return (
     <>
-      <PriceGrid {...scale} last={last} />
+      <PriceGrid range={range} plot={plot} digits={digits} last={last} />
       <TimeAxis inView={inView} timeframe={timeframe} pitch={viewport.pitch} plot={plot} />
-      <Path d={rising} fill={gain} />
-      <Path d={falling} fill={loss} />
-      <LastPrice {...scale} last={last} />
-      <ChartLines {...scale} lines={lines} />
+      <Candles inView={inView} range={range} pitch={viewport.pitch} height={plot.height} />
+      <LastPrice range={range} plot={plot} digits={digits} last={last} />
+      <ChartLines range={range} plot={plot} digits={digits} lines={lines} />
+    </>
+  );
+}
+
+interface CandlesProps {
+  inView: readonly PlacedCandle[];
+  range: PriceRange;
+  pitch: number;
+  height: number;
+}
+
+function Candles({ inView, range, pitch, height }: CandlesProps): ReactElement {
+  const { rising, falling } = candlePaths(inView, range, pitch, height);
+  return (
+    <>
+      <Path d={rising} fill={useColor('success')} />
+      <Path d={falling} fill={useColor('danger')} />
     </>
   );
 }

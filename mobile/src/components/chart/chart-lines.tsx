@@ -32,6 +32,7 @@ export function ChartLines({ lines, range, plot, digits }: ChartLinesProps): Rea
     tp: useColor('success-wash'),
     autoProtect: useColor('warning-wash'),
   };
+  const surface = useColor('surface');
 
   const placed = lines.map((line) => ({ ...line, y: yOf(Number(line.price), range, plot.height) }));
   const remoteness = ({ kind, y }: (typeof placed)[number]): number =>
@@ -50,7 +51,7 @@ export function ChartLines({ lines, range, plot, digits }: ChartLinesProps): Rea
     <G>
       {placed
         .filter(({ y }) => y >= 0 && y <= plot.height)
-        .map(({ id, kind, isPlanned, y }) => (
+        .map(({ id, kind, stage, y }) => (
           <Line
             key={id}
             x1={0}
@@ -58,17 +59,17 @@ export function ChartLines({ lines, range, plot, digits }: ChartLinesProps): Rea
             y1={y}
             y2={y}
             stroke={colors[kind]}
-            strokeDasharray={isPlanned ? '5 4' : undefined}
+            strokeDasharray={stage === 'held' ? undefined : '5 4'}
           />
         ))}
-      {tagged.map(({ id, kind, label, price, y }, index) => (
+      {tagged.map(({ id, kind, stage, label, price, y }, index) => (
         <PriceTag
           key={id}
           text={`${y < 0 ? '↑ ' : y > plot.height ? '↓ ' : ''}${label} ${formatPrice(price, digits)}`}
           x={0}
           centreY={centres[index] ?? y}
-          ground={washes[kind]}
-          ink={colors[kind]}
+          ground={stage === 'typed' ? colors[kind] : washes[kind]}
+          ink={stage === 'typed' ? surface : colors[kind]}
         />
       ))}
     </G>

@@ -12,31 +12,40 @@ import { formatLots, formatPrice } from '@/lib/trade/levels';
 import { SideBadge } from './side-badge';
 import { useTradeAction } from './use-trade-action';
 
-interface HoldingProps {
+interface SummaryProps {
   held: Position | PendingOrder;
   digits: number | undefined;
-  prices: string;
-  figure?: ReactNode;
-  /** The buttons; none in monitor mode. */
-  children: ReactNode;
+  currency: string;
 }
 
-function Holding({ held, digits, prices, figure, children }: HoldingProps): ReactElement {
-  const { symbol, side, sl, tp } = held;
-  const [stop, target] = [sl && formatPrice(sl, digits), tp && formatPrice(tp, digits)];
+/** Which position or order this is, and how it stands. */
+export function HoldingSummary({ held, digits, currency }: SummaryProps): ReactElement {
+  const isPosition = 'openPrice' in held;
+  const prices = isPosition ? [held.openPrice, held.currentPrice] : [held.price];
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="strong">{held.symbol}</Text>
+          <SideBadge side={held.side} type={isPosition ? 'market' : held.type} />
+        </View>
+        {isPosition && <Money pnl variant="figure" amount={held.profit} currency={currency} />}
+      </View>
+      <Text variant="small" tone="muted" className="tabular-nums">
+        {`${formatLots(held.volume)} @ ${prices.map((price) => formatPrice(price, digits)).join(' → ')}`}
+      </Text>
+    </View>
+  );
+}
+
+/** `children` are the buttons; there are none in monitor mode. */
+function Holding({ children, ...summary }: SummaryProps & { children: ReactNode }): ReactElement {
+  const { held, digits } = summary;
+  const [stop, target] = [held.sl, held.tp].map((level) => level && formatPrice(level, digits));
   return (
     <Card role="group" aria-label={orderLabel(held)}>
       <View className="gap-1">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-            <Text variant="strong">{symbol}</Text>
-            <SideBadge side={side} type={'type' in held ? held.type : 'market'} />
-          </View>
-          {figure}
-        </View>
-        <Text variant="small" tone="muted" className="tabular-nums">
-          {`${formatLots(held.volume)} @ ${prices}`}
-        </Text>
+        <HoldingSummary {...summary} />
         <View className="flex-row flex-wrap gap-x-3">
           <Text variant="small" tone={stop ? 'muted' : 'warning'} className="tabular-nums">
             {stop ? t`SL ${stop}` : t`No stop-loss`}
@@ -50,13 +59,14 @@ function Holding({ held, digits, prices, figure, children }: HoldingProps): Reac
 }
 
 interface RowProps {
+  currency: string;
   digits: number | undefined;
   canAct: boolean;
   /** Left out where only getting out is offered. */
   onEdit: (() => void) | undefined;
 }
 
-type PositionRowProps = RowProps & { position: Position; currency: string; onClose: () => void };
+type PositionRowProps = RowProps & { position: Position; onClose: () => void };
 
 export function PositionRow({
   position,
@@ -67,12 +77,7 @@ export function PositionRow({
   onClose,
 }: PositionRowProps): ReactElement {
   return (
-    <Holding
-      held={position}
-      digits={digits}
-      prices={`${formatPrice(position.openPrice, digits)} → ${formatPrice(position.currentPrice, digits)}`}
-      figure={<Money pnl variant="figure" amount={position.profit} currency={currency} />}
-    >
+    <Holding held={position} digits={digits} currency={currency}>
       {canAct && (
         <>
           {onEdit && (
@@ -87,7 +92,7 @@ export function PositionRow({
 
 type OrderRowProps = RowProps & { accountId: string; order: PendingOrder };
 
-export function OrderRow({ accountId, order, digits, canAct, onEdit }: OrderRowProps): ReactElement {
+export function OrderRow({ accountId, order, currency, digits, canAct, onEdit }: OrderRowProps): ReactElement {
   const { isBusy, run } = useTradeAction();
   const cancel = async (): Promise<void> => {
     const params = { accountId, orderId: order.id };
@@ -95,7 +100,7 @@ export function OrderRow({ accountId, order, digits, canAct, onEdit }: OrderRowP
     if (failure) toast({ tone: 'danger', title: failure.title, message: failure.message });
   };
   return (
-    <Holding held={order} digits={digits} prices={formatPrice(order.price, digits)}>
+    <Holding held={order} digits={digits} currency={currency}>
       {canAct && (
         <>
           {onEdit && <Button small className="flex-1" variant="secondary" label={t`Edit`} onPress={onEdit} />}

@@ -1,52 +1,49 @@
 import { t } from '@lingui/core/macro';
-import type { Decimal } from '@risk-guardian/core/values';
+import type { OrderContext } from '@risk-guardian/core/orders';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DecimalField } from '@/components/ui';
+import { levelNote, type Level, type LevelBasis } from '@/lib/trade/levels';
 import type { Typed } from '@/lib/typed-decimal';
-
-type Level = 'sl' | 'tp';
 
 interface LevelFieldsProps {
   texts: Record<Level, string>;
   typed: Record<Level, Typed>;
   onChange: (level: Level, text: string) => void;
-  hintFor: (price: Decimal) => string | undefined;
-  isStopRequired?: boolean;
+  /** Null while there is no price to measure from. */
+  basis: LevelBasis | null;
+  context: OrderContext | undefined;
   disabled?: boolean;
 }
 
-/** Stop-loss and take-profit, side by side, each with what it would mean. */
-export function LevelFields({
-  texts,
-  typed,
-  onChange,
-  hintFor,
-  isStopRequired,
-  disabled,
-}: LevelFieldsProps): ReactElement {
-  const hint = ({ value }: Typed): string => (value && hintFor(value)) ?? t`Not set`;
+/** Stop-loss and take-profit, side by side, each with where it belongs or what it would mean. */
+export function LevelFields({ texts, typed, onChange, basis, context, disabled }: LevelFieldsProps): ReactElement {
+  const sl = levelNote('sl', typed.sl, basis, context);
+  const tp = levelNote('tp', typed.tp, basis, context);
+  const rules = context?.rules.armed ? context.rules : null;
+  const needsTarget = Boolean(rules?.minRR);
+  const needsStop = needsTarget || Boolean(rules?.requireSL || rules?.riskPerTradePct);
   return (
     <View className="flex-row gap-3">
       <DecimalField
         className="flex-1"
         label={t`Stop-loss`}
-        placeholder={isStopRequired ? t`Required` : t`Price`}
+        placeholder={needsStop ? t`Required` : t`Optional`}
         value={texts.sl}
         onChangeText={(text) => onChange('sl', text)}
-        error={typed.sl.problem}
-        hint={hint(typed.sl)}
+        error={sl.error}
+        hint={sl.hint}
         disabled={disabled}
       />
       <DecimalField
         className="flex-1"
         label={t`Take-profit`}
-        placeholder={t`Price`}
+        placeholder={needsTarget ? t`Required` : t`Optional`}
         value={texts.tp}
         onChangeText={(text) => onChange('tp', text)}
-        error={typed.tp.problem}
-        hint={hint(typed.tp)}
+        error={tp.error}
+        hint={tp.hint}
         disabled={disabled}
       />
     </View>

@@ -1,19 +1,20 @@
 import { t } from '@lingui/core/macro';
 import { favourableMove, type PendingOrder, type Position } from '@risk-guardian/core/market';
-import { judgeStops, type Verdict } from '@risk-guardian/core/orders';
-import { big } from '@risk-guardian/core/values';
+import { judgeEdit, judgeStops, type OrderContext, type Stops, type Verdict } from '@risk-guardian/core/orders';
+import { big, type Decimal } from '@risk-guardian/core/values';
 import { editOrder, moveStops } from '@risk-guardian/core/wire';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { call, useEntitled } from '@/api';
+import { call, useEntitled, useOnline } from '@/api';
 import { useLiveContext } from '@/api/market';
 import type { KnownAccount } from '@/components/accounts';
 import { Banner, Button, Chip, DecimalField, Text } from '@/components/ui';
-import { changedLevels, formatPrice, levelHint } from '@/lib/trade/levels';
+import { changedLevels, formatPrice } from '@/lib/trade/levels';
 import { parseTyped, type Typed } from '@/lib/typed-decimal';
 
 import { LevelFields } from './level-fields';
+import { OrderFigures } from './order-figures';
 import { useTradeAction, type Failure } from './use-trade-action';
 import { VerdictNotice } from './verdict-notice';
 
@@ -21,6 +22,10 @@ interface LevelsFormProps {
   account: KnownAccount;
   held: Position | PendingOrder;
   onDone: () => void;
+}
+
+function judgeChange(held: Position | PendingOrder, levels: Stops & { price: Decimal }, context: OrderContext): Verdict {
+  return 'openPrice' in held ? judgeStops(held, levels, context) : judgeEdit(held, levels, context);
 }
 
 /** Moves a position's stop and target, or a pending order's and its price. */
@@ -31,7 +36,7 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
   const [edits, setEdits] = useState<{ price?: string; sl?: string; tp?: string }>({});
   const [failure, setFailure] = useState<Failure | null>(null);
   const { isBusy, run } = useTradeAction();
-  const context = useLiveContext(account, held.symbol, useEntitled()).data;
+  const context = useLiveContext(account, held.symbol, useEntitled(), position ? undefined : held.id).data;
 
   const shown = (price: string | null): string => (price ? formatPrice(price, context?.symbol.digits) : '');
   const texts = { price: shown(entry), sl: shown(held.sl), tp: shown(held.tp), ...edits };
@@ -42,10 +47,10 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
   const stops = changedLevels(held, { sl: typed.sl.value, tp: typed.tp.value });
   const movedPrice = price && !big(price).eq(entry) ? { price } : {};
   const isChanged = Object.keys({ ...stops, ...movedPrice }).length > 0;
+  // With a link down the prices are old, and only the server can say what still goes through.
+  const isLive = useOnline() && account.isLive;
   const verdict =
-    position && context && isReadable && isChanged
-      ? judgeStops(position, { ...position, ...stops }, context)
-      : null;
+    context && isLive && isReadable ? judgeChange(held, { sl: held.sl, tp: held.tp, ...stops, price }, context) : null;
 
   const edit = (change: typeof edits): void => {
     setEdits({ ...edits, ...change });
@@ -80,11 +85,8 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
         texts={texts}
         typed={typed}
         onChange={(level, text) => edit({ [level]: text })}
-        hintFor={(level) =>
-          context && price
-            ? levelHint(level, { side: held.side, entry: price, volume: held.volume }, context)
-            : ' '
-        }
+        basis={price ? { side: held.side, entry: price, volume: held.volume, market: position?.currentPrice } : null}
+        context={context}
       />
       {position && favourableMove(position.side, entry, position.currentPrice).gt(0) && (
         <View className="-my-1 flex-row">
@@ -93,8 +95,8 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
       )}
       {failure ? (
         <Banner tone="danger" title={failure.title} message={failure.message} />
-      ) : verdict ? (
-        <VerdictNotice verdict={verdict} isArmed />
+      ) : verdict && isChanged ? (
+        <VerdictNotice verdict={verdict} isArmed={position !== null || account.rules.armed} />
       ) : (
         <Text variant="caption">
           {position
@@ -102,9 +104,10 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
             : t`A changed order is checked against your rules again. Empty a field to remove it.`}
         </Text>
       )}
+      {!position && <OrderFigures verdict={verdict} currency={account.currency} />}
       <Button
         label={t`Save`}
-        variant={verdict?.reason ? 'secondary' : 'primary'}
+        variant={isChanged && verdict?.reason ? 'secondary' : 'primary'}
         loading={isBusy}
         disabled={!isReadable || !isChanged}
         onPress={() => void save()}

@@ -10,10 +10,9 @@ import { call, useRead } from '@/api';
 import type { KnownAccount } from '@/components/accounts';
 import { Button, Card, confirm, Money, Sheet, Stat, Text, toast } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
-import { orderLabel } from '@/lib/trade/labels';
 
 import { CloseForm } from './close-form';
-import { OrderRow, PositionRow } from './holding-rows';
+import { HoldingSummary, OrderRow, PositionRow } from './holding-rows';
 import { LevelsForm } from './levels-form';
 import { useTradeAction } from './use-trade-action';
 
@@ -24,6 +23,11 @@ interface OpenPositionsProps {
 }
 
 type Task = { kind: 'close'; held: Position } | { kind: 'levels'; held: Position | PendingOrder };
+
+function titleOf({ kind, held }: Task): string {
+  if (kind === 'close') return t`Close position`;
+  return 'openPrice' in held ? t`Move stop or target` : t`Edit pending order`;
+}
 
 /** Positions and pending orders, wherever they were opened. Only monitor mode takes away the ways out. */
 export function OpenPositions({ account, closeOnly = false }: OpenPositionsProps): ReactElement {
@@ -37,8 +41,10 @@ export function OpenPositions({ account, closeOnly = false }: OpenPositionsProps
     setOpen(true);
   };
   const finish = (): void => setOpen(false);
+  const digitsOf = ({ symbol }: { symbol: string }) => symbols?.find(({ name }) => name === symbol)?.digits;
   const rowOf = (held: Position | PendingOrder) => ({
-    digits: symbols?.find(({ name }) => name === held.symbol)?.digits,
+    currency,
+    digits: digitsOf(held),
     canAct: account.mode !== 'monitor',
     onEdit: closeOnly ? undefined : () => begin({ kind: 'levels', held }),
   });
@@ -56,7 +62,6 @@ export function OpenPositions({ account, closeOnly = false }: OpenPositionsProps
           key={held.id}
           {...rowOf(held)}
           position={held}
-          currency={currency}
           onClose={() => begin({ kind: 'close', held })}
         />
       ))}
@@ -67,10 +72,15 @@ export function OpenPositions({ account, closeOnly = false }: OpenPositionsProps
         <OrderRow key={held.id} {...rowOf(held)} accountId={accountId} order={held} />
       ))}
       <Sheet
-        title={task ? orderLabel(current ?? task.held) : ''}
+        title={task ? titleOf(task) : ''}
         open={isOpen && current !== undefined}
         onClose={finish}
       >
+        {task && (
+          <View className="border-b border-separator pb-3">
+            <HoldingSummary held={current ?? task.held} digits={digitsOf(task.held)} currency={currency} />
+          </View>
+        )}
         {task?.kind === 'close' && (
           <CloseForm key={task.held.id} account={account} position={position ?? task.held} onDone={finish} />
         )}

@@ -2,10 +2,10 @@ import { t } from '@lingui/core/macro';
 import Slider from '@react-native-community/slider';
 import type { SymbolSpec } from '@risk-guardian/core/market';
 import { big, type Decimal } from '@risk-guardian/core/values';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DecimalField, useColor } from '@/components/ui';
+import { DecimalField, Text, useColor } from '@/components/ui';
 import type { Draft, DraftReading } from '@/lib/trade/draft';
 import { formatLots, sliderEnd } from '@/lib/trade/levels';
 
@@ -26,7 +26,9 @@ export function SizeFields({ size, reading, symbol, disabled }: SizeFieldsProps)
   const { volume, verdict } = reading;
   const isByRisk = size?.by === 'risk';
   const workedOutLots = volume.value ? formatLots(volume.value) : '';
-  const largest = verdict?.maxAllowedVolume ?? null;
+  // The slider is slow to draw, so it follows once the keystroke has had its answer.
+  const largest = useDeferredValue(verdict?.maxAllowedVolume ?? null);
+  const lots = useDeferredValue(volume.value ?? symbol.minVolume);
   return (
     <View>
       <View className="flex-row gap-3">
@@ -51,11 +53,11 @@ export function SizeFields({ size, reading, symbol, disabled }: SizeFieldsProps)
         />
       </View>
       <VolumeSlider
-        volume={volume.value ?? symbol.minVolume}
+        volume={lots}
         start={symbol.minVolume}
         end={sliderEnd(largest, symbol)}
         step={symbol.volumeStep}
-        isTooLarge={largest !== null && volume.value !== null && big(volume.value).gt(largest)}
+        isTooLarge={largest !== null && big(lots).gt(largest)}
         disabled={disabled}
       />
     </View>
@@ -78,9 +80,11 @@ function VolumeSlider({ volume, start, end, step, isTooLarge, disabled }: Volume
   const steps = (lots: Decimal): number => big(lots).dividedToIntegerBy(step).toNumber();
   const shown = Math.max(steps(start), Math.min(steps(volume), steps(end)));
   return (
+    <View className="-mb-2 flex-row items-center gap-2">
+<SliderEnd lots={start} />
     <Slider
       accessibilityLabel={t`Size slider`}
-      style={{ height: 44, marginBottom: -8 }}
+      style={{ flex: 1, height: 44 }}
       minimumValue={steps(start)}
       maximumValue={steps(end)}
       step={1}
@@ -94,5 +98,15 @@ function VolumeSlider({ volume, start, end, step, isTooLarge, disabled }: Volume
       maximumTrackTintColor={track}
       disabled={disabled}
     />
+<SliderEnd lots={end} />
+</View>
+  );
+}
+
+function SliderEnd({ lots }: { lots: Decimal }): ReactElement {
+  return (
+    <Text aria-hidden variant="caption" className="min-w-7 text-center tabular-nums">
+      {lots}
+    </Text>
   );
 }

@@ -1,17 +1,22 @@
 import { t } from '@lingui/core/macro';
-import { isBlock, type OrderContext, type Verdict } from '@risk-guardian/core/orders';
-import { big, type Decimal } from '@risk-guardian/core/values';
+import type { OrderContext } from '@risk-guardian/core/orders';
+import type { Decimal } from '@risk-guardian/core/values';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { DOUBLE_TAP_MS } from '@/api/orders';
-import { Button, Stat, Text } from '@/components/ui';
-import { formatMoney } from '@/lib/format';
-import { readDraft, sizeOnOffer } from '@/lib/trade/draft';
+import { Button } from '@/components/ui';
+import { readDraft, sizeOnOffer, whatIsMissing } from '@/lib/trade/draft';
 import { orderLabel, sideLabel } from '@/lib/trade/labels';
 import { formatLots } from '@/lib/trade/levels';
 
+import { OrderFigures } from './order-figures';
 import { editDraft, submitOrder, useTicket } from './ticket-state';
+import { useKeyboardUp } from './use-keyboard-up';
+import { Remark, VerdictNotice } from './verdict-notice';
+
+/** Past this share of the window's height the verdict scrolls, so that large text leaves room for the fields. */
+const VERDICT_SHARE = 0.22;
 
 export function OfferButton({ volume, small }: { volume: Decimal; small?: boolean }): ReactElement {
   const lots = formatLots(volume);
@@ -21,51 +26,6 @@ export function OfferButton({ volume, small }: { volume: Decimal; small?: boolea
       label={t`Use ${lots} lots`}
       onPress={() => editDraft({ size: { by: 'lots', text: lots } })}
     />
-  );
-}
-
-function Figure({
-  label,
-  value,
-  isAtFault,
-}: {
-  label: string;
-  value: string;
-  isAtFault?: boolean;
-}): ReactElement {
-  return (
-    <Stat label={label} className="gap-0">
-      <Text variant="strong" tone={isAtFault ? 'danger' : 'default'} className="tabular-nums">
-        {value}
-      </Text>
-    </Stat>
-  );
-}
-
-function largestText(largest: Decimal | null): string {
-  if (largest === null) return '–';
-  const lots = formatLots(largest);
-  return big(largest).isZero() ? t`None` : t`${lots} lots`;
-}
-
-function OrderFigures({ verdict, currency }: { verdict: Verdict | null; currency: string }): ReactElement {
-  const { risk, rewardToRisk, reason = null, maxAllowedVolume = null } = verdict ?? {};
-  const percent = risk && big(risk.pct).toFixed(2);
-  const offered = verdict && sizeOnOffer(verdict);
-  return (
-    <View role="group" aria-label={t`Order figures`} className="min-h-11 flex-row items-center gap-2">
-      <Figure
-        label={percent ? t`Risk ${percent}%` : t`Risk`}
-        value={risk ? formatMoney(risk.amount, currency) : '–'}
-        isAtFault={reason === 'risk' || reason === 'drawdown'}
-      />
-      <Figure label={t`Reward:risk`} value={rewardToRisk ?? '–'} isAtFault={reason === 'rr'} />
-      {offered ? (
-        <OfferButton small volume={offered} />
-      ) : (
-        <Figure label={t`Largest size`} value={largestText(maxAllowedVolume)} />
-      )}
-    </View>
   );
 }
 
@@ -79,7 +39,11 @@ interface TicketFooterProps {
 /** An order that would be refused can still be sent: the server decides, and logs it. */
 export function TicketFooter({ accountId, context, disabled, isSending }: TicketFooterProps): ReactElement {
   const draft = useTicket((ticket) => ticket.draft);
-  const { order, verdict } = readDraft(draft, context);
+  const reading = readDraft(draft, context);
+  const { order, verdict } = reading;
+  const offered = verdict && sizeOnOffer(verdict);
+  const isKeyboardUp = useKeyboardUp();
+  const maxHeight = useWindowDimensions().height * VERDICT_SHARE;
 
   // This button takes the place of others, and a double tap on one of those must not send an order.
   const [isReady, setReady] = useState(false);
@@ -88,7 +52,7 @@ export function TicketFooter({ accountId, context, disabled, isSending }: Ticket
     return () => clearTimeout(timer);
   }, []);
 
-  // The button is slow to draw, so it is given one handler and not a new one with each keystroke and price.
+  // One handler for good, or the button would be drawn again with each keystroke and price.
   const shownOrder = useRef(order);
   useLayoutEffect(() => {
     shownOrder.current = order;
@@ -99,10 +63,23 @@ export function TicketFooter({ accountId, context, disabled, isSending }: Ticket
 
   return (
     <>
-      <OrderFigures verdict={verdict} currency={context.currency} />
+      {!disabled && (
+        <ScrollView style={{ maxHeight, flexGrow: 0 }} contentContainerClassName="gap-2">
+          {verdict && !isSending ? (
+            <VerdictNotice verdict={verdict} isArmed={context.rules.armed} isBrief={isKeyboardUp} />
+          ) : (
+            <Remark tone="muted" message={isSending ? t`Checking and sending…` : whatIsMissing(draft, reading)} />
+          )}
+        </ScrollView>
+      )}
+      <OrderFigures
+        verdict={verdict}
+        currency={context.currency}
+        offer={offered && <OfferButton small volume={offered} />}
+      />
       <Button
         label={order ? orderLabel(order) : `${sideLabel(draft.side, draft.type)} ${context.symbol.name}`}
-        variant={isBlock(verdict?.reason ?? null) ? 'secondary' : 'primary'}
+        variant={verdict?.reason ? 'secondary' : 'primary'}
         loading={isSending}
         disabled={disabled || !order || !isReady}
         onPress={submit}

@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 
 import { DecimalField, Segmented } from '@/components/ui';
 import { readDraft } from '@/lib/trade/draft';
-import { formatPrice, levelHint } from '@/lib/trade/levels';
+import { formatPrice } from '@/lib/trade/levels';
 
 import { LevelFields } from './level-fields';
 import { SizeFields } from './size-fields';
 import { editDraft, useTicket } from './ticket-state';
-import { VerdictNotice } from './verdict-notice';
 
 interface TicketProps {
   context: OrderContext;
@@ -65,7 +64,6 @@ export function TicketForm({ context, disabled }: TicketProps): ReactElement {
   const draft = useTicket((ticket) => ticket.draft);
   const reading = readDraft(draft, context);
   const { side, type } = draft;
-  const { rules } = context;
   const market = marketPrice(side, context);
   const entry = type === 'market' ? market : reading.price.value;
   const isBelow = (type === 'limit') === (side === 'buy');
@@ -87,16 +85,11 @@ export function TicketForm({ context, disabled }: TicketProps): ReactElement {
         texts={draft}
         typed={reading}
         onChange={(level, text) => editDraft({ [level]: text })}
-        hintFor={(price) =>
-          entry ? levelHint(price, { side, entry, volume: reading.volume.value }, context) : ' '
-        }
-        isStopRequired={
-          rules.armed && (rules.requireSL || rules.riskPerTradePct !== null || rules.minRR !== null)
-        }
+        basis={entry ? { side, entry, volume: reading.volume.value } : null}
+        context={context}
         disabled={disabled}
       />
       <SizeFields size={draft.size} reading={reading} symbol={context.symbol} disabled={disabled} />
-      {reading.verdict && !disabled && <VerdictNotice verdict={reading.verdict} isArmed={rules.armed} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { plansFor } from '@risk-guardian/core/coach';
-import { isBlock, type Order, type Verdict } from '@risk-guardian/core/orders';
+import { isBlock, type Order, type OrderContext, type Verdict } from '@risk-guardian/core/orders';
 import { listIfThenPlans } from '@risk-guardian/core/wire';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Compass from 'lucide-react-native/icons/compass';
@@ -10,11 +10,13 @@ import { View } from 'react-native';
 
 import { useRead } from '@/api';
 import { forgetUnsettledOrder } from '@/api/orders';
-import { Badge, Banner, Button, confirm, CountdownRing, IconDisc, Text } from '@/components/ui';
+import { Badge, Banner, Button, confirm, CountdownRing, Detail, IconDisc, Text } from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
 import { sizeOnOffer } from '@/lib/trade/draft';
 import { orderLabel, reasonLabel } from '@/lib/trade/labels';
+import { formatPrice } from '@/lib/trade/levels';
 
+import { OrderFigures } from './order-figures';
 import { OfferButton } from './ticket-footer';
 import { clearLevels, closeTicket, editDraft, submitOrder } from './ticket-state';
 
@@ -42,7 +44,37 @@ function Outcome({ picture, title, order, message, badge }: OutcomeProps): React
   );
 }
 
-export function Refusal({ order, verdict }: { order: Order; verdict: Verdict }): ReactElement {
+interface RefusalProps {
+  order: Order;
+  verdict: Verdict;
+  context: OrderContext | undefined;
+}
+
+/** The numbers that were judged. Without a stop there are none. */
+function Receipt({ order, verdict, context }: RefusalProps): ReactElement | null {
+  if (!verdict.risk || !context) return null;
+  const levels = [
+    { label: t`Entry price`, price: order.price },
+    { label: t`Stop-loss`, price: order.sl },
+    { label: t`Take-profit`, price: order.tp },
+  ];
+  return (
+    <View className="gap-2 rounded-card bg-background p-4">
+      <OrderFigures verdict={verdict} currency={context.currency} />
+      <View className="my-1 h-px bg-separator" />
+      {levels.map(
+        ({ label, price }) =>
+          price && (
+            <Detail key={label} label={label}>
+              {formatPrice(price, context.symbol.digits)}
+            </Detail>
+          ),
+      )}
+    </View>
+  );
+}
+
+export function Refusal({ order, verdict, context }: RefusalProps): ReactElement {
   const plans = useRead(listIfThenPlans, {}).data?.plans ?? [];
   const { until, lockout, message } = verdict;
   const end = until === undefined ? undefined : formatDateTime(until);
@@ -67,6 +99,7 @@ export function Refusal({ order, verdict }: { order: Order; verdict: Verdict }):
       {plansFor(plans, verdict).map((plan) => (
         <Banner key={plan.id} icon={Compass} title={t`Your plan for this`} message={plan.action} />
       ))}
+      <Receipt order={order} verdict={verdict} context={context} />
       {isBlock(verdict.reason) && (
         <Text variant="caption" className="text-center">
           {t`Logged. Nothing reached the broker.`}

@@ -5,6 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useDeferredValue, type ComponentProps, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeError, useAccount, useOnline } from '@/api';
 import { useCandles, useLiveContext } from '@/api/market';
@@ -19,7 +20,7 @@ import { closeTicket, useTicket } from './ticket-state';
 import { DeskChart } from './desk-chart';
 
 /** What the fields and the verdict need of the window's height. Where enough is left, the chart is shown too. */
-const TICKET_HEIGHT = 700;
+const TICKET_HEIGHT = 720;
 const CHART_ROOM = { least: 120, most: 240 };
 
 interface TicketProps {
@@ -74,11 +75,12 @@ function useTicketView({ accountId, symbol }: TicketProps) {
 
 function Body(props: TicketProps): ReactElement {
   const { account, context, error, obstacle, refused, unsettled, isSending } = useTicketView(props);
-  const chartHeight = Math.min(useWindowDimensions().height - TICKET_HEIGHT, CHART_ROOM.most);
+  const { top, bottom } = useSafeAreaInsets();
+  const chartHeight = Math.min(useWindowDimensions().height - top - bottom - TICKET_HEIGHT, CHART_ROOM.most);
   const notice = obstacle && <Banner tone="warning" {...obstacle} />;
 
   if (unsettled) return <Unsettled order={unsettled} />;
-  if (refused) return <Refusal {...refused} />;
+  if (refused) return <Refusal {...refused} context={context} />;
   if (!account || !context) {
     return (
       notice ?? (error ? <Banner tone="warning" message={describeError(error)} /> : <Skeleton height={48} />)

@@ -54,7 +54,9 @@ export async function submitOrder(accountId: string, order: Order): Promise<void
 
   if (verdict.result === 'placed') {
     haptics.success();
-    toast({ title: t`Order placed`, message: orderLabel(order) });
+    // A toast of one line goes sooner, and so does not linger over the next ticket.
+    const placed = orderLabel(order);
+    toast({ title: t`Order placed · ${placed}` });
     closeTicket();
     clearLevels();
     return;

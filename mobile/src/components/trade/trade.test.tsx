@@ -10,6 +10,7 @@ import {
   RequestError,
 } from '@risk-guardian/core/wire';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { fakeServer } from '@/testing/fake-server';
 import { fakeSocket } from '@/testing/fake-socket';
@@ -83,7 +84,7 @@ test('a double tap is one order', async () => {
   });
   await settle(500);
   expect(sentIds()).toHaveLength(1);
-  expect(screen.getByText('Order placed')).toBeOnTheScreen();
+  expect(screen.getByText(/^Order placed/)).toBeOnTheScreen();
 });
 
 test('an order without an answer keeps its id, and is not sent late without a tap', async () => {
@@ -100,7 +101,7 @@ test('an order without an answer keeps its id, and is not sent late without a ta
 
   press('Ask again');
   await settle(500);
-  expect(screen.getByText('Order placed')).toBeOnTheScreen();
+  expect(screen.getByText(/^Order placed/)).toBeOnTheScreen();
   expect(sentIds()).toEqual(Array(tries + 1).fill(sentIds()[0]));
 });
 
@@ -111,7 +112,7 @@ test('an unconfirmed order is asked about until the broker settles it', async ()
   press('Buy 0.01 EURUSD');
   await settle(3000);
   expect(sentIds()).toEqual([sentIds()[0], sentIds()[0]]);
-  expect(screen.getByText('Order placed')).toBeOnTheScreen();
+  expect(screen.getByText(/^Order placed/)).toBeOnTheScreen();
 });
 
 test('a request that is turned down keeps what was typed', async () => {
@@ -158,4 +159,15 @@ test('moving a target leaves the stop out of the request', async () => {
   press('Save');
   await settle(500);
   expect(fakeServer.received(moveStops).map(({ body }) => body)).toEqual([{ tp: '1.104' }]);
+});
+
+test('with the keyboard up, a refusal keeps its name and gives up its explanation', async () => {
+  await openTicket();
+  type('Stop-loss', '1.098');
+  type('Volume', '3');
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }));
+  expect(screen.getByText('Would be refused · Remaining drawdown')).toBeOnTheScreen();
+  expect(screen.queryByText(/The largest size allowed/)).toBeNull();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByText(/The largest size allowed/)).toBeOnTheScreen();
 });

@@ -12,8 +12,8 @@ export interface PriceLine {
   kind: 'entry' | 'sl' | 'tp' | 'autoProtect';
   label: string;
   price: Decimal;
-  /** Dashed: not at the broker yet, or not a position yet. */
-  isPlanned: boolean;
+  /** `held` is drawn solid and the others dashed. What is being typed has a filled tag. */
+  stage: 'held' | 'waiting' | 'typed';
 }
 
 type Held = { positions: readonly Position[]; orders: readonly PendingOrder[] };
@@ -22,12 +22,12 @@ function linesOf(
   id: string,
   label: string,
   prices: { entry: Decimal | null; sl: Decimal | null; tp: Decimal | null },
-  isPlanned: boolean,
+  stage: PriceLine['stage'],
 ): PriceLine[] {
   const labels = { entry: label, sl: t`SL`, tp: t`TP` };
   return (['entry', 'sl', 'tp'] as const).flatMap((kind) => {
     const price = prices[kind];
-    return price ? [{ id: `${id}:${kind}`, kind, label: labels[kind], price, isPlanned }] : [];
+    return price ? [{ id: `${id}:${kind}`, kind, label: labels[kind], price, stage }] : [];
   });
 }
 
@@ -42,23 +42,23 @@ export function priceLines(
     ...positions
       .filter(isHere)
       .flatMap(({ id, side, volume, openPrice, sl, tp }) =>
-        linesOf(id, `${sideLabel(side)} ${formatLots(volume)}`, { entry: openPrice, sl, tp }, false),
+        linesOf(id, `${sideLabel(side)} ${formatLots(volume)} @`, { entry: openPrice, sl, tp }, 'held'),
       ),
     ...orders
       .filter(isHere)
       .flatMap(({ id, side, type, volume, price, sl, tp }) =>
         linesOf(
           `order:${id}`,
-          `${sideLabel(side, type)} ${formatLots(volume)}`,
+          `${sideLabel(side, type)} ${formatLots(volume)} @`,
           { entry: price, sl, tp },
-          true,
+          'waiting',
         ),
       ),
   ];
   if (draft) {
     const { order, price, sl, tp } = draft;
     const entry = order && context.quote ? entryPrice(order, context.quote) : price.value;
-    lines.push(...linesOf('draft', t`Entry`, { entry, sl: sl.value, tp: tp.value }, true));
+    lines.push(...linesOf('draft', t`Entry`, { entry, sl: sl.value, tp: tp.value }, 'typed'));
   }
   const firesAt = autoProtectPrice(positions, draft?.order ?? null, context);
   if (firesAt) {
@@ -67,7 +67,7 @@ export function priceLines(
       kind: 'autoProtect',
       label: t`Auto-protect`,
       price: firesAt,
-      isPlanned: true,
+      stage: 'waiting',
     });
   }
   return lines;

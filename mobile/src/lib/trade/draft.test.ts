@@ -1,11 +1,12 @@
 import { anAccount, NOW } from '@/testing/fixtures';
 import { aContext, aQuote, EURUSD } from '@/testing/market-fixtures';
 
-import { EMPTY_DRAFT, readDraft, sizeOnOffer } from './draft';
-import { changedLevels, levelHint, partOf, sliderEnd } from './levels';
+import { EMPTY_DRAFT, readDraft, sizeOnOffer, whatIsMissing } from './draft';
+import { changedLevels, levelNote, partOf, sliderEnd } from './levels';
 import { liveContext } from './live-context';
 
 const read = (draft, context = aContext()) => readDraft({ ...EMPTY_DRAFT, ...draft }, context);
+const note = (level, value, basis, context = aContext()) => levelNote(level, { value, problem: null }, basis, context);
 const lots = (text) => ({ by: 'lots', text });
 const risk = (text) => ({ by: 'risk', text });
 
@@ -75,10 +76,26 @@ describe('the live context', () => {
 
 test('a level is explained in pips or price, and in money', () => {
   const buy = { side: 'buy', entry: '1.1', volume: '0.5' };
-  expect(levelHint('1.098', buy, aContext())).toBe('-$100.00 · 20 pips');
+  expect(note('sl', '1.098', buy).hint).toBe('-$100.00 · 20 pips');
   const gold = { ...EURUSD, digits: 2, tickSize: '0.01', contractSize: '100' };
   const sell = { side: 'sell', entry: '2400', volume: '1' };
-  expect(levelHint('2395', sell, aContext({ symbol: gold }))).toBe('+$500.00 · 5 away');
+  expect(note('tp', '2395', sell, aContext({ symbol: gold })).hint).toBe('+$500.00 · 5 away');
+});
+
+test('a level says which side it belongs on, and is never valued on the wrong one', () => {
+  const sell = { side: 'sell', entry: '1.1', volume: '1' };
+  expect(note('sl', null, sell)).toEqual({ hint: 'Above 1.10000' });
+  expect(note('sl', '1.099', sell)).toEqual({ error: 'Must be above 1.10000' });
+  expect(note('tp', '1.101', sell)).toEqual({ error: 'Must be below 1.10000' });
+  expect(note('sl', '1.099', { ...sell, market: '1.098' })).toEqual({ hint: '+$100.00 · 10 pips' });
+});
+
+test.each([
+  [{ type: 'limit' }, 'Enter the entry price.'],
+  [{ size: lots('') }, 'Enter a volume, or a risk.'],
+  [{ type: 'limit', sl: 'x' }, 'Correct the marked field.'],
+])('an unfinished draft says what it lacks: %j', (draft, expected) => {
+  expect(whatIsMissing({ ...EMPTY_DRAFT, ...draft }, read(draft))).toBe(expected);
 });
 
 test('a part of a position is on the step and leaves a size that can be held', () => {

@@ -67,6 +67,12 @@ export function readDraft(draft: Draft, context: OrderContext): DraftReading {
   return { price, sl, tp, volume, order, verdict: order && judgeOrder(order, context) };
 }
 
+/** Why a draft is not an order yet. */
+export function whatIsMissing({ type }: Draft, { price, sl, tp, volume }: DraftReading): string {
+  if ([price, sl, tp, volume].some(({ problem }) => problem)) return t`Correct the marked field.`;
+  return type !== 'market' && !price.value ? t`Enter the entry price.` : t`Enter a volume, or a risk.`;
+}
+
 /** The size to offer in place of a refused one, where size is what is wrong. */
 export function sizeOnOffer({ reason, maxAllowedVolume }: Verdict): Decimal | null {
   const isTooLarge = reason === 'risk' || reason === 'drawdown';

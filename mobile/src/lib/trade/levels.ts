@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { favourableMove, valuePerLot, type Side, type SymbolSpec } from '@risk-guardian/core/market';
-import type { OrderContext, Stops } from '@risk-guardian/core/orders';
+import { placeOf, type OrderContext, type Stops } from '@risk-guardian/core/orders';
 import { big, floorToStep, greatest, least, type Decimal } from '@risk-guardian/core/values';
 
 import { formatMoney } from '../format';
+import type { Typed } from '../typed-decimal';
 
 const FOREX_LOT = 100_000;
 const USUAL_LOT_PLACES = 2;
@@ -27,19 +28,41 @@ function distanceText(distance: Decimal, { contractSize, digits, profitCurrency 
   return t`${pips} pips`;
 }
 
-interface Holding {
+export type Level = keyof Stops;
+
+export interface LevelBasis {
   side: Side;
   entry: Decimal;
   volume: Decimal | null;
+  /** An open position's levels lie either side of the market, wherever it was entered. */
+  market?: Decimal;
 }
 
 /** What a stop or target means, such as "-$100.00 · 20 pips". */
-export function levelHint(level: Decimal, { side, entry, volume }: Holding, context: OrderContext): string {
+function levelHint(level: Decimal, { side, entry, volume }: LevelBasis, context: OrderContext): string {
   const move = favourableMove(side, entry, level);
   const distance = distanceText(move.abs().toFixed(), context.symbol);
   if (!volume) return distance;
   const money = valuePerLot(move, context.symbol.tickSize, context.tickValue).times(volume);
   return `${formatMoney(money.toFixed(), context.currency, { signed: true })} · ${distance}`;
+}
+
+/** The line under a stop's or target's field: where it belongs, what it would mean, or what is wrong with it. */
+export function levelNote(
+  level: Level,
+  { value, problem }: Typed,
+  basis: LevelBasis | null,
+  context: OrderContext | undefined,
+): { hint?: string; error?: string } {
+  if (problem) return { error: problem };
+  // A space keeps the line's height.
+  if (!basis || !context) return { hint: ' ' };
+  const price = formatPrice(basis.market ?? basis.entry, context.symbol.digits);
+  const isBelow = placeOf(level === 'sl' ? 'stop-loss' : 'take-profit', basis.side) === 'below';
+  if (!value) return { hint: isBelow ? t`Below ${price}` : t`Above ${price}` };
+  if (isBelow && big(value).gt(price)) return { error: t`Must be below ${price}` };
+  if (!isBelow && big(value).lt(price)) return { error: t`Must be above ${price}` };
+  return { hint: levelHint(value, basis, context) };
 }
 
 /** Part of a position that the broker would close, leaving a size that it allows; null if there is none. */
@@ -71,7 +94,7 @@ export function sliderEnd(
 
 /** The stop and target that differ from the broker's, however each is spelt. */
 export function changedLevels(before: Stops, after: Stops): Partial<Stops> {
-  const isChanged = (level: keyof Stops): boolean => {
+  const isChanged = (level: Level): boolean => {
     const [was, is] = [before[level], after[level]];
     return was === null || is === null ? was !== is : !big(was).eq(is);
   };

@@ -1,0 +1,29 @@
+import type { PendingOrder } from '../market';
+import { type Decimal, big } from '../values';
+import { judgeOrder } from './judge-order';
+import { type Stops, widensStop } from './judge-stops';
+import type { OrderContext } from './order';
+import { type Verdict, plainVerdict } from './verdict';
+
+const isSame = (first: Decimal | null, second: Decimal | null): boolean => big(first ?? 0).eq(second ?? 0);
+
+/**
+ * A changed pending order is judged afresh, unless its stop is only tightened. `context` leaves out the order's old
+ * self, or is the refusal that any order would get.
+ */
+export function judgeEdit(
+  pending: PendingOrder,
+  levels: Stops & { price: Decimal },
+  context: OrderContext | Verdict,
+): Verdict {
+  const { symbol, side, type, volume } = pending;
+  const verdict = 'result' in context ? context : judgeOrder({ symbol, side, type, volume, ...levels }, context);
+  if (verdict.reason === null || verdict.reason === 'invalid') return verdict;
+  const onlyTightens =
+    isSame(levels.price, pending.price) &&
+    isSame(levels.tp, pending.tp) &&
+    !widensStop(side, pending.sl, levels.sl);
+  if (!onlyTightens) return verdict;
+  const { risk, rewardToRisk } = verdict;
+  return { ...plainVerdict('allowed', null, 'A tighter stop always passes.'), risk, rewardToRisk };
+}
