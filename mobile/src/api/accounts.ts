@@ -18,12 +18,13 @@ export function selectAccount(accountId: string | null): void {
 
 onSessionEnd(() => selectAccount(null));
 
-/** Every account of the user. The socket keeps the selected one live. */
-export function useAccountList(): UseQueryResult<AccountView[]> {
-  return useRead(listAccounts, {}, { select: ({ accounts }) => accounts });
+/** Every account of the user. The socket keeps the selected one live, which redraws a caller that is `subscribed`. */
+export function useAccountList({ subscribed = true } = {}): UseQueryResult<AccountView[]> {
+  return useRead(listAccounts, {}, { subscribed, select: ({ accounts }) => accounts });
 }
 
-function useSelected<Part>(pick: (account: AccountView) => Part): Part | undefined {
+/** A part of the selected account, for what need not be drawn again on every price. */
+export function useAccountPart<Part>(pick: (account: AccountView) => Part): Part | undefined {
   const chosenId = useChoice((choice) => choice.accountId);
   const select = ({ accounts }: { accounts: AccountView[] }): Part | undefined => {
     const account = accounts.find(({ id }) => id === chosenId) ?? accounts[0];
@@ -34,11 +35,11 @@ function useSelected<Part>(pick: (account: AccountView) => Part): Part | undefin
 
 /** The selected account, which changes several times a second while prices move. */
 export function useAccount(): AccountView | undefined {
-  return useSelected((account) => account);
+  return useAccountPart((account) => account);
 }
 
 export function useAccountId(): string | undefined {
-  return useSelected((account) => account.id);
+  return useAccountPart((account) => account.id);
 }
 
 export function patchAccount(accountId: string, change: Partial<AccountView>): void {

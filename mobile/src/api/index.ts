@@ -5,6 +5,7 @@ export {
   useAccount,
   useAccountId,
   useAccountList,
+  useAccountPart,
 } from './accounts';
 export { call } from './call';
 export { describeError, hasErrorCode } from './errors';

@@ -5,6 +5,7 @@ import {
   listNotifications,
   type SocketEventName,
 } from '@risk-guardian/core/wire';
+import { notifyManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { noteServerTime } from '@/lib/server-clock';
@@ -50,10 +51,12 @@ function applyToCache(event: Heard): void {
 }
 
 const listener: SocketListener = {
-  onEvent(event) {
-    applyToCache(event);
-    for (const subscriber of subscribers) subscriber(event);
-  },
+  // As one batch, so that a quote and the candle that it moves are drawn once.
+  onEvent: (event) =>
+    notifyManager.batch(() => {
+      applyToCache(event);
+      for (const subscriber of subscribers) subscriber(event);
+    }),
   onGap() {
     forgetQuotes();
     void queryClient.invalidateQueries();

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { accountLabel, refresh, selectAccount, useAccount, useAccountList } from '@/api';
+import { accountLabel, refresh, selectAccount, useAccountId, useAccountList, useAccountPart } from '@/api';
 import { Button, Icon, ChoiceSheet, Text } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
 
@@ -15,11 +15,12 @@ import { describeStatus } from './account-status';
 /** Names the selected account, and opens the list of the others. */
 export function AccountSwitcher(): ReactElement | null {
   const [open, setOpen] = useState(false);
-  const accounts = useAccountList().data ?? [];
-  const selected = useAccount();
-  if (!selected) return null;
+  const accounts = useAccountList({ subscribed: open }).data ?? [];
+  const id = useAccountId();
+  const name = useAccountPart(accountLabel);
+  const login = useAccountPart((account) => account.login);
+  if (name === undefined) return null;
 
-  const name = accountLabel(selected);
   const options = accounts.map((account) => {
     const { platform, status, equity, currency } = account;
     const worth = equity !== null && currency !== null ? [formatMoney(equity, currency)] : [];
@@ -42,7 +43,7 @@ export function AccountSwitcher(): ReactElement | null {
         className="min-h-11 shrink flex-row items-center gap-1 rounded-full bg-fill pr-2.5 pl-3.5 active:opacity-60"
       >
         <Text variant="small" numberOfLines={1} className="shrink font-semibold tabular-nums">
-          {selected.login}
+          {login}
         </Text>
         <Icon icon={ChevronDown} tone="muted" size={16} />
       </Pressable>
@@ -51,7 +52,7 @@ export function AccountSwitcher(): ReactElement | null {
         open={open}
         onClose={() => setOpen(false)}
         options={options}
-        value={selected.id}
+        value={id}
         onChange={selectAccount}
         footer={
           <Button

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 
-import { useAccount } from '@/api';
+import { useAccountPart } from '@/api';
 import { Banner } from '@/components/ui';
 
 const toPassword = (): void => router.push('/connection?password=1');
@@ -13,7 +13,7 @@ export function MonitorBanner({
 }: {
   onEnterPassword?: () => void;
 }): ReactElement | null {
-  if (useAccount()?.mode !== 'monitor') return null;
+  if (useAccountPart(({ mode }) => mode) !== 'monitor') return null;
   return (
     <Banner
       tone="warning"

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
-import { useAccount, useProfile, useRead, useSocketEvent, useWrite } from '@/api';
+import { useAccountPart, useProfile, useRead, useSocketEvent, useWrite } from '@/api';
 import { Banner, Button, Sheet, Text, toast } from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
@@ -29,7 +29,7 @@ function showBanner(alert: Notification): void {
 /** Shows alerts as they come, and on opening those that came while the app was closed. */
 export function AlertHost(): ReactElement {
   const outsideApp = useProfile().data?.notifyByPush ?? false;
-  const isArmed = useAccount()?.rules.armed;
+  const isArmed = useAccountPart(({ rules }) => rules.armed);
   const wasArmed = useRef(isArmed);
   const [bannerIds, setBannerIds] = useState<string[]>([]);
   const [dismissedId, setDismissedId] = useState(0);

@@ -3,11 +3,19 @@ import type { Candle, SymbolSpec, Timeframe } from '@risk-guardian/core/market';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import { IconButton, useColor } from '@/components/ui';
-import { candlePaths, candlesInView, priceRange, type PlacedCandle, type Plot, type PriceRange, type Viewport } from '@/lib/chart/geometry';
+import {
+  candlePaths,
+  candlesInView,
+  priceRange,
+  type PlacedCandle,
+  type Plot,
+  type PriceRange,
+  type Viewport,
+} from '@/lib/chart/geometry';
 import type { PriceLine } from '@/lib/chart/lines';
 import { formatPrice } from '@/lib/trade/levels';
 
@@ -35,35 +43,31 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
   const { name, digits } = symbol;
   const last = Number(candles.at(-1)?.close);
   const axisWidth = tagWidth(last.toFixed(digits));
-  const plot = useMemo(() => ({ width: width - axisWidth, height: height - TIME_STRIP }), [width, axisWidth, height]);
+  const plot = useMemo(
+    () => ({ width: width - axisWidth, height: height - TIME_STRIP }),
+    [width, axisWidth, height],
+  );
   const { viewport, gesture, showLatest } = useViewport(candles.length, plot.width);
   const spoken = lines.map(({ label, price }) => `${label} ${formatPrice(price, digits)}`);
 
   return (
     <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="img"
-          aria-label={[t`${name} chart`, ...spoken].join(', ')}
-          collapsable={false}
-          className="flex-1"
-        >
-          {plot.width > 0 && (
-            <Svg width={width} height={height}>
-              <Drawing
-                candles={candles}
-                timeframe={timeframe}
-                symbol={symbol}
-                lines={lines}
-                viewport={viewport}
-                plot={plot}
-                last={last}
-              />
-            </Svg>
-          )}
-        </View>
-      </GestureDetector>
+      <View accessible role="img" aria-label={[t`${name} chart`, ...spoken].join(', ')} className="flex-1">
+        {plot.width > 0 && (
+          <Svg width={width} height={height}>
+            <Drawing
+              candles={candles}
+              timeframe={timeframe}
+              symbol={symbol}
+              lines={lines}
+              viewport={viewport}
+              plot={plot}
+              last={last}
+            />
+          </Svg>
+        )}
+      </View>
+      <TouchLayer gesture={gesture} />
       {viewport.back > 0 && (
         <View className="absolute" style={{ right: axisWidth + 4, bottom: TIME_STRIP + 4 }}>
           <IconButton
@@ -75,6 +79,15 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
         </View>
       )}
     </View>
+  );
+}
+
+/** Over the drawing and not around it, since a detector sets its gestures up again whenever it is drawn. */
+function TouchLayer({ gesture }: { gesture: ComposedGesture }): ReactElement {
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} className="absolute inset-0" />
+    </GestureDetector>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { clamp, furthestBack, type Viewport } from '@/lib/chart/geometry';
@@ -18,27 +18,30 @@ interface Panned {
 export function useViewport(candleCount: number, width: number): Panned {
   const [viewport, setViewport] = useState<Viewport>({ pitch: USUAL_PITCH, back: 0 });
 
-  const move = (byPixels: number, zoom: number): void =>
-    setViewport((before) => {
-      const pitch = clamp(before.pitch * zoom, NARROWEST_PITCH, WIDEST_PITCH);
-      return {
-        pitch,
-        back: clamp(before.back + byPixels / pitch, 0, furthestBack(candleCount, pitch, width)),
-      };
-    });
+  const gesture = useMemo(() => {
+    const move = (byPixels: number, zoom: number): void =>
+      setViewport((before) => {
+        const pitch = clamp(before.pitch * zoom, NARROWEST_PITCH, WIDEST_PITCH);
+        return {
+          pitch,
+          back: clamp(before.back + byPixels / pitch, 0, furthestBack(candleCount, pitch, width)),
+        };
+      });
 
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-2 * SLOP, 2 * SLOP])
-    .onChange(({ changeX }) => move(changeX, 1));
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange }) => move(0, scaleChange));
+    const pan = Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-SLOP, SLOP])
+      .failOffsetY([-2 * SLOP, 2 * SLOP])
+      .onChange(({ changeX }) => move(changeX, 1));
+    const pinch = Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange }) => move(0, scaleChange));
+    return Gesture.Simultaneous(pan, pinch);
+  }, [candleCount, width]);
 
   return {
     viewport,
-    gesture: Gesture.Simultaneous(pan, pinch),
+    gesture,
     showLatest: () => setViewport(({ pitch }) => ({ pitch, back: 0 })),
   };
 }

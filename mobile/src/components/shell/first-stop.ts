@@ -1,14 +1,15 @@
+import { listAccounts } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useAccountList, useProfile } from '@/api';
+import { useProfile, useRead } from '@/api';
 import { useSignInState } from '@/api/sign-in-state';
 
 /** Signing in leads a subscriber without an account on to Connect. The gate sends others to the Paywall. */
 export function useFirstStop(): void {
   const isNew = useSignInState((session) => session.isNew);
   const entitled = useProfile().data?.entitlementActive;
-  const accountCount = useAccountList().data?.length;
+  const accountCount = useRead(listAccounts, {}, { select: ({ accounts }) => accounts.length }).data;
   useEffect(() => {
     if (!isNew || entitled === undefined || accountCount === undefined) return;
     useSignInState.setState({ isNew: false });

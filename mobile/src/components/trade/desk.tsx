@@ -12,12 +12,12 @@ import { CandlePanel, ChartStandIn } from '@/components/chart/candle-panel';
 import { Button, IconButton, Text } from '@/components/ui';
 import { clamp } from '@/lib/chart/geometry';
 import { hasLevels } from '@/lib/trade/draft';
+import { marketPrice } from '@/lib/trade/levels';
 import { useChartChoices } from '@/storage/chart-choices';
 
 import { GuardLine } from './guard-line';
-import { marketPrice } from './ticket-form';
 import { TicketSheet } from './ticket-sheet';
-import { clearLevels, openTicket, resetTicket, useTicket } from './ticket-state';
+import { clearLevels, closeTicket, openTicket, resetTicket, useTicket } from './ticket-state';
 import { DeskChart } from './desk-chart';
 import { UnderTicket } from './under-ticket';
 
@@ -55,6 +55,13 @@ export function Desk({ account, symbol, picker }: DeskProps): ReactElement {
   // Read now, so that a refusal shows its plan at once.
   useRead(listIfThenPlans, {});
   useEffect(() => resetTicket, []);
+  useEffect(() => {
+    useTicket.setState({ market: { account, context, candles: candles.data, error } });
+  }, [account, context, candles.data, error]);
+  // An alert can lead to another screen, and this one then stops following the account.
+  useEffect(() => {
+    if (!isFocused) closeTicket();
+  }, [isFocused]);
 
   return (
     <>

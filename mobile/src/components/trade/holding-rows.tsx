@@ -92,7 +92,14 @@ export function PositionRow({
 
 type OrderRowProps = RowProps & { accountId: string; order: PendingOrder };
 
-export function OrderRow({ accountId, order, currency, digits, canAct, onEdit }: OrderRowProps): ReactElement {
+export function OrderRow({
+  accountId,
+  order,
+  currency,
+  digits,
+  canAct,
+  onEdit,
+}: OrderRowProps): ReactElement {
   const { isBusy, run } = useTradeAction();
   const cancel = async (): Promise<void> => {
     const params = { accountId, orderId: order.id };

@@ -1,6 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { favourableMove, type PendingOrder, type Position } from '@risk-guardian/core/market';
-import { judgeEdit, judgeStops, type OrderContext, type Stops, type Verdict } from '@risk-guardian/core/orders';
+import {
+  judgeEdit,
+  judgeStops,
+  type OrderContext,
+  type Stops,
+  type Verdict,
+} from '@risk-guardian/core/orders';
 import { big, type Decimal } from '@risk-guardian/core/values';
 import { editOrder, moveStops } from '@risk-guardian/core/wire';
 import { useState, type ReactElement } from 'react';
@@ -10,11 +16,11 @@ import { call, useEntitled, useOnline } from '@/api';
 import { useLiveContext } from '@/api/market';
 import type { KnownAccount } from '@/components/accounts';
 import { Banner, Button, Chip, DecimalField, Text } from '@/components/ui';
-import { changedLevels, formatPrice } from '@/lib/trade/levels';
+import { changedLevels, formatPrice, isRequired, levelNote } from '@/lib/trade/levels';
 import { parseTyped, type Typed } from '@/lib/typed-decimal';
 
-import { LevelFields } from './level-fields';
-import { OrderFigures } from './order-figures';
+import { LevelField } from './level-field';
+import { VerdictFigures } from './order-figures';
 import { useTradeAction, type Failure } from './use-trade-action';
 import { VerdictNotice } from './verdict-notice';
 
@@ -24,7 +30,11 @@ interface LevelsFormProps {
   onDone: () => void;
 }
 
-function judgeChange(held: Position | PendingOrder, levels: Stops & { price: Decimal }, context: OrderContext): Verdict {
+function judgeChange(
+  held: Position | PendingOrder,
+  levels: Stops & { price: Decimal },
+  context: OrderContext,
+): Verdict {
   return 'openPrice' in held ? judgeStops(held, levels, context) : judgeEdit(held, levels, context);
 }
 
@@ -43,6 +53,9 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
   const read = (text: string): Typed => parseTyped(text, { near: entry });
   const typed = { price: read(texts.price), sl: read(texts.sl), tp: read(texts.tp) };
   const price = typed.price.value;
+  const basis = price
+    ? { side: held.side, entry: price, volume: held.volume, market: position?.currentPrice }
+    : null;
   const isReadable = price !== null && !typed.sl.problem && !typed.tp.problem;
   const stops = changedLevels(held, { sl: typed.sl.value, tp: typed.tp.value });
   const movedPrice = price && !big(price).eq(entry) ? { price } : {};
@@ -50,7 +63,9 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
   // With a link down the prices are old, and only the server can say what still goes through.
   const isLive = useOnline() && account.isLive;
   const verdict =
-    context && isLive && isReadable ? judgeChange(held, { sl: held.sl, tp: held.tp, ...stops, price }, context) : null;
+    context && isLive && isReadable
+      ? judgeChange(held, { sl: held.sl, tp: held.tp, ...stops, price }, context)
+      : null;
 
   const edit = (change: typeof edits): void => {
     setEdits({ ...edits, ...change });
@@ -81,13 +96,18 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
           error={typed.price.problem}
         />
       )}
-      <LevelFields
-        texts={texts}
-        typed={typed}
-        onChange={(level, text) => edit({ [level]: text })}
-        basis={price ? { side: held.side, entry: price, volume: held.volume, market: position?.currentPrice } : null}
-        context={context}
-      />
+      <View className="flex-row gap-3">
+        {(['sl', 'tp'] as const).map((level) => (
+          <LevelField
+            key={level}
+            level={level}
+            isRequired={(!position || level === 'sl') && isRequired(level, account.rules)}
+            value={texts[level]}
+            onChangeText={(text) => edit({ [level]: text })}
+            {...levelNote(level, typed[level], basis, context)}
+          />
+        ))}
+      </View>
       {position && favourableMove(position.side, entry, position.currentPrice).gt(0) && (
         <View className="-my-1 flex-row">
           <Chip label={t`Stop to entry price`} onPress={() => edit({ sl: shown(entry) })} />
@@ -104,7 +124,7 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
             : t`A changed order is checked against your rules again. Empty a field to remove it.`}
         </Text>
       )}
-      {!position && <OrderFigures verdict={verdict} currency={account.currency} />}
+      {!position && <VerdictFigures verdict={verdict} currency={account.currency} />}
       <Button
         label={t`Save`}
         variant={isChanged && verdict?.reason ? 'secondary' : 'primary'}

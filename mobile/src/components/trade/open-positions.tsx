@@ -71,11 +71,7 @@ export function OpenPositions({ account, closeOnly = false }: OpenPositionsProps
       {orders.map((held) => (
         <OrderRow key={held.id} {...rowOf(held)} accountId={accountId} order={held} />
       ))}
-      <Sheet
-        title={task ? titleOf(task) : ''}
-        open={isOpen && current !== undefined}
-        onClose={finish}
-      >
+      <Sheet title={task ? titleOf(task) : ''} open={isOpen && current !== undefined} onClose={finish}>
         {task && (
           <View className="border-b border-separator pb-3">
             <HoldingSummary held={current ?? task.held} digits={digitsOf(task.held)} currency={currency} />

@@ -1,95 +1,99 @@
 import { t } from '@lingui/core/macro';
-import { openingPrice, type OrderType, type Side } from '@risk-guardian/core/market';
-import type { OrderContext } from '@risk-guardian/core/orders';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { DecimalField, Segmented } from '@/components/ui';
-import { readDraft } from '@/lib/trade/draft';
-import { formatPrice } from '@/lib/trade/levels';
+import { isRequired, marketPrice, type Level } from '@/lib/trade/levels';
 
-import { LevelFields } from './level-fields';
+import { LevelField } from './level-field';
 import { SizeFields } from './size-fields';
-import { editDraft, useTicket } from './ticket-state';
+import { editDraft, typeInDraft, useTicket } from './ticket-state';
+import { LiveWords, useTicketView, type TicketView } from './ticket-view';
 
-interface TicketProps {
-  context: OrderContext;
+interface FieldsProps {
   disabled: boolean;
 }
 
-/** The price at which a market order on that side would open; empty without a quote. */
-export function marketPrice(side: Side, context: OrderContext | undefined): string {
-  return context?.quote ? formatPrice(openingPrice(side, context.quote), context.symbol.digits) : '';
-}
-
-function KindFields({
-  side,
-  type,
-  context,
-  disabled,
-}: TicketProps & { side: Side; type: OrderType }): ReactElement {
+/** Each field follows its own part of the draft, so that a keystroke or a price redraws little. */
+export function TicketForm({ disabled }: FieldsProps): ReactElement {
+  const type = useTicket(({ draft }) => draft.type);
   return (
     <>
+      <SideField disabled={disabled} />
       <Segmented
-        label={t`Side`}
-        value={side}
-        onChange={(chosen) => editDraft({ side: chosen })}
+        label={t`Order type`}
+        value={type}
+        onChange={(chosen) => editDraft({ type: chosen })}
         options={[
-          { value: 'sell', label: `${t`Sell`} ${marketPrice('sell', context)}`, tone: 'danger' },
-          { value: 'buy', label: `${t`Buy`} ${marketPrice('buy', context)}`, tone: 'success' },
+          { value: 'market', label: t`Market` },
+          { value: 'limit', label: t`Limit` },
+          { value: 'stop', label: t`Stop` },
         ]}
         disabled={disabled}
       />
-      <TypeField type={type} disabled={disabled} />
+      {type !== 'market' && <EntryField disabled={disabled} />}
+      <View className="flex-row gap-3">
+        <DraftLevel level="sl" disabled={disabled} />
+        <DraftLevel level="tp" disabled={disabled} />
+      </View>
+      <SizeFields disabled={disabled} />
     </>
   );
 }
 
-function TypeField({ type, disabled }: { type: OrderType; disabled: boolean }): ReactElement {
+function SideField({ disabled }: FieldsProps): ReactElement {
+  const side = useTicket(({ draft }) => draft.side);
+  const sell = <LiveWords of={({ context }) => `${t`Sell`} ${marketPrice('sell', context)}`} />;
+  const buy = <LiveWords of={({ context }) => `${t`Buy`} ${marketPrice('buy', context)}`} />;
   return (
     <Segmented
-      label={t`Order type`}
-      value={type}
-      onChange={(chosen) => editDraft({ type: chosen })}
+      label={t`Side`}
+      value={side}
+      onChange={(chosen) => editDraft({ side: chosen })}
       options={[
-        { value: 'market', label: t`Market` },
-        { value: 'limit', label: t`Limit` },
-        { value: 'stop', label: t`Stop` },
+        { value: 'sell', label: sell, tone: 'danger' },
+        { value: 'buy', label: buy, tone: 'success' },
       ]}
       disabled={disabled}
     />
   );
 }
 
-export function TicketForm({ context, disabled }: TicketProps): ReactElement {
-  const draft = useTicket((ticket) => ticket.draft);
-  const reading = readDraft(draft, context);
-  const { side, type } = draft;
-  const market = marketPrice(side, context);
-  const entry = type === 'market' ? market : reading.price.value;
-  const isBelow = (type === 'limit') === (side === 'buy');
+function whereEntryGoes({ draft: { type, side }, context }: TicketView): string {
+  const price = marketPrice(side, context);
+  if (price === '') return '';
+  return (type === 'limit') === (side === 'buy') ? t`Below ${price}` : t`Above ${price}`;
+}
 
+function EntryField({ disabled }: FieldsProps): ReactElement {
+  const text = useTicket(({ draft }) => draft.price);
+  const placeholder = useTicketView((view) => (view.draft.price === '' ? whereEntryGoes(view) : ''));
+  const problem = useTicketView(({ price }) => price.problem);
   return (
-    <>
-      <KindFields side={side} type={type} context={context} disabled={disabled} />
-      {type !== 'market' && (
-        <DecimalField
-          label={t`Entry price`}
-          placeholder={isBelow ? t`Below ${market}` : t`Above ${market}`}
-          value={draft.price}
-          onChangeText={(price) => editDraft({ price })}
-          error={reading.price.problem}
-          disabled={disabled}
-        />
-      )}
-      <LevelFields
-        texts={draft}
-        typed={reading}
-        onChange={(level, text) => editDraft({ [level]: text })}
-        basis={entry ? { side, entry, volume: reading.volume.value } : null}
-        context={context}
-        disabled={disabled}
-      />
-      <SizeFields size={draft.size} reading={reading} symbol={context.symbol} disabled={disabled} />
-    </>
+    <DecimalField
+      label={t`Entry price`}
+      placeholder={placeholder}
+      value={text}
+      onChangeText={(price) => typeInDraft({ price })}
+      error={problem}
+      disabled={disabled}
+    />
+  );
+}
+
+function DraftLevel({ level, disabled }: FieldsProps & { level: Level }): ReactElement {
+  const text = useTicket(({ draft }) => draft[level]);
+  const error = useTicketView(({ notes }) => notes[level].error);
+  const isNeeded = useTicketView(({ context }) => isRequired(level, context.rules));
+  return (
+    <LevelField
+      level={level}
+      isRequired={isNeeded}
+      value={text}
+      onChangeText={(typed) => typeInDraft({ [level]: typed })}
+      error={error}
+      hint={<LiveWords of={({ notes }) => notes[level].hint} />}
+      disabled={disabled}
+    />
   );
 }

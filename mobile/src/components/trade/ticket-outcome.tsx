@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { plansFor } from '@risk-guardian/core/coach';
-import { isBlock, type Order, type OrderContext, type Verdict } from '@risk-guardian/core/orders';
+import { isBlock, type Order, type Verdict } from '@risk-guardian/core/orders';
 import { listIfThenPlans } from '@risk-guardian/core/wire';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Compass from 'lucide-react-native/icons/compass';
@@ -16,9 +16,10 @@ import { sizeOnOffer } from '@/lib/trade/draft';
 import { orderLabel, reasonLabel } from '@/lib/trade/labels';
 import { formatPrice } from '@/lib/trade/levels';
 
-import { OrderFigures } from './order-figures';
+import { VerdictFigures } from './order-figures';
 import { OfferButton } from './ticket-footer';
 import { clearLevels, closeTicket, editDraft, submitOrder } from './ticket-state';
+import { useTicketView } from './ticket-view';
 
 interface OutcomeProps {
   picture: ReactNode;
@@ -47,12 +48,13 @@ function Outcome({ picture, title, order, message, badge }: OutcomeProps): React
 interface RefusalProps {
   order: Order;
   verdict: Verdict;
-  context: OrderContext | undefined;
 }
 
 /** The numbers that were judged. Without a stop there are none. */
-function Receipt({ order, verdict, context }: RefusalProps): ReactElement | null {
-  if (!verdict.risk || !context) return null;
+function Receipt({ order, verdict }: RefusalProps): ReactElement | null {
+  const currency = useTicketView(({ context }) => context.currency);
+  const digits = useTicketView(({ context }) => context.symbol.digits);
+  if (!verdict.risk || !currency) return null;
   const levels = [
     { label: t`Entry price`, price: order.price },
     { label: t`Stop-loss`, price: order.sl },
@@ -60,13 +62,13 @@ function Receipt({ order, verdict, context }: RefusalProps): ReactElement | null
   ];
   return (
     <View className="gap-2 rounded-card bg-background p-4">
-      <OrderFigures verdict={verdict} currency={context.currency} />
+      <VerdictFigures verdict={verdict} currency={currency} />
       <View className="my-1 h-px bg-separator" />
       {levels.map(
         ({ label, price }) =>
           price && (
             <Detail key={label} label={label}>
-              {formatPrice(price, context.symbol.digits)}
+              {formatPrice(price, digits)}
             </Detail>
           ),
       )}
@@ -74,7 +76,7 @@ function Receipt({ order, verdict, context }: RefusalProps): ReactElement | null
   );
 }
 
-export function Refusal({ order, verdict, context }: RefusalProps): ReactElement {
+export function Refusal({ order, verdict }: RefusalProps): ReactElement {
   const plans = useRead(listIfThenPlans, {}).data?.plans ?? [];
   const { until, lockout, message } = verdict;
   const end = until === undefined ? undefined : formatDateTime(until);
@@ -99,7 +101,7 @@ export function Refusal({ order, verdict, context }: RefusalProps): ReactElement
       {plansFor(plans, verdict).map((plan) => (
         <Banner key={plan.id} icon={Compass} title={t`Your plan for this`} message={plan.action} />
       ))}
-      <Receipt order={order} verdict={verdict} context={context} />
+      <Receipt order={order} verdict={verdict} />
       {isBlock(verdict.reason) && (
         <Text variant="caption" className="text-center">
           {t`Logged. Nothing reached the broker.`}

@@ -1,14 +1,11 @@
 import { t } from '@lingui/core/macro';
-import type { OrderContext } from '@risk-guardian/core/orders';
-import type { AccountView } from '@risk-guardian/core/wire';
 import Eye from 'lucide-react-native/icons/eye';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useDeferredValue, type ComponentProps, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { describeError, useAccount, useOnline } from '@/api';
-import { useCandles, useLiveContext } from '@/api/market';
+import { describeError, useOnline } from '@/api';
 import { useIsSending, useOrderInDoubt } from '@/api/orders';
 import { Banner, Button, Sheet, Skeleton } from '@/components/ui';
 import { useChartChoices } from '@/storage/chart-choices';
@@ -28,7 +25,7 @@ interface TicketProps {
   symbol: string;
 }
 
-/** Its two parts follow prices themselves, since drawing the sheet again on each one is slow. */
+/** Its parts follow the ticket's store themselves, since drawing the sheet again is slow. */
 export function TicketSheet({ accountId, symbol }: TicketProps): ReactElement {
   const isOpen = useTicket((ticket) => ticket.isOpen);
   return (
@@ -37,93 +34,85 @@ export function TicketSheet({ accountId, symbol }: TicketProps): ReactElement {
       title={t`${symbol} order`}
       open={isOpen}
       onClose={closeTicket}
-      footer={<Foot accountId={accountId} symbol={symbol} />}
+      footer={<Foot accountId={accountId} />}
     >
-      <Body accountId={accountId} symbol={symbol} />
+      <Body accountId={accountId} />
     </Sheet>
   );
 }
 
-function obstacleOf({ mode, isLive }: AccountView, isOnline: boolean): ComponentProps<typeof Banner> | null {
+/** What keeps the ticket from being used, if anything does. */
+function useObstacle(): ComponentProps<typeof Banner> | null {
+  const isOnline = useOnline();
+  const isWatchOnly = useTicket(({ market }) => market?.account.mode === 'monitor');
+  const isLinkDown = useTicket(({ market }) => market?.account.isLive === false);
   if (!isOnline) {
     const message = t`These prices are stale, so no order can be checked. None is kept to be sent later.`;
     return { icon: WifiOff, title: t`The ticket is disabled while offline`, message };
   }
-  if (mode === 'monitor') {
+  if (isWatchOnly) {
     const message = t`This account is connected with its investor password, which can only watch.`;
     return { icon: Eye, title: t`The ticket is disabled in monitor mode`, message };
   }
   const message = t`The link to your broker is down. No order passes unchecked, so the ticket waits for it.`;
-  return isLive ? null : { title: t`Guard unavailable`, message };
+  return isLinkDown ? { title: t`Guard unavailable`, message } : null;
 }
 
-/** The screen under the ticket does the reading. New prices are drawn in the gaps between keystrokes. */
-function useTicketView({ accountId, symbol }: TicketProps) {
-  const account = useAccount();
-  const { data, error } = useLiveContext(account, symbol, false);
-  const isOnline = useOnline();
+function useStanding(accountId: string) {
   return {
-    account: useDeferredValue(account),
-    context: useDeferredValue(data),
-    error,
-    obstacle: account ? obstacleOf(account, isOnline) : null,
+    obstacle: useObstacle(),
+    canJudge: useTicket(({ market }) => market?.context !== undefined),
     refused: useTicket((ticket) => ticket.refused),
     unsettled: useOrderInDoubt(accountId),
     isSending: useIsSending(accountId),
   };
 }
 
-function Body(props: TicketProps): ReactElement {
-  const { account, context, error, obstacle, refused, unsettled, isSending } = useTicketView(props);
+function Body({ accountId }: { accountId: string }): ReactElement {
+  const { obstacle, canJudge, refused, unsettled, isSending } = useStanding(accountId);
+  const error = useTicket(({ market }) => market?.error);
   const { top, bottom } = useSafeAreaInsets();
   const chartHeight = Math.min(useWindowDimensions().height - top - bottom - TICKET_HEIGHT, CHART_ROOM.most);
   const notice = obstacle && <Banner tone="warning" {...obstacle} />;
 
   if (unsettled) return <Unsettled order={unsettled} />;
-  if (refused) return <Refusal {...refused} context={context} />;
-  if (!account || !context) {
+  if (refused) return <Refusal {...refused} />;
+  if (!canJudge) {
     return (
       notice ?? (error ? <Banner tone="warning" message={describeError(error)} /> : <Skeleton height={48} />)
     );
   }
   return (
     <>
-      {notice ??
-        (chartHeight >= CHART_ROOM.least && (
-          <DraftChart account={account} context={context} height={chartHeight} />
-        ))}
-      <TicketForm context={context} disabled={obstacle !== null || isSending} />
+      {notice ?? (chartHeight >= CHART_ROOM.least && <DraftChart height={chartHeight} />)}
+      <TicketForm disabled={obstacle !== null || isSending} />
     </>
   );
 }
 
-function DraftChart(props: {
-  account: AccountView;
-  context: OrderContext;
-  height: number;
-}): ReactElement | null {
+/** Drawn in the gaps between keystrokes. */
+function DraftChart({ height }: { height: number }): ReactElement | null {
   const timeframe = useChartChoices((choices) => choices.timeframe);
-  const candles = useDeferredValue(
-    useCandles(props.account.id, props.context.symbol.name, timeframe, false).data,
-  );
-  const draft = useDeferredValue(useTicket((ticket) => ticket.draft));
-  return candles?.length ? (
-    <DeskChart {...props} draft={draft} candles={candles} timeframe={timeframe} />
-  ) : null;
-}
-
-function Foot(props: TicketProps): ReactElement {
-  const { accountId } = props;
-  const { context, obstacle, refused, unsettled, isSending } = useTicketView(props);
-  if (unsettled) return <UnsettledFooter accountId={accountId} order={unsettled} isSending={isSending} />;
-  if (refused) return <RefusalFooter verdict={refused.verdict} />;
-  if (!context) return <Button disabled label={t`Place order`} onPress={closeTicket} />;
+  const market = useDeferredValue(useTicket((ticket) => ticket.market));
+  const draft = useDeferredValue(useTicket((ticket) => ticket.drawn));
+  if (!market?.context || !market.candles?.length) return null;
+  const { account, context, candles } = market;
   return (
-    <TicketFooter
-      accountId={accountId}
+    <DeskChart
+      account={account}
       context={context}
-      disabled={obstacle !== null}
-      isSending={isSending}
+      draft={draft}
+      candles={candles}
+      timeframe={timeframe}
+      height={height}
     />
   );
+}
+
+function Foot({ accountId }: { accountId: string }): ReactElement {
+  const { obstacle, canJudge, refused, unsettled, isSending } = useStanding(accountId);
+  if (unsettled) return <UnsettledFooter accountId={accountId} order={unsettled} isSending={isSending} />;
+  if (refused) return <RefusalFooter verdict={refused.verdict} />;
+  if (!canJudge) return <Button disabled label={t`Place order`} onPress={closeTicket} />;
+  return <TicketFooter accountId={accountId} disabled={obstacle !== null} isSending={isSending} />;
 }

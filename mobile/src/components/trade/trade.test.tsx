@@ -50,6 +50,7 @@ test('typing and streamed prices are judged on the phone', async () => {
   expect(screen.getByText('Within your rules.')).toBeOnTheScreen();
 
   act(() => fakeSocket().deliver('quotes', { accountId: 'account-1', quotes: [aQuote('1.1005', NOW + 1)] }));
+  await settle(4);
   expect(screen.getByText('Would be refused · Remaining drawdown')).toBeOnTheScreen();
   press('Use 2.00 lots');
   expect(screen.getByLabelText('Volume')).toHaveDisplayValue('2.00');

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
@@ -17,7 +17,7 @@ const variants = {
 } as const;
 
 interface ButtonProps {
-  label: string;
+  label: ReactNode;
   onPress: () => void;
   variant?: keyof typeof variants;
   icon?: LucideIcon;

@@ -27,7 +27,7 @@ export function Card({ label, accessory, className, children, ...props }: CardPr
 }
 
 interface StatProps extends ViewProps {
-  label: string;
+  label: ReactNode;
 }
 
 /** A caption above a figure. Several share a `flex-row` evenly. */

@@ -18,7 +18,7 @@ const SheetInput = Platform.OS === 'web' ? TextInput : withUniwind(BottomSheetTe
 export interface FieldProps extends TextInputProps {
   label: string;
   error?: string | null;
-  hint?: string;
+  hint?: ReactNode;
   /** A unit, or a small control, at the end of the field. */
   suffix?: ReactNode;
   disabled?: boolean;

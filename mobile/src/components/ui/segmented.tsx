@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
@@ -12,7 +12,7 @@ interface SegmentedProps<Value> {
   label: string;
   /** In a form, the name is shown above it too. */
   showsLabel?: boolean;
-  options: readonly { value: Value; label: string; tone?: Tone; disabled?: boolean }[];
+  options: readonly { value: Value; label: ReactNode; tone?: Tone; disabled?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;

@@ -6,7 +6,8 @@ import { changedLevels, levelNote, partOf, sliderEnd } from './levels';
 import { liveContext } from './live-context';
 
 const read = (draft, context = aContext()) => readDraft({ ...EMPTY_DRAFT, ...draft }, context);
-const note = (level, value, basis, context = aContext()) => levelNote(level, { value, problem: null }, basis, context);
+const note = (level, value, basis, context = aContext()) =>
+  levelNote(level, { value, problem: null }, basis, context);
 const lots = (text) => ({ by: 'lots', text });
 const risk = (text) => ({ by: 'risk', text });
 

@@ -1,6 +1,13 @@
 import { t } from '@lingui/core/macro';
-import { favourableMove, valuePerLot, type Side, type SymbolSpec } from '@risk-guardian/core/market';
+import {
+  favourableMove,
+  openingPrice,
+  valuePerLot,
+  type Side,
+  type SymbolSpec,
+} from '@risk-guardian/core/market';
 import { placeOf, type OrderContext, type Stops } from '@risk-guardian/core/orders';
+import type { RuleSet } from '@risk-guardian/core/rules';
 import { big, floorToStep, greatest, least, type Decimal } from '@risk-guardian/core/values';
 
 import { formatMoney } from '../format';
@@ -17,6 +24,11 @@ export function formatPrice(price: Decimal, digits = 0): string {
 
 export function formatLots(volume: Decimal): string {
   return formatPrice(volume, USUAL_LOT_PLACES);
+}
+
+/** The price at which a market order on that side would open; empty without a quote. */
+export function marketPrice(side: Side, context: OrderContext | undefined): string {
+  return context?.quote ? formatPrice(openingPrice(side, context.quote), context.symbol.digits) : '';
 }
 
 /** Currency traders count pips; for everything else a distance is the difference in price. */
@@ -47,13 +59,22 @@ function levelHint(level: Decimal, { side, entry, volume }: LevelBasis, context:
   return `${formatMoney(money.toFixed(), context.currency, { signed: true })} · ${distance}`;
 }
 
+export function isRequired(level: Level, { armed, minRR, requireSL, riskPerTradePct }: RuleSet): boolean {
+  return armed && (minRR !== null || (level === 'sl' && (requireSL || riskPerTradePct !== null)));
+}
+
+export interface LevelNote {
+  hint?: string;
+  error?: string;
+}
+
 /** The line under a stop's or target's field: where it belongs, what it would mean, or what is wrong with it. */
 export function levelNote(
   level: Level,
   { value, problem }: Typed,
   basis: LevelBasis | null,
   context: OrderContext | undefined,
-): { hint?: string; error?: string } {
+): LevelNote {
   if (problem) return { error: problem };
   // A space keeps the line's height.
   if (!basis || !context) return { hint: ' ' };
