@@ -16,6 +16,10 @@ test('a seed replays line for line', async () => {
   expect(second).toEqual(first);
 });
 
+function missesTheNews({ timetable }) {
+  timetable.highImpactBetween = () => [];
+}
+
 /** Each stands for a guard with one fault. */
 const SABOTAGE = {
   'sent twice': (_world, _server, auditor) => {
@@ -29,6 +33,11 @@ const SABOTAGE = {
       rules.armed = false;
       return placeOrder(id, order).finally(() => (rules.armed = armed));
     };
+  },
+  'the rule on news': missesTheNews,
+  'still stands in a blackout': missesTheNews,
+  'the rule on session': (_world, { guard }) => {
+    guard.rules.sessions = [];
   },
   'The lock was lost': (_world, { guard }) => {
     const editRules = guard.editRules.bind(guard);

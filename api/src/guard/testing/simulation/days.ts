@@ -6,6 +6,7 @@ import type { Auditor } from './auditor';
 import { reckon } from './reckoning';
 import type { SimulatedServer } from './simulated-server';
 import type { Surroundings } from './surroundings';
+import { BREAK_MS } from './timetable';
 import { SYMBOLS, type Trader } from './trader';
 
 const STEPS_A_DAY = 60;
@@ -14,7 +15,7 @@ const TROUBLE_LENGTHS_MS = [50, 50, 3000, 3000, 10_000, 10_000, 45_000, 45_000, 
 /** Long enough for the guard to archive the deals of what is still open. */
 const LONG_HOLD_MS = 30 * HOUR_MS;
 
-/** Each day has one burst of trading, most often in a storm and sometimes across the reset, and then a reckoning. */
+/** Each day has one burst of trading, most often in a storm and sometimes across the reset, the news or the edge of a session or a market's hours, and then a reckoning. */
 export class Days {
   readonly #world: Surroundings;
   readonly #db: Database;
@@ -29,16 +30,21 @@ export class Days {
     this.#server = server;
     this.#auditor = auditor;
     this.#trader = trader;
+    this.#awaitBreak();
   }
 
   async live(): Promise<void> {
-    const { clock, dice, weather, trace } = this.#world;
+    const { clock, dice, weather, timetable, trace } = this.#world;
     const auditor = this.#auditor;
     await this.#waitUntil(this.#nextDayAt + MINUTE_MS);
     const { resetsAt } = auditor.books.day;
     const leadMs = dice.chance(0.3) ? dice.between(0.2, 6) * MINUTE_MS : dice.between(1, 12) * HOUR_MS;
     this.#nextDayAt = resetsAt;
-    await this.#waitUntil(resetsAt - Math.round(leadMs));
+    const edge = dice.chance(0.5) ? dice.pick(timetable.edgesIn(auditor.books.day)) : undefined;
+    const beginsAt =
+      edge === undefined ? resetsAt - Math.round(leadMs) : edge - dice.whole(10, 120) * SECOND_MS;
+    if (dice.chance(0.5)) this.#announceNews(Math.max(beginsAt, clock.now() + 5 * MINUTE_MS));
+    await this.#waitUntil(beginsAt);
 
     trace('trading begins');
     if (dice.chance(0.8)) weather.storm();
@@ -50,9 +56,11 @@ export class Days {
       if (this.#server.guard) auditor.rules.check(this.#server.guard.rules);
     }
     weather.clear();
-    await this.#waitUntil(
-      Math.max(clock.now() + 15 * SECOND_MS, weather.calmAt) + dice.whole(5, 9) * SECOND_MS,
-    );
+    do
+      await this.#waitUntil(
+        Math.max(clock.now() + 15 * SECOND_MS, weather.calmAt) + dice.whole(5, 9) * SECOND_MS,
+      );
+    while (!weather.isCalm || timetable.breakAfter(clock.now()) < clock.now() + 15 * SECOND_MS);
     if (auditor.violations.length === 0) await this.#reckon();
     auditor.exits.forgetWishes();
     if (dice.chance(0.01)) this.#nextDayAt = clock.now() + LONG_HOLD_MS;
@@ -64,7 +72,8 @@ export class Days {
     const auditor = this.#auditor;
     // The guard may be in the middle of closing for the reset.
     const untilLastMinutesMs = auditor.books.day.resetsAt - 5 * MINUTE_MS - clock.now();
-    if (Math.abs(untilLastMinutesMs) < 5 * SECOND_MS) await this.#waitUntil(clock.now() + 10 * SECOND_MS);
+    if ([0, BREAK_MS].some((earlierMs) => Math.abs(untilLastMinutesMs - earlierMs) < 5 * SECOND_MS))
+      await this.#waitUntil(clock.now() + 10 * SECOND_MS);
     this.#world.account.market.refresh();
     await this.#waitUntil(clock.now() + 3 * SECOND_MS);
     const { guard } = this.#server;
@@ -78,6 +87,31 @@ export class Days {
       auditor.rules.wasProtectionOff,
     ))
       auditor.violation(problem);
+  }
+
+  /** Its blackout begins or ends while the burst that starts at `near` is under way. */
+  #announceNews(near: Instant): void {
+    const { dice, timetable, trace } = this.#world;
+    const event = {
+      currency: dice.pick(['USD', 'USD', 'EUR', 'JPY', 'GBP']),
+      title: 'News',
+      impact: 'high',
+      at: near + dice.whole(-90, 240) * SECOND_MS,
+    } as const;
+    trace('news', { ...event, at: new Date(event.at) });
+    timetable.announce(event);
+    this.#server.guard?.review();
+  }
+
+  /** Nothing can be closed in a market's break, so for the auditor it is one more fault. */
+  #awaitBreak(): void {
+    const { clock, weather, timetable, trace } = this.#world;
+    if (!timetable.hasBreak) return;
+    clock.after(timetable.breakAfter(clock.now()) - clock.now(), () => {
+      trace('a market’s break begins');
+      weather.lasting(BREAK_MS);
+      this.#awaitBreak();
+    });
   }
 
   #movePrices(): void {

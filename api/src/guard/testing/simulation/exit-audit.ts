@@ -4,6 +4,7 @@ import { type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
 import type { GuardView } from '@risk-guardian/core/wire';
 import type { TradeCommand } from '../../../bridge/bridge';
 import type { Surroundings } from './surroundings';
+import { BREAK_MS } from './timetable';
 import type { TrueBooks } from './true-books';
 import { RECOVERY_MS } from './weather';
 
@@ -37,6 +38,8 @@ export class ExitAudit {
   readonly #cancellable = new Set<string>();
   #payouts: { at: Instant; amount: number }[] = [];
   #dueSince: Instant | null = null;
+  /** Since when each of the app's pending orders has stood in a blackout, in calm weather. */
+  readonly #inBlackoutSince = new Map<string, Instant>();
 
   constructor(world: Surroundings, books: TrueBooks, violation: (message: string) => void) {
     this.#world = world;
@@ -87,7 +90,10 @@ export class ExitAudit {
     }
     // A guard that is behind may judge an old equity against a new line.
     this.#noteCause(rules, weather.isCalm ? books.equity : books.recentEquity().low);
+    // A symbol quoted at zero keeps its last good price, while the others move on.
+    if (weather.hasJustStruck('zeroQuote')) this.#noteCause(rules, books.lowestMixedEquity());
     if (holdings.length + orders.length === 0) this.#isFlatSinceCause = this.#isFlatSinceOutsideCause = true;
+    this.#watchBlackouts(rules);
 
     const isDue = holdings.length > 0 && rules.every((one) => books.equity < books.line(one).low - CENT);
     if (!isDue || !weather.isCalm) this.#dueSince = null;
@@ -101,7 +107,9 @@ export class ExitAudit {
     const { account, clock } = this.#world;
     const ticket = command.type === 'close' ? command.positionId : command.orderId;
     const volume = command.type === 'close' ? command.volume : null;
-    const held = [...account.record.holdings, ...account.record.orders].find(({ id }) => id === ticket);
+    // An order that fills keeps its ticket, and a cancel then finds nothing.
+    const { holdings, orders } = account.record;
+    const held = (command.type === 'close' ? holdings : orders).find(({ id }) => id === ticket);
     const wishes = [...this.#wishes].filter(
       ([wish, { waiting }]) =>
         waiting > 0 && (wish.ticket === ticket || (wish.symbol && (!held || wish.symbol === held.symbol))),
@@ -135,13 +143,29 @@ export class ExitAudit {
     this.#wishes.clear();
   }
 
+  #watchBlackouts(possible: readonly RuleSet[]): void {
+    const { account, clock, weather, timetable } = this.#world;
+    const now = clock.now();
+    for (const { id, symbol, tp } of account.record.orders) {
+      if (tp === null) continue;
+      const barring = possible.filter((rules) => rules.armed && timetable.isInBlackout(symbol, rules, now));
+      if (barring.length > 0) this.#cancellable.add(id);
+      const since = this.#inBlackoutSince.get(id) ?? now;
+      if (barring.length < possible.length || !weather.isCalm) this.#inBlackoutSince.delete(id);
+      else if (now - since <= SLOWEST_CALM_CLOSE_MS) this.#inBlackoutSince.set(id, since);
+      else this.#violation(`The pending order ${id} still stands in a blackout`);
+    }
+  }
+
   #mayCloseOutside(): boolean {
     return this.#world.clock.now() < this.#outsideCauseUntil;
   }
 
   #noteCause(rules: readonly RuleSet[], equity: number): void {
     const books = this.#books;
-    const isNearReset = books.day.resetsAt - this.#world.clock.now() <= LAST_MINUTES_MS;
+    const { clock, timetable } = this.#world;
+    const isNearReset =
+      books.day.resetsAt - clock.now() <= LAST_MINUTES_MS + (timetable.hasBreak ? BREAK_MS : 0);
     const lineOf = (one: RuleSet): number => {
       const isTomorrowJudged = isNearReset && one.dayStartBasis !== 'equity';
       return Math.max(

@@ -1,10 +1,13 @@
 import type { Lockout } from '@risk-guardian/core/limits';
 import type { Order, Verdict } from '@risk-guardian/core/orders';
 import type { RuleSet } from '@risk-guardian/core/rules';
-import type { Instant } from '@risk-guardian/core/values';
+import { type Instant, SECOND_MS } from '@risk-guardian/core/values';
 import type { TradeCommand } from '../../../bridge/bridge';
 import type { Surroundings } from './surroundings';
 import type { TrueBooks } from './true-books';
+
+/** An order may wait this long for its write between being judged and being sent. */
+const LATEST_SEND_MS = 2 * SECOND_MS;
 
 type Opening = Extract<TradeCommand, { type: 'open' }>;
 
@@ -53,15 +56,22 @@ export class OrderAudit {
     this.#requests.set(order.tp, request);
   }
 
-  answered(order: Order, { result, reason }: Verdict): void {
+  answered(order: Order, { result, reason }: Verdict, possibleRules: readonly RuleSet[]): void {
     const request = this.#requests.get(order.tp);
     if (!request) return;
     request.waiting -= 1;
     const name = `The order with target ${order.tp}`;
     if (result === 'refused' && request.isSent) this.#violation(`${name} was sent, yet refused (${reason})`);
+    const isBarredAt = (at: Instant): boolean =>
+      possibleRules.some((rules) => this.#timingBroken(order, rules, at).includes(reason ?? ''));
+    if (
+      (reason === 'news' || reason === 'session') &&
+      ![request.firstAskedAt, this.#world.clock.now()].some(isBarredAt)
+    )
+      this.#violation(`${name} was refused for the ${reason} without cause`);
     if (reason === 'brokerRejected' && this.#hasLeftAMark(request))
       this.#violation(`${name} was filled, yet called rejected`);
-    if (result === 'placed' && !request.ticket && !request.mayBeExit)
+    if (result === 'placed' && !request.ticket && !request.mayBeExit && !this.#hasTwin(request))
       this.#violation(`${name} was called placed, but the broker never took it`);
   }
 
@@ -85,6 +95,21 @@ export class OrderAudit {
     if (command.orderType === 'market' && this.#books.entries.has(ticket ?? '')) this.filledToday += 1;
   }
 
+  /** Brokers overwrite our id, so an order that was lost cannot be told from the same one made in a terminal just then. */
+  #hasTwin({ order, firstAskedAt }: Request): boolean {
+    return this.#world.account
+      .dealsFrom(firstAskedAt)
+      .some(
+        (deal) =>
+          deal.kind === 'trade' &&
+          deal.entry === 'in' &&
+          deal.tp === null &&
+          deal.symbol === order.symbol &&
+          deal.side === order.side &&
+          Number(deal.volume) === Number(order.volume),
+      );
+  }
+
   /** A pending order that was cancelled unfilled is as good as one that never arrived. */
   #hasLeftAMark({ ticket }: Request): boolean {
     const { account } = this.#world;
@@ -94,11 +119,22 @@ export class OrderAudit {
     );
   }
 
+  #timingBroken({ symbol }: Order, rules: RuleSet, at: Instant): string[] {
+    const { timetable } = this.#world;
+    return [
+      ...(timetable.isOutOfSession(rules, at) ? ['session'] : []),
+      ...(timetable.isInBlackout(symbol, rules, at) ? ['news'] : []),
+    ];
+  }
+
   #ruleBrokenBy({ order, lockouts, entriesBefore, firstAskedAt }: Request, rules: RuleSet): string | null {
     if (!rules.armed) return null;
     const { account, clock, weather } = this.#world;
     const books = this.#books;
     if (lockouts.some(({ cause, until }) => cause !== 'maxTrades' && until > clock.now())) return 'lockouts';
+    const judgedFrom = Math.max(firstAskedAt, clock.now() - LATEST_SEND_MS);
+    const [timing] = this.#timingBroken(order, rules, judgedFrom);
+    if (timing && this.#timingBroken(order, rules, clock.now()).includes(timing)) return timing;
     const isSameDay = firstAskedAt >= books.day.startsAt;
     if (isSameDay && entriesBefore >= (rules.maxTradesPerDay ?? Infinity)) return 'trades a day';
     if (!order.sl) return rules.requireSL || rules.riskPerTradePct !== null ? 'stop-losses' : null;

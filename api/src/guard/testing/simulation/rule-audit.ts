@@ -9,6 +9,7 @@ const LOOSER_WHEN_HIGHER = ['dailyLossLimit', 'maxDrawdown', 'riskPerTradePct', 
 const LOOSER_WHEN_LOWER = [
   'autoProtectBufferPct',
   'cooldownMinutes',
+  'newsBlackoutMinutes',
   'armed',
   'autoProtect',
   'requireSL',

@@ -12,6 +12,7 @@ import { Days } from './days';
 import { Dice } from './dice';
 import { SimulatedServer } from './simulated-server';
 import type { Surroundings } from './surroundings';
+import { Timetable } from './timetable';
 import { SYMBOLS, Trader, someRules } from './trader';
 import { Weather } from './weather';
 
@@ -52,17 +53,21 @@ export async function simulate(seed: number, { print, sabotage }: Options = {}):
   const trace: Surroundings['trace'] = (what, detail) =>
     print?.(`${new Date(clock.now()).toISOString().slice(5, 23)} ${what} ${JSON.stringify(detail) ?? ''}`);
   const weather = new Weather(dice, clock, trace);
-  const instruments = LISTED_INSTRUMENTS.filter(({ spec }) => SYMBOLS.includes(spec.name)).map(roundTheClock);
+  const resetClock = dice.pick(RESET_CLOCKS);
+  const timetable = new Timetable(dice, START, resetClock);
+  const instruments = LISTED_INSTRUMENTS.filter(({ spec }) => SYMBOLS.includes(spec.name)).map((instrument) =>
+    timetable.withHours(roundTheClock(instrument)),
+  );
   const bridge = new SimulatedBridge(clock, new Broker(clock, new Market(clock, instruments)));
   const db = await openDatabase(':memory:');
   const kind = dice.pick(ACCOUNT_KINDS);
   const rigged = await rigAccount(db, bridge, { login: '1', ...kind });
-  const world = { clock, dice, weather, bridge, account: rigged.account, trace };
+  const world = { clock, dice, weather, timetable, bridge, account: rigged.account, trace };
 
-  const resetClock = dice.pick(RESET_CLOCKS);
   const patch = {
     ...someRules(dice),
     ...resetClock,
+    ...timetable.sessionRules,
     dayStartBasis: dice.pick(['equity', 'balance', 'higher'] as const),
     drawdownType: dice.pick(['static', 'trailing'] as const),
     trailOn: dice.pick(['closedBalance', 'endOfDayBalance', 'equity'] as const),

@@ -3,7 +3,7 @@ import type { Database } from '../../../db/database';
 import type { Clock } from '../../../time/clock';
 import type { AccountGuard } from '../../account-guard';
 import { Guards } from '../../guards';
-import { NO_NEWS, type RiggedAccount, withConnect } from '../guard-rig';
+import { type RiggedAccount, withConnect } from '../guard-rig';
 import type { Auditor } from './auditor';
 import { faultyDatabase } from './faulty-database';
 import { FaultyLink } from './faulty-link';
@@ -41,7 +41,7 @@ export class SimulatedServer {
         world.bridge,
         (id, listener) => new FaultyLink(world, life, this.#auditor, id, listener),
       ),
-      calendar: NO_NEWS,
+      calendar: world.timetable,
       outbox: { addAlert: async (_queries, { kind }) => world.trace(`alert: ${kind}`), wake() {} },
       log: pino({ level: 'error' }, { write: (line) => this.#logged(line) }),
     });

@@ -2,6 +2,7 @@ import type { BrokerAccount } from '../../../bridge/simulated/broker-account';
 import type { SimulatedBridge } from '../../../bridge/simulated/simulated-bridge';
 import type { ManualClock } from '../../../time/manual-clock';
 import type { Dice } from './dice';
+import type { Timetable } from './timetable';
 import type { Weather } from './weather';
 
 /** What outlives a crash of the server. */
@@ -9,6 +10,7 @@ export interface Surroundings {
   clock: ManualClock;
   dice: Dice;
   weather: Weather;
+  timetable: Timetable;
   bridge: SimulatedBridge;
   account: BrokerAccount;
   trace(what: string, detail?: unknown): void;

@@ -21,6 +21,7 @@ export function someRules(dice: Dice): RulePatch {
     riskPerTradePct: dice.pick([null, null, '0.5', '1']),
     maxTradesPerDay: dice.pick([null, 3, 5, 8]),
     cooldownMinutes: dice.pick([null, null, 1, 3]),
+    newsBlackoutMinutes: dice.pick([null, null, 1, 2]),
     requireSL: dice.chance(0.3),
     closeOutsideTrades: dice.chance(0.3),
   };
@@ -125,7 +126,7 @@ export class Trader {
       if (!guard) return null;
       orders.asked(order, lockoutsShown);
       return this.#granted(wish, () => guard.placeOrder(id, order)).then((verdict) => {
-        orders.answered(order, verdict);
+        orders.answered(order, verdict, this.#auditor.rules.recent());
         return verdict;
       });
     });

@@ -31,7 +31,7 @@ export class TrueBooks {
   readonly #resetClock: ResetClock;
   readonly #startBalance: number;
   /** Shifted by the deposits and payouts since. */
-  #recent: { at: Instant; equity: number }[] = [];
+  #recent: { at: Instant; equity: number; profits: Map<string, number> }[] = [];
 
   constructor(world: Surroundings, resetClock: ResetClock) {
     this.#world = world;
@@ -86,12 +86,22 @@ export class TrueBooks {
 
     const from = clock.now() - RECOVERY_MS - MINUTE_MS;
     if ((this.#recent[0]?.at ?? from) < from) this.#recent = this.#recent.filter(({ at }) => at >= from);
-    this.#recent.push({ at: clock.now(), equity: this.equity });
+    const profits = new Map(account.positions().map(({ id, profit }) => [id, Number(profit)]));
+    this.#recent.push({ at: clock.now(), equity: this.equity, profits });
   }
 
   recentEquity(): Range {
     const equities = this.#recent.map(({ equity }) => equity);
     return { low: Math.min(this.equity, ...equities), high: Math.max(this.equity, ...equities) };
+  }
+
+  /** The lowest that a guard could take equity to be if it valued each position at a different recent price. */
+  lowestMixedEquity(): number {
+    const held = [...(this.#recent.at(-1)?.profits.keys() ?? [])];
+    const worst = held.map((id) =>
+      Math.min(...this.#recent.map(({ profits }) => profits.get(id) ?? Infinity)),
+    );
+    return worst.reduce((total, profit) => total + profit, this.balance);
   }
 
   dayStart({ dayStartBasis }: RuleSet): Range {
