@@ -124,6 +124,16 @@ test('a preset is found, applied in one tap, and its floor corrected', async ({ 
   });
 });
 
+test('millions in a currency without a sign are not cut off on a small phone', async ({ page, world }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await world.trader({ broker: { currency: 'CZK', deposit: '12000000' }, rules: { maxDrawdown: '1200000' } });
+  await world.open();
+  for (const amount of [page.getByTestId('equity'), page.getByTestId('left-today')]) {
+    await expect(amount).toContainText('00,000.00 CZK');
+    expect(await amount.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+  }
+});
+
 test('a size that does not fit the account is questioned', async ({ page, world }) => {
   await world.trader();
   await world.open('/rules/presets/ftmo');

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { useRead } from '@/api';
 import { WithAccount } from '@/components/accounts';
 import { SideBadge } from '@/components/trade';
-import { Card, Detail, LoadFailure, Money, Screen, Skeleton, Stat, Text } from '@/components/ui';
-import { formatDuration, formatInstant } from '@/lib/format';
+import { Card, Detail, LoadFailure, Money, Screen, Skeleton, Text } from '@/components/ui';
+import { formatDuration, formatInstant, formatMoney } from '@/lib/format';
 import { formatLots } from '@/lib/trade/levels';
 
 import { listedTrade } from './journal-pages';
@@ -46,17 +46,9 @@ function Entry({
       </View>
       <Card label={t`Net P&L`} className="gap-2">
         <Money pnl variant="hero" amount={trade.net} currency={currency} />
-        <View className="flex-row gap-2">
-          {[
-            { label: t`Gross`, amount: trade.profit },
-            { label: t`Commission`, amount: trade.commission },
-            { label: t`Swap`, amount: trade.swap },
-          ].map(({ label, amount }) => (
-            <Stat key={label} label={label}>
-              <Money variant="strong" amount={amount} currency={currency} />
-            </Stat>
-          ))}
-        </View>
+        <Detail label={t`Gross`}>{formatMoney(trade.profit, currency)}</Detail>
+        <Detail label={t`Commission`}>{formatMoney(trade.commission, currency)}</Detail>
+        <Detail label={t`Swap`}>{formatMoney(trade.swap, currency)}</Detail>
       </Card>
       <Execution trade={trade} />
       <NotesCard accountId={accountId} trade={trade} />
