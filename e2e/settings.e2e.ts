@@ -7,7 +7,7 @@ test('alerts and the reset timezone are saved', async ({ page, world }) => {
   await page.getByRole('button', { name: /Time zone/ }).tap();
   await page.getByLabel('Search').fill('new york');
   await page.getByRole('button', { name: 'America/New York' }).tap();
-  await expect(page.getByRole('button', { name: /Timezone.*America\/New York/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Time zone.*America\/New York/ })).toBeVisible();
 
   expect(await world.request('GET', '/me')).toMatchObject({
     notifyByEmail: false,
