@@ -82,3 +82,41 @@ test('a seventh trade in an hour starts a cool-off, which does not start another
   expect((await account.order({ volume: '0.01' })).result).toBe('placed');
   expect((await account.order({ volume: '0.01' })).lockout.cause).toBe('coolOff');
 });
+
+/** With the link down, buys a lot in a terminal and closes it at each price in turn. */
+async function tradeInAnOutage(account, prices, beforeTheLinkReturns = () => {}) {
+  await account.act('link', { up: false });
+  for (const price of prices) {
+    const { id } = await account.openElsewhere();
+    await account.server.advance(60_000);
+    await account.quote(price);
+    await account.act('close', { id });
+    await account.server.advance(60_000);
+  }
+  await beforeTheLinkReturns();
+  await account.act('link', { up: true });
+}
+
+test('a profit target reached and given back in an outage still ends the day', async () => {
+  const account = await guardedAccount({ profitTargetDaily: '500' });
+  await tradeInAnOutage(account, ['1.106', '1.103']);
+  expect(await account.lockoutCauses()).toEqual(['green']);
+  expect(await account.logged('ruleBreak')).toMatchObject([{ reason: 'green' }]);
+});
+
+test('a floor touched and left again in an outage is a breach', async () => {
+  const account = await guardedAccount({ dailyLossLimit: '700', maxDrawdown: '701' });
+  await tradeInAnOutage(account, ['1.093', '1.099']);
+  expect(await account.logged('breach')).toMatchObject([
+    { message: 'Equity of $9,300.00 touched the daily loss floor of $9,300.00.' },
+  ]);
+});
+
+test('a closed loss is no breach while a gain was open, or under a limit set afterwards', async () => {
+  const hedged = await guardedAccount({ dailyLossLimit: '500' });
+  await hedged.openElsewhere({ side: 'sell' });
+  await tradeInAnOutage(hedged, ['1.093']);
+  const tightened = await guardedAccount({ dailyLossLimit: '900' });
+  await tradeInAnOutage(tightened, ['1.093', '1.099'], () => tightened.setRules({ dailyLossLimit: '500' }));
+  expect([await hedged.logged('breach'), await tightened.logged('breach')]).toEqual([[], []]);
+});

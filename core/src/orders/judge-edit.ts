@@ -17,7 +17,8 @@ export function judgeEdit(
   context: OrderContext | Verdict,
 ): Verdict {
   const { symbol, side, type, volume } = pending;
-  const verdict = 'result' in context ? context : judgeOrder({ symbol, side, type, volume, ...levels }, context);
+  const verdict =
+    'result' in context ? context : judgeOrder({ symbol, side, type, volume, ...levels }, context);
   if (verdict.reason === null || verdict.reason === 'invalid') return verdict;
   const onlyTightens =
     isSame(levels.price, pending.price) &&

@@ -6,7 +6,9 @@ const useQuotes = create<Record<string, Quote>>(() => ({}));
 
 // Changes wait in the cache's own queue, and so are drawn together with its changes.
 export function noteQuotes(quotes: Quote[]): void {
-  notifyManager.schedule(() => useQuotes.setState(Object.fromEntries(quotes.map((quote) => [quote.symbol, quote]))));
+  notifyManager.schedule(() =>
+    useQuotes.setState(Object.fromEntries(quotes.map((quote) => [quote.symbol, quote]))),
+  );
 }
 
 export function forgetQuotes(): void {

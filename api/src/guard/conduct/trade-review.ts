@@ -1,10 +1,10 @@
-import { netOfKind } from '@risk-guardian/core/limits';
 import type { Entry, TracedTrade } from '@risk-guardian/core/market';
 import { timingRefusal } from '@risk-guardian/core/orders';
 import { type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import { couldBeOurs, slotsHeld } from '../orders/intents';
 import { coachEntry } from './cool-off';
+import { lookBackAt, noteProfitTarget } from './hindsight';
 import { hasLockout, startLockout } from './lockouts';
 import { timingContext } from './timing';
 
@@ -48,7 +48,8 @@ function judgedEntries({ ledger, state }: Account, from: Instant): Entry[] {
 
 function judgeOutsideEntry(account: Account, trade: TracedTrade, entry: Entry): void {
   const { rules, state, today, holdings } = account;
-  if (!rules.armed || entry.at < today.startsAt || entry.at < state.rulesChangedAt - CLOCK_SLACK_MS) return;
+  const inForceSince = state.timingChangedAt ?? state.rulesChangedAt;
+  if (!rules.armed || entry.at < today.startsAt || entry.at < inForceSince - CLOCK_SLACK_MS) return;
   const at = Math.min(entry.at, account.now());
   const earlier = judgedEntries(account, 0);
   coachEntry(account, { symbol: trade.symbol, volume: entry.volume, at }, earlier);
@@ -81,7 +82,7 @@ function judgeClosing(account: Account, { net, symbol }: TracedTrade, at: Instan
 }
 
 function lockOutForTheDay(account: Account, now: Instant): void {
-  const { rules, ledger, today } = account;
+  const { rules, today } = account;
   const untilReset = { since: now, until: today.resetsAt };
   if (rules.maxTradesPerDay !== null && !hasLockout(account, 'maxTrades')) {
     const trades = judgedEntries(account, today.startsAt).length;
@@ -92,11 +93,7 @@ function lockOutForTheDay(account: Account, now: Instant): void {
         `That is ${trades} of ${rules.maxTradesPerDay}.`,
       );
   }
-  if (rules.profitTargetDaily !== null && !hasLockout(account, 'green')) {
-    const closed = netOfKind('trade', ledger.dealsSince(today.startsAt));
-    if (closed.gte(rules.profitTargetDaily))
-      startLockout(account, { cause: 'green', ...untilReset }, `Closed today: ${account.money(closed)}.`);
-  }
+  noteProfitTarget(account, Infinity);
 }
 
 /** Judges each entry and closing once, in the order they happened, and starts the lockouts that they call for. */
@@ -112,8 +109,10 @@ export function reviewTrades(account: Account, now: Instant): void {
   }
   for (const { key, at, trade, entry } of unjudged) {
     if (state.judged[key]) continue;
-    if (!entry) judgeClosing(account, trade, at);
-    else if (!state.ownOrderIds.includes(entry.orderId)) {
+    if (!entry) {
+      judgeClosing(account, trade, at);
+      lookBackAt(account, at);
+    } else if (!state.ownOrderIds.includes(entry.orderId)) {
       if (couldBeOurs(account, { symbol: trade.symbol, side: trade.side, ...entry })) continue;
       judgeOutsideEntry(account, trade, entry);
     }

@@ -7,6 +7,7 @@ import { raisePeak, refreshLimits } from '../account/day';
 import type { Feed } from '../account/feed';
 import { hasLockout, startLockout } from '../conduct/lockouts';
 import { startCancelling } from '../conduct/pending-orders';
+import { breachTopic, logBreach } from './breach';
 import { Closer } from './closer';
 import { LIMIT_WORDS, beginEpisode, episodeTargets, followEpisode } from './episode';
 import { type NamedLimit, type ResetRisk, type Terms, linesReached, resetRisk, tripOf } from './lines';
@@ -172,10 +173,8 @@ export class Protector {
     for (const name of LIMIT_NAMES) {
       const limit = account.limits[name];
       const isTouched = limit !== null && equity.lte(limit.floor);
-      if (!this.#isNews(`breach ${name}`, isTouched, holdings) || !limit) continue;
-      const message = `Equity of ${account.money(equity)} touched the ${LIMIT_WORDS[name]} floor of ${account.money(limit.floor)}.`;
-      account.log('breach', name, message);
-      account.alert('breach', 'A limit was breached', message);
+      if (this.#isNews(breachTopic(name), isTouched, holdings) && limit)
+        logBreach(account, name, limit, equity);
     }
   }
 

@@ -99,7 +99,10 @@ export interface GuardState {
   toldOn: Record<string, Instant>;
   isInsideDrawdownBuffer: boolean;
   isUnprotected: boolean;
+  /** What happened before a rule changed is not judged by it. */
   rulesChangedAt: Instant;
+  /** The same for the rules on when to trade. Where it is missing, `rulesChangedAt` stands for it. */
+  timingChangedAt?: Instant;
   lastEventSerial: number;
 }
 

@@ -4,7 +4,7 @@ import { type Decimal, big, least } from '@risk-guardian/core/values';
 import { type BaselineCorrection, RequestError } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 import { refreshLimits } from '../account/day';
-import { askBeforeClosing, ruleBreakEvents } from './rule-editor';
+import { askBeforeClosing, noteChange, ruleBreakEvents } from './rule-editor';
 
 function withDayStart(baseline: Baseline, { dayStartBasis }: RuleSet, dayStart: Decimal): Baseline {
   if (dayStartBasis === 'balance') return { ...baseline, dayBalance: dayStart };
@@ -71,5 +71,6 @@ export function correctBaseline(
     lowered.map(({ label }) => label),
   ))
     account.recorder.saveEvent(event);
+  noteChange(account, null);
   refreshLimits(account);
 }

@@ -145,6 +145,16 @@ export function ruleBreakEvents(account: Account, loosened: readonly string[]): 
   return [account.newEvent('ruleBreak', 'loosened', `Loosened during a lockout: ${loosened.join(', ')}.`)];
 }
 
+/** `fields` is null for a correction. */
+export function noteChange(account: Account, fields: readonly RuleField[] | null): void {
+  const { state } = account;
+  if (fields?.length === 0) return;
+  const isTiming = fields?.some((field) => TIMING_FIELDS.has(field));
+  state.timingChangedAt = isTiming ? account.now() : (state.timingChangedAt ?? state.rulesChangedAt);
+  state.rulesChangedAt = account.now();
+  account.recorder.touchState();
+}
+
 async function store(account: Account, rules: RuleSet, events: GuardEvent[]): Promise<void> {
   if (!(await account.recorder.saveRules({ rules, events }))) {
     throw new RequestError('unavailable', 'Your rules could not be saved just now, and nothing was changed.');
@@ -181,9 +191,7 @@ export async function editRules(
     if (needsPeak) state.peaks.endOfDayBalance = endOfDayBalance;
     throw error;
   });
-  if (changedFields(rules, next).some((field) => TIMING_FIELDS.has(field)))
-    state.rulesChangedAt = account.now();
-  account.recorder.touchState();
+  noteChange(account, changedFields(rules, next));
   if (!hasSameClock(rules, next)) account.today = tradingDayAt(account.now(), next);
   refreshLimits(account);
 }
