@@ -2,11 +2,17 @@ import { TZDate } from '@date-fns/tz';
 import { t } from '@lingui/core/macro';
 import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
+import { AppState } from 'react-native';
 
 export { moneyText as formatMoney } from '@risk-guardian/core/values';
 
+let knownZone: string | undefined;
+AppState.addEventListener('change', () => (knownZone = undefined));
+
+/** Asking the system is slow, so it is asked again only when the app has been away. */
 export function deviceTimezone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
+  knownZone ??= getCalendars()[0].timeZone ?? 'UTC';
+  return knownZone;
 }
 
 /** America/New York */

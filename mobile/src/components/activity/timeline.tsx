@@ -60,7 +60,7 @@ export function Timeline<Entry extends { id: string; at: number }>({
         isFetchNextPageError ? (
           <Button label={t`Load older entries`} variant="secondary" onPress={loadMore} />
         ) : hasNextPage ? (
-          <Skeleton count={1} />
+          <Skeleton isStill count={1} />
         ) : null
       }
     />

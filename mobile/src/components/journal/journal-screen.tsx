@@ -83,7 +83,7 @@ function TradeList({ accountId, currency, mark }: TradeListProps): ReactElement 
           />
         </Banner>
       ) : hasNextPage ? (
-        <Skeleton count={1} height={68} />
+        <Skeleton isStill count={1} height={68} />
       ) : (
         <Text variant="caption" className="text-center">
           {t`Amounts are net of commission and swap. Days follow the account’s daily reset, and times this phone’s clock.`}

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 
 import { useOrderInDoubt } from '@/api/orders';
 import { MonitorBanner } from '@/components/accounts';
-import { Banner, Button } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { useServerNow } from '@/lib/server-clock';
 import { orderLabel } from '@/lib/trade/labels';
 
@@ -22,9 +22,12 @@ export function TradeNotices({ account }: { account: AccountView }): ReactElemen
     <>
       <MonitorBanner />
       {unsettled && (
-        <Banner tone="warning" title={t`An order has had no answer`} message={orderLabel(unsettled)}>
-          <Button small variant="secondary" label={t`Find out what happened`} onPress={() => openTicket()} />
-        </Banner>
+        <Banner
+          tone="warning"
+          title={t`An order has had no answer`}
+          message={orderLabel(unsettled)}
+          action={{ label: t`Find out what happened`, onPress: () => openTicket() }}
+        />
       )}
       {!account.isLive && (
         <Banner

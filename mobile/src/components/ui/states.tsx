@@ -12,14 +12,21 @@ import { IconDisc } from './icon';
 import { Text } from './text';
 import type { Tone } from './theme';
 
+interface SkeletonProps {
+  count?: number;
+  height?: number;
+  /** At the far end of a list it is seldom seen, and a pulse would cost time in every frame. */
+  isStill?: boolean;
+}
+
 /** Grey cards in place of content that is on its way. */
-export function Skeleton({ count = 3, height = 88 }: { count?: number; height?: number }): ReactElement {
+export function Skeleton({ count = 3, height = 88, isStill }: SkeletonProps): ReactElement {
   return (
     <View accessible aria-label={t`Loading`} aria-busy className="gap-3">
       {Array.from({ length: count }, (_, index) => (
         <HeroSkeleton
           key={index}
-          variant="pulse"
+          variant={isStill ? 'none' : 'pulse'}
           className="w-full rounded-card bg-default"
           style={{ height }}
         />
