@@ -95,6 +95,48 @@ test('a partial close sent again, or whose reply is lost, closes once', async ()
   expect((await account.close({ volume: '0.8' })).reason).toBe('invalid');
 });
 
+const FAR_STOP = { type: 'stop', price: '1.1002', volume: '0.01', sl: '1.02' };
+const NEAR_STOP = { volume: '2', sl: '1.0995' };
+
+test('on a netting account an order is sized for the stop that a pending order would give it', async () => {
+  const account = await guardedAccount({ riskPerTradePct: '1' }, { netting: true });
+  await account.order(FAR_STOP);
+  expect(await account.order(NEAR_STOP)).toMatchObject({
+    reason: 'risk',
+    maxAllowedVolume: '0.01',
+    message: expect.stringMatching(/risks \$16,000.00.*netting/),
+  });
+  await account.order({ ...NEAR_STOP, volume: '0.01' });
+  expect((await account.view()).equityAtStops).toBe('9839.8');
+
+  const hedging = await guardedAccount({ riskPerTradePct: '1' });
+  await hedging.order(FAR_STOP);
+  expect(await hedging.order(NEAR_STOP)).toMatchObject({ result: 'placed', maxAllowedVolume: '2' });
+});
+
+test('on a netting account a far stop is charged for the pending orders that it would take over', async () => {
+  const account = await guardedAccount({ dailyLossLimit: '500' }, { netting: true });
+  await account.order({ type: 'limit', price: '1.0999', volume: '2', sl: '1.0994' });
+  expect(await account.order(FAR_STOP)).toMatchObject({ reason: 'drawdown', maxAllowedVolume: '0' });
+});
+
+test('on a netting account a limit order counts against the position only once its stop lies beyond it', async () => {
+  const account = await guardedAccount({ riskPerTradePct: '2' }, { netting: true });
+  await account.order({ type: 'limit', price: '1.0992', volume: '0.01', sl: '1.02' });
+  expect(await account.order(NEAR_STOP)).toMatchObject({ result: 'placed' });
+  expect(await account.moveStops({ sl: '1.0993' })).toMatchObject({ result: 'placed' });
+  expect(await account.moveStops({ sl: '1.0991' })).toMatchObject({ reason: 'risk' });
+  // It fills after the nearer limit order, so its own stop is the one that stands.
+  const below = { type: 'limit', price: '1.099', volume: '1', sl: '1.098' };
+  expect(await account.order(below)).toMatchObject({ result: 'placed', risk: { amount: '100' } });
+});
+
+test('on a netting account two orders sent together cannot swap a near stop for a far one', async () => {
+  const account = await guardedAccount({ riskPerTradePct: '1' }, { netting: true });
+  const verdicts = await Promise.all([account.order(FAR_STOP), account.order(NEAR_STOP)]);
+  expect(verdicts.map(({ result }) => result).toSorted()).toEqual(['placed', 'refused']);
+});
+
 test('exits sent together on a netting account cannot add up to a new position', async () => {
   const account = await guardedAccount({ maxTradesPerDay: 1 }, { netting: true });
   await account.order();

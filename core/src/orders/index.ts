@@ -4,6 +4,7 @@ export * from './judge-edit';
 export * from './judge-order';
 export * from './judge-stops';
 export { entryPrice } from './measure';
+export * from './netting';
 export * from './order';
 export * from './ticket-maths';
 export { placeOf, volumeProblem } from './validity';

@@ -5,6 +5,7 @@ import { refusalWithoutRoom } from './checks/drawdown';
 import { checkLockout } from './checks/lockout';
 import { refusalWithoutStop } from './checks/stop-loss';
 import { isInsideDrawdownBuffer, lossPerLotOver, riskBudget, roomLeft } from './measure';
+import { furthestStop } from './netting';
 import type { OrderContext } from './order';
 import { levelProblem } from './validity';
 import { MONITOR_ONLY, type Refusal, type Verdict, invalid, noLivePrice, plainVerdict } from './verdict';
@@ -24,8 +25,10 @@ function refusalToWiden(position: Position, sl: Decimal | null, context: OrderCo
     );
   }
   const { currency, rules, limits } = context;
+  const held = { side: position.side, type: 'market', price: position.openPrice } as const;
+  const furthest = (stop: Decimal): Decimal => furthestStop(held, stop, context.nettedOrders);
   const lossFrom = (price: Decimal): Big =>
-    lossPerLotOver(favourableMove(position.side, sl, price), context).times(position.volume);
+    lossPerLotOver(favourableMove(position.side, furthest(sl), price), context).times(position.volume);
 
   const risk = lossFrom(position.openPrice);
   const budget = riskBudget(context);
@@ -34,7 +37,7 @@ function refusalToWiden(position: Position, sl: Decimal | null, context: OrderCo
     return { reason: 'risk', message };
   }
   if (isInsideDrawdownBuffer(context)) return refusalWithoutRoom(context);
-  const equityLeft = big(context.equityAtStops).minus(lossFrom(position.sl));
+  const equityLeft = big(context.equityAtStops).minus(lossFrom(furthest(position.sl)));
   const crossed = LIMIT_NAMES.map((name) => limits[name]).find(
     (limit) => limit && equityLeft.lt(limit.floor),
   );

@@ -1,7 +1,8 @@
 import { remainingDD } from '../limits';
 import { type Quote, favourableMove, openingPrice, valuePerLot } from '../market';
 import { type Big, type Decimal, ZERO, big, floorToStep, greatest, percentOf, wholeSteps } from '../values';
-import type { Order, OrderContext } from './order';
+import { furthestStop } from './netting';
+import type { NettedOrder, Order, OrderContext } from './order';
 
 /** An order's numbers, worked out once for all checks. */
 export interface Measures {
@@ -17,6 +18,8 @@ export interface Measures {
   budget: Big | null;
   room: Big | null;
   largestSize: Big | null;
+  /** Whether this order's stop would replace a nearer one, or be replaced by a further one. */
+  sharesStop: boolean;
 }
 
 export function entryPrice(order: Pick<Order, 'type' | 'side' | 'price'>, quote: Quote): Decimal {
@@ -47,14 +50,23 @@ export function lotsWithin(allowance: Big, lossPerLot: Big, { symbol }: OrderCon
 }
 
 /** On a netting account an added order's stop becomes the whole position's, so a wider one spends budget and room. */
-function spentByWidening({ side, sl }: Order, context: OrderContext): { budget: Big; room: Big } | null {
-  const { netted } = context;
-  if (!netted?.sl || !sl || netted.side !== side) return null;
-  const widening = favourableMove(side, sl, netted.sl);
-  if (widening.lte(0)) return null;
-  const lossOver = (distance: Big): Big =>
-    greatest(ZERO, lossPerLotOver(distance, context).times(netted.volume));
-  return { budget: lossOver(favourableMove(side, sl, netted.openPrice)), room: lossOver(widening) };
+function spentByWidening(added: NettedOrder, context: OrderContext): { budget: Big; room: Big } | null {
+  const { netted, nettedOrders: orders = [] } = context;
+  const held = netted?.sl
+    ? [{ ...netted, type: 'market' as const, price: netted.openPrice, sl: netted.sl }]
+    : [];
+  let [budget, room] = [ZERO, ZERO];
+  for (const part of [...held, ...orders]) {
+    const [before, after] = [
+      furthestStop(part, part.sl, orders),
+      furthestStop(part, part.sl, [...orders, added]),
+    ];
+    if (favourableMove(part.side, after, before).lte(0)) continue;
+    const lossFrom = (price: Decimal): Big =>
+      greatest(ZERO, lossPerLotOver(favourableMove(part.side, after, price), context).times(part.volume));
+    [budget, room] = [budget.plus(lossFrom(part.price)), room.plus(lossFrom(before))];
+  }
+  return room.isZero() ? null : { budget, room };
 }
 
 function less(allowance: Big | null, spent: Big | undefined): Big | null {
@@ -64,7 +76,9 @@ function less(allowance: Big | null, spent: Big | undefined): Big | null {
 export function measure(order: Order, quote: Quote, context: OrderContext): Measures {
   const entry = entryPrice(order, quote);
   const volume = big(order.volume);
-  const spent = spentByWidening(order, context);
+  const isNetted = context.netted !== null || context.nettedOrders !== undefined;
+  const added = isNetted && order.sl ? { ...order, price: entry, sl: order.sl } : null;
+  const spent = added && spentByWidening(added, context);
   const budget = less(riskBudget(context), spent?.budget);
   const room = less(roomLeft(context), spent?.room);
   const targetDistance = order.tp ? favourableMove(order.side, entry, order.tp) : null;
@@ -79,15 +93,33 @@ export function measure(order: Order, quote: Quote, context: OrderContext): Meas
       budget,
       room,
       largestSize: null,
+      sharesStop: false,
     };
   }
 
   const stopDistance = favourableMove(order.side, order.sl, entry);
-  const lossPerLot = lossPerLotOver(stopDistance, context);
+  const lastStop = added ? furthestStop(added, order.sl, context.nettedOrders) : order.sl;
+  const isMoved = lastStop !== order.sl;
+  const lossPerLot = lossPerLotOver(
+    isMoved ? favourableMove(order.side, lastStop, entry) : stopDistance,
+    context,
+  );
   const costPerLot = lossPerLot.plus(big(context.commissionPerLot));
   const byBudget = budget && lotsWithin(budget, lossPerLot, context);
   const isRoomTighter = room && (!byBudget || byBudget.times(costPerLot).gt(room));
   const largestSize = isRoomTighter ? lotsWithin(room, costPerLot, context) : byBudget;
   const [risk, cost] = [lossPerLot.times(volume), costPerLot.times(volume)];
-  return { volume, stopDistance, targetDistance, lossPerLot, risk, cost, budget, room, largestSize };
+  const sharesStop = isMoved || spent !== null;
+  return {
+    volume,
+    stopDistance,
+    targetDistance,
+    lossPerLot,
+    risk,
+    cost,
+    budget,
+    room,
+    largestSize,
+    sharesStop,
+  };
 }

@@ -15,6 +15,10 @@ export const order = z.strictObject({
 });
 export type Order = z.output<typeof order>;
 
+/** A pending order, or one in flight, that has a stop. A market order's price is the one it is expected to get. */
+const nettedOrder = z.object({ side, type: orderType, volume: decimal, price: decimal, sl: decimal });
+export type NettedOrder = z.output<typeof nettedOrder>;
+
 /** Everything needed to judge an order in one symbol. The server builds it; the ticket runs the same checks on it. */
 export const orderContext = z.object({
   now: instant,
@@ -44,5 +48,7 @@ export const orderContext = z.object({
   isCalendarKnown: z.boolean(),
   /** On a netting account, the position that this symbol's orders add to or reduce, less exits in flight. */
   netted: position.pick({ side: true, volume: true, openPrice: true, sl: true }).nullable(),
+  /** On a netting account, the orders in this symbol that may yet fill. */
+  nettedOrders: z.array(nettedOrder).optional(),
 });
 export type OrderContext = z.output<typeof orderContext>;

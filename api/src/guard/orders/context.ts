@@ -1,8 +1,10 @@
-import type { PendingOrder, Position, SymbolSpec } from '@risk-guardian/core/market';
+import { type PendingOrder, type Position, type SymbolSpec, openingPrice } from '@risk-guardian/core/market';
 import {
+  type NettedOrder,
   type OrderContext,
   type Verdict,
   MONITOR_ONLY,
+  furthestStop,
   guardUnavailable,
   invalid,
 } from '@risk-guardian/core/orders';
@@ -22,6 +24,25 @@ function commissionPerLot({ ledger }: Account, symbol: string): Decimal {
   return ledger.habits.bySymbol[symbol]?.commissionPerLot ?? '0';
 }
 
+/** The orders in one symbol whose stop a netted position may yet take. Undefined on a hedging account. */
+function nettedOrders(
+  account: Account,
+  { isNetting, orders }: Holdings,
+  symbol: string,
+  exceptOrderId?: string,
+): NettedOrder[] | undefined {
+  if (!isNetting) return undefined;
+  const quote = account.prices.latest(symbol);
+  const pending = orders
+    .filter(({ id }) => id !== exceptOrderId)
+    .map((order) => account.amendments.applied(order, account.now()));
+  return [...pending, ...entryIntents(account).map(({ request }) => request)].flatMap((order) => {
+    const { side, type, volume, sl } = order;
+    const price = type === 'market' ? quote && openingPrice(side, quote) : order.price;
+    return order.symbol === symbol && sl && price ? [{ side, type, volume, price, sl }] : [];
+  });
+}
+
 /** What would be left if every position, pending order and order in flight were stopped out. */
 export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: string): OpenRisk {
   const { prices, amendments } = account;
@@ -30,7 +51,16 @@ export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: s
   const atOwnStop = (holding: Position | PendingOrder): Big | null => {
     risk.hasPositionWithoutStop ||= holding.sl === null;
     if (!holding.sl) return null;
-    const gain = prices.gain(holding, 'price' in holding ? holding.price : holding.openPrice, holding.sl);
+    const price = 'price' in holding ? holding.price : holding.openPrice;
+    const others = nettedOrders(account, holdings, holding.symbol, exceptOrderId);
+    const stop = others
+      ? furthestStop(
+          { side: holding.side, type: 'type' in holding ? holding.type : 'market', price },
+          holding.sl,
+          others,
+        )
+      : holding.sl;
+    const gain = prices.gain(holding, price, stop);
     if (!gain) risk.unpriced = holding.symbol;
     return gain;
   };
@@ -120,6 +150,7 @@ function contextOf(
     limits: account.limits,
     isCalendarKnown: services.calendar.isKnownAt(now),
     netted: nettedPosition(account, symbol.name),
+    nettedOrders: nettedOrders(account, holdings, symbol.name, exceptOrderId),
     ...timingContext(account, symbol.name, now, slotsUsed),
     ...prices.tickValue(symbol),
   };

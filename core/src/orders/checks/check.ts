@@ -12,9 +12,17 @@ export type TimingContext = Pick<
 
 export type SizeCheck = (context: OrderContext, measures: Measures) => Refusal | null;
 
-export function largestSizeSentence(largestSize: Big | null): string {
+function largestSizeSentence(largestSize: Big | null): string {
   if (!largestSize) return '';
   return largestSize.isZero()
     ? ' No size is allowed with this stop.'
     : ` The largest size allowed is ${lotsText(largestSize.toFixed())}.`;
+}
+
+/** What follows the numbers in a refusal of an order's size. */
+export function sizeAdvice({ sharesStop, largestSize }: Measures): string {
+  const why = sharesStop
+    ? ' On a netting account, the last order to fill sets the stop of the whole position.'
+    : '';
+  return why + largestSizeSentence(largestSize);
 }

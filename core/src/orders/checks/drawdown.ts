@@ -2,7 +2,7 @@ import { big, moneyText } from '../../values';
 import { isInsideDrawdownBuffer } from '../measure';
 import type { OrderContext } from '../order';
 import type { Refusal } from '../verdict';
-import { type SizeCheck, largestSizeSentence } from './check';
+import { type SizeCheck, sizeAdvice } from './check';
 
 export function refusalWithoutRoom(context: OrderContext): Refusal {
   const message = isInsideDrawdownBuffer(context)
@@ -11,7 +11,8 @@ export function refusalWithoutRoom(context: OrderContext): Refusal {
   return { reason: 'drawdown', message };
 }
 
-export const checkDrawdown: SizeCheck = (context, { cost, room, largestSize }) => {
+export const checkDrawdown: SizeCheck = (context, measures) => {
+  const { cost, room } = measures;
   if (!room) return null;
   if (room.isZero()) return refusalWithoutRoom(context);
   if (!cost || cost.lte(room)) return null;
@@ -20,6 +21,6 @@ export const checkDrawdown: SizeCheck = (context, { cost, room, largestSize }) =
   const afterOpenRisk = big(equity).eq(equityAtStops) ? '' : ' once your open risk is counted';
   const message =
     `This order risks ${moneyText(cost, currency)}${withCommission}; you have ${moneyText(room, currency)} of room left${afterOpenRisk}.` +
-    largestSizeSentence(largestSize);
+    sizeAdvice(measures);
   return { reason: 'drawdown', message };
 };
