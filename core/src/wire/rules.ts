@@ -6,7 +6,7 @@ import { accountParams, emptyAnswer, endpoint, id } from './endpoint';
 /** Needed for a change that would close open positions at once. */
 const confirmClose = z.boolean().optional();
 
-export const ruleEdit = rulePatch.extend({ presetId: id.nullish(), confirmClose });
+const ruleEdit = rulePatch.extend({ presetId: id.nullish(), confirmClose });
 export type RuleEdit = z.output<typeof ruleEdit>;
 
 const rulesAnswer = z.object({ rules: ruleSet });
@@ -34,7 +34,7 @@ export const lockRules = endpoint({
   response: rulesAnswer,
 });
 
-export const baselineCorrection = z.strictObject({
+const baselineCorrection = z.strictObject({
   dayStart: positiveDecimal.optional(),
   peak: positiveDecimal.optional(),
   confirmClose,
