@@ -1,12 +1,13 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
+  dehydrate,
   focusManager,
+  hydrate,
   MutationCache,
   QueryCache,
   QueryClient,
   type InfiniteData,
 } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { WEEK_MS } from '@risk-guardian/core/values';
 import { getMe } from '@risk-guardian/core/wire';
 import Constants from 'expo-constants';
@@ -16,6 +17,10 @@ import { deviceStorage, eraseDeviceStorage } from '@/storage';
 
 import { hasErrorCode } from './errors';
 import { onSessionEnd } from './sign-in-state';
+
+const SAVED_KEY = 'REACT_QUERY_OFFLINE_CACHE';
+/** Another release may read answers of another shape. */
+const RELEASE = Constants.expoConfig?.version ?? '';
 
 /** Reading the user again is what sends a lapsed subscriber to the Paywall. */
 function noticeLapse(error: Error): void {
@@ -33,25 +38,43 @@ export const queryClient: QueryClient = new QueryClient({
   },
 });
 
-const persister = createAsyncStoragePersister({ storage: deviceStorage, throttleTime: 2000 });
+const persister = createAsyncStoragePersister({ storage: deviceStorage, key: SAVED_KEY, throttleTime: 2000 });
+type Saved = Parameters<typeof persister.persistClient>[0];
 
 export function firstPageOf<Page>({ pages, pageParams }: InfiniteData<Page>): InfiniteData<Page> {
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }
 
-export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister,
-  maxAge: WEEK_MS,
-  // Another release may read answers of another shape.
-  buster: Constants.expoConfig?.version,
-  dehydrateOptions: {
+/** Puts the last launch's answers in the cache. The persister's own reading is asynchronous, and would miss the first frame. */
+export function restoreCache(): void {
+  try {
+    const saved: Saved | null = JSON.parse(deviceStorage.getItem(SAVED_KEY) ?? 'null');
+    if (saved?.buster !== RELEASE || Date.now() - saved.timestamp > WEEK_MS) return;
+    hydrate(queryClient, saved.clientState);
+  } catch {
+    deviceStorage.removeItem(SAVED_KEY);
+  }
+  // However recent they are, they may have missed a change just before the app closed.
+  void queryClient.invalidateQueries();
+}
+
+function saveCache(): void {
+  const clientState = dehydrate(queryClient, {
     // A failed refresh keeps its earlier data, and that is what is needed offline.
     shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
     shouldDehydrateMutation: () => false,
     // However far a list was scrolled, what is saved stays small.
     serializeData: (data) => (data?.pageParams ? firstPageOf(data) : data),
-  },
-};
+  });
+  void persister.persistClient({ buster: RELEASE, timestamp: Date.now(), clientState });
+}
+
+/** Saves the cache as it changes, until the function returned is called. */
+export function keepCacheSaved(): () => void {
+  return queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated' || type === 'removed') saveCache();
+  });
+}
 
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 

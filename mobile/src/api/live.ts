@@ -5,7 +5,7 @@ import {
   listNotifications,
   type SocketEventName,
 } from '@risk-guardian/core/wire';
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, useIsRestoring } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { noteServerTime } from '@/lib/server-clock';
@@ -68,7 +68,8 @@ const listener: SocketListener = {
 
 /** Keeps the cache in step with the server for as long as a user is signed in. */
 export function useLiveUpdates(): void {
-  const token = useSignInState((session) => session.token);
+  const isHeldBack = useIsRestoring();
+  const token = useSignInState((session) => (isHeldBack ? null : session.token));
   const accountId = useAccountId();
   const link = useRef<LiveLink>(null);
 

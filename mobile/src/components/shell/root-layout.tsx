@@ -1,4 +1,3 @@
-import { useIsRestoring } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -23,12 +22,11 @@ export function RootLayout(): ReactElement {
   );
 }
 
-function RootStack(): ReactElement | null {
+function RootStack(): ReactElement {
   const signedIn = useSignInState((session) => session.token !== null);
   const insets = useSafeAreaInsets();
   const backgroundColor = useColor('background');
   useHeartbeat();
-  if (useIsRestoring()) return null;
   return (
     <View className="flex-1" style={{ paddingTop: insets.top }}>
       <SimulatedStrip />
