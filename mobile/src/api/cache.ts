@@ -71,8 +71,8 @@ function saveCache(): void {
 
 /** Saves the cache as it changes, until the function returned is called. */
 export function keepCacheSaved(): () => void {
-  return queryClient.getQueryCache().subscribe(({ type }) => {
-    if (type === 'updated' || type === 'removed') saveCache();
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if ((type === 'updated' || type === 'removed') && query.meta?.persist !== false) saveCache();
   });
 }
 

@@ -51,7 +51,11 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
   const spoken = lines.map(({ label, price }) => `${label} ${formatPrice(price, digits)}`);
 
   return (
-    <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      className="web:[contain:strict]"
+      style={{ height }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <View accessible role="img" aria-label={[t`${name} chart`, ...spoken].join(', ')} className="flex-1">
         {plot.width > 0 && (
           <Svg width={width} height={height}>

@@ -1,10 +1,19 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useColor } from '@/components/ui';
 
 import { gateScreen } from './entitlement-gate';
 import { TabBar } from './tab-bar';
+
+/** In a browser the other tabs lie under the open one, and would be gone through again for every frame. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:[content-visibility:hidden]'}>{children}</View>
+  );
+}
 
 /** The Paywall is a tab without a button, so that Settings stays within reach from it. */
 export function TabsLayout(): ReactElement {
@@ -12,7 +21,7 @@ export function TabsLayout(): ReactElement {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={gateScreen}
+      screenLayout={(screen) => <TabScene>{gateScreen(screen)}</TabScene>}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
     />
   );

@@ -108,9 +108,13 @@ export function LevelsForm({ account, held, onDone }: LevelsFormProps): ReactEle
           />
         ))}
       </View>
-      {position && favourableMove(position.side, entry, position.currentPrice).gt(0) && (
+      {position && (
         <View className="-my-1 flex-row">
-          <Chip label={t`Stop to entry price`} onPress={() => edit({ sl: shown(entry) })} />
+          <Chip
+            label={t`Stop to entry price`}
+            disabled={favourableMove(position.side, entry, position.currentPrice).lte(0)}
+            onPress={() => edit({ sl: shown(entry) })}
+          />
         </View>
       )}
       {failure ? (
