@@ -1,5 +1,4 @@
-// Readies the web build for serving. It puts .br and .gz copies beside the text files,
-// so that the server compresses nothing while it guards.
+// Puts .br and .gz copies beside the web build's text files, so that the server compresses nothing while it guards.
 // Plain JavaScript, so that it can run while the server's packages are still being installed.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -7,11 +6,6 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const folder = process.argv[2] ?? 'dist/web';
-
-// Chromium saves a classic script's compiled code before it paints what the script drew, and a module's after.
-const page = join(folder, 'index.html');
-await writeFile(page, (await readFile(page, 'utf8')).replace('.js" defer>', '.js" type="module">'));
-
 const names = await readdir(folder, { recursive: true });
 
 await Promise.all(
