@@ -72,7 +72,7 @@ bench: $(SERVER) $(WEB) chromium openssl ## Run the benchmarks, or those in BENC
 simulate: $(SERVER_PACKAGES) ## Run the guard against a faulty broker for 10,000 trading days
 	tsx api/src/guard/testing/simulation/run.ts $(ARGS)
 
-demo-seed: $(SERVER_PACKAGES) ## Fill a sandbox account with three months of trading
+demo-seed: $(SERVER) ## Fill a sandbox account with three months of trading
 	tsx $(ENV_FILE) scripts/demo-seed.ts $(ARGS)
 
 format: $(SERVER_PACKAGES) ## Format the code
