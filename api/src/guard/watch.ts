@@ -31,9 +31,6 @@ export class Watch implements BrokerListener {
   readonly #feed: Feed;
   readonly #protector: Protector;
   #silentSymbols = NO_SYMBOLS;
-  /** Whether a tick could end a silence or make a close due. */
-  #isListening = false;
-  /** Never later than the reset. */
   #reviewAt: Instant = Infinity;
   #wakeAt: Instant = Infinity;
   #cancelWake: Cancel | null = null;
@@ -103,17 +100,15 @@ export class Watch implements BrokerListener {
     const { account } = this;
     const { wakeBelow, peak } = this.#protector;
     const now = account.now();
-    let needsReview = now >= this.#reviewAt && this.#passReset();
+    let needsReview = now >= account.today.resetsAt && this.#passReset();
     if (this.#feed.tick(tick, now) && account.holdings) {
       const equity = Number(account.holdings.equity);
       if (equity <= wakeBelow) needsReview = true;
       else if (equity > peak && this.#protector.notePeak(account.holdings)) needsReview = true;
     }
-    if (this.#isListening) {
-      for (const { symbol } of tick.quotes) {
-        if (this.#protector.closer.notesTick(symbol, now) || this.#silentSymbols.includes(symbol))
-          needsReview = true;
-      }
+    for (const { symbol } of tick.quotes) {
+      if (this.#protector.closer.notesTick(symbol, now) || this.#silentSymbols.includes(symbol))
+        needsReview = true;
     }
     if (needsReview) this.review();
     this.announce('ticked', tick.quotes);
@@ -177,7 +172,6 @@ export class Watch implements BrokerListener {
   #checkHealth(): void {
     const { silentSymbols, recheckAt } = checkLinkHealth(this.account, this.account.now());
     this.#silentSymbols = silentSymbols.length > 0 ? silentSymbols : NO_SYMBOLS;
-    this.#isListening = silentSymbols.length > 0 || this.#protector.closer.isAtWork;
     this.#wakeUpAt(Math.min(recheckAt, this.#reviewAt));
   }
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { GBPUSD } from '../orders/testing/sample-context';
-import { conversionSymbol, lastTradingMoment, tradingSpanFrom, trustedTickValue } from '.';
+import { big } from '../values';
+import { conversionSymbol, lastTradingMoment, tradingSpanFrom, trustedTickValue, valuePerLot } from '.';
 
 const pair = (name, fields) => ({
   ...GBPUSD,
@@ -59,4 +60,9 @@ test('a market that runs from Sunday to Friday is one stretch', () => {
     friday,
     sunday + 5,
   ]);
+});
+
+test('a move is valued exactly, whatever the tick size', () => {
+  expect(valuePerLot(big('0.5'), '0.001', '0.67341').toFixed()).toBe('336.705');
+  expect(valuePerLot(big('0.09'), '0.03', '1').toFixed()).toBe('3');
 });

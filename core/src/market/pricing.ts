@@ -1,4 +1,4 @@
-import { type Big, type Decimal, big, stepsWorth } from '../values';
+import { type Big, type Decimal, PLACES_OF_STEP, big } from '../values';
 import type { Side } from './position';
 import type { Quote, SymbolSpec } from './symbol';
 
@@ -17,7 +17,10 @@ export function favourableMove(side: Side, from: Decimal, to: Decimal): Big {
 
 /** What a price move is worth on one lot. */
 export function valuePerLot(move: Big, tickSize: Decimal, tickValue: Decimal): Big {
-  return stepsWorth(move, tickSize, tickValue);
+  const places = PLACES_OF_STEP.get(tickSize);
+  return places === undefined
+    ? move.times(big(tickValue)).dividedBy(big(tickSize))
+    : move.times(big(`${tickValue}e${places}`));
 }
 
 function isCurrencyPair({ baseCurrency, profitCurrency }: SymbolSpec): boolean {

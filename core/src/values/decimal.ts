@@ -23,17 +23,9 @@ export function big(value: Decimal | number): Big {
 }
 
 /** Nearly every step is 1, 0.1, 0.01 or the like, which spares a long division. */
-const PLACES_OF_STEP = new Map<Decimal, number>(
+export const PLACES_OF_STEP: ReadonlyMap<Decimal, number> = new Map(
   Array.from({ length: 11 }, (_, places) => [new BigNumber(`1e-${places}`).toFixed(), places]),
 );
-
-/** What `distance` comes to at `perStep` for each `step` of it. */
-export function stepsWorth(distance: Big, step: Decimal, perStep: Decimal): Big {
-  const places = PLACES_OF_STEP.get(step);
-  return places === undefined
-    ? distance.times(big(perStep)).dividedBy(big(step))
-    : distance.times(big(`${perStep}e${places}`));
-}
 
 /** Right to 14 digits. `toNumber` would go through a string. */
 function roughly({ s: sign, c: limbs, e: exponent }: Big): number {

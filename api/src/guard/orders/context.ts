@@ -18,49 +18,46 @@ interface OpenRisk {
   hasPositionWithoutStop: boolean;
   /** A symbol with a stop that cannot be valued, for want of any quote. */
   unpriced: string | null;
+  netted: ReturnType<typeof nettedOrders>;
 }
 
 function commissionPerLot({ ledger }: Account, symbol: string): Decimal {
   return ledger.habits.bySymbol[symbol]?.commissionPerLot ?? '0';
 }
 
-/** The orders in one symbol whose stop a netted position may yet take. Undefined on a hedging account. */
+/** By symbol, the orders whose stop a netted position may yet take. Undefined on a hedging account. */
 function nettedOrders(
   account: Account,
   { isNetting, orders }: Holdings,
-  symbol: string,
   exceptOrderId?: string,
-): NettedOrder[] | undefined {
+): Map<string, NettedOrder[]> | undefined {
   if (!isNetting) return undefined;
-  const quote = account.prices.latest(symbol);
   const pending = orders
     .filter(({ id }) => id !== exceptOrderId)
     .map((order) => account.amendments.applied(order, account.now()));
-  return [...pending, ...entryIntents(account).map(({ request }) => request)].flatMap((order) => {
-    const { side, type, volume, sl } = order;
+  const bySymbol = new Map<string, NettedOrder[]>();
+  for (const order of [...pending, ...entryIntents(account).map(({ request }) => request)]) {
+    const { symbol, side, type, volume, sl } = order;
+    const quote = account.prices.latest(symbol);
     const price = type === 'market' ? quote && openingPrice(side, quote) : order.price;
-    return order.symbol === symbol && sl && price ? [{ side, type, volume, price, sl }] : [];
-  });
+    if (sl && price)
+      bySymbol.set(symbol, [...(bySymbol.get(symbol) ?? []), { side, type, volume, price, sl }]);
+  }
+  return bySymbol;
 }
 
 /** What would be left if every position, pending order and order in flight were stopped out. */
 export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: string): OpenRisk {
   const { prices, amendments } = account;
   const now = account.now();
-  const risk: OpenRisk = { equityAtStops: ZERO, hasPositionWithoutStop: false, unpriced: null };
+  const netted = nettedOrders(account, holdings, exceptOrderId);
+  const risk: OpenRisk = { equityAtStops: ZERO, hasPositionWithoutStop: false, unpriced: null, netted };
   const atOwnStop = (holding: Position | PendingOrder): Big | null => {
     risk.hasPositionWithoutStop ||= holding.sl === null;
     if (!holding.sl) return null;
     const price = 'price' in holding ? holding.price : holding.openPrice;
-    const others = nettedOrders(account, holdings, holding.symbol, exceptOrderId);
-    const stop = others
-      ? furthestStop(
-          { side: holding.side, type: 'type' in holding ? holding.type : 'market', price },
-          holding.sl,
-          others,
-        )
-      : holding.sl;
-    const gain = prices.gain(holding, price, stop);
+    const part = { side: holding.side, type: 'type' in holding ? holding.type : 'market', price } as const;
+    const gain = prices.gain(holding, price, furthestStop(part, holding.sl, netted?.get(holding.symbol)));
     if (!gain) risk.unpriced = holding.symbol;
     return gain;
   };
@@ -150,7 +147,7 @@ function contextOf(
     limits: account.limits,
     isCalendarKnown: services.calendar.isKnownAt(now),
     netted: nettedPosition(account, symbol.name),
-    nettedOrders: nettedOrders(account, holdings, symbol.name, exceptOrderId),
+    nettedOrders: risk.netted && (risk.netted.get(symbol.name) ?? []),
     ...timingContext(account, symbol.name, now, slotsUsed),
     ...prices.tickValue(symbol),
   };

@@ -41,16 +41,13 @@ export class Closer {
     private readonly onReply: () => void,
   ) {}
 
-  get isAtWork(): boolean {
-    return this.#attempts.size > 0;
-  }
-
   attemptAt(position: Position): Attempt | undefined {
     return this.#attempts.get(keyOf(position));
   }
 
   /** Whether a tick in this symbol, a sign that its market has opened, makes a close due. */
   notesTick(symbol: string, now: Instant): boolean {
+    if (this.#attempts.size === 0) return false;
     let isDue = false;
     for (const attempt of this.#attempts.values()) {
       if (!attempt.isMarketClosed || attempt.symbol !== symbol || this.#opensAt(symbol, now) > now) continue;
