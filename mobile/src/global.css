@@ -17,7 +17,7 @@
       --overlay: #ffffff;
       --backdrop: #00000066;
       --muted: #5f5f6a;
-      --fill: #76768a1f;
+      --color-well: #76768a1f;
       --default: #e6e6ec;
       --default-foreground: #1b1b20;
       --segment: #ffffff;
@@ -42,7 +42,7 @@
       --overlay: #1d1d21;
       --backdrop: #000000a6;
       --muted: #a3a3ae;
-      --fill: #8e8ea026;
+      --color-well: #8e8ea026;
       --default: #2e2e34;
       --default-foreground: #f5f5f7;
       --segment: #45454e;

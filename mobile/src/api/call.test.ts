@@ -4,7 +4,7 @@ import { fakeServer } from '@/testing/fake-server';
 import { aUser } from '@/testing/fixtures';
 
 import { call, http } from './call';
-import { describeError, errorFromAnswer } from './errors';
+import { failureMessage, errorFromAnswer } from './errors';
 import { useReachability } from './reachability';
 import { resolveServerAddress } from './server-address';
 import { beginSession, useSignInState } from './sign-in-state';
@@ -41,7 +41,7 @@ test('an order that gets no answer is never sent again', async () => {
 test('a refusal is not retried, and keeps the server’s words', async () => {
   fakeServer.on(listEvents, refuse('notFound', 'There is no such account.'));
   const error = await call(listEvents, { params, query: {} }).catch((cause) => cause);
-  expect(describeError(error)).toBe('There is no such account.');
+  expect(failureMessage(error)).toBe('There is no such account.');
   expect(fakeServer.requests).toHaveLength(1);
 });
 

@@ -27,7 +27,7 @@ export function errorFromAnswer(body: unknown): CallFailure {
 }
 
 /** Any failure, as a sentence for the trader. */
-export function describeError(error: unknown): string {
+export function failureMessage(error: unknown): string {
   if (error instanceof CallFailure && error.code !== 'internal') return error.message;
   return t`Something went wrong on our side. Try again in a moment.`;
 }

@@ -8,7 +8,7 @@ export {
   useAccountPart,
 } from './accounts';
 export { call } from './call';
-export { describeError, hasErrorCode } from './errors';
+export { failureMessage, hasErrorCode } from './errors';
 export { patchAnswer, refresh, usePages, useRead, useWrite } from './hooks';
 export { useSocketEvent } from './live';
 export { useOnline } from './reachability';

@@ -8,7 +8,7 @@ import { storeStorage } from '@/storage';
 
 import { patchAccount } from './accounts';
 import { call } from './call';
-import { CallFailure, describeError, hasErrorCode, isOutcomeUnknown } from './errors';
+import { CallFailure, failureMessage, hasErrorCode, isOutcomeUnknown } from './errors';
 import { onSessionEnd } from './sign-in-state';
 
 const REFUSALS_KEPT = 10;
@@ -96,7 +96,7 @@ export async function sendQueuedEdits(): Promise<{ saved: QueuedEdit[]; refused:
     } catch (error) {
       const codes = ['rateLimited', 'unavailable', 'unauthorized'] as const;
       if (isOutcomeUnknown(error) || codes.some((code) => hasErrorCode(error, code))) break;
-      const refusal = { ...edit, why: describeError(error) };
+      const refusal = { ...edit, why: failureMessage(error) };
       outcome.refused.push(refusal);
       useQueuedEdits.setState(({ refused }) => ({ refused: [...refused, refusal].slice(-REFUSALS_KEPT) }));
     }

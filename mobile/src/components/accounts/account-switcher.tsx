@@ -40,7 +40,7 @@ export function AccountSwitcher(): ReactElement | null {
           setOpen(true);
           void refresh(listAccounts);
         }}
-        className="min-h-11 shrink flex-row items-center gap-1 rounded-full bg-fill pr-2.5 pl-3.5 active:opacity-60"
+        className="min-h-11 shrink flex-row items-center gap-1 rounded-full bg-well pr-2.5 pl-3.5 active:opacity-60"
       >
         <Text variant="small" numberOfLines={1} className="shrink font-semibold tabular-nums">
           {login}

@@ -5,7 +5,7 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useAccount, useAccountList } from '@/api';
-import { Button, Placard, LoadFailure, Skeleton, Still } from '@/components/ui';
+import { Button, EmptyStateCard, LoadFailure, Skeleton, Still } from '@/components/ui';
 
 import { describeStatus } from './account-status';
 
@@ -21,26 +21,26 @@ export function WithAccount({ children }: { children: (account: KnownAccount) =>
   if (!accounts) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton height={140} />;
   if (!account) {
     return (
-      <Placard
+      <EmptyStateCard
         icon={Link2}
         title={t`No account yet`}
         message={t`Connect your MT4 or MT5 account, and the guard can start watching its limits.`}
       >
         <Button label={t`Connect account`} onPress={() => router.push('/connect')} />
-      </Placard>
+      </EmptyStateCard>
     );
   }
   if (account.currency === null) {
     const { label, tone } = describeStatus(account.status);
     return (
-      <Placard
+      <EmptyStateCard
         icon={Link2}
         tone={tone}
         title={account.failure ? t`The account did not connect` : label}
         message={account.failure?.message ?? t`This account is not protected until the broker has been read.`}
       >
         <Button label={t`View connection`} onPress={() => router.push('/connection')} />
-      </Placard>
+      </EmptyStateCard>
     );
   }
   return (

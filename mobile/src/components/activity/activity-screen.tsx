@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 
 import { usePages } from '@/api';
 import { AccountSwitcher, WithAccount } from '@/components/accounts';
-import { Chip, ChipBar, Placard, IconButton, ChoiceSheet, Screen } from '@/components/ui';
+import { Chip, ChipBar, EmptyStateCard, IconButton, ChoiceSheet, Screen } from '@/components/ui';
 
 import { EventSheet } from './event-sheet';
 import { describeKind } from './kinds';
@@ -90,7 +90,7 @@ function Events({ accountId, currency, filter }: EventsProps): ReactElement {
           );
         }}
         empty={
-          <Placard
+          <EmptyStateCard
             icon={ScrollText}
             title={kind ? t`None of these` : t`Nothing logged yet`}
             message={

@@ -23,7 +23,7 @@ export function EventSheet({ event, currency, ...sheet }: EventSheetProps): Reac
       <Detail label={t`When`}>{formatInstant(event.at, 'EEE d MMM yyyy, HH:mm:ss')}</Detail>
       {until !== undefined && <Detail label={t`Until`}>{formatDateTime(until)}</Detail>}
       {order && (
-        <Card label={t`The order`} className="gap-2 bg-fill">
+        <Card label={t`The order`} className="gap-2 bg-well">
           <Detail label={order.side === 'buy' ? t`Buy` : t`Sell`}>{`${order.volume} ${order.symbol}`}</Detail>
           <Detail label={t`Price`}>{order.price ?? t`Market`}</Detail>
           <Detail label={t`Stop-loss`}>{order.sl ?? t`None`}</Detail>

@@ -16,7 +16,7 @@ export function ReceiptCards({ receipt, currency }: { receipt: Receipt; currency
   const { equity, line, floor, closes, cancelledOrders, flatAfterMs, balanceAfter } = receipt;
   return (
     <>
-      <Card label={t`Receipt`} className="gap-2 bg-fill">
+      <Card label={t`Receipt`} className="gap-2 bg-well">
         <Detail label={t`Auto-protect line`}>{formatMoney(line, currency)}</Detail>
         <Detail label={t`Equity that tripped it`}>{formatMoney(equity, currency)}</Detail>
         <Detail label={t`Floor`}>{formatMoney(floor, currency)}</Detail>
@@ -31,7 +31,7 @@ export function ReceiptCards({ receipt, currency }: { receipt: Receipt; currency
         )}
       </Card>
       {closes.length > 0 && (
-        <Card label={t`Closes`} className="bg-fill">
+        <Card label={t`Closes`} className="bg-well">
           {closes.map((step) => (
             <Close key={step.positionId} step={step} currency={currency} />
           ))}

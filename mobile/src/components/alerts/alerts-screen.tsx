@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { usePages } from '@/api';
 import { Timeline } from '@/components/activity/timeline';
-import { Placard, Screen } from '@/components/ui';
+import { EmptyStateCard, Screen } from '@/components/ui';
 
 import { AlertEntry } from './alert-entry';
 
@@ -18,7 +18,7 @@ export function AlertsScreen(): ReactElement {
         pages={pages}
         renderEntry={(alert) => <AlertEntry alert={alert} />}
         empty={
-          <Placard
+          <EmptyStateCard
             icon={Bell}
             title={t`No alerts`}
             message={t`You are told here of every auto-close and lockout, and whenever protection is lost.`}

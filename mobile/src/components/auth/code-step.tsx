@@ -4,7 +4,7 @@ import { InputOTP, REGEXP_ONLY_DIGITS } from 'heroui-native/input-otp';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { describeError, useServerMode, useWrite } from '@/api';
+import { failureMessage, useServerMode, useWrite } from '@/api';
 import { Banner, Button, Screen, Text, toast } from '@/components/ui';
 import { useDeviceCountdown } from '@/lib/device-countdown';
 
@@ -74,7 +74,7 @@ export function CodeStep({ attempt, onSubmit, onBack, checking, error }: CodeSte
       </InputOTP>
       {failure && (
         <Text variant="small" tone="danger" role="alert">
-          {describeError(failure)}
+          {failureMessage(failure)}
         </Text>
       )}
       {mode === 'sandbox' && (

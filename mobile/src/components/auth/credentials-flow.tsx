@@ -6,7 +6,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { describeError } from '@/api';
+import { failureMessage } from '@/api';
 import { beginSession } from '@/api/sign-in-state';
 import { Banner, Button, BoundField, Screen } from '@/components/ui';
 
@@ -93,7 +93,7 @@ export function CredentialsFlow(props: CredentialsFlowProps): ReactElement {
             />
           )}
         </form.Field>
-        {ask.error && <Banner tone="danger" message={describeError(ask.error)} />}
+        {ask.error && <Banner tone="danger" message={failureMessage(ask.error)} />}
         <View className="gap-1 pt-1">
           <Button label={submitLabel} loading={ask.isPending} onPress={() => form.handleSubmit()} />
           {props.children}

@@ -4,8 +4,8 @@ import type { OrderContext } from '@risk-guardian/core/orders';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { describeError } from '@/api';
-import { Button, Card, Segmented, Text, useColor } from '@/components/ui';
+import { failureMessage } from '@/api';
+import { Button, Card, ChoiceBar, Text, useColor } from '@/components/ui';
 import { formatPrice } from '@/lib/trade/levels';
 import { chooseTimeframe } from '@/storage/chart-choices';
 
@@ -36,7 +36,7 @@ export function CandlePanel({ picker, context, timeframe, children }: CandlePane
         )}
       </View>
       {children}
-      <Segmented
+      <ChoiceBar
         label={t`Timeframe`}
         options={TIMEFRAME_OPTIONS}
         value={timeframe}
@@ -63,7 +63,7 @@ export function ChartStandIn({ height, isLoading, error, onRetry }: ChartStandIn
       ) : (
         <Text variant="small" tone="muted" className="text-center">
           {error
-            ? describeError(error)
+            ? failureMessage(error)
             : t`The broker has no candles for this yet. They appear as prices move.`}
         </Text>
       )}

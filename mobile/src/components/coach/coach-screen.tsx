@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useRefreshOnChange } from '@/api';
 import { AccountSwitcher, WithAccount, type KnownAccount } from '@/components/accounts';
-import { Screen, Segmented } from '@/components/ui';
+import { Screen, ChoiceBar } from '@/components/ui';
 
 import { Insights } from './insights';
 import { Plans } from './plans';
@@ -28,7 +28,7 @@ function Coach({ account }: { account: KnownAccount }): ReactElement {
   return (
     <>
       <TiltCard accountId={id} />
-      <Segmented
+      <ChoiceBar
         label={t`Section`}
         value={section}
         onChange={setSection}

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useRead } from '@/api';
-import { Badge, Card, Placard, LoadFailure, Money, Skeleton, Text } from '@/components/ui';
+import { Badge, Card, EmptyStateCard, LoadFailure, Money, Skeleton, Text } from '@/components/ui';
 
 export function Insights({ accountId, currency }: { accountId: string; currency: string }): ReactElement {
   const { data, error, refetch } = useRead(listInsights, { params: { accountId } });
@@ -15,7 +15,7 @@ export function Insights({ accountId, currency }: { accountId: string; currency:
   const { insights, tradesRead, tradesNeeded } = data;
   if (insights.length === 0) {
     return (
-      <Placard
+      <EmptyStateCard
         icon={ChartColumn}
         title={t`No patterns yet`}
         message={

@@ -17,12 +17,12 @@ import { useLocalSearchParams } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { describeError, useRead, useWrite } from '@/api';
+import { failureMessage, useRead, useWrite } from '@/api';
 import {
   Banner,
   Button,
   confirm,
-  Placard,
+  EmptyStateCard,
   LoadFailure,
   BoundField,
   goBack,
@@ -52,7 +52,9 @@ export function PlanScreen(): ReactElement {
   if (planId === undefined || opened) return <PlanForm plan={opened} />;
   return (
     <Screen back>
-      {data && <Placard icon={ListChecks} title={t`This plan is gone`} message={t`It has been deleted.`} />}
+      {data && (
+        <EmptyStateCard icon={ListChecks} title={t`This plan is gone`} message={t`It has been deleted.`} />
+      )}
       {!data && (error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />)}
     </Screen>
   );
@@ -138,7 +140,7 @@ function PlanForm({ plan }: { plan: Plan | undefined }): ReactElement {
           </RowGroup>
         )}
       </form.Field>
-      {failure && <Banner tone="danger" message={describeError(failure)} />}
+      {failure && <Banner tone="danger" message={failureMessage(failure)} />}
       {plan && (
         <Button
           variant="dangerSoft"

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useRead } from '@/api';
-import { Badge, Button, Placard, LoadFailure, Icon, Skeleton, Text } from '@/components/ui';
+import { Badge, Button, EmptyStateCard, LoadFailure, Icon, Skeleton, Text } from '@/components/ui';
 
 export function Plans(): ReactElement {
   const { data, error, refetch } = useRead(listIfThenPlans, {});
@@ -18,13 +18,13 @@ export function Plans(): ReactElement {
   const add = <Button label={t`New plan`} icon={Plus} onPress={() => router.push('/coach/plan')} />;
   if (data.plans.length === 0) {
     return (
-      <Placard
+      <EmptyStateCard
         icon={ListChecks}
         title={t`No if-then plans yet`}
         message={t`Decide now what you will do when a rule stops you. You will see it at that moment.`}
       >
         {add}
-      </Placard>
+      </EmptyStateCard>
     );
   }
   return (

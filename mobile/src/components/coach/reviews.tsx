@@ -11,14 +11,14 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { describeError, usePages, useWrite } from '@/api';
+import { failureMessage, usePages, useWrite } from '@/api';
 import {
   Badge,
   Banner,
   Bullets,
   Button,
   Card,
-  Placard,
+  EmptyStateCard,
   LoadFailure,
   Money,
   Skeleton,
@@ -35,7 +35,7 @@ export function Reviews({ accountId, currency }: { accountId: string; currency: 
   const reviews = data.pages.flatMap((page) => page.reviews);
   if (reviews.length === 0) {
     return (
-      <Placard
+      <EmptyStateCard
         icon={ClipboardList}
         title={t`No reviews yet`}
         message={t`Each day on which you close a trade gets a review here.`}
@@ -47,7 +47,7 @@ export function Reviews({ accountId, currency }: { accountId: string; currency: 
       {reviews.map((review) => (
         <Review key={review.date} review={review} accountId={accountId} currency={currency} />
       ))}
-      {isFetchNextPageError && <Banner tone="warning" message={describeError(error)} />}
+      {isFetchNextPageError && <Banner tone="warning" message={failureMessage(error)} />}
       {hasNextPage && (
         <Button
           variant="secondary"
@@ -86,7 +86,7 @@ function Suggestion({ accountId, title, why, rule, isInForce }: SuggestionProps)
     onSuccess: () => toast({ title: t`Added to your rules` }),
   });
   return (
-    <View className="gap-2 rounded-touch bg-fill p-3">
+    <View className="gap-2 rounded-touch bg-well p-3">
       <View>
         <Text variant="strong">{title}</Text>
         <Text variant="caption">{why}</Text>
@@ -97,7 +97,7 @@ function Suggestion({ accountId, title, why, rule, isInForce }: SuggestionProps)
         </View>
       ) : (
         <>
-          {adoption.error && <Banner tone="danger" message={describeError(adoption.error)} />}
+          {adoption.error && <Banner tone="danger" message={failureMessage(adoption.error)} />}
           <Button
             small
             label={t`Add as rule`}

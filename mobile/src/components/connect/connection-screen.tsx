@@ -6,7 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
-import { accountLabel, call, describeError, refresh, useAccount, useOnline } from '@/api';
+import { accountLabel, call, failureMessage, refresh, useAccount, useOnline } from '@/api';
 import { MonitorBanner, WithAccount } from '@/components/accounts';
 import { Banner, Button, confirm, goBack, Row, RowGroup, Screen, toast } from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
@@ -41,7 +41,7 @@ async function askToRemove(account: AccountView): Promise<void> {
     await refresh(listAccounts);
     toast({ title: t`Account removed` });
   } catch (error) {
-    toast({ tone: 'danger', title: t`The account was not removed`, message: describeError(error) });
+    toast({ tone: 'danger', title: t`The account was not removed`, message: failureMessage(error) });
   }
 }
 

@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { z } from 'zod';
 
-import { describeError } from '@/api';
-import { Banner, Button, BoundField, Segmented } from '@/components/ui';
+import { failureMessage } from '@/api';
+import { Banner, Button, BoundField, ChoiceBar } from '@/components/ui';
 
 import { brokerPasswordInput, PasswordKinds } from './password-kinds';
 
@@ -42,7 +42,7 @@ export function LoginStep({
     <View className="gap-4 pt-2">
       <form.Field name="platform">
         {(field) => (
-          <Segmented
+          <ChoiceBar
             showsLabel
             label={t`Platform`}
             options={platform.options.map((value) => ({ value, label: value }))}
@@ -84,7 +84,7 @@ export function LoginStep({
         )}
       </form.Field>
       <PasswordKinds />
-      {error && <Banner tone="danger" message={describeError(error)} />}
+      {error && <Banner tone="danger" message={failureMessage(error)} />}
       <Button label={t`Connect`} loading={pending} onPress={() => form.handleSubmit()} />
     </View>
   );

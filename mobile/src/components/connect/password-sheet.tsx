@@ -3,7 +3,7 @@ import { changeBrokerPassword, listAccounts } from '@risk-guardian/core/wire';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 
-import { describeError, useWrite } from '@/api';
+import { failureMessage, useWrite } from '@/api';
 import { Button, BoundField, Sheet, toast } from '@/components/ui';
 
 import { brokerPasswordInput, PasswordKinds } from './password-kinds';
@@ -43,7 +43,7 @@ function PasswordForm({ accountId, onClose }: PasswordFormProps): ReactElement {
             field={field}
             label={t`MetaTrader password`}
             hint={t`Your history, rules and locks stay as they are.`}
-            error={change.error && describeError(change.error)}
+            error={change.error && failureMessage(change.error)}
             {...brokerPasswordInput}
             onSubmitEditing={() => form.handleSubmit()}
           />

@@ -10,7 +10,7 @@ import { useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { describeError, useRead, useWrite } from '@/api';
+import { failureMessage, useRead, useWrite } from '@/api';
 import {
   Badge,
   Banner,
@@ -83,7 +83,7 @@ function CurrentPartner({ partner }: { partner: Partner }): ReactElement {
         <Text variant="strong">{email}</Text>
         <Text variant="caption">{detail}</Text>
       </View>
-      {removal.error && <Banner tone="danger" message={describeError(removal.error)} />}
+      {removal.error && <Banner tone="danger" message={failureMessage(removal.error)} />}
       <Button
         small
         variant="dangerSoft"
@@ -118,7 +118,7 @@ function Invitation(): ReactElement {
             field={field}
             label={t`Partner’s e-mail`}
             placeholder="name@example.com"
-            error={invitation.error && describeError(invitation.error)}
+            error={invitation.error && failureMessage(invitation.error)}
             inputMode="email"
             autoCapitalize="none"
             autoCorrect={false}

@@ -5,12 +5,12 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { describeError, usePages, useRefreshOnChange } from '@/api';
+import { failureMessage, usePages, useRefreshOnChange } from '@/api';
 import { AccountSwitcher, WithAccount } from '@/components/accounts';
-import { Banner, Button, Placard, LoadFailure, Screen, Skeleton, Text } from '@/components/ui';
+import { Banner, Button, EmptyStateCard, LoadFailure, Screen, Skeleton, Text } from '@/components/ui';
 
 import { forgetLaterPages, journalInput, journalItems, type JournalItem } from './journal-pages';
-import { DayHeading, TradeRow } from './trade-row';
+import { DayHeading, JournalListItem } from './journal-list-item';
 
 export function JournalScreen(): ReactElement {
   return (
@@ -63,7 +63,7 @@ function TradeList({ accountId, currency, mark }: TradeListProps): ReactElement 
   const items = journalItems(data.pages);
   if (items.length === 0) {
     return (
-      <Placard
+      <EmptyStateCard
         icon={BookOpen}
         title={t`No closed trades yet`}
         message={t`Each trade appears here once it closes, wherever you placed it.`}
@@ -74,7 +74,7 @@ function TradeList({ accountId, currency, mark }: TradeListProps): ReactElement 
   const footer = (
     <View className="px-4 pt-1 pb-4">
       {isFetchNextPageError ? (
-        <Banner tone="warning" message={describeError(error)}>
+        <Banner tone="warning" message={failureMessage(error)}>
           <Button
             small
             variant="secondary"
@@ -102,7 +102,7 @@ function TradeList({ accountId, currency, mark }: TradeListProps): ReactElement 
         item.kind === 'day' ? (
           <DayHeading day={item.day} currency={currency} />
         ) : (
-          <TradeRow accountId={accountId} currency={currency} trade={item.trade} />
+          <JournalListItem accountId={accountId} currency={currency} trade={item.trade} />
         )
       }
       // A trade that has just closed must appear at the top, not above it.

@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { describeError, useWrite } from '@/api';
+import { failureMessage, useWrite } from '@/api';
 import { queryClient } from '@/api/cache';
 import { keyOf } from '@/api/hooks';
 import { Banner, Button, Card, Chip, confirm, Field, IconButton, Text, toast } from '@/components/ui';
@@ -102,7 +102,7 @@ export function NotesCard({ accountId, trade }: { accountId: string; trade: Jour
         </View>
       )}
       {draft && write.error && (
-        <Banner tone="danger" title={t`Not saved`} message={describeError(write.error)} />
+        <Banner tone="danger" title={t`Not saved`} message={failureMessage(write.error)} />
       )}
       <View className="flex-row gap-2">
         {draft && <Button label={t`Discard`} variant="secondary" className="flex-1" onPress={discard} />}

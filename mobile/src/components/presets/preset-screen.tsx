@@ -13,7 +13,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { describeError, useOnline } from '@/api';
+import { failureMessage, useOnline } from '@/api';
 import type { KnownAccount } from '@/components/accounts';
 import { AccountScreen } from '@/components/rules/account-screen';
 import { useRuleEditing } from '@/components/rules/use-rule-editing';
@@ -26,7 +26,7 @@ import {
   LoadFailure,
   PickerField,
   Screen,
-  Segmented,
+  ChoiceBar,
   Skeleton,
   Text,
 } from '@/components/ui';
@@ -98,7 +98,7 @@ function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
   const lockRefusal =
     restriction && looser ? `${restriction} ${t`This preset would loosen: ${looser}.`}` : null;
   const refusal = isOnline ? lockRefusal : t`Applying a preset needs a connection.`;
-  const problem = refusal ?? (apply.error && describeError(apply.error));
+  const problem = refusal ?? (apply.error && failureMessage(apply.error));
 
   return (
     <Screen
@@ -137,7 +137,7 @@ function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
           hint={firm.hostedAccess ? programmeSummary(programme) : undefined}
         />
         {programme.phases.length > 1 && (
-          <Segmented
+          <ChoiceBar
             showsLabel
             label={t`Phase`}
             value={phase.id}

@@ -5,7 +5,7 @@ import { correctBaseline, listAccounts } from '@risk-guardian/core/wire';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { call, describeError, refresh } from '@/api';
+import { call, failureMessage, refresh } from '@/api';
 import type { KnownAccount } from '@/components/accounts';
 import { Button, DecimalField, toast } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
@@ -63,7 +63,7 @@ export function FloorCorrection({ account, name, limit, onDone }: FloorCorrectio
           setText(typed);
           correct.reset();
         }}
-        error={problem ?? (correct.error && describeError(correct.error))}
+        error={problem ?? (correct.error && failureMessage(correct.error))}
         hint={top ? `${effect} ${caution}` : caution}
       />
       <Button

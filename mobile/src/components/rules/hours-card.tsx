@@ -71,7 +71,7 @@ export function HoursCard({ number, session, onChange, onRemove }: HoursCardProp
               className="min-h-11 flex-1 p-0.5 active:opacity-60"
             >
               <View
-                className={`grow items-center justify-center rounded-touch border ${isOn ? 'border-accent bg-accent-wash' : 'border-transparent bg-fill'}`}
+                className={`grow items-center justify-center rounded-touch border ${isOn ? 'border-accent bg-accent-wash' : 'border-transparent bg-well'}`}
               >
                 <Text
                   variant="caption"

@@ -6,7 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { describeError, useOnline, useWrite } from '@/api';
+import { failureMessage, useOnline, useWrite } from '@/api';
 import type { KnownAccount } from '@/components/accounts';
 import { Button, Card, confirm, CountdownRing, Text, toast } from '@/components/ui';
 import { formatDateTime, formatDuration } from '@/lib/format';
@@ -21,7 +21,7 @@ export function RuleLock({
   const locked = isLocked(rules, useServerNow());
   const lock = useWrite(lockRules, {
     refreshes: [listAccounts],
-    onError: (error) => toast({ tone: 'danger', title: t`Not locked`, message: describeError(error) }),
+    onError: (error) => toast({ tone: 'danger', title: t`Not locked`, message: failureMessage(error) }),
   });
   const until = rules.lockedUntil !== null && locked ? rules.lockedUntil : resetsAt;
   const end = formatDateTime(until);

@@ -54,7 +54,7 @@ export function RuleRow({
       role="button"
       disabled={barred !== null}
       onPress={onPress}
-      className="gap-0.5 py-3 pr-3 pl-4 active:bg-fill"
+      className="gap-0.5 py-3 pr-3 pl-4 active:bg-well"
     >
       <View className="flex-row items-center gap-1">
         <Text className="flex-1">{title}</Text>

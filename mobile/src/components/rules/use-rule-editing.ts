@@ -10,7 +10,7 @@ import {
 import { editRules, listAccounts } from '@risk-guardian/core/wire';
 import { useState } from 'react';
 
-import { call, describeError, hasErrorCode, patchAccount, refresh, useOnline } from '@/api';
+import { call, failureMessage, hasErrorCode, patchAccount, refresh, useOnline } from '@/api';
 import { queueEdit, supersedeEdits } from '@/api/rule-queue';
 import type { KnownAccount } from '@/components/accounts';
 import { confirm, toast } from '@/components/ui';
@@ -88,7 +88,7 @@ export function useRuleEditing({ id: accountId, rules, baseline, currency }: Kno
     const outcome = await send(patch).catch((error: unknown) =>
       hasErrorCode(error, 'offline') && !loosens(patch)
         ? queue(patch)
-        : { isSaved: false as const, problem: describeError(error) },
+        : { isSaved: false as const, problem: failureMessage(error) },
     );
     setSaving(false);
     return outcome;

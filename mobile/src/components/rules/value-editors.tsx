@@ -3,7 +3,7 @@ import { applyPatch, changedFields, RULE_LABELS, type RulePatch } from '@risk-gu
 import { useState, type ReactElement } from 'react';
 
 import type { KnownAccount } from '@/components/accounts';
-import { Button, DecimalField, Segmented, Text } from '@/components/ui';
+import { Button, DecimalField, ChoiceBar, Text } from '@/components/ui';
 import { zoneLabel } from '@/lib/format';
 import { explainRule } from '@/lib/rules/describe';
 import { canBeOff, NUMBER_UNITS, readRuleNumber, type NumberField, type Unit } from '@/lib/rules/fields';
@@ -49,7 +49,7 @@ export function NumberEditor({ field, ...props }: EditorProps & { field: NumberF
   return (
     <>
       {isDaily && (
-        <Segmented<Unit>
+        <ChoiceBar<Unit>
           label={RULE_LABELS.dailyLossBasis}
           value={unit}
           options={[

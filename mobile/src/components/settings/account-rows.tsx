@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { accountLabel, describeError, selectAccount, useAccountList } from '@/api';
+import { accountLabel, failureMessage, selectAccount, useAccountList } from '@/api';
 import { describeStatus } from '@/components/accounts';
 import { Row, RowGroup } from '@/components/ui';
 
@@ -12,7 +12,7 @@ export function AccountRows(): ReactElement {
   return (
     <RowGroup label={t`Broker accounts`}>
       {!accounts && error && (
-        <Row title={t`Try again`} subtitle={describeError(error)} onPress={() => void refetch()} />
+        <Row title={t`Try again`} subtitle={failureMessage(error)} onPress={() => void refetch()} />
       )}
       {accounts?.map((account) => (
         <Row

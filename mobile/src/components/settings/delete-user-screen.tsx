@@ -3,7 +3,7 @@ import { deleteMe } from '@risk-guardian/core/wire';
 import { useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 
-import { describeError, endSession, hasErrorCode, useAccountList, useWrite } from '@/api';
+import { failureMessage, endSession, hasErrorCode, useAccountList, useWrite } from '@/api';
 import { useEntitlement } from '@/components/paywall/use-subscription';
 import { Banner, Button, BoundField, Screen, Text, toast } from '@/components/ui';
 
@@ -23,7 +23,7 @@ export function DeleteUserScreen(): ReactElement {
     listeners: { onChange: () => deletion.reset() },
     onSubmit: ({ value }) => deletion.mutate({ body: value }),
   });
-  const problem = deletion.error && describeError(deletion.error);
+  const problem = deletion.error && failureMessage(deletion.error);
   const isWrongPassword = hasErrorCode(deletion.error, 'wrongPassword');
 
   return (

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { queryClient } from '@/api/cache';
-import { Button, Placard, Screen } from '@/components/ui';
+import { Button, EmptyStateCard, Screen } from '@/components/ui';
 
 export function UnknownRoute(): ReactElement {
   return <Redirect href="/" />;
@@ -18,14 +18,14 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   };
   return (
     <Screen>
-      <Placard
+      <EmptyStateCard
         icon={TriangleAlert}
         tone="warning"
         title={t`The app hit a fault`}
         message={t`The server still enforces your rules. If you need to close a trade now, use MetaTrader.`}
       >
         <Button label={t`Reload`} onPress={reload} />
-      </Placard>
+      </EmptyStateCard>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DecimalField, Segmented } from '@/components/ui';
+import { DecimalField, ChoiceBar } from '@/components/ui';
 import { isRequired, marketPrice, type Level } from '@/lib/trade/levels';
 
 import { LevelField } from './level-field';
@@ -20,7 +20,7 @@ export function TicketForm({ disabled }: FieldsProps): ReactElement {
   return (
     <>
       <SideField disabled={disabled} />
-      <Segmented
+      <ChoiceBar
         label={t`Order type`}
         value={type}
         onChange={(chosen) => editDraft({ type: chosen })}
@@ -46,7 +46,7 @@ function SideField({ disabled }: FieldsProps): ReactElement {
   const sell = <LiveWords of={({ context }) => `${t`Sell`} ${marketPrice('sell', context)}`} />;
   const buy = <LiveWords of={({ context }) => `${t`Buy`} ${marketPrice('buy', context)}`} />;
   return (
-    <Segmented
+    <ChoiceBar
       label={t`Side`}
       value={side}
       onChange={(chosen) => editDraft({ side: chosen })}

@@ -5,7 +5,7 @@ import { useDeferredValue, type ComponentProps, type ReactElement } from 'react'
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { describeError, useOnline } from '@/api';
+import { failureMessage, useOnline } from '@/api';
 import { useIsSending, useOrderInDoubt } from '@/api/orders';
 import { Banner, Button, Sheet, Skeleton } from '@/components/ui';
 import { useChartChoices } from '@/storage/chart-choices';
@@ -79,7 +79,7 @@ function Body({ accountId }: { accountId: string }): ReactElement {
   if (refused) return <Refusal {...refused} />;
   if (!canJudge) {
     return (
-      notice ?? (error ? <Banner tone="warning" message={describeError(error)} /> : <Skeleton height={48} />)
+      notice ?? (error ? <Banner tone="warning" message={failureMessage(error)} /> : <Skeleton height={48} />)
     );
   }
   return (

@@ -5,7 +5,7 @@ import type { Decimal } from '@risk-guardian/core/values';
 import type { AccountView } from '@risk-guardian/core/wire';
 import { create } from 'zustand';
 
-import { describeError } from '@/api';
+import { failureMessage } from '@/api';
 import { sendOrder } from '@/api/orders';
 import { toast } from '@/components/ui';
 import { haptics } from '@/lib/haptics';
@@ -79,7 +79,7 @@ export async function submitOrder(accountId: string, order: Order): Promise<void
   // The sheet can still be tapped while it slides away.
   if (!useTicket.getState().isOpen) return;
   const verdict = await sendOrder(accountId, order).catch((error: unknown) => {
-    toast({ tone: 'danger', title: t`The order was not sent`, message: describeError(error) });
+    toast({ tone: 'danger', title: t`The order was not sent`, message: failureMessage(error) });
   });
   if (!verdict) return;
 

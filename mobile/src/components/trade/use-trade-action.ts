@@ -3,7 +3,7 @@ import { listAccounts } from '@risk-guardian/core/wire';
 import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 
-import { describeError, refresh } from '@/api';
+import { failureMessage, refresh } from '@/api';
 import { isOutcomeUnknown } from '@/api/errors';
 import { afterDoubleTap } from '@/api/orders';
 import { toast } from '@/components/ui';
@@ -34,7 +34,7 @@ async function failureOf(request: Promise<Verdict>): Promise<Failure | null> {
     };
   } catch (error) {
     const isUnknown = isOutcomeUnknown(error);
-    return { title: isUnknown ? t`Not confirmed` : t`Not done`, message: describeError(error), isUnknown };
+    return { title: isUnknown ? t`Not confirmed` : t`Not done`, message: failureMessage(error), isUnknown };
   }
 }
 

@@ -82,7 +82,7 @@ export function IconButton({ icon, label, tone, className, ...props }: IconButto
       role="button"
       aria-label={label}
       className={twMerge(
-        'size-11 items-center justify-center rounded-full bg-fill active:opacity-60',
+        'size-11 items-center justify-center rounded-full bg-well active:opacity-60',
         props.disabled && 'opacity-40',
         className,
       )}

@@ -30,7 +30,7 @@ test.each(['light', 'dark'])('every text colour has AA contrast in the %s theme'
     ...['foreground', 'muted', ...tones].flatMap((ink) =>
       ['background', 'surface'].flatMap((page) => [
         [ink, page, page],
-        [ink, 'fill', page],
+        [ink, 'well', page],
       ]),
     ),
     ...tones.flatMap((tone) => [tone, 'foreground', 'muted'].map((ink) => [ink, `${tone}-wash`, 'surface'])),

@@ -47,7 +47,7 @@ export function Field({
       </Text>
       <View
         className={twMerge(
-          'flex-row items-center rounded-touch border-[1.5px] border-transparent bg-fill',
+          'flex-row items-center rounded-touch border-[1.5px] border-transparent bg-well',
           focused && 'border-accent',
           error && 'border-danger',
           disabled && 'opacity-50',

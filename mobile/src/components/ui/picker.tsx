@@ -118,7 +118,7 @@ export function PickerField<Value extends string | number>({
         disabled={disabled}
         onPress={() => setOpen(true)}
         className={twMerge(
-          'min-h-12.5 flex-row items-center gap-2 rounded-touch bg-fill px-3.5 py-2 active:opacity-70',
+          'min-h-12.5 flex-row items-center gap-2 rounded-touch bg-well px-3.5 py-2 active:opacity-70',
           disabled && 'opacity-50',
         )}
       >

@@ -94,7 +94,7 @@ export function Row({
   );
   if (!onPress) return <View className={layout}>{content}</View>;
   return (
-    <Pressable role="button" onPress={onPress} disabled={disabled} className={`${layout} active:bg-fill`}>
+    <Pressable role="button" onPress={onPress} disabled={disabled} className={`${layout} active:bg-well`}>
       {content}
     </Pressable>
   );

@@ -5,7 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeError } from '@/api/errors';
+import { failureMessage } from '@/api/errors';
 
 import { Button } from './button';
 import { IconDisc } from './icon';
@@ -35,7 +35,7 @@ export function Skeleton({ count = 3, height = 88, isStill }: SkeletonProps): Re
   );
 }
 
-interface PlacardProps {
+interface EmptyStateCardProps {
   icon: LucideIcon;
   title: string;
   message: string;
@@ -44,7 +44,7 @@ interface PlacardProps {
   children?: ReactNode;
 }
 
-export function Placard({ icon, title, message, tone, children }: PlacardProps): ReactElement {
+export function EmptyStateCard({ icon, title, message, tone, children }: EmptyStateCardProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-10">
       <IconDisc icon={icon} tone={tone} size={64} />
@@ -61,8 +61,8 @@ export function Placard({ icon, title, message, tone, children }: PlacardProps):
 
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
   return (
-    <Placard icon={CloudOff} tone="muted" title={t`This did not load`} message={describeError(error)}>
+    <EmptyStateCard icon={CloudOff} tone="muted" title={t`This did not load`} message={failureMessage(error)}>
       <Button label={t`Try again`} variant="secondary" onPress={() => onRetry()} />
-    </Placard>
+    </EmptyStateCard>
   );
 }

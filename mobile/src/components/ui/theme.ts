@@ -21,7 +21,7 @@ const TOKENS = [
   'danger-wash',
   'accent-foreground',
   'danger-foreground',
-  'fill',
+  'well',
 ] as const;
 const VARIABLES = TOKENS.map((token) => `--color-${token}`);
 
@@ -47,8 +47,8 @@ export const textTone: Record<Tone, string> = {
 };
 
 export const washTone: Record<Tone, string> = {
-  default: 'bg-fill',
-  muted: 'bg-fill',
+  default: 'bg-well',
+  muted: 'bg-well',
   accent: 'bg-accent-wash',
   success: 'bg-success-wash',
   warning: 'bg-warning-wash',

@@ -1,6 +1,6 @@
 import type { AnswerOf, Entitlement, listPlans, PlanId } from '@risk-guardian/core/wire';
 
-import { describeError } from '@/api';
+import { failureMessage } from '@/api';
 
 export interface TrialLength {
   count: number;
@@ -32,5 +32,5 @@ export type Catalogue = AnswerOf<typeof listPlans>;
 export class BillingError extends Error {}
 
 export function describeBillingError(error: unknown): string {
-  return error instanceof BillingError ? error.message : describeError(error);
+  return error instanceof BillingError ? error.message : failureMessage(error);
 }

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { getEntitlement, recordPurchase, restorePurchases, type Entitlement } from '@risk-guardian/core/wire';
 
-import { call, describeError } from '@/api';
+import { call, failureMessage } from '@/api';
 
 import { BillingError, type Billing, type Catalogue } from './billing';
 import type { Store, StorePurchase } from './store';
@@ -53,7 +53,7 @@ export function storeBilling({ plans, stores, buyerToken }: Catalogue, phoneStor
       const receipt = { store: seller.name, token: purchase.token };
       const entitlement = await call(recordPurchase, { body: { planId, receipt } }).catch(
         (error: unknown) => {
-          const reason = describeError(error);
+          const reason = failureMessage(error);
           throw new BillingError(
             t`The store took your order, but we could not confirm it. ${reason} Tap Restore purchases to try again; you will not pay twice.`,
           );

@@ -24,13 +24,13 @@ export function DayHeading({ day, currency }: { day: JournalDay; currency: strin
   );
 }
 
-interface TradeRowProps {
+interface JournalListItemProps {
   accountId: string;
   currency: string;
   trade: JournalTrade;
 }
 
-export function TradeRow({ accountId, currency, trade }: TradeRowProps): ReactElement {
+export function JournalListItem({ accountId, currency, trade }: JournalListItemProps): ReactElement {
   const hasDraft = useUnsavedNote(accountId, trade.id) !== undefined;
   const remarks = [...trade.tags, trade.note.trim()].filter(Boolean).join(' · ');
   return (

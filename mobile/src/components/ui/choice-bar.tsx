@@ -7,7 +7,7 @@ import { haptics } from '@/lib/haptics';
 import { Text } from './text';
 import { washTone, type Tone } from './theme';
 
-interface SegmentedProps<Value> {
+interface ChoiceBarProps<Value> {
   /** Read aloud as the name of the group. */
   label: string;
   /** In a form, the name is shown above it too. */
@@ -19,7 +19,7 @@ interface SegmentedProps<Value> {
   className?: string;
 }
 
-export function Segmented<Value extends string | number>({
+export function ChoiceBar<Value extends string | number>({
   label,
   showsLabel,
   options,
@@ -27,12 +27,12 @@ export function Segmented<Value extends string | number>({
   onChange,
   disabled,
   className,
-}: SegmentedProps<Value>): ReactElement {
+}: ChoiceBarProps<Value>): ReactElement {
   const choices = (
     <View
       role="radiogroup"
       aria-label={label}
-      className={twMerge('flex-row rounded-touch bg-fill', className)}
+      className={twMerge('flex-row rounded-touch bg-well', className)}
     >
       {options.map((option) => {
         const chosen = option.value === value;
