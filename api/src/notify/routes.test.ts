@@ -1,3 +1,4 @@
+import { worstFirst } from '@risk-guardian/core/wire';
 import { expect, it } from 'vitest';
 import { startTestServer } from '../testing/test-server';
 
@@ -16,6 +17,8 @@ it('pages a user’s own notifications, and remembers which were seen', async ()
 
   expect(await page(ana, '?limit=2')).toEqual([['3', '2'], 3, '2']);
   expect(await page(ana, '?limit=2&cursor=2')).toEqual([['1'], 3, null]);
+  await ana.ok('POST', '/notifications/seen', { ids: ['2'] });
+  expect(await page(ana, '?only=unseen')).toEqual([['3', '1'], 2, null]);
   await ana.ok('POST', '/notifications/seen', { upToId: '2' });
   expect(await page(ana, '?only=unseen')).toEqual([['3'], 1, null]);
   expect(await page(ben)).toEqual([['1'], 1, null]);
@@ -29,4 +32,10 @@ it('gives a phone’s token to whoever signed in on it last', async () => {
   expect(await server.db.read.selectFrom('devices').select('user_id').execute()).toEqual([
     { user_id: ben.id },
   ]);
+});
+
+it('sorts a breach before later good news, and the newest of a kind first', () => {
+  const kinds = ['autoClose', 'breach', 'protectionRestored', 'autoClose'];
+  const sorted = kinds.map((kind, index) => ({ kind, id: String(index + 8) })).toSorted(worstFirst);
+  expect(sorted.map(({ id }) => id)).toEqual(['9', '11', '8', '10']);
 });

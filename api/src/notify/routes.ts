@@ -31,14 +31,14 @@ export function registerNotificationRoutes(app: FastifyInstance, db: Database): 
     };
   });
 
-  route(app, markNotificationsSeen, async ({ userId, body }) => {
+  route(app, markNotificationsSeen, async ({ userId, body: { ids, upToId } }) => {
     await db.write((queries) =>
       queries
         .updateTable('notifications')
         .set({ is_seen: 1 })
         .where('user_id', '=', userId)
         .where('is_seen', '=', 0)
-        .where('serial', '<=', Number(body.upToId))
+        .where((row) => (ids ? row('serial', 'in', ids.map(Number)) : row('serial', '<=', Number(upToId))))
         .execute(),
     );
     return {};

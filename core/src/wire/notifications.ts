@@ -2,21 +2,31 @@ import { z } from 'zod';
 import { instant } from '../values';
 import { emptyAnswer, endpoint, pageQuery } from './endpoint';
 
+/** Worst first: money lost, then money at risk, then warnings, then good news. */
 const notificationKind = z.enum([
-  'autoClose',
-  'closeFailing',
   'breach',
-  'lockout',
-  'coolOff',
-  'orderCancelled',
-  'ruleBreak',
-  'limitNear',
-  'resetRisk',
-  'unprotected',
-  'protectionRestored',
-  'entitlementLapsed',
+  'closeFailing',
+  'autoClose',
   'protectionEnded',
   'displaced',
+  'unprotected',
+  'notFlat',
+  'outage',
+  'stopOverridden',
+  'entitlementLapsed',
+  'lockout',
+  'ruleBreak',
+  'coolOff',
+  'limitNear',
+  'resetRisk',
+  'flatSoon',
+  'limitUsed',
+  'stopSet',
+  'orderCancelled',
+  'passed',
+  'closeCompleted',
+  'protectionRestored',
+  'linkRestored',
 ]);
 export type NotificationKind = z.output<typeof notificationKind>;
 
@@ -35,6 +45,15 @@ export const notification = z.object({
 });
 export type Notification = z.output<typeof notification>;
 
+/** Sorts the most severe kind to the front, and within a kind the newest. */
+export function worstFirst(
+  a: Pick<Notification, 'kind' | 'id'>,
+  b: Pick<Notification, 'kind' | 'id'>,
+): number {
+  const kinds = notificationKind.options;
+  return kinds.indexOf(a.kind) - kinds.indexOf(b.kind) || Number(b.id) - Number(a.id);
+}
+
 export const listNotifications = endpoint({
   method: 'GET',
   path: '/notifications',
@@ -51,9 +70,11 @@ export const listNotifications = endpoint({
 export const markNotificationsSeen = endpoint({
   method: 'POST',
   path: '/notifications/seen',
-  summary: 'Mark a notification, and all before it, as seen',
+  summary: 'Mark as seen the notifications in `ids`, or `upToId` and all before it',
   access: 'user',
-  body: z.strictObject({ upToId: serial }),
+  body: z
+    .strictObject({ ids: z.array(serial).min(1).max(200).optional(), upToId: serial.optional() })
+    .refine(({ ids, upToId }) => (ids === undefined) !== (upToId === undefined), 'give either ids or upToId'),
   response: emptyAnswer,
 });
 
