@@ -10,21 +10,22 @@ import {
   RequestError,
   type RuleEdit,
 } from '@risk-guardian/core/wire';
+import { Mutex } from 'async-mutex';
 import { Account } from './account/account';
-import { type CoachState, coachState } from './conduct/cool-off';
+import { type CoachState, coachState } from './orders/cool-off';
 import { type StopsChange, editOrder, moveStops } from './orders/changes';
 import { isVerdict, orderContext, quoteSymbol } from './orders/context';
 import type { Desk } from './orders/desk';
 import { isExitOrder, placeOrder, previewOrder } from './orders/entries';
 import { cancelOrder, closeAll, closePosition } from './orders/exits';
 import type { GuardServices, GuardedAccount } from './ports';
-import type { GuardState } from './records/state';
+import type { StoredState } from './state/guard-state';
 import { correctBaseline } from './rules/corrections';
 import { type EditOptions, editRules, lockRules } from './rules/rule-editor';
 import { figuresOf, viewOf } from './view';
-import { Watch, type WatchEvents } from './watch';
+import { Reconciler, type ReconcilerEvents } from './reconciler';
 
-export interface GuardEvents extends WatchEvents {
+export interface GuardEvents extends ReconcilerEvents {
   /** After it is stored. An auto-close comes again, under the same id, as its receipt fills. */
   logged: [event: GuardEvent];
   judged: [verdict: Verdict];
@@ -35,21 +36,19 @@ type Announce = (guard: AccountGuard, name: keyof GuardEvents, ...details: unkno
 /** One account's guard, as the rest of the server sees it. Only it sends trades to the bridge. */
 export class AccountGuard {
   readonly #live: Account;
-  readonly #watch: Watch;
+  readonly #reconciler: Reconciler;
   readonly #desk: Desk;
-  #lastEdit: Promise<unknown> = Promise.resolve();
+  readonly #edits = new Mutex();
 
   constructor(
     services: GuardServices,
     readonly account: GuardedAccount,
-    { rules, state }: { rules: RuleSet; state: GuardState },
+    { rules, state }: { rules: RuleSet; state: StoredState },
     private readonly announce: Announce,
   ) {
-    // No reply will come to what an earlier process sent.
-    for (const intent of state.intents) if (intent.reply === 'awaited') intent.reply = 'unknown';
     this.#live = new Account(services, account, rules, state, (event) => announce(this, 'logged', event));
-    this.#watch = new Watch(this.#live, (name, ...details) => announce(this, name, ...details));
-    this.#desk = { account: this.#live, review: this.#watch.review, working: new Map() };
+    this.#reconciler = new Reconciler(this.#live, (name, ...details) => announce(this, name, ...details));
+    this.#desk = { account: this.#live, reconcile: this.#reconciler.reconcile, working: new Map() };
   }
 
   get rules(): RuleSet {
@@ -65,24 +64,24 @@ export class AccountGuard {
   }
 
   get isUnprotected(): boolean {
-    return this.#live.state.isUnprotected;
+    return this.#live.state.protection.isUnprotected;
   }
 
   attach(terminalId: string): void {
-    this.#watch.attach(terminalId);
+    this.#reconciler.attach(terminalId);
   }
 
   detach(): void {
-    this.#watch.detach();
+    this.#reconciler.detach();
   }
 
-  review(): void {
-    this.#watch.review();
+  reconcile(): void {
+    this.#reconciler.reconcile();
   }
 
   /** For a removed account, what is not yet written is dropped. */
   async stop(keepsRecords: boolean): Promise<void> {
-    this.#watch.stop();
+    this.#reconciler.stop();
     if (keepsRecords) await this.flush();
     this.#live.recorder.stop();
   }
@@ -122,11 +121,11 @@ export class AccountGuard {
     before: Instant | undefined,
     limit: number,
   ): Promise<Candle[]> {
-    const { link, prices, holdings } = this.#live;
-    if (holdings && !prices.symbols.has(symbol))
+    const { link, prices, broker } = this.#live;
+    if (broker && !prices.symbols.has(symbol))
       throw new RequestError('notFound', `Your broker has no symbol named ${symbol}.`);
     const candles =
-      holdings &&
+      broker &&
       (await link?.candles(symbol, timeframe, before ?? this.#live.now() + 1, limit).catch(() => null));
     if (!candles) throw new RequestError('unavailable', 'Candles cannot be read from your broker just now.');
     return candles;
@@ -186,14 +185,10 @@ export class AccountGuard {
 
   /** Each edit is judged against the rules that the one before it left. */
   #inTurn(edit: () => Promise<void>): Promise<RuleSet> {
-    const done = this.#lastEdit.then(edit).then(() => {
-      this.review();
+    return this.#edits.runExclusive(async () => {
+      await edit();
+      this.reconcile();
       return this.view().rules;
     });
-    this.#lastEdit = done.then(
-      () => null,
-      () => null,
-    );
-    return done;
   }
 }

@@ -3,7 +3,7 @@ import { defaultRules } from '@risk-guardian/core/rules';
 import { RequestError } from '@risk-guardian/core/wire';
 import { AccountGuard, type GuardEvents } from './account-guard';
 import type { GuardServices, GuardedAccount } from './ports';
-import { loadGuard } from './records/queries';
+import { loadGuard } from './storage/queries';
 
 type Events = { [Name in keyof GuardEvents]: [guard: AccountGuard, ...details: GuardEvents[Name]] };
 
@@ -20,7 +20,7 @@ export class Guards {
     const guard =
       this.#byAccount.get(account.id) ?? new AccountGuard(this.services, account, stored, this.#announce);
     this.#byAccount.set(account.id, guard);
-    guard.review();
+    guard.reconcile();
     return guard;
   }
 
@@ -44,7 +44,7 @@ export class Guards {
   }
 
   calendarChanged(): void {
-    for (const guard of this.all()) if (guard.rules.newsBlackoutMinutes !== null) guard.review();
+    for (const guard of this.all()) if (guard.rules.newsBlackoutMinutes !== null) guard.reconcile();
   }
 
   async flush(): Promise<void> {

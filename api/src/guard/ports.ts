@@ -1,5 +1,6 @@
 import type { NewsEvent } from '@risk-guardian/core/market';
 import type { Instant } from '@risk-guardian/core/values';
+import type { NotificationKind } from '@risk-guardian/core/wire';
 import type { Logger } from 'pino';
 import type { Bridge } from '../bridge/bridge';
 import type { Database, Queries } from '../db/database';
@@ -16,21 +17,12 @@ export interface Calendar {
 export interface Alert {
   userId: string;
   accountId: string;
-  kind:
-    | 'autoClose'
-    | 'closeFailing'
-    | 'breach'
-    | 'lockout'
-    | 'coolOff'
-    | 'orderCancelled'
-    | 'ruleBreak'
-    | 'limitNear'
-    | 'resetRisk'
-    | 'unprotected'
-    | 'protectionRestored';
+  kind: NotificationKind;
   title: string;
   body: string;
   at: Instant;
+  /** The trader's if-then plan for this reason, where there is one, is added to the body. */
+  planTrigger?: string;
   /** Whether it goes by e-mail too. */
   isUrgent: boolean;
 }

@@ -4,24 +4,25 @@ import { isLocked } from '@risk-guardian/core/rules';
 import { ZERO, big, greatest } from '@risk-guardian/core/values';
 import type { Figures, GuardView } from '@risk-guardian/core/wire';
 import type { Account } from './account/account';
-import { nextBlackout } from './conduct/timing';
+import { nextBlackout } from './orders/timing';
 import { openRisk } from './orders/context';
-import { LIMIT_WORDS, stillOpenText } from './protect/episode';
-import { linesReached, resetRisk } from './protect/lines';
+import { LIMIT_WORDS, linesReached } from './limits/lines';
+import { stillOpenText } from './protect/liquidation';
+import { resetRisk } from './protect/lines';
 import { resetRiskWarning } from './protect/protector';
 
 const CENTS = 2;
 
 export function figuresOf(account: Account): Figures {
-  const { holdings, baseline, limits, prices, rules, ledger, today } = account;
-  const equity = holdings && big(holdings.equity);
+  const { broker, baseline, limits, prices, rules, ledger, today } = account;
+  const equity = broker && big(broker.equity);
   const dayStart = baseline && dayStartOf(rules, baseline);
-  const risk = holdings && openRisk(account, holdings);
+  const risk = broker && openRisk(account, broker);
   return {
     serverTime: account.now(),
     lastTickAt: Number.isFinite(prices.lastTickAt) ? prices.lastTickAt : null,
-    balance: holdings && holdings.balance,
-    equity: holdings && holdings.equity,
+    balance: broker && broker.balance,
+    equity: broker && broker.equity,
     equityAtStops: risk && !risk.unpriced ? risk.equityAtStops.toFixed() : null,
     dayStart,
     todayPnl: equity && baseline && equity.minus(baseline.dayEquity).toFixed(),
@@ -31,25 +32,25 @@ export function figuresOf(account: Account): Figures {
     drawdownFloor: limits.drawdown && limits.drawdown.floor,
     remainingDD: (equity && remainingDD(limits, equity)?.toFixed()) ?? null,
     limits,
-    positions: (holdings?.positions ?? []).map((position) => {
+    positions: (broker?.positions ?? []).map((position) => {
       const { price, profit } = prices.mark(position);
       return { ...position, currentPrice: price, profit: profit.decimalPlaces(CENTS).toFixed() };
     }),
   };
 }
 
-function protectionOf({ isLive, state, holdings, rules }: Account): GuardView['protection'] {
-  if (!isLive || state.isUnprotected) return 'unprotected';
-  if (holdings?.mode === 'monitor') return 'monitorOnly';
+function protectionOf({ isLive, state, broker, rules }: Account): GuardView['protection'] {
+  if (!isLive || state.protection.isUnprotected) return 'unprotected';
+  if (broker?.mode === 'monitor') return 'monitorOnly';
   if (rules.dailyLossLimit === null && rules.maxDrawdown === null) return 'noLimits';
   return rules.autoProtect ? 'protected' : 'autoProtectOff';
 }
 
 function warningsOf(account: Account): Warning[] {
-  const { holdings, baseline, limits, rules, state, today, services } = account;
+  const { broker, baseline, limits, rules, state, today, services } = account;
   const now = account.now();
   const warnings: Warning[] = [];
-  if (state.isUnprotected) {
+  if (state.protection.isUnprotected) {
     const cause = account.isLive
       ? 'Prices have stopped for a symbol you hold'
       : 'The link to your broker is down';
@@ -58,47 +59,54 @@ function warningsOf(account: Account): Warning[] {
       message: `${cause}, so the guard cannot close in time. Watch your positions in MetaTrader.`,
     });
   }
-  if (state.episode?.hasToldOfFailure)
-    warnings.push({ code: 'stillClosing', message: `Still closing: ${stillOpenText(state.episode)}.` });
+  if (state.liquidations.current?.hasToldOfFailure)
+    warnings.push({
+      code: 'stillClosing',
+      message: `Still closing: ${stillOpenText(state.liquidations.current)}.`,
+    });
   if (rules.newsBlackoutMinutes !== null && !services.calendar.isKnownAt(now)) warnings.push(NEWS_UNKNOWN);
-  if (!holdings || !baseline) return warnings;
+  if (!broker || !baseline) return warnings;
 
-  const equity = big(holdings.equity);
-  const { tomorrow } = resetRisk(account, holdings, { rules, baseline, limits, today }, now);
+  const equity = big(broker.equity);
+  const { tomorrow } = resetRisk(account, broker, { rules, baseline, limits, today }, now);
   if (tomorrow && equity.lte(tomorrow.line)) warnings.push(resetRiskWarning(account, tomorrow));
-  const [near] = holdings.mode === 'monitor' ? linesReached(limits, equity) : [];
+  const [near] = broker.mode === 'monitor' ? linesReached(limits, equity) : [];
   if (near)
     warnings.push({
       code: 'limitNear',
       message: `Equity is near the ${LIMIT_WORDS[near.name]} floor of ${account.money(near.floor)}.`,
     });
-  if (state.day?.isEstimated && rules.dayStartBasis !== 'balance') {
+  if (state.day.opening?.isEstimated && rules.dayStartBasis !== 'balance') {
     const message =
       'Positions were open at the last reset, so today’s start is estimated from the balance. Compare it with your firm’s dashboard.';
     warnings.push({ code: 'dayStartEstimated', message });
   }
-  if ([...holdings.positions, ...holdings.orders].some(({ sl }) => sl === null))
+  if ([...broker.positions, ...broker.orders].some(({ sl }) => sl === null))
     warnings.push(POSITION_WITHOUT_STOP);
   return warnings;
 }
 
 export function viewOf(account: Account): GuardView {
-  const { holdings, rules, baseline, state, today, ledger } = account;
+  const { broker, rules, baseline, state, today, ledger } = account;
   const now = account.now();
-  const { since: _, ...peaks } = state.peaks;
+  const { since: _, ...peaks } = state.peaks.current;
   return {
     ...figuresOf(account),
     isLive: account.isLive,
     protection: protectionOf(account),
-    mode: holdings && holdings.mode,
-    currency: holdings && holdings.currency,
-    isNetting: holdings?.isNetting ?? false,
+    protectionReasons: [],
+    stops: [],
+    nextClose: null,
+    requestsToday: 0,
+    mode: broker && broker.mode,
+    currency: broker && broker.currency,
+    isNetting: broker?.isNetting ?? false,
     rules: isLocked(rules, now) ? rules : { ...rules, lockedUntil: null },
     baseline: baseline && { ...baseline, peaks },
     tradesToday: ledger.entriesSince(today.startsAt).length,
     resetsAt: today.resetsAt,
-    orders: [...(holdings?.orders ?? [])],
-    lockouts: activeLockouts(state.lockouts, now),
+    orders: [...(broker?.orders ?? [])],
+    lockouts: activeLockouts(state.lockouts.all, now),
     nextBlackout: nextBlackout(account, now),
     warnings: warningsOf(account),
   };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { baseline, limits, lockout } from '../limits';
 import { accountMode, newsEvent, pendingOrder, position } from '../market';
 import { warning } from '../orders';
+import { protection, protectionReason } from '../protection';
 import { ruleSet } from '../rules';
 import { decimal, instant } from '../values';
 
@@ -29,13 +30,35 @@ export type Figures = z.output<typeof figures>;
 export const nextBlackout = z.object({ event: newsEvent, from: instant, until: instant });
 export type NextBlackout = z.output<typeof nextBlackout>;
 
-/** All that an account's guard knows. */
+const stopStatus = z.object({
+  positionId: z.string(),
+  /** Null without a stop. */
+  setBy: z.enum(['trader', 'guard']).nullable(),
+  /** Without a stop, when its 30 seconds to get one end or ended. */
+  graceEndsAt: instant.nullable(),
+  /** Whether the guard will then set one. */
+  willBeFitted: z.boolean(),
+});
+export type StopStatus = z.output<typeof stopStatus>;
+
+/** The next time that the guard will close something by the clock. */
+const nextClose = z.object({
+  reason: z.enum(['news', 'marketBreak', 'resetRisk']),
+  at: instant,
+  /** The symbols held or ordered that it affects. */
+  symbols: z.array(z.string()),
+});
+export type NextClose = z.output<typeof nextClose>;
+
+/** All that an account's guard knows. Fields have defaults where a phone's saved view may lack them. */
 export const guardView = z.object({
   ...figures.shape,
   /** Whether the broker's stream is up and in sync. */
   isLive: z.boolean(),
-  /** Whether a limit would be enforced right now, and if not, why. */
-  protection: z.enum(['protected', 'noLimits', 'autoProtectOff', 'monitorOnly', 'unprotected']),
+  /** Every screen and alert that speaks of protection takes it from here. */
+  protection,
+  /** Worst first. */
+  protectionReasons: z.array(protectionReason).default([]),
   mode: accountMode.nullable(),
   currency: z.string().nullable(),
   isNetting: z.boolean(),
@@ -46,6 +69,11 @@ export const guardView = z.object({
   orders: z.array(pendingOrder),
   lockouts: z.array(lockout),
   nextBlackout: nextBlackout.nullable(),
+  /** One for each position. */
+  stops: z.array(stopStatus).default([]),
+  nextClose: nextClose.nullable().default(null),
+  /** Trade requests that the server has sent to the broker since the reset, refused ones too. */
+  requestsToday: z.number().default(0),
   warnings: z.array(warning),
 });
 export type GuardView = z.output<typeof guardView>;

@@ -5,15 +5,15 @@ import { type Big, type Decimal, type Instant, moneyText } from '@risk-guardian/
 import type { GuardEvent } from '@risk-guardian/core/wire';
 import type { BrokerLink } from '../../bridge/bridge';
 import type { Alert, GuardServices, GuardedAccount } from '../ports';
-import { Recorder } from '../records/recorder';
-import type { GuardState } from '../records/state';
+import { Recorder } from '../storage/recorder';
+import { GuardState, type StoredState } from '../state/guard-state';
 import { Amendments } from './amendments';
 import { Ledger } from './ledger';
 import { Prices } from './prices';
-import { Subscriptions } from './subscriptions';
+import { Watchlist } from './watchlist';
 
 /** The account as the broker last showed it. */
-export interface Holdings {
+export interface BrokerState {
   mode: AccountMode;
   currency: string;
   isNetting: boolean;
@@ -39,16 +39,17 @@ const URGENT_ALERTS: ReadonlySet<Alert['kind']> = new Set([
 /** What the parts of one account's guard share. */
 export class Account {
   readonly recorder: Recorder;
+  readonly state: GuardState;
   readonly ledger: Ledger;
   readonly prices = new Prices();
-  readonly subscriptions = new Subscriptions(this.prices);
+  readonly watchlist = new Watchlist(this.prices);
   readonly amendments = new Amendments();
   link: BrokerLink | null = null;
   /** Whether the stream is up and in sync. */
   isLive = false;
   /** When `isLive` last changed, or the link was opened. */
   linkChangedAt: Instant = 0;
-  holdings: Holdings | null = null;
+  broker: BrokerState | null = null;
   today: TradingDay;
   /** Worked out again whenever what they rest on changes. Null and off while today's start is unknown. */
   baseline: Baseline | null = null;
@@ -58,11 +59,12 @@ export class Account {
     readonly services: GuardServices,
     readonly identity: GuardedAccount,
     public rules: RuleSet,
-    readonly state: GuardState,
+    stored: StoredState,
     onLogged: (event: GuardEvent) => void,
   ) {
-    this.recorder = new Recorder(services, identity.id, state, onLogged);
-    this.ledger = new Ledger(state, this.recorder);
+    this.recorder = new Recorder(services, identity.id, stored, onLogged);
+    this.state = new GuardState(stored, this.recorder);
+    this.ledger = new Ledger(this.state, this.recorder);
     this.today = tradingDayAt(this.now(), rules);
     this.adoptRules(rules);
   }
@@ -72,11 +74,11 @@ export class Account {
   }
 
   adoptRules(rules: RuleSet): void {
-    this.rules = { ...rules, startBalance: rules.startBalance ?? this.state.firstDeposit };
+    this.rules = { ...rules, startBalance: rules.startBalance ?? this.state.peaks.firstDeposit };
   }
 
   money(amount: Big | Decimal): string {
-    return moneyText(amount, this.holdings?.currency ?? '').trim();
+    return moneyText(amount, this.broker?.currency ?? '').trim();
   }
 
   newEvent(
@@ -85,15 +87,14 @@ export class Account {
     message: string,
     detail: GuardEvent['detail'] = {},
   ): GuardEvent {
-    this.state.lastEventSerial += 1;
-    return { id: String(this.state.lastEventSerial), kind, reason, message, detail, at: this.now() };
+    return { id: String(this.state.eventIds.take()), kind, reason, message, detail, at: this.now() };
   }
 
   log(...event: Parameters<Account['newEvent']>): void {
     this.recorder.saveEvent(this.newEvent(...event));
   }
 
-  alert(kind: Alert['kind'], title: string, body: string): void {
+  alert(kind: Alert['kind'], title: string, body: string, planTrigger?: string): void {
     const { id, userId, label } = this.identity;
     const isUrgent = URGENT_ALERTS.has(kind);
     this.recorder.saveAlert({
@@ -102,19 +103,17 @@ export class Account {
       kind,
       title: `${title} (${label})`,
       body,
+      planTrigger,
       at: this.now(),
       isUrgent,
     });
   }
 
-  hasToldToday(topic: string): boolean {
-    return this.state.toldOn[topic] === this.today.startsAt;
+  wasToldToday(topic: string): boolean {
+    return this.state.notices.lastTold(topic) === this.today.startsAt;
   }
 
-  /** True the first time it is asked about a topic on each trading day. */
-  tellsToday(topic: string): boolean {
-    if (this.hasToldToday(topic)) return false;
-    this.state.toldOn[topic] = this.today.startsAt;
-    return true;
+  markToldToday(topic: string): void {
+    this.state.notices.markTold(topic, this.today.startsAt);
   }
 }

@@ -7,21 +7,21 @@ import {
   tradingDayAt,
 } from '@risk-guardian/core/limits';
 import { type Big, type Decimal, HOUR_MS, big } from '@risk-guardian/core/values';
-import type { DayOpening } from '../records/state';
-import { type Account, type Holdings, NO_LIMITS } from './account';
+import type { DayOpening } from '../state/day';
+import { type Account, type BrokerState, NO_LIMITS } from './account';
 import { STALE_AFTER_MS } from './prices';
 
 /** What history says of a reset that we did not witness. It cannot give floating P&L, so equity is taken as the balance. */
 export function openingFromHistory(
   { ledger }: Account,
-  holdings: Holdings,
+  broker: BrokerState,
   { startsAt }: TradingDay,
 ): DayOpening {
   const since = ledger.dealsSince(startsAt);
-  const balance = big(holdings.balance).minus(balanceChange(since));
-  const credit = big(holdings.credit).minus(netOfKind('credit', since));
+  const balance = big(broker.balance).minus(balanceChange(since));
+  const credit = big(broker.credit).minus(netOfKind('credit', since));
   const isEstimated =
-    holdings.positions.some(({ openAt }) => openAt < startsAt) ||
+    broker.positions.some(({ openAt }) => openAt < startsAt) ||
     ledger.trades.some(({ openAt, closeAt }) => openAt < startsAt && closeAt !== null && closeAt >= startsAt);
   return { startsAt, balance: balance.toFixed(), equity: balance.plus(credit).toFixed(), isEstimated };
 }
@@ -29,22 +29,12 @@ export function openingFromHistory(
 export function baselineOf({ ledger, state }: Account, opening: DayOpening): Baseline {
   const since = ledger.dealsSince(opening.startsAt);
   const cash = netOfKind('cash', since);
-  const { closedBalance, endOfDayBalance, equity } = state.peaks;
+  const { closedBalance, endOfDayBalance, equity } = state.peaks.current;
   return {
     dayBalance: cash.plus(opening.balance).toFixed(),
     dayEquity: cash.plus(netOfKind('credit', since)).plus(opening.equity).toFixed(),
     peaks: { closedBalance, endOfDayBalance, equity },
   };
-}
-
-export function raisePeak(
-  { state, recorder }: Account,
-  peak: keyof Baseline['peaks'],
-  value: Big | Decimal,
-): void {
-  if (big(state.peaks[peak]).gte(value)) return;
-  state.peaks[peak] = typeof value === 'string' ? value : value.toFixed();
-  recorder.saveState();
 }
 
 function bookedInLastHour({ ledger, today: { startsAt } }: Account): Big {
@@ -53,56 +43,57 @@ function bookedInLastHour({ ledger, today: { startsAt } }: Account): Big {
 
 function seenSoFar(
   account: Account,
-  { unexplained }: Holdings,
+  { unexplained }: BrokerState,
   peakBefore: Decimal | null,
 ): DayOpening['seen'] {
   return { lastHour: bookedInLastHour(account).plus(unexplained).toFixed(), peakBefore };
 }
 
 /** With a complete history in hand: the day opened on a wrong balance if a deal from before the reset came late. */
-export function checkOpening(account: Account, holdings: Holdings): void {
+export function checkOpening(account: Account, broker: BrokerState): void {
   const { state, today } = account;
-  const { day } = state;
+  const day = state.day.opening;
   if (day?.startsAt !== today.startsAt || !day.seen || bookedInLastHour(account).eq(day.seen.lastHour))
     return;
-  const opening = openingFromHistory(account, holdings, today);
-  state.day = { seen: seenSoFar(account, holdings, day.seen.peakBefore), ...opening };
-  if (day.seen.peakBefore !== null && big(state.peaks.endOfDayBalance).eq(day.balance))
-    state.peaks.endOfDayBalance = day.seen.peakBefore;
-  raisePeak(account, 'endOfDayBalance', opening.balance);
-  account.recorder.saveState();
+  const opening = openingFromHistory(account, broker, today);
+  state.day.open({ seen: seenSoFar(account, broker, day.seen.peakBefore), ...opening });
+  if (day.seen.peakBefore !== null && big(state.peaks.current.endOfDayBalance).eq(day.balance))
+    state.peaks.set({ endOfDayBalance: day.seen.peakBefore });
+  state.peaks.raise('endOfDayBalance', opening.balance);
 }
 
 /** Brings the day's opening, the baseline and the limits up to date. */
 export function refreshLimits(account: Account): void {
-  const { state, holdings, today } = account;
-  if (holdings && account.isLive && state.day?.startsAt !== today.startsAt) {
-    state.day = { seen: seenSoFar(account, holdings, null), ...openingFromHistory(account, holdings, today) };
-    account.recorder.saveState();
+  const { state, broker, today } = account;
+  if (broker && account.isLive && state.day.opening?.startsAt !== today.startsAt) {
+    state.day.open({ seen: seenSoFar(account, broker, null), ...openingFromHistory(account, broker, today) });
   }
   account.baseline =
-    holdings && state.day?.startsAt === today.startsAt ? baselineOf(account, state.day) : null;
+    broker && state.day.opening?.startsAt === today.startsAt ? baselineOf(account, state.day.opening) : null;
   account.limits = account.baseline ? limitsOf(account.rules, account.baseline) : NO_LIMITS;
 }
 
 /** Starts the next trading day if the reset has come. With the link down, its opening is left for the next sync. */
 export function passReset(account: Account): boolean {
-  const { state, holdings } = account;
+  const { state, broker } = account;
   const now = account.now();
   if (now < account.today.resetsAt) return false;
   account.today = tradingDayAt(now, account.rules);
-  state.lockouts = state.lockouts.filter(({ until }) => until > now);
+  state.lockouts.dropEnded(now);
 
-  if (holdings && account.isLive) {
-    const opening = openingFromHistory(account, holdings, account.today);
-    const floating = big(holdings.equity).minus(holdings.balance).minus(holdings.credit);
-    const isWitnessed = now - opening.startsAt < STALE_AFTER_MS && holdings.positions.length > 0;
+  if (broker && account.isLive) {
+    const opening = openingFromHistory(account, broker, account.today);
+    const floating = big(broker.equity).minus(broker.balance).minus(broker.credit);
+    const isWitnessed = now - opening.startsAt < STALE_AFTER_MS && broker.positions.length > 0;
     const witnessed = isWitnessed && { equity: floating.plus(opening.equity).toFixed(), isEstimated: false };
-    state.day = { seen: seenSoFar(account, holdings, state.peaks.endOfDayBalance), ...opening, ...witnessed };
-    raisePeak(account, 'endOfDayBalance', opening.balance);
+    state.day.open({
+      seen: seenSoFar(account, broker, state.peaks.current.endOfDayBalance),
+      ...opening,
+      ...witnessed,
+    });
+    state.peaks.raise('endOfDayBalance', opening.balance);
     account.ledger.retire(now);
   }
-  account.recorder.saveState();
   refreshLimits(account);
   return true;
 }

@@ -1,5 +1,5 @@
 import { type Big, ZERO, big } from '@risk-guardian/core/values';
-import type { Holdings } from './account';
+import type { BrokerState } from './account';
 import type { Prices } from './prices';
 
 /** Brokers round, and convert currencies at rates a little different from ours. */
@@ -9,7 +9,7 @@ const TOLERATED_AMOUNT = 1;
 /** Equity as prices and known deals explain it, and how far the broker's may differ from that for no reason. */
 export function ownEquity(
   prices: Prices,
-  { balance, credit, unexplained, positions }: Holdings,
+  { balance, credit, unexplained, positions }: BrokerState,
 ): { equity: Big; tolerance: Big } {
   let equity = big(balance).plus(credit).minus(unexplained);
   let floating = ZERO;

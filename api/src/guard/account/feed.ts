@@ -3,8 +3,8 @@ import { balanceChange } from '@risk-guardian/core/limits';
 import { type Deal, dealNet } from '@risk-guardian/core/market';
 import { type Instant, SECOND_MS, ZERO, big } from '@risk-guardian/core/values';
 import type { AccountReading, Snapshot, Tick } from '../../bridge/bridge';
-import type { Account, Holdings } from './account';
-import { checkOpening, raisePeak, refreshLimits } from './day';
+import type { Account, BrokerState } from './account';
+import { checkOpening, refreshLimits } from './day';
 import { ownEquity } from './equity';
 import { type SlicedWork, takeHistory } from './history';
 
@@ -17,7 +17,7 @@ export class Feed {
   /** Counts fresh reads that came back, and deposits and payouts seen. */
   reads = 0;
   cashMoves = 0;
-  #holdingsSequence = -1;
+  #positionsSequence = -1;
   #equitySequence = -1;
   #historyFrom: Instant = 0;
   /** Updates that came while a long history was being taken in. */
@@ -32,7 +32,7 @@ export class Feed {
   ) {}
 
   restart(): void {
-    this.#holdingsSequence = -1;
+    this.#positionsSequence = -1;
     this.#equitySequence = -1;
     this.lose();
   }
@@ -44,7 +44,7 @@ export class Feed {
   }
 
   historyFrom(): Instant {
-    this.#historyFrom = this.account.state.archive.carriedFrom;
+    this.#historyFrom = this.account.state.archive.current.carriedFrom;
     return this.#historyFrom;
   }
 
@@ -65,14 +65,14 @@ export class Feed {
     this.#held = null;
 
     const { mode, currency, isNetting, sequence } = snapshot;
-    const known = sequence < this.#holdingsSequence ? account.holdings : null;
+    const known = sequence < this.#positionsSequence ? account.broker : null;
     const { balance, credit, equity, positions, orders } = known ?? snapshot;
     const unexplained = known?.unexplained ?? ZERO;
-    account.holdings = { equity, positions, orders, balance, credit, unexplained, mode, currency, isNetting };
-    this.#holdingsSequence = this.#equitySequence = Math.max(sequence, this.#holdingsSequence);
+    account.broker = { equity, positions, orders, balance, credit, unexplained, mode, currency, isNetting };
+    this.#positionsSequence = this.#equitySequence = Math.max(sequence, this.#positionsSequence);
     if (!account.isLive) account.linkChangedAt = account.now();
     account.isLive = true;
-    if (!known) this.#checkOpening(account.holdings);
+    if (!known) this.#checkOpening(account.broker);
     for (const reading of held) this.update(reading);
     refreshLimits(account);
     onSynced();
@@ -80,18 +80,18 @@ export class Feed {
 
   update(reading: AccountReading): void {
     if (this.#held) this.#held.push(reading);
-    else if (this.account.holdings) this.#apply(this.account.holdings, reading, false);
+    else if (this.account.broker) this.#apply(this.account.broker, reading, false);
   }
 
   /** Whether the tick gave a new equity. */
   tick({ sequence, quotes, equity }: Tick, now: Instant): boolean {
     if (sequence < this.#equitySequence) return false;
-    const { holdings, prices, isLive } = this.account;
-    const positions = holdings?.positions;
+    const { broker, prices, isLive } = this.account;
+    const positions = broker?.positions;
     if (!prices.take(quotes, now) || !positions || !isLive) return false;
     this.#equitySequence = sequence;
     const isGiven = equity !== null && equity !== '0' && !prices.hasZeroFor(positions);
-    holdings.equity = isGiven ? equity : ownEquity(prices, holdings).equity.toFixed();
+    broker.equity = isGiven ? equity : ownEquity(prices, broker).equity.toFixed();
     return true;
   }
 
@@ -103,15 +103,15 @@ export class Feed {
 
   /** Sends a read that is due, and returns when one next will be. */
   readIfDue(now: Instant): Instant {
-    const { link, holdings, state, services, identity } = this.account;
-    if (!this.#wantsRead || !link || !holdings) return Infinity;
+    const { link, broker, state, services, identity } = this.account;
+    if (!this.#wantsRead || !link || !broker) return Infinity;
     if (now < this.#lastAskedAt + READ_GAP_MS) return this.#lastAskedAt + READ_GAP_MS;
     this.#wantsRead = false;
     this.#lastAskedAt = now;
     link
-      .read(state.archive.through)
+      .read(state.archive.current.through)
       .then((reading) => {
-        const current = this.account.holdings;
+        const current = this.account.broker;
         if (this.account.link !== link || this.#held || !current) return;
         this.#apply(current, reading, true);
         this.readAt = Math.max(this.readAt, now);
@@ -126,41 +126,41 @@ export class Feed {
     return Infinity;
   }
 
-  #apply(holdings: Holdings, reading: AccountReading, isComplete: boolean): void {
+  #apply(broker: BrokerState, reading: AccountReading, isComplete: boolean): void {
     const { account } = this;
     const { fresh, booked } = account.ledger.absorb(reading.deals);
     const hasCash = fresh.some(({ kind }) => kind === 'cash' || kind === 'credit');
     if (hasCash) this.cashMoves += 1;
-    holdings.unexplained = holdings.unexplained.minus(booked);
+    broker.unexplained = broker.unexplained.minus(booked);
 
-    const isNewest = reading.sequence >= this.#holdingsSequence;
+    const isNewest = reading.sequence >= this.#positionsSequence;
     if (isNewest) {
-      const moved = big(reading.balance).plus(reading.credit).minus(holdings.balance).minus(holdings.credit);
-      holdings.unexplained = isComplete ? ZERO : holdings.unexplained.plus(moved);
-      if (!isComplete && this.#hasUntracedChange(holdings, reading)) this.askForRead();
+      const moved = big(reading.balance).plus(reading.credit).minus(broker.balance).minus(broker.credit);
+      broker.unexplained = isComplete ? ZERO : broker.unexplained.plus(moved);
+      if (!isComplete && this.#hasUntracedChange(broker, reading)) this.askForRead();
       const { balance, credit, positions, orders } = reading;
-      Object.assign(holdings, { balance, credit, positions, orders });
-      this.#holdingsSequence = reading.sequence;
-      if (reading.sequence >= this.#equitySequence || hasCash) holdings.equity = reading.equity;
+      Object.assign(broker, { balance, credit, positions, orders });
+      this.#positionsSequence = reading.sequence;
+      if (reading.sequence >= this.#equitySequence || hasCash) broker.equity = reading.equity;
       this.#equitySequence = Math.max(this.#equitySequence, reading.sequence);
     }
     this.#notePeaks(reading, fresh);
 
     // A deal from before the reset that shows up after it means that the day opened on a wrong balance.
-    const { day } = account.state;
+    const day = account.state.day.opening;
     this.#isDayInDoubt ||= day !== null && fresh.some(({ at }) => at < day.startsAt);
-    if (isComplete && isNewest) this.#checkOpening(holdings);
-    if (this.#isDayInDoubt || !holdings.unexplained.isZero()) this.askForRead();
+    if (isComplete && isNewest) this.#checkOpening(broker);
+    if (this.#isDayInDoubt || !broker.unexplained.isZero()) this.askForRead();
     refreshLimits(account);
   }
 
-  #checkOpening(holdings: Holdings): void {
+  #checkOpening(broker: BrokerState): void {
     this.#isDayInDoubt = false;
-    checkOpening(this.account, holdings);
+    checkOpening(this.account, broker);
   }
 
   /** Whether positions came or went without the deals that did it. */
-  #hasUntracedChange(before: Holdings, reading: AccountReading): boolean {
+  #hasUntracedChange(before: BrokerState, reading: AccountReading): boolean {
     const ids = new Set(before.positions.map(({ id }) => id));
     const opened = reading.positions.filter(({ id }) => !ids.delete(id));
     return opened.length > reading.deals.length || ids.size > reading.deals.length;
@@ -175,8 +175,8 @@ export class Feed {
     let balance = big(reading.balance).minus(balanceChange(deals));
     for (const deal of deals) {
       if (deal.kind !== 'credit') balance = balance.plus(dealNet(deal));
-      raisePeak(account, 'closedBalance', balance);
-      raisePeak(account, 'equity', balance);
+      account.state.peaks.raise('closedBalance', balance);
+      account.state.peaks.raise('equity', balance);
     }
   }
 }

@@ -5,7 +5,6 @@ import type { RuleSet } from '@risk-guardian/core/rules';
 import { type Instant, big } from '@risk-guardian/core/values';
 import type { AccountReading } from '../../bridge/bridge';
 import type { Account } from './account';
-import { raisePeak } from './day';
 
 /** About two milliseconds of work, after which other accounts' ticks get their turn. */
 const DEALS_A_SLICE = 100;
@@ -55,19 +54,19 @@ export function* walkBalance(
 export function* takeHistory(account: Account, reading: AccountReading, from: Instant): SlicedWork<void> {
   const { state, ledger } = account;
   const now = account.now();
-  if (state.firstDeposit === null) {
+  if (state.peaks.firstDeposit === null) {
     const deposit = reading.deals.find((deal) => deal.kind === 'cash' && dealNet(deal).gt(0));
     const amount = deposit ? dealNet(deposit) : big(reading.balance);
-    if (amount.gt(0)) state.firstDeposit = amount.toFixed();
+    if (amount.gt(0)) state.peaks.setFirstDeposit(amount.toFixed());
     account.adoptRules(account.rules);
   }
 
   const clock = trailsEndOfDay(account.rules) ? account.rules : null;
   // Deals at the very instant of a correction were already there to be corrected.
-  const walk = yield* walkBalance(reading, Math.max(from, state.peaks.since + 1), now, clock);
-  raisePeak(account, 'closedBalance', walk.highest);
-  raisePeak(account, 'equity', walk.highest);
-  if (walk.highestAtReset) raisePeak(account, 'endOfDayBalance', walk.highestAtReset);
+  const walk = yield* walkBalance(reading, Math.max(from, state.peaks.current.since + 1), now, clock);
+  state.peaks.raise('closedBalance', walk.highest);
+  state.peaks.raise('equity', walk.highest);
+  if (walk.highestAtReset) state.peaks.raise('endOfDayBalance', walk.highestAtReset);
 
   yield* inSlices(reading.deals, (slice) => {
     ledger.absorb(slice);

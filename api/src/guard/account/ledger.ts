@@ -9,8 +9,8 @@ import {
   tradesFromDeals,
 } from '@risk-guardian/core/market';
 import { type Big, HOUR_MS, type Instant, ZERO } from '@risk-guardian/core/values';
-import type { Recorder } from '../records/recorder';
-import type { GuardState } from '../records/state';
+import type { Recorder } from '../storage/recorder';
+import type { GuardState } from '../state/guard-state';
 
 /** Longer than any trading day, so that the day can be rebuilt under any clock. */
 const KEPT_MS = 26 * HOUR_MS;
@@ -68,7 +68,7 @@ export class Ledger {
 
   /** Returns the deals that were new or revised, and the money that they add. */
   absorb(deals: readonly Deal[]): { fresh: Deal[]; booked: Big } {
-    const { through, carriedPositionIds } = this.state.archive;
+    const { through, carriedPositionIds } = this.state.archive.current;
     const fresh: Deal[] = [];
     let booked = ZERO;
     for (const deal of deals) {
@@ -87,7 +87,7 @@ export class Ledger {
   /** Moves what is old enough at `now` into the archive. */
   retire(now: Instant): void {
     const through = Math.floor((now - KEPT_MS) / HOUR_MS) * HOUR_MS;
-    if (through <= this.state.archive.through) return;
+    if (through <= this.state.archive.current.through) return;
     const habits = this.#habitsThrough(through);
     const kept = new Set(
       this.trades
@@ -104,12 +104,11 @@ export class Ledger {
       } else this.#deals.delete(deal.id);
     }
     this.trades = this.trades.filter(({ positionIds }) => positionIds.some((id) => kept.has(id)));
-    this.state.archive = { through, habits, carriedPositionIds: [...carried], carriedFrom };
-    this.recorder.touchState();
+    this.state.archive.advance({ through, habits, carriedPositionIds: [...carried], carriedFrom });
   }
 
   #habitsThrough(until: Instant): Habits {
-    const { through, habits } = this.state.archive;
+    const { through, habits } = this.state.archive.current;
     const isInRange = (at: Instant | null): boolean => at !== null && at >= through && at < until;
     const entryTimes = this.entriesSince(through).map(({ at }) => at);
     const closed = this.closedTrades().filter(({ closeAt }) => isInRange(closeAt));

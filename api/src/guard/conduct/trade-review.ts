@@ -3,16 +3,16 @@ import { timingRefusal } from '@risk-guardian/core/orders';
 import { type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import { couldBeOurs, slotsHeld } from '../orders/intents';
-import { coachEntry } from './cool-off';
-import { lookBackAt, noteProfitTarget } from './hindsight';
-import { hasLockout, startLockout } from './lockouts';
-import { timingContext } from './timing';
+import { coachEntry } from '../orders/cool-off';
+import { lookBackAt, noteProfitTarget } from '../limits/hindsight';
+import { hasLockout, startLockout } from '../limits/lockouts';
+import { timingContext } from '../orders/timing';
 
 /** MT4 stamps deals to the second, and no two clocks agree. */
 const CLOCK_SLACK_MS = 2 * SECOND_MS;
 
 /** An entry or, without one, the trade's closing. */
-interface Happening {
+interface TradeEvent {
   key: string;
   at: Instant;
   dealId: string | undefined;
@@ -22,8 +22,8 @@ interface Happening {
 
 const entryKey = ({ orderId }: Entry): string => `in:${orderId}`;
 
-function happenings(trades: readonly TracedTrade[]): Happening[] {
-  return trades.flatMap((trade): Happening[] => [
+function tradeEvents(trades: readonly TracedTrade[]): TradeEvent[] {
+  return trades.flatMap((trade): TradeEvent[] => [
     ...trade.entries.map((entry) => ({
       key: entryKey(entry),
       at: entry.at,
@@ -39,16 +39,16 @@ function happenings(trades: readonly TracedTrade[]): Happening[] {
 
 /** What happened before the account was connected is not ours to judge. */
 export function excuseHistory({ ledger, state }: Account): void {
-  state.judged = Object.fromEntries(happenings(ledger.trades).map(({ key }) => [key, true]));
+  state.conduct.setJudged(tradeEvents(ledger.trades).map(({ key }) => key));
 }
 
 function judgedEntries({ ledger, state }: Account, from: Instant): Entry[] {
-  return ledger.entriesSince(from).filter((entry) => state.judged[entryKey(entry)]);
+  return ledger.entriesSince(from).filter((entry) => state.conduct.isJudged(entryKey(entry)));
 }
 
 function judgeOutsideEntry(account: Account, trade: TracedTrade, entry: Entry): void {
-  const { rules, state, today, holdings } = account;
-  const inForceSince = state.timingChangedAt ?? state.rulesChangedAt;
+  const { rules, state, today, broker } = account;
+  const inForceSince = state.ruleChanges.timingAt;
   if (!rules.armed || entry.at < today.startsAt || entry.at < inForceSince - CLOCK_SLACK_MS) return;
   const at = Math.min(entry.at, account.now());
   const earlier = judgedEntries(account, 0);
@@ -58,8 +58,8 @@ function judgeOutsideEntry(account: Account, trade: TracedTrade, entry: Entry): 
     earlier.filter((other) => other.at >= today.startsAt && other.at <= entry.at).length + slotsHeld(account);
   const refusal = timingRefusal(timingContext(account, trade.symbol, at, slotsUsed));
   if (!refusal) return;
-  const closes = rules.closeOutsideTrades && holdings?.mode === 'trade' && trade.closeAt === null;
-  if (closes && !state.closingTradeIds.includes(trade.id)) state.closingTradeIds.push(trade.id);
+  const closes = rules.closeOutsideTrades && broker?.mode === 'trade' && trade.closeAt === null;
+  if (closes) state.conduct.setClosingTradeIds([...state.conduct.closingTradeIds, trade.id]);
   const what = `A ${trade.side} of ${entry.volume} ${trade.symbol} was opened outside the app.`;
   const message = `${what} ${refusal.message}${closes ? ' The guard is closing it.' : ''}`;
   account.log('ruleBreak', refusal.reason, message);
@@ -99,30 +99,26 @@ function lockOutForTheDay(account: Account, now: Instant): void {
 /** Judges each entry and closing once, in the order they happened, and starts the lockouts that they call for. */
 export function reviewTrades(account: Account, now: Instant): void {
   const { ledger, state } = account;
-  const all = happenings(ledger.trades);
-  const unjudged = all.filter(({ key }) => !state.judged[key]);
+  const all = tradeEvents(ledger.trades);
+  const unjudged = all.filter(({ key }) => !state.conduct.isJudged(key));
   if (unjudged.length > 1) {
     const arrival = new Map(ledger.dealsSince(0).map(({ id }, index) => [id as string | undefined, index]));
     // A reversal's entry comes before the closing that it brings about.
-    const rank = ({ dealId, entry }: Happening): number => 2 * (arrival.get(dealId) ?? 0) + (entry ? 0 : 1);
+    const rank = ({ dealId, entry }: TradeEvent): number => 2 * (arrival.get(dealId) ?? 0) + (entry ? 0 : 1);
     unjudged.sort((first, second) => first.at - second.at || rank(first) - rank(second));
   }
   for (const { key, at, trade, entry } of unjudged) {
-    if (state.judged[key]) continue;
+    if (state.conduct.isJudged(key)) continue;
     if (!entry) {
       judgeClosing(account, trade, at);
       lookBackAt(account, at);
-    } else if (!state.ownOrderIds.includes(entry.orderId)) {
+    } else if (!state.intents.isOwnOrder(entry.orderId)) {
       if (couldBeOurs(account, { symbol: trade.symbol, side: trade.side, ...entry })) continue;
       judgeOutsideEntry(account, trade, entry);
     }
-    state.judged[key] = true;
+    state.conduct.markJudged(key);
   }
-  if (unjudged.length > 0) {
-    state.judged = Object.fromEntries(
-      all.filter(({ key }) => state.judged[key]).map(({ key }) => [key, true]),
-    );
-    account.recorder.saveState();
-  }
+  if (unjudged.length > 0)
+    state.conduct.setJudged(all.map(({ key }) => key).filter((key) => state.conduct.isJudged(key)));
   lockOutForTheDay(account, now);
 }

@@ -20,11 +20,11 @@ import { linkForExit, placed } from './exits';
 export type StopsChange = Partial<Stops>;
 
 function find<Holding extends Position | PendingOrder>(
-  holdings: readonly Holding[],
+  among: readonly Holding[],
   id: string,
   what: string,
 ): Holding {
-  const holding = holdings.find((held) => held.id === id);
+  const holding = among.find((held) => held.id === id);
   if (!holding) throw new RequestError('notFound', `That ${what} is no longer at the broker.`);
   return holding;
 }
@@ -64,8 +64,8 @@ export async function moveStops(
   positionId: string,
   change: StopsChange,
 ): Promise<Verdict> {
-  if (!account.holdings) return NOT_READ_YET;
-  const held = find(account.holdings.positions, positionId, 'position');
+  if (!account.broker) return NOT_READ_YET;
+  const held = find(account.broker.positions, positionId, 'position');
   const position = account.amendments.applied(held, account.now());
   const stops = changed(position, change);
   const context = orderContext(account, position.symbol);
@@ -87,8 +87,8 @@ export async function editOrder(
   change: StopsChange & { price?: Decimal },
 ): Promise<Verdict> {
   await quoteSymbol(account, null);
-  if (!account.holdings) return NOT_READ_YET;
-  const held = find(account.holdings.orders, orderId, 'order');
+  if (!account.broker) return NOT_READ_YET;
+  const held = find(account.broker.orders, orderId, 'order');
   const pending = account.amendments.applied(held, account.now());
   const levels = { ...changed(pending, change), price: change.price ?? pending.price };
   const verdict = judgeEdit(pending, levels, orderContext(account, pending.symbol, orderId));

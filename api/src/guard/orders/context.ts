@@ -9,9 +9,9 @@ import {
   invalid,
 } from '@risk-guardian/core/orders';
 import { type Big, type Decimal, ZERO, big, greatest, least } from '@risk-guardian/core/values';
-import type { Account, Holdings } from '../account/account';
-import { timingContext } from '../conduct/timing';
-import { entryIntents, slotsHeld } from './intents';
+import type { Account, BrokerState } from '../account/account';
+import { timingContext } from './timing';
+import { slotsHeld } from './intents';
 
 interface OpenRisk {
   equityAtStops: Big;
@@ -28,7 +28,7 @@ function commissionPerLot({ ledger }: Account, symbol: string): Decimal {
 /** By symbol, the orders whose stop a netted position may yet take. Undefined on a hedging account. */
 function nettedOrders(
   account: Account,
-  { isNetting, orders }: Holdings,
+  { isNetting, orders }: BrokerState,
   exceptOrderId?: string,
 ): Map<string, NettedOrder[]> | undefined {
   if (!isNetting) return undefined;
@@ -36,7 +36,7 @@ function nettedOrders(
     .filter(({ id }) => id !== exceptOrderId)
     .map((order) => account.amendments.applied(order, account.now()));
   const bySymbol = new Map<string, NettedOrder[]>();
-  for (const order of [...pending, ...entryIntents(account).map(({ request }) => request)]) {
+  for (const order of [...pending, ...account.state.intents.entries.map(({ request }) => request)]) {
     const { symbol, side, type, volume, sl } = order;
     const quote = account.prices.latest(symbol);
     const price = type === 'market' ? quote && openingPrice(side, quote) : order.price;
@@ -47,10 +47,10 @@ function nettedOrders(
 }
 
 /** What would be left if every position, pending order and order in flight were stopped out. */
-export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: string): OpenRisk {
+export function openRisk(account: Account, broker: BrokerState, exceptOrderId?: string): OpenRisk {
   const { prices, amendments } = account;
   const now = account.now();
-  const netted = nettedOrders(account, holdings, exceptOrderId);
+  const netted = nettedOrders(account, broker, exceptOrderId);
   const risk: OpenRisk = { equityAtStops: ZERO, hasPositionWithoutStop: false, unpriced: null, netted };
   const atOwnStop = (holding: Position | PendingOrder): Big | null => {
     risk.hasPositionWithoutStop ||= holding.sl === null;
@@ -70,7 +70,7 @@ export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: s
   };
 
   let [floatingWithStop, outcome, isAnyUnstopped] = [ZERO, ZERO, false];
-  for (const position of holdings.positions) {
+  for (const position of broker.positions) {
     const gain = atStop(position);
     isAnyUnstopped ||= !gain;
     if (!gain) continue;
@@ -78,14 +78,14 @@ export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: s
     floatingWithStop = floatingWithStop.plus(profit);
     outcome = outcome.plus(least(profit, gain.plus(big(position.costs))));
   }
-  for (const order of holdings.orders) {
+  for (const order of broker.orders) {
     const gain = order.id === exceptOrderId ? null : atStop(order);
     if (gain)
       outcome = outcome
         .plus(least(ZERO, gain))
         .minus(big(order.volume).times(commissionPerLot(account, order.symbol)));
   }
-  for (const { request, filled, costPerLot } of entryIntents(account)) {
+  for (const { request, filled, costPerLot } of account.state.intents.entries) {
     risk.hasPositionWithoutStop ||= costPerLot === null;
     outcome = outcome.minus(
       big(request.volume)
@@ -94,15 +94,15 @@ export function openRisk(account: Account, holdings: Holdings, exceptOrderId?: s
     );
   }
   const base = isAnyUnstopped
-    ? big(holdings.equity).minus(floatingWithStop)
-    : big(holdings.balance).plus(holdings.credit);
+    ? big(broker.equity).minus(floatingWithStop)
+    : big(broker.balance).plus(broker.credit);
   risk.equityAtStops = base.plus(outcome);
   return risk;
 }
 
 /** What a position will hold once the exits in flight are through. */
 export function volumeAfterExits({ state }: Account, { id, volume }: Position): Big {
-  return state.intents.reduce(
+  return state.intents.all.reduce(
     (left, intent) =>
       intent.kind === 'exit' && intent.positionId === id ? least(left, big(intent.volumeAfter)) : left,
     big(volume),
@@ -110,12 +110,12 @@ export function volumeAfterExits({ state }: Account, { id, volume }: Position): 
 }
 
 export function nettedPosition(account: Account, symbol: string): Position | null {
-  const position = account.holdings?.isNetting
-    ? account.holdings.positions.find((held) => held.symbol === symbol)
+  const position = account.broker?.isNetting
+    ? account.broker.positions.find((held) => held.symbol === symbol)
     : undefined;
   if (!position) return null;
   // A reversal in flight takes it all: a close sent behind it would reduce the opposite position.
-  const left = entryIntents(account).reduce(
+  const left = account.state.intents.entries.reduce(
     (volume, { request }) =>
       request.symbol === symbol && request.type === 'market' && request.side !== position.side
         ? volume.minus(request.volume)
@@ -127,7 +127,7 @@ export function nettedPosition(account: Account, symbol: string): Position | nul
 
 function contextOf(
   account: Account,
-  holdings: Holdings,
+  broker: BrokerState,
   symbol: SymbolSpec,
   risk: OpenRisk,
   exceptOrderId?: string,
@@ -136,12 +136,12 @@ function contextOf(
   const now = account.now();
   const slotsUsed = ledger.entriesSince(today.startsAt).length + slotsHeld(account, exceptOrderId);
   return {
-    mode: holdings.mode,
-    currency: holdings.currency,
+    mode: broker.mode,
+    currency: broker.currency,
     symbol,
     quote: prices.live(symbol.name, now),
     commissionPerLot: commissionPerLot(account, symbol.name),
-    equity: holdings.equity,
+    equity: broker.equity,
     equityAtStops: risk.equityAtStops.toFixed(),
     hasPositionWithoutStop: risk.hasPositionWithoutStop,
     limits: account.limits,
@@ -159,20 +159,20 @@ export function orderContext(
   symbol: string,
   exceptOrderId?: string,
 ): OrderContext | Verdict {
-  const { holdings } = account;
+  const { broker } = account;
   const unavailable = (cause: string): Verdict =>
-    holdings?.mode === 'monitor' ? MONITOR_ONLY : guardUnavailable(cause);
-  if (!holdings || !account.isLive || !account.baseline)
+    broker?.mode === 'monitor' ? MONITOR_ONLY : guardUnavailable(cause);
+  if (!broker || !account.isLive || !account.baseline)
     return unavailable('the link to your broker is down. Nothing was sent.');
-  if (!holdings.unexplained.isZero() || Number(holdings.equity) === 0)
+  if (!broker.unexplained.isZero() || Number(broker.equity) === 0)
     return unavailable('the account is being read again. Try once more.');
   const spec = account.prices.symbols.get(symbol);
   if (!spec)
-    return holdings.mode === 'monitor' ? MONITOR_ONLY : invalid(`Your broker has no symbol named ${symbol}.`);
-  const risk = openRisk(account, holdings, exceptOrderId);
+    return broker.mode === 'monitor' ? MONITOR_ONLY : invalid(`Your broker has no symbol named ${symbol}.`);
+  const risk = openRisk(account, broker, exceptOrderId);
   if (risk.unpriced)
     return unavailable(`there is no price for ${risk.unpriced}, so your open risk cannot be counted.`);
-  return contextOf(account, holdings, spec, risk, exceptOrderId);
+  return contextOf(account, broker, spec, risk, exceptOrderId);
 }
 
 export function isVerdict(answer: OrderContext | Verdict): answer is Verdict {
@@ -181,8 +181,8 @@ export function isVerdict(answer: OrderContext | Verdict): answer is Verdict {
 
 /** Has the link quote the symbol, and returns something to wait for if its first quote is still to come. */
 export function quoteSymbol(account: Account, symbol: string | null): Promise<void> | null {
-  const { link, holdings, subscriptions, prices } = account;
-  if (!link || !holdings || !account.isLive) return null;
-  if (symbol !== null && prices.symbols.has(symbol)) subscriptions.view(symbol);
-  return subscriptions.update(link, holdings.positions, holdings.orders);
+  const { link, broker, watchlist, prices } = account;
+  if (!link || !broker || !account.isLive) return null;
+  if (symbol !== null && prices.symbols.has(symbol)) watchlist.view(symbol);
+  return watchlist.update(link, broker.positions, broker.orders);
 }

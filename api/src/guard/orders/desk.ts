@@ -1,15 +1,15 @@
 import { type Verdict, plainVerdict } from '@risk-guardian/core/orders';
 import type { TradeOutcome } from '../../bridge/bridge';
 import type { Account } from '../account/account';
-import { findVerdict } from '../records/queries';
-import type { Intent } from '../records/state';
-import { UNCONFIRMED, claimOrder, closeIntent, recordVerdict } from './intents';
+import { findVerdict } from '../storage/queries';
+import type { Intent } from '../state/intents';
+import { UNCONFIRMED, closeIntent, recordVerdict } from './intents';
 
 /** What the trader's requests need of the guard. */
 export interface Desk {
   account: Account;
-  /** Has the guard take stock of what just changed. */
-  review(): void;
+  /** Has the guard look at what just changed. */
+  reconcile(): void;
   /** Requests under way, by the client's id. */
   working: Map<string, Promise<Verdict>>;
 }
@@ -48,21 +48,22 @@ export function verdictOf(outcome: TradeOutcome, placed: Verdict): Verdict {
 }
 
 /** Takes the broker's reply to an intent. The stream may have settled it first, and the stream knows better. */
-export function answerIntent({ account, review }: Desk, intent: Intent, outcome: TradeOutcome): Verdict {
-  const isOpen = (): boolean => account.state.intents.includes(intent);
+export function answerIntent({ account, reconcile }: Desk, intent: Intent, outcome: TradeOutcome): Verdict {
+  const isOpen = (): boolean => account.state.intents.all.includes(intent);
   if (outcome.status === 'refused') {
     const verdict = verdictOf(outcome, intent.placed);
     closeIntent(account, intent, verdict);
-    review();
+    reconcile();
     return verdict;
   }
   if (isOpen()) {
-    intent.reply = outcome.status;
+    account.state.intents.update(intent, { reply: outcome.status });
     if (outcome.status === 'done') {
-      if (intent.kind === 'entry' && outcome.orderId !== null) claimOrder(account, intent, outcome.orderId);
+      if (intent.kind === 'entry' && outcome.orderId !== null)
+        account.state.intents.claimOrder(intent, outcome.orderId, account.broker?.orders ?? []);
       recordVerdict(account, intent, intent.placed);
     }
-    review();
+    reconcile();
   }
   return intent.reply === 'done' ? intent.placed : UNCONFIRMED;
 }

@@ -11,9 +11,9 @@ import {
 import { HOUR_MS, SECOND_MS, big } from '@risk-guardian/core/values';
 import { RequestError } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
-import { coachEntry } from '../conduct/cool-off';
-import { hasLockout } from '../conduct/lockouts';
-import type { EntryIntent } from '../records/state';
+import { coachEntry } from './cool-off';
+import { hasLockout } from '../limits/lockouts';
+import type { EntryIntent } from '../state/intents';
 import { isVerdict, nettedPosition, orderContext, quoteSymbol } from './context';
 import { type Desk, answerIntent, earlierVerdict, once } from './desk';
 import { earlierExit, sendClose } from './exits';
@@ -47,14 +47,14 @@ export async function previewOrder({ account }: Desk, order: Order): Promise<Ver
 }
 
 /** The coach sees each valid entry first, since the order that starts a cool-off is itself refused. */
-function judgeWithCoach({ account, review }: Desk, order: Order, context: OrderContext): Verdict {
+function judgeWithCoach({ account, reconcile }: Desk, order: Order, context: OrderContext): Verdict {
   const verdict = judgeOrder(order, context);
   const isValid = verdict.reason === null || isBlock(verdict.reason);
   if (!isValid || !context.rules.armed) return verdict;
   const attempt = { symbol: order.symbol, volume: order.volume, at: context.now };
   if (!coachEntry(account, attempt, account.ledger.entriesSince(context.now - HOUR_MS))) return verdict;
-  review();
-  return judgeOrder(order, { ...context, lockouts: account.state.lockouts });
+  reconcile();
+  return judgeOrder(order, { ...context, lockouts: [...account.state.lockouts.all] });
 }
 
 function intentFor(id: string, order: Order, verdict: Verdict, context: OrderContext): EntryIntent {

@@ -12,7 +12,7 @@ import { RequestError } from '@risk-guardian/core/wire';
 import type { BrokerLink, TradeCommand } from '../../bridge/bridge';
 import { withDeadline } from '../../time/clock';
 import type { Account } from '../account/account';
-import type { ExitIntent } from '../records/state';
+import type { ExitIntent } from '../state/intents';
 import { volumeAfterExits } from './context';
 import { type Desk, answerIntent, earlierVerdict, once, verdictOf } from './desk';
 import { openIntent, recordVerdict } from './intents';
@@ -24,8 +24,8 @@ const READ_PATIENCE_MS = SECOND_MS;
 export const placed = (message: string): Verdict => plainVerdict('placed', null, message);
 
 /** A way out needs no sync and no quote, only a link and a password that may trade. */
-export function linkForExit({ link, holdings }: Account): BrokerLink | Verdict {
-  if (holdings?.mode === 'monitor') return MONITOR_ONLY;
+export function linkForExit({ link, broker }: Account): BrokerLink | Verdict {
+  if (broker?.mode === 'monitor') return MONITOR_ONLY;
   return link ?? guardUnavailable('this account is not connected. Use MetaTrader.');
 }
 
@@ -73,7 +73,7 @@ export async function sendClose(
   const { account } = desk;
   const link = linkForExit(account);
   if ('result' in link) return link;
-  const position = account.holdings?.positions.find((held) => held.id === positionId);
+  const position = account.broker?.positions.find((held) => held.id === positionId);
   if (!position)
     return sendBlind(account, link, { type: 'close', positionId, volume }, id, 'The position was closed.');
   const problem = volume && partProblem(account, position, volume);
@@ -128,7 +128,7 @@ export function closeAll(desk: Desk, id: string | undefined): Promise<Verdict> {
           link.read(account.now()).catch(() => null),
           null,
         );
-    const positions = (fresh ?? account.holdings)?.positions;
+    const positions = (fresh ?? account.broker)?.positions;
     if (!positions) return guardUnavailable('the broker cannot be reached. Use MetaTrader.');
 
     const oldestFirst = positions.toSorted((first, second) => first.openAt - second.openAt);

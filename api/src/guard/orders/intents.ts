@@ -1,17 +1,15 @@
 import type { Side } from '@risk-guardian/core/market';
 import { type Verdict, plainVerdict } from '@risk-guardian/core/orders';
 import { type Decimal, type Instant, SECOND_MS, big } from '@risk-guardian/core/values';
-import type { Account, Holdings } from '../account/account';
+import type { Account, BrokerState } from '../account/account';
 import type { Feed } from '../account/feed';
-import type { EntryIntent, Intent } from '../records/state';
+import type { EntryIntent, Intent } from '../state/intents';
 
 const FIRST_READ_AFTER_MS = SECOND_MS;
 /** Past the bridge's own deadline: what a read asked for this late does not show, did not happen. */
 const GIVE_UP_AFTER_MS = 8 * SECOND_MS;
 /** How much earlier than ours a broker's clock may stamp an order. */
 const CLOCK_SLACK_MS = 5 * SECOND_MS;
-/** Own orders are remembered until they are judged; this many more cover deals that come late. */
-const SPARE_OWN_ORDERS = 20;
 
 export const UNCONFIRMED = plainVerdict(
   'error',
@@ -25,7 +23,7 @@ const NEVER_ARRIVED = plainVerdict(
 );
 
 /** A fill or a pending order at the broker. */
-interface Arrival {
+interface BrokerOrder {
   orderId: string;
   clientId: string | null;
   symbol: string;
@@ -38,19 +36,15 @@ interface Arrival {
   tp?: Decimal | null;
 }
 
-export function entryIntents({ state }: Account): EntryIntent[] {
-  return state.intents.filter((intent) => intent.kind === 'entry');
-}
-
 /** Pending orders and orders in flight each hold one of the day's trades, until they are filled and count as one. */
 export function slotsHeld(account: Account, exceptOrderId?: string): number {
-  const { holdings, state } = account;
+  const { broker, state } = account;
   const working =
-    holdings?.orders.filter(({ id }) => id !== exceptOrderId && !state.judged[`in:${id}`]) ?? [];
-  return working.length + entryIntents(account).filter(({ filled }) => filled === '0').length;
+    broker?.orders.filter(({ id }) => id !== exceptOrderId && !state.conduct.isJudged(`in:${id}`)) ?? [];
+  return working.length + account.state.intents.entries.filter(({ filled }) => filled === '0').length;
 }
 
-function resembles({ request, sentAt, orderId }: EntryIntent, arrival: Arrival): boolean {
+function resembles({ request, sentAt, orderId }: EntryIntent, arrival: BrokerOrder): boolean {
   return (
     orderId === null &&
     arrival.clientId === null &&
@@ -63,14 +57,14 @@ function resembles({ request, sentAt, orderId }: EntryIntent, arrival: Arrival):
   );
 }
 
-function likeness({ request }: EntryIntent, arrival: Arrival): number {
+function likeness({ request }: EntryIntent, arrival: BrokerOrder): number {
   const levels = ['volume', 'sl', 'tp'] as const;
   return levels.filter((level) => Number(request[level] ?? 0) === Number(arrival[level] ?? 0)).length;
 }
 
 /** Of two like orders in flight, an arrival without our id belongs to the one that the broker names, or that it fits best. */
-function hasBetterOwner(account: Account, intent: EntryIntent, arrival: Arrival): boolean {
-  return entryIntents(account).some(
+function hasBetterOwner(account: Account, intent: EntryIntent, arrival: BrokerOrder): boolean {
+  return account.state.intents.entries.some(
     (other) =>
       other !== intent &&
       resembles(other, arrival) &&
@@ -79,8 +73,8 @@ function hasBetterOwner(account: Account, intent: EntryIntent, arrival: Arrival)
 }
 
 /** Brokers overwrite our id, so nothing counts as made elsewhere while an order in flight could explain it. */
-export function couldBeOurs(account: Account, arrival: Arrival): boolean {
-  return entryIntents(account).some((intent) => resembles(intent, arrival));
+export function couldBeOurs(account: Account, arrival: BrokerOrder): boolean {
+  return account.state.intents.entries.some((intent) => resembles(intent, arrival));
 }
 
 export function recordVerdict(
@@ -92,34 +86,23 @@ export function recordVerdict(
 }
 
 export function openIntent(account: Account, intent: Intent): void {
-  account.state.intents.push(intent);
-  account.recorder.saveState();
+  account.state.intents.add(intent);
   recordVerdict(account, intent, UNCONFIRMED);
 }
 
 export function closeIntent(account: Account, intent: Intent, verdict: Verdict): void {
-  account.state.intents = account.state.intents.filter((other) => other !== intent);
-  account.recorder.saveState();
+  account.state.intents.remove(intent);
   recordVerdict(account, intent, verdict);
 }
 
-export function claimOrder({ state, holdings }: Account, intent: EntryIntent, orderId: string): void {
-  intent.orderId = orderId;
-  if (state.ownOrderIds.includes(orderId)) return;
-  const firstSpare = state.ownOrderIds.length - SPARE_OWN_ORDERS;
-  const isNeeded = (id: string, index: number): boolean =>
-    index >= firstSpare || Boolean(holdings?.orders.some((order) => order.id === id));
-  state.ownOrderIds = [...state.ownOrderIds.filter(isNeeded), orderId];
-}
-
-function entryFills({ ledger }: Account, { request, sentAt }: EntryIntent): Arrival[] {
+function entryFills({ ledger }: Account, { request, sentAt }: EntryIntent): BrokerOrder[] {
   const deals = new Map(ledger.dealsSince(sentAt - CLOCK_SLACK_MS).map((deal) => [deal.id, deal]));
-  const fills: Arrival[] = [];
+  const fills: BrokerOrder[] = [];
   for (const { symbol, side, entries } of ledger.trades) {
     if (symbol !== request.symbol) continue;
     for (const { orderId, clientId, volume, at, dealId } of entries) {
       const deal = deals.get(dealId);
-      const { sl, tp }: Partial<Arrival> = deal?.kind === 'trade' ? deal : {};
+      const { sl, tp }: Partial<BrokerOrder> = deal?.kind === 'trade' ? deal : {};
       fills.push({ orderId, clientId, symbol, side, volume, at, sl, tp });
     }
   }
@@ -127,7 +110,7 @@ function entryFills({ ledger }: Account, { request, sentAt }: EntryIntent): Arri
 }
 
 /** On a netting account an order may only reduce a position that came in the meantime, and so make no entry. */
-function nettedFills({ ledger }: Account, { isNetting }: Holdings, intent: EntryIntent): Arrival[] {
+function nettedFills({ ledger }: Account, { isNetting }: BrokerState, intent: EntryIntent): BrokerOrder[] {
   if (!isNetting) return [];
   return ledger.dealsSince(intent.sentAt - CLOCK_SLACK_MS).flatMap((deal) => {
     if (deal.kind !== 'trade' || deal.entry !== 'out') return [];
@@ -138,13 +121,13 @@ function nettedFills({ ledger }: Account, { isNetting }: Holdings, intent: Entry
 }
 
 /** Whether the stream shows all of the order. It notes a partial fill on the way. */
-function showsEntry(account: Account, holdings: Holdings, intent: EntryIntent): boolean {
+function showsEntry(account: Account, broker: BrokerState, intent: EntryIntent): boolean {
   const { state } = account;
-  const fills = [...entryFills(account, intent), ...nettedFills(account, holdings, intent)];
-  const working = holdings.orders.map((order) => ({ orderId: order.id, at: order.placedAt, ...order }));
-  const arrivals: Arrival[] = [...fills, ...working];
-  const isUnclaimed = ({ orderId }: Arrival): boolean =>
-    !state.ownOrderIds.includes(orderId) && !state.judged[`in:${orderId}`];
+  const fills = [...entryFills(account, intent), ...nettedFills(account, broker, intent)];
+  const working = broker.orders.map((order) => ({ orderId: order.id, at: order.placedAt, ...order }));
+  const arrivals: BrokerOrder[] = [...fills, ...working];
+  const isUnclaimed = ({ orderId }: BrokerOrder): boolean =>
+    !state.intents.isOwnOrder(orderId) && !state.conduct.isJudged(`in:${orderId}`);
   const candidates = intent.request.type === 'market' ? fills : arrivals;
   const ours =
     arrivals.find(({ orderId, clientId }) => orderId === intent.orderId || clientId === intent.clientId) ??
@@ -155,31 +138,29 @@ function showsEntry(account: Account, holdings: Holdings, intent: EntryIntent): 
             isUnclaimed(arrival) && resembles(intent, arrival) && !hasBetterOwner(account, intent, arrival),
         ));
   if (!ours) return false;
-  claimOrder(account, intent, ours.orderId);
+  state.intents.claimOrder(intent, ours.orderId, broker.orders);
   if (working.some(({ orderId }) => orderId === ours.orderId)) return true;
-  intent.filled = ours.volume;
+  state.intents.update(intent, { filled: ours.volume });
   return big(ours.volume).gte(intent.request.volume);
 }
 
-function shows(account: Account, holdings: Holdings, intent: Intent): boolean {
-  if (intent.kind === 'entry') return showsEntry(account, holdings, intent);
-  const position = holdings.positions.find(
-    ({ id, side }) => id === intent.positionId && side === intent.side,
-  );
+function shows(account: Account, broker: BrokerState, intent: Intent): boolean {
+  if (intent.kind === 'entry') return showsEntry(account, broker, intent);
+  const position = broker.positions.find(({ id, side }) => id === intent.positionId && side === intent.side);
   return !position || big(position.volume).lte(intent.volumeAfter);
 }
 
 /** Settles what was sent by what the broker shows, and returns when to look again. */
-export function settleIntents(account: Account, holdings: Holdings, feed: Feed, now: Instant): Instant {
+export function settleIntents(account: Account, broker: BrokerState, feed: Feed, now: Instant): Instant {
   let recheckAt = Infinity;
-  for (const intent of account.state.intents) {
-    const isShown = shows(account, holdings, intent);
+  for (const intent of account.state.intents.all) {
+    const isShown = shows(account, broker, intent);
     if (!isShown && intent.reply === 'awaited') continue;
     const giveUpAt = intent.sentAt + GIVE_UP_AFTER_MS;
     if (isShown || feed.readAt >= giveUpAt) {
       const hasGoneThrough =
         isShown || intent.reply === 'done' || (intent.kind === 'entry' && intent.filled !== '0');
-      if (hasGoneThrough) intent.reply = 'done';
+      if (hasGoneThrough) account.state.intents.update(intent, { reply: 'done' });
       closeIntent(account, intent, hasGoneThrough ? intent.placed : NEVER_ARRIVED);
       continue;
     }

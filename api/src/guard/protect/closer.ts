@@ -60,8 +60,8 @@ export class Closer {
 
   /** Sends what is due, the largest loser first, and returns when the next is. Closing twice does no harm. */
   sweep(positions: readonly Position[], now: Instant): Instant {
-    const { holdings, state } = this.account;
-    const orders = holdings?.orders.filter(({ id }) => state.cancelling[id]) ?? [];
+    const { broker, state } = this.account;
+    const orders = broker?.orders.filter(({ id }) => state.liquidations.cancelling[id]) ?? [];
     if (positions.length + orders.length + this.#attempts.size === 0) return Infinity;
     const isAnyDue = positions.some((position) => (this.attemptAt(position)?.dueAt ?? now) <= now);
     const targets: Target[] = [

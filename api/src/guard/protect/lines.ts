@@ -1,7 +1,6 @@
 import {
   type Baseline,
   LIMIT_NAMES,
-  type Limit,
   type LimitName,
   type Limits,
   type TradingDay,
@@ -11,14 +10,12 @@ import {
 import { lastTradingMoment } from '@risk-guardian/core/market';
 import type { RuleSet } from '@risk-guardian/core/rules';
 import { type Big, HOUR_MS, type Instant, MINUTE_MS, big, greatest } from '@risk-guardian/core/values';
-import type { Account, Holdings } from '../account/account';
-import { hasLockout } from '../conduct/lockouts';
-import type { ClosingCause } from '../records/state';
+import type { Account, BrokerState } from '../account/account';
+import { hasLockout } from '../limits/lockouts';
+import { type NamedLimit, linesReached } from '../limits/lines';
 
 const WARN_BEFORE_MS = HOUR_MS;
 const CLOSE_BEFORE_MS = 5 * MINUTE_MS;
-
-export type NamedLimit = Limit & { name: LimitName };
 
 /** The rules to judge by: those in force, or those about to be. */
 export interface Terms {
@@ -39,13 +36,13 @@ export interface ResetRisk {
 /** A day that starts from the balance can open below its own floor, when a floating loss is carried into it. */
 export function resetRisk(
   { prices }: Account,
-  holdings: Holdings,
+  broker: BrokerState,
   { rules, baseline, today }: Terms,
   now: Instant,
 ): ResetRisk {
   const risk: ResetRisk = { tomorrow: null, isLastChance: false, recheckAt: Infinity };
   let isNear = false;
-  for (const name of new Set(holdings.positions.map(({ symbol }) => symbol))) {
+  for (const name of new Set(broker.positions.map(({ symbol }) => symbol))) {
     const symbol = prices.symbols.get(name);
     const end = symbol ? lastTradingMoment(today.resetsAt, symbol) : today.resetsAt;
     isNear ||= now >= Math.min(today.resetsAt, now < end ? end : Infinity) - WARN_BEFORE_MS;
@@ -54,7 +51,7 @@ export function resetRisk(
     risk.recheckAt = Math.min(risk.recheckAt, ...moments.filter((at) => at > now));
   }
   if (!isNear) return risk;
-  const { balance } = holdings;
+  const { balance } = broker;
   const endOfDayBalance = greatest(big(balance), big(baseline.peaks.endOfDayBalance)).toFixed();
   const { dailyLoss, drawdown } = limitsOf(rules, {
     dayBalance: balance,
@@ -67,16 +64,8 @@ export function resetRisk(
   };
 }
 
-/** The limits whose auto-protect line equity has reached, the one it met first in front. */
-export function linesReached(limits: Limits, equity: Big): NamedLimit[] {
-  return LIMIT_NAMES.flatMap((name) => {
-    const limit = limits[name];
-    return limit && equity.lte(limit.line) ? [{ name, ...limit }] : [];
-  }).sort((first, second) => Number(second.line) - Number(first.line));
-}
-
 export interface Trip {
-  cause: ClosingCause;
+  cause: LimitName | 'resetRisk';
   limit: NamedLimit;
   /** Equity is above the line again, but its lockout still stands. */
   isLockoutOnly: boolean;

@@ -1,16 +1,16 @@
-import { LIMIT_NAMES, LOCKOUT_REASONS } from '@risk-guardian/core/limits';
+import { LOCKOUT_REASONS } from '@risk-guardian/core/limits';
 import type { Position } from '@risk-guardian/core/market';
 import type { Warning } from '@risk-guardian/core/orders';
 import { type Big, type Instant } from '@risk-guardian/core/values';
-import type { Account, Holdings } from '../account/account';
-import { raisePeak, refreshLimits } from '../account/day';
+import type { Account, BrokerState } from '../account/account';
+import { refreshLimits } from '../account/day';
 import type { Feed } from '../account/feed';
-import { hasLockout, startLockout } from '../conduct/lockouts';
-import { startCancelling } from '../conduct/pending-orders';
-import { breachTopic, logBreach } from './breach';
+import { lockOutAtLine, reviewLimits, watchedLevels } from '../limits/limit-review';
+import type { NamedLimit } from '../limits/lines';
+import { startCancelling } from './pending-orders';
 import { Closer } from './closer';
-import { LIMIT_WORDS, beginEpisode, episodeTargets, followEpisode } from './episode';
-import { type NamedLimit, type ResetRisk, type Terms, linesReached, resetRisk, tripOf } from './lines';
+import { beginLiquidation, liquidationTargets, followLiquidation } from './liquidation';
+import { type ResetRisk, type Terms, resetRisk, tripOf } from './lines';
 import { TrustedEquity } from './trusted-equity';
 
 export function resetRiskWarning(account: Account, { floor, line }: NamedLimit): Warning {
@@ -40,88 +40,94 @@ export class Protector {
   }
 
   /** Notes a new high in equity; returns whether that moved a floor. */
-  notePeak(holdings: Holdings): boolean {
+  notePeak(broker: BrokerState): boolean {
     const { account } = this;
     const { rules, state } = account;
-    const equity = Number(holdings.equity);
+    const equity = Number(broker.equity);
     // Without a price for each position, equity is our own guess from older quotes.
-    const isHigher = equity > Number(state.peaks.equity) && !account.prices.hasZeroFor(holdings.positions);
+    const isHigher =
+      equity > Number(state.peaks.current.equity) && !account.prices.hasZeroFor(broker.positions);
     const trails = rules.drawdownType === 'trailing' && rules.trailOn === 'equity';
     if (isHigher && trails) {
-      raisePeak(account, 'equity', this.#trusted.forPeak(holdings));
+      account.state.peaks.raise('equity', this.#trusted.forPeak(broker));
       refreshLimits(account);
     } else if (isHigher) {
-      state.peaks.equity = holdings.equity;
-      account.recorder.touchState();
+      state.peaks.noteEquityHigh(broker.equity);
     }
-    this.peak = Number(state.peaks.equity);
+    this.peak = Number(state.peaks.current.equity);
     return isHigher && trails;
   }
 
   /** Compares equity with every line and acts, closes first. `startedMs` is when the reading came. Returns when to look again. */
-  judge(holdings: Holdings, now: Instant, startedMs: number): Instant {
+  judge(broker: BrokerState, now: Instant, startedMs: number): Instant {
     const { account } = this;
-    this.notePeak(holdings);
+    this.notePeak(broker);
     const { rules, baseline, limits, today, state } = account;
     this.wakeBelow = -Infinity;
     if (!baseline) return Infinity;
     const terms: Terms = { rules, baseline, limits, today };
-    const risk = resetRisk(account, holdings, terms, now);
+    const risk = resetRisk(account, broker, terms, now);
     const lines = [limits.dailyLoss, limits.drawdown, risk.tomorrow].flatMap((limit) =>
       limit ? [limit] : [],
     );
     const { equity, recheckAt } = this.#trusted.judge(
-      holdings,
+      broker,
       Math.max(...lines.map(({ line }) => Number(line))),
       now,
     );
 
-    const trip = holdings.mode === 'trade' ? tripOf(account, terms, risk, equity) : null;
-    if (trip && holdings.positions.length > 0) {
+    const trip = broker.mode === 'trade' ? tripOf(account, terms, risk, equity) : null;
+    if (trip && broker.positions.length > 0) {
       // Positions stuck since yesterday are still that episode's; today's make it a new one.
-      const stuck = state.episode ? episodeTargets(state.episode, holdings, now) : [];
-      if (state.episode && stuck.length === holdings.positions.length) state.episode.until = today.resetsAt;
+      const stuck = state.liquidations.current
+        ? liquidationTargets(state.liquidations.current, broker, now)
+        : [];
+      if (state.liquidations.current && stuck.length === broker.positions.length)
+        state.liquidations.current.until = today.resetsAt;
       else {
-        this.closer.sweep(holdings.positions, now);
+        this.closer.sweep(broker.positions, now);
         const afterMs = account.services.clock.stopwatchMs() - startedMs;
-        beginEpisode(account, holdings, trip, equity, afterMs);
+        beginLiquidation(account, broker, trip, equity, afterMs);
         this.onClosesSent(afterMs);
       }
-      this.#lockOut(trip.limit, equity);
+      lockOutAtLine(account, trip.limit, equity);
     }
     if (trip) {
-      for (const order of holdings.orders)
+      for (const order of broker.orders)
         startCancelling(account, order, trip.limit.name, LOCKOUT_REASONS[trip.limit.name]);
     }
-    this.#noteLines(holdings, equity);
-    this.#noteFloors(holdings, equity);
+    reviewLimits(account, broker, equity);
     this.#noteResetRisk(risk, equity);
 
     // Lines already passed need no second look. A fall on a flat account does: it shows a position that we missed.
     const ahead = lines.flatMap(({ line, floor }) => [line, floor]).filter((level) => equity.gt(level));
     const isPastALine = ahead.length < 2 * lines.length;
-    const missedPosition = isPastALine && holdings.positions.length === 0 ? [equity.minus(1).toFixed()] : [];
-    this.wakeBelow = Math.max(...[...ahead, ...missedPosition].map(Number));
+    const missedPosition = isPastALine && broker.positions.length === 0 ? [equity.minus(1).toFixed()] : [];
+    this.wakeBelow = Math.max(
+      ...[...ahead, ...missedPosition].map(Number),
+      ...watchedLevels(account).filter((level) => equity.gt(level)),
+    );
     return Math.min(recheckAt, risk.recheckAt);
   }
 
   /** Sends whatever closes and cancels are due, with the stream up or not. Returns when to look again. */
-  sweep(holdings: Holdings, now: Instant): Instant {
+  sweep(broker: BrokerState, now: Instant): Instant {
     const { account, closer } = this;
-    if (holdings.mode !== 'trade') return Infinity;
-    const { episode } = account.state;
-    const tripped = episode && account.rules.autoProtect ? episodeTargets(episode, holdings, now) : [];
-    const dueAt = closer.sweep([...new Set([...tripped, ...this.#outsideTargets(holdings)])], now);
-    return Math.min(dueAt, episode ? followEpisode(account, holdings, episode, closer, now) : Infinity);
+    if (broker.mode !== 'trade') return Infinity;
+    const episode = account.state.liquidations.current;
+    const tripped = episode && account.rules.autoProtect ? liquidationTargets(episode, broker, now) : [];
+    const dueAt = closer.sweep([...new Set([...tripped, ...this.#outsideTargets(broker)])], now);
+    return Math.min(dueAt, episode ? followLiquidation(account, broker, episode, closer, now) : Infinity);
   }
 
-  #outsideTargets({ positions }: Holdings): Position[] {
+  #outsideTargets({ positions }: BrokerState): Position[] {
     const { state, ledger } = this.account;
-    if (state.closingTradeIds.length === 0) return [];
+    if (state.conduct.closingTradeIds.length === 0) return [];
     const trades = ledger.trades.filter(
-      ({ id, closeAt }) => closeAt === null && state.closingTradeIds.includes(id),
+      ({ id, closeAt }) => closeAt === null && state.conduct.closingTradeIds.includes(id),
     );
-    state.closingTradeIds = trades.map(({ id }) => id);
+    if (trades.length < state.conduct.closingTradeIds.length)
+      state.conduct.setClosingTradeIds(trades.map(({ id }) => id));
     // What an MT4 partial fill leaves has a ticket that no deal has named yet.
     const named = new Set(ledger.trades.flatMap(({ positionIds }) => positionIds));
     return positions.filter(({ id, symbol, side, openAt }) =>
@@ -133,71 +139,16 @@ export class Protector {
     );
   }
 
-  #lockOut(limit: NamedLimit, equity: Big): void {
-    const { account } = this;
-    if (hasLockout(account, ...LIMIT_NAMES)) return;
-    const lockout = { cause: limit.name, since: account.now(), until: account.today.resetsAt };
-    startLockout(
-      account,
-      lockout,
-      `Equity is ${account.money(equity)}; the line is ${account.money(limit.line)}.`,
-    );
-  }
-
-  #noteLines(holdings: Holdings, equity: Big): void {
-    const { mode } = holdings;
-    const { account } = this;
-    const { state, rules, limits } = account;
-    const reached = rules.autoProtect ? linesReached(limits, equity) : [];
-    // Equity that merely stays inside the drawdown buffer starts no new lockout each day.
-    const [fresh] = reached.filter(({ name }) => name === 'dailyLoss' || !state.isInsideDrawdownBuffer);
-    if (fresh && mode === 'trade') this.#lockOut(fresh, equity);
-    for (const name of mode === 'monitor' ? LIMIT_NAMES : []) {
-      const limit = reached.find((one) => one.name === name);
-      if (!this.#isNews(`limitNear ${name}`, limit !== undefined, holdings) || !limit) continue;
-      const numbers = `Equity is ${account.money(equity)} and the ${LIMIT_WORDS[name]} floor is ${account.money(limit.floor)}.`;
-      account.alert(
-        'limitNear',
-        'You are near a limit',
-        `${numbers} With an investor password the guard cannot close anything.`,
-      );
-    }
-    const isInside = reached.some(({ name }) => name === 'drawdown');
-    if (isInside === state.isInsideDrawdownBuffer) return;
-    state.isInsideDrawdownBuffer = isInside;
-    account.recorder.saveState();
-  }
-
-  #noteFloors(holdings: Holdings, equity: Big): void {
-    const { account } = this;
-    for (const name of LIMIT_NAMES) {
-      const limit = account.limits[name];
-      const isTouched = limit !== null && equity.lte(limit.floor);
-      if (this.#isNews(breachTopic(name), isTouched, holdings) && limit)
-        logBreach(account, name, limit, equity);
-    }
-  }
-
-  /** Being past a level is told once a day, but not on each idle day of an account that was left there. */
-  #isNews(topic: string, isPast: boolean, { positions }: Holdings): boolean {
-    const { account } = this;
-    const { state, ledger, today, recorder } = account;
-    if (state.toldOn[topic] === undefined) return isPast && account.tellsToday(topic);
-    if (account.hasToldToday(topic)) return false;
-    if (!isPast) {
-      delete state.toldOn[topic];
-      recorder.touchState();
-      return false;
-    }
-    const isIdle =
-      positions.length === 0 && !ledger.dealsSince(today.startsAt).some(({ kind }) => kind === 'trade');
-    return !isIdle && account.tellsToday(topic);
-  }
-
   #noteResetRisk({ tomorrow }: ResetRisk, equity: Big): void {
     const { account } = this;
-    if (!tomorrow || equity.gt(tomorrow.line) || account.state.episode || !account.tellsToday('resetRisk'))
+    if (
+      !tomorrow ||
+      equity.gt(tomorrow.line) ||
+      account.state.liquidations.current ||
+      account.wasToldToday('resetRisk')
+    )
       return;
+    account.markToldToday('resetRisk');
     account.alert(
       'resetRisk',
       'The reset could breach your account',

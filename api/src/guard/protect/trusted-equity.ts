@@ -1,5 +1,5 @@
 import { type Big, type Instant, SECOND_MS, big } from '@risk-guardian/core/values';
-import type { Account, Holdings } from '../account/account';
+import type { Account, BrokerState } from '../account/account';
 import { ownEquity } from '../account/equity';
 import type { Feed } from '../account/feed';
 
@@ -15,17 +15,16 @@ export class TrustedEquity {
   ) {}
 
   /** The equity to act on. `line` is the highest that would set anything off. */
-  judge(holdings: Holdings, line: number, now: Instant): { equity: Big; recheckAt: Instant } {
+  judge(broker: BrokerState, line: number, now: Instant): { equity: Big; recheckAt: Instant } {
     const { prices } = this.account;
-    const reported = big(holdings.equity);
+    const reported = big(broker.equity);
     const believed = { equity: reported, recheckAt: Infinity };
-    const own = Number(holdings.equity) <= line ? ownEquity(prices, holdings) : null;
+    const own = Number(broker.equity) <= line ? ownEquity(prices, broker) : null;
     if (!own || own.equity.minus(reported).lte(own.tolerance)) {
       this.#doubt = null;
       return believed;
     }
-    if (reported.isZero() || prices.hasZeroFor(holdings.positions))
-      return { ...believed, equity: own.equity };
+    if (reported.isZero() || prices.hasZeroFor(broker.positions)) return { ...believed, equity: own.equity };
 
     const { reads, cashMoves } = this.feed;
     if (this.#doubt?.cashMoves !== cashMoves) {
@@ -38,9 +37,9 @@ export class TrustedEquity {
   }
 
   /** A spike in a bad reading must not lift a trailing floor for good. */
-  forPeak(holdings: Holdings): Big {
-    const own = ownEquity(this.account.prices, holdings);
-    const reported = big(holdings.equity);
+  forPeak(broker: BrokerState): Big {
+    const own = ownEquity(this.account.prices, broker);
+    const reported = big(broker.equity);
     return reported.minus(own.equity).lte(own.tolerance) ? reported : own.equity;
   }
 }

@@ -21,14 +21,14 @@ export function correctBaseline(
   { dayStart, peak, confirmClose }: BaselineCorrection,
 ): void {
   const { rules, baseline, state, today } = account;
-  if (!baseline || !state.day)
+  if (!baseline || !state.day.opening)
     throw new RequestError('unavailable', 'Today’s figures are not known until the broker has been read.');
   let next = dayStart ? withDayStart(baseline, rules, dayStart) : baseline;
   if (peak) next = { ...next, peaks: withPeak(next.peaks, rules.trailOn, peak) };
 
   const changes = [
     { field: 'dayStart', label: 'Today’s start', from: dayStartOf(rules, baseline), to: dayStart },
-    { field: 'peak', label: 'Trailing peak', from: state.peaks[rules.trailOn], to: peak },
+    { field: 'peak', label: 'Trailing peak', from: state.peaks.current[rules.trailOn], to: peak },
   ].flatMap(({ to, ...change }) => (to === undefined ? [] : [{ ...change, to }]));
   if (changes.length === 0) throw new RequestError('invalid', 'Give dayStart, peak or both.');
   const lowered = changes.filter(({ from, to }) => big(to).lt(from));
@@ -46,19 +46,19 @@ export function correctBaseline(
   const shifted = (opening: Decimal, key: 'dayBalance' | 'dayEquity'): Decimal =>
     big(opening).plus(next[key]).minus(baseline[key]).toFixed();
   if (dayStart) {
-    const { startsAt, balance, equity } = state.day;
-    state.day = {
+    const { startsAt, balance, equity } = state.day.opening;
+    state.day.open({
       startsAt,
       balance: shifted(balance, 'dayBalance'),
       equity: shifted(equity, 'dayEquity'),
       isEstimated: false,
-    };
+    });
   }
   if (peak) {
     // History would undo only a correction downwards. Cutting it off for any other could hide a peak not yet seen.
-    const since = lowered.some(({ field }) => field === 'peak') ? account.now() : state.peaks.since;
-    state.peaks = { ...withPeak(state.peaks, rules.trailOn, peak), since };
-    if (state.day.seen) state.day.seen.peakBefore = null;
+    const since = lowered.some(({ field }) => field === 'peak') ? account.now() : state.peaks.current.since;
+    state.peaks.set({ ...withPeak(state.peaks.current, rules.trailOn, peak), since });
+    state.day.confirmPeak();
   }
   const message = changes
     .map(({ label, from, to }) => `${label}: ${account.money(from)} → ${account.money(to)}.`)

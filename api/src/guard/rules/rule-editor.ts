@@ -60,12 +60,14 @@ function hasSameClock(first: RuleSet, second: RuleSet): boolean {
 
 /** The day and the limits as they would be under other rules; null while they cannot be told. */
 function termsUnder(account: Account, rules: RuleSet, peaks: Partial<Baseline['peaks']>): Terms | null {
-  const { holdings, state } = account;
-  if (!holdings) return null;
+  const { broker, state } = account;
+  if (!broker) return null;
   const today = tradingDayAt(account.now(), rules);
   const known = baselineOf(
     account,
-    state.day?.startsAt === today.startsAt ? state.day : openingFromHistory(account, holdings, today),
+    state.day.opening?.startsAt === today.startsAt
+      ? state.day.opening
+      : openingFromHistory(account, broker, today),
   );
   const baseline = { ...known, peaks: { ...known.peaks, ...peaks } };
   return { rules, baseline, limits: limitsOf(rules, baseline), today };
@@ -76,25 +78,20 @@ export function askBeforeClosing(
   terms: Terms | null,
   isConfirmed: boolean | undefined,
 ): void {
-  const { holdings } = account;
+  const { broker } = account;
   if (
     isConfirmed ||
     !terms ||
-    !holdings?.positions.length ||
-    holdings.mode !== 'trade' ||
-    account.state.episode
+    !broker?.positions.length ||
+    broker.mode !== 'trade' ||
+    account.state.liquidations.current
   )
     return;
-  const trip = tripOf(
-    account,
-    terms,
-    resetRisk(account, holdings, terms, account.now()),
-    big(holdings.equity),
-  );
+  const trip = tripOf(account, terms, resetRisk(account, broker, terms, account.now()), big(broker.equity));
   if (!trip) return;
   const why = trip.isLockoutOnly
     ? 'An auto-protect lockout is running'
-    : `Equity of ${account.money(holdings.equity)} would be past the auto-protect line of ${account.money(trip.limit.line)}`;
+    : `Equity of ${account.money(broker.equity)} would be past the auto-protect line of ${account.money(trip.limit.line)}`;
   throw new RequestError('confirmClose', `${why}, so this change would close your open positions at once.`);
 }
 
@@ -103,7 +100,7 @@ async function endOfDayPeak(account: Account, rules: RuleSet): Promise<Decimal> 
   const { link, state } = account;
   // A correction speaks for the peak that was being trailed, and for no other.
   const wasTrailed = trailsEndOfDay(account.rules);
-  const from = wasTrailed ? state.peaks.since : 0;
+  const from = wasTrailed ? state.peaks.current.since : 0;
   const reading = await link?.read(from).catch(() => undefined);
   if (!reading)
     throw new RequestError(
@@ -112,7 +109,7 @@ async function endOfDayPeak(account: Account, rules: RuleSet): Promise<Decimal> 
     );
   const walk = await runInSlices(walkBalance(reading, from + 1, account.now(), rules));
   const inHistory = walk.highestAtReset ?? ZERO;
-  const { endOfDayBalance, closedBalance } = state.peaks;
+  const { endOfDayBalance, closedBalance } = state.peaks.current;
   return (
     wasTrailed ? greatest(inHistory, big(endOfDayBalance)) : least(inHistory, big(closedBalance))
   ).toFixed();
@@ -124,11 +121,11 @@ function changeEvents(
   source: string,
   loosened: readonly RuleField[],
 ): GuardEvent[] {
-  const { rules, holdings } = account;
+  const { rules, broker } = account;
   const fields = changedFields(rules, next);
   if (fields.length === 0) return [];
   const text = (field: RuleField, of: RuleSet): string =>
-    ruleValueText(field, of, holdings?.currency ?? '').trim();
+    ruleValueText(field, of, broker?.currency ?? '').trim();
   const message = fields
     .map((field) => `${RULE_LABELS[field]}: ${text(field, rules)} → ${text(field, next)}.`)
     .join('\n');
@@ -141,7 +138,8 @@ function changeEvents(
 
 /** Loosening anything during a lockout is allowed without a lock, and logged. */
 export function ruleBreakEvents(account: Account, loosened: readonly string[]): GuardEvent[] {
-  if (loosened.length === 0 || activeLockouts(account.state.lockouts, account.now()).length === 0) return [];
+  if (loosened.length === 0 || activeLockouts(account.state.lockouts.all, account.now()).length === 0)
+    return [];
   return [account.newEvent('ruleBreak', 'loosened', `Loosened during a lockout: ${loosened.join(', ')}.`)];
 }
 
@@ -150,9 +148,7 @@ export function noteChange(account: Account, fields: readonly RuleField[] | null
   const { state } = account;
   if (fields?.length === 0) return;
   const isTiming = fields?.some((field) => TIMING_FIELDS.has(field));
-  state.timingChangedAt = isTiming ? account.now() : (state.timingChangedAt ?? state.rulesChangedAt);
-  state.rulesChangedAt = account.now();
-  account.recorder.touchState();
+  state.ruleChanges.note(account.now(), isTiming ?? false);
 }
 
 async function store(account: Account, rules: RuleSet, events: GuardEvent[]): Promise<void> {
@@ -179,16 +175,16 @@ export async function editRules(
   }
 
   const needsPeak =
-    trailsEndOfDay(next) && state.day && !(trailsEndOfDay(rules) && hasSameClock(rules, next));
+    trailsEndOfDay(next) && state.day.opening && !(trailsEndOfDay(rules) && hasSameClock(rules, next));
   const peaks = needsPeak ? { endOfDayBalance: await endOfDayPeak(account, next) } : {};
   askBeforeClosing(account, termsUnder(account, next, peaks), edit.confirmClose);
 
   // The peak is stored in the same write as the rules that need it.
-  const { endOfDayBalance } = state.peaks;
-  Object.assign(state.peaks, peaks);
+  const { endOfDayBalance } = state.peaks.current;
+  if (needsPeak) state.peaks.set(peaks);
   const events = changeEvents(account, next, source ?? (edit.presetId ? 'preset' : 'edit'), loosened);
   await store(account, next, events).catch((error: unknown) => {
-    if (needsPeak) state.peaks.endOfDayBalance = endOfDayBalance;
+    if (needsPeak) state.peaks.set({ endOfDayBalance });
     throw error;
   });
   noteChange(account, changedFields(rules, next));

@@ -100,7 +100,7 @@ export class Days {
     } as const;
     trace('news', { ...event, at: new Date(event.at) });
     timetable.announce(event);
-    this.#server.guard?.review();
+    this.#server.guard?.reconcile();
   }
 
   /** Nothing can be closed in a market's break, so for the auditor it is one more fault. */

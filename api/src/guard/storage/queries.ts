@@ -7,7 +7,7 @@ import type { Database, Queries } from '../../db/database';
 import { runSql } from '../../db/plain-sql';
 import { rowOfEvent } from '../stored-events';
 import { rowOfTrade } from '../stored-trades';
-import { type GuardState, initialState } from './state';
+import { type StoredState, storedState } from '../state/guard-state';
 
 export interface OrderRecord {
   id: string;
@@ -49,7 +49,7 @@ export async function loadGuard(
   db: Database,
   accountId: string,
   defaults: RuleSet,
-): Promise<{ rules: RuleSet; state: GuardState }> {
+): Promise<{ rules: RuleSet; state: StoredState }> {
   const row = await db.read
     .selectFrom('guards')
     .select(['rules', 'state'])
@@ -58,7 +58,7 @@ export async function loadGuard(
   if (row) {
     return {
       rules: JSON.parse(row.rules) as RuleSet,
-      state: row.state ? (JSON.parse(row.state) as GuardState) : initialState(),
+      state: storedState.parse(JSON.parse(row.state ?? '{}')),
     };
   }
   await db.write((queries) =>
@@ -67,7 +67,7 @@ export async function loadGuard(
       .values({ account_id: accountId, rules: JSON.stringify(defaults), state: null })
       .execute(),
   );
-  return { rules: defaults, state: initialState() };
+  return { rules: defaults, state: storedState.parse({}) };
 }
 
 export async function findVerdict(db: Database, accountId: string, id: string): Promise<Verdict | null> {

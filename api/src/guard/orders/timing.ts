@@ -50,7 +50,7 @@ export function timingContext(
   return {
     now: at,
     rules,
-    lockouts: state.lockouts,
+    lockouts: [...state.lockouts.all],
     sessionOpensAt: sessionOpensAt(at, rules),
     news,
     slotsUsed,

@@ -9,7 +9,7 @@ import { LOCKOUT_REASONS } from '@risk-guardian/core/limits';
 import type { Entry } from '@risk-guardian/core/market';
 import { type Decimal, HOUR_MS, type Instant } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
-import { imposeLockout } from './lockouts';
+import { imposeLockout } from '../limits/lockouts';
 
 export interface CoachState {
   signals: Pick<TiltSignal, 'kind' | 'score'>[];
@@ -32,7 +32,7 @@ function inHourBefore(at: Instant, entries: readonly Entry[]): Entry[] {
 /** Scores an entry against the trader's habits and starts a cool-off if it calls for one. `earlier` leaves the entry itself out. */
 export function coachEntry(account: Account, attempt: Attempt, earlier: readonly Entry[]): boolean {
   const { ledger, state } = account;
-  const lastCoolOff = state.lockouts.findLast(({ cause }) => cause === 'coolOff');
+  const lastCoolOff = state.lockouts.all.findLast(({ cause }) => cause === 'coolOff');
   if (lastCoolOff && attempt.at < lastCoolOff.until) return false;
 
   const lastHour = inHourBefore(attempt.at, earlier);

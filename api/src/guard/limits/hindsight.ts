@@ -1,7 +1,7 @@
 import { LIMIT_NAMES, balanceChange, netOfKind } from '@risk-guardian/core/limits';
 import { type Instant, sum } from '@risk-guardian/core/values';
-import type { Account, Holdings } from '../account/account';
-import { breachTopic, logBreach } from '../protect/breach';
+import type { Account, BrokerState } from '../account/account';
+import { breachTopic, logBreach } from './breach';
 import { hasLockout, startLockout } from './lockouts';
 
 /** Starts the day's lockout if the trades closed through `at` reach the profit target. */
@@ -18,7 +18,7 @@ export function noteProfitTarget(account: Account, at: Instant): void {
 }
 
 /** History gives equity only where nothing was open, and no trailing floor as it stood then. */
-function noteFloors(account: Account, { balance, credit }: Holdings, at: Instant): void {
+function noteFloors(account: Account, { balance, credit }: BrokerState, at: Instant): void {
   const { rules, ledger, limits } = account;
   if (ledger.trades.some(({ openAt, closeAt }) => openAt <= at && (closeAt ?? Infinity) > at)) return;
   const later = ledger.dealsSince(at + 1);
@@ -27,15 +27,16 @@ function noteFloors(account: Account, { balance, credit }: Holdings, at: Instant
   const equity = sum([balance, credit]).minus(balanceChange(later));
   for (const name of LIMIT_NAMES) {
     const limit = name === 'drawdown' && rules.drawdownType === 'trailing' ? null : limits[name];
-    if (limit && equity.lte(limit.floor) && account.tellsToday(breachTopic(name)))
-      logBreach(account, name, limit, equity);
+    if (!limit || equity.gt(limit.floor) || account.wasToldToday(breachTopic(name))) continue;
+    account.markToldToday(breachTopic(name));
+    logBreach(account, name, limit, equity);
   }
 }
 
 /** A target or floor may have been reached, and given back, while the guard was not looking. `at` is when a trade closed. */
 export function lookBackAt(account: Account, at: Instant): void {
-  const { holdings, state, today } = account;
-  if (!holdings?.unexplained.isZero() || at < today.startsAt || at <= state.rulesChangedAt) return;
+  const { broker, state, today } = account;
+  if (!broker?.unexplained.isZero() || at < today.startsAt || at <= state.ruleChanges.lastAt) return;
   noteProfitTarget(account, at);
-  noteFloors(account, holdings, at);
+  noteFloors(account, broker, at);
 }

@@ -1,17 +1,11 @@
-import { LOCKOUT_REASONS, type Lockout, activeLockouts } from '@risk-guardian/core/limits';
+import { LOCKOUT_REASONS, type Lockout } from '@risk-guardian/core/limits';
 import { MINUTE_MS } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 
 /** Adds a lockout, or lengthens the one of its cause that it overlaps. Returns whether that is news to the trader. */
 export function imposeLockout(account: Account, lockout: Lockout): boolean {
-  const { state } = account;
-  const running = state.lockouts.find(
-    ({ cause, since, until }) => cause === lockout.cause && since <= lockout.until && lockout.since < until,
-  );
-  if (running && running.until >= lockout.until) return false;
-  const since = Math.min(lockout.since, running?.since ?? Infinity);
-  state.lockouts = [...state.lockouts.filter((other) => other !== running), { ...lockout, since }];
-  account.recorder.saveState();
+  const running = account.state.lockouts.overlapping(lockout);
+  account.state.lockouts.impose(lockout);
   return lockout.until > account.now() && lockout.until - (running?.until ?? -Infinity) >= MINUTE_MS;
 }
 
@@ -21,9 +15,9 @@ export function startLockout(account: Account, lockout: Lockout, detail: string)
   const message = `${LOCKOUT_REASONS[lockout.cause]} ${detail}`;
   account.log('lockout', lockout.cause, message, { until: lockout.until });
   // An auto-close has an alert of its own.
-  if (!account.state.episode) account.alert('lockout', 'Trading is paused', message);
+  if (!account.state.liquidations.current) account.alert('lockout', 'Trading is paused', message);
 }
 
 export function hasLockout(account: Account, ...causes: Lockout['cause'][]): boolean {
-  return activeLockouts(account.state.lockouts, account.now()).some(({ cause }) => causes.includes(cause));
+  return account.state.lockouts.activeAt(account.now()).some(({ cause }) => causes.includes(cause));
 }

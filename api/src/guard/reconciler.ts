@@ -6,14 +6,14 @@ import type { Cancel } from '../time/clock';
 import type { Account } from './account/account';
 import { passReset } from './account/day';
 import { Feed } from './account/feed';
-import { checkLinkHealth } from './account/link-health';
-import { reviewPendingOrders } from './conduct/pending-orders';
+import { checkLinkHealth } from './protect/link-health';
+import { reviewPendingOrders } from './protect/pending-orders';
 import { excuseHistory, reviewTrades } from './conduct/trade-review';
 import { quoteSymbol } from './orders/context';
 import { settleIntents } from './orders/intents';
 import { Protector } from './protect/protector';
 
-export interface WatchEvents {
+export interface ReconcilerEvents {
   ticked: [quotes: readonly Quote[]];
   changed: [];
   synced: [mode: AccountMode];
@@ -22,28 +22,28 @@ export interface WatchEvents {
   closesSent: [afterMs: number];
 }
 
-type Announce = <Name extends keyof WatchEvents>(name: Name, ...details: WatchEvents[Name]) => void;
+type Announce = <Name extends keyof ReconcilerEvents>(name: Name, ...details: ReconcilerEvents[Name]) => void;
 
 const NO_SYMBOLS: readonly string[] = [];
 
-/** The guard's loop. Whatever happens, be it a reading, a reply or a timer, it takes stock of the whole account and sets one timer. */
-export class Watch implements BrokerListener {
+/** The guard's loop. Whatever happens, be it a reading, a reply or a timer, it reconciles the whole account and sets one timer. */
+export class Reconciler implements BrokerListener {
   readonly #feed: Feed;
   readonly #protector: Protector;
   #silentSymbols = NO_SYMBOLS;
-  #reviewAt: Instant = Infinity;
+  #reconcileAt: Instant = Infinity;
   #wakeAt: Instant = Infinity;
   #cancelWake: Cancel | null = null;
-  #isReviewing = false;
-  #isReviewDue = false;
+  #isReconciling = false;
+  #isReconcileDue = false;
   #isStopped = false;
 
   constructor(
     private readonly account: Account,
     private readonly announce: Announce,
   ) {
-    this.#feed = new Feed(account, this.review);
-    this.#protector = new Protector(account, this.#feed, this.review, (afterMs) =>
+    this.#feed = new Feed(account, this.reconcile);
+    this.#protector = new Protector(account, this.#feed, this.reconcile, (afterMs) =>
       announce('closesSent', afterMs),
     );
   }
@@ -53,12 +53,12 @@ export class Watch implements BrokerListener {
     this.#drop();
     account.linkChangedAt = account.now();
     account.link = account.services.bridge.connect(terminalId, this);
-    this.review();
+    this.reconcile();
   }
 
   detach(): void {
     this.#drop();
-    this.review();
+    this.reconcile();
   }
 
   stop(): void {
@@ -73,11 +73,11 @@ export class Watch implements BrokerListener {
 
   synced(snapshot: Snapshot): void {
     const { account } = this;
-    const isFirst = account.state.day === null;
+    const isFirst = account.state.day.opening === null;
     this.#passReset();
     const onSynced = (): void => {
       if (isFirst) excuseHistory(account);
-      this.review();
+      this.reconcile();
       this.announce('synced', snapshot.mode);
     };
     this.#feed.sync(snapshot, onSynced).catch((error: unknown) => this.#fail(error));
@@ -89,7 +89,7 @@ export class Watch implements BrokerListener {
       this.#passReset();
       this.#feed.update(reading);
     });
-    this.#reviewSince(startedMs);
+    this.#reconcileSince(startedMs);
   }
 
   /**
@@ -100,62 +100,62 @@ export class Watch implements BrokerListener {
     const { account } = this;
     const { wakeBelow, peak } = this.#protector;
     const now = account.now();
-    let needsReview = now >= account.today.resetsAt && this.#passReset();
-    if (this.#feed.tick(tick, now) && account.holdings) {
-      const equity = Number(account.holdings.equity);
-      if (equity <= wakeBelow) needsReview = true;
-      else if (equity > peak && this.#protector.notePeak(account.holdings)) needsReview = true;
+    let needsReconcile = now >= account.today.resetsAt && this.#passReset();
+    if (this.#feed.tick(tick, now) && account.broker) {
+      const equity = Number(account.broker.equity);
+      if (equity <= wakeBelow) needsReconcile = true;
+      else if (equity > peak && this.#protector.notePeak(account.broker)) needsReconcile = true;
     }
     for (const { symbol } of tick.quotes) {
       if (this.#protector.closer.notesTick(symbol, now) || this.#silentSymbols.includes(symbol))
-        needsReview = true;
+        needsReconcile = true;
     }
-    if (needsReview) this.review();
+    if (needsReconcile) this.reconcile();
     this.announce('ticked', tick.quotes);
   }
 
   lost(failure: ConnectionFailure | null): void {
     this.#passReset();
     this.#feed.lose();
-    this.review();
+    this.reconcile();
     this.announce('lost', failure);
   }
 
-  readonly review = (): void => this.#reviewSince(this.account.services.clock.stopwatchMs());
+  readonly reconcile = (): void => this.#reconcileSince(this.account.services.clock.stopwatchMs());
 
-  /** A bridge may answer from inside a call of ours, so a review asked for during one runs after it. */
-  #reviewSince(startedMs: number): void {
-    this.#isReviewDue = true;
-    if (this.#isReviewing || this.#isStopped) return;
-    this.#isReviewing = true;
-    while (this.#isReviewDue && !this.#isStopped) {
-      this.#isReviewDue = false;
-      this.#reviewAt = this.#takeStock(startedMs);
+  /** A bridge may answer from inside a call of ours, so a pass asked for during another runs after it. */
+  #reconcileSince(startedMs: number): void {
+    this.#isReconcileDue = true;
+    if (this.#isReconciling || this.#isStopped) return;
+    this.#isReconciling = true;
+    while (this.#isReconcileDue && !this.#isStopped) {
+      this.#isReconcileDue = false;
+      this.#reconcileAt = this.#runSteps(startedMs);
     }
-    this.#isReviewing = false;
+    this.#isReconciling = false;
     this.#checkHealth();
     this.announce('changed');
   }
 
   /** Returns when to do so again. */
-  #takeStock(startedMs: number): Instant {
+  #runSteps(startedMs: number): Instant {
     const { account } = this;
     const moments = [this.#attempt(() => void this.#passReset())];
     const now = account.now();
-    const { holdings, isLive } = account;
-    if (holdings && account.link) {
+    const { broker, isLive } = account;
+    if (broker && account.link) {
       const steps = [
-        isLive && (() => this.#protector.judge(holdings, now, startedMs)),
-        () => settleIntents(account, holdings, this.#feed, now),
+        isLive && (() => this.#protector.judge(broker, now, startedMs)),
+        () => settleIntents(account, broker, this.#feed, now),
         isLive && (() => reviewTrades(account, now)),
-        () => reviewPendingOrders(account, holdings, now),
-        () => this.#protector.sweep(holdings, now),
+        () => reviewPendingOrders(account, broker, now),
+        () => this.#protector.sweep(broker, now),
         () => this.#feed.readIfDue(now),
         () => void quoteSymbol(account, null),
       ];
       for (const step of steps) if (step) moments.push(this.#attempt(step));
     }
-    const lockoutEnds = account.state.lockouts.map(({ until }) => until).filter((until) => until > now);
+    const lockoutEnds = account.state.lockouts.all.map(({ until }) => until).filter((until) => until > now);
     return Math.min(account.today.resetsAt, ...moments, ...lockoutEnds);
   }
 
@@ -172,23 +172,23 @@ export class Watch implements BrokerListener {
   #checkHealth(): void {
     const { silentSymbols, recheckAt } = checkLinkHealth(this.account, this.account.now());
     this.#silentSymbols = silentSymbols.length > 0 ? silentSymbols : NO_SYMBOLS;
-    this.#wakeUpAt(Math.min(recheckAt, this.#reviewAt));
+    this.#wakeUpAt(Math.min(recheckAt, this.#reconcileAt));
   }
 
   #wake(): void {
     const { state } = this.account;
-    const wasUnprotected = state.isUnprotected;
+    const wasUnprotected = state.protection.isUnprotected;
     this.#wakeAt = Infinity;
     // Most wakings only find that prices are still coming.
-    if (this.account.now() < this.#reviewAt) this.#checkHealth();
-    if (this.#wakeAt === Infinity || state.isUnprotected !== wasUnprotected) this.review();
+    if (this.account.now() < this.#reconcileAt) this.#checkHealth();
+    if (this.#wakeAt === Infinity || state.protection.isUnprotected !== wasUnprotected) this.reconcile();
   }
 
   #passReset(): boolean {
     const { account } = this;
     if (!passReset(account)) return false;
-    const { holdings, isLive } = account;
-    const isFlat = isLive && holdings?.positions.length === 0 && holdings.orders.length === 0;
+    const { broker, isLive } = account;
+    const isFlat = isLive && broker?.positions.length === 0 && broker.orders.length === 0;
     // Listeners may detach the guard, which must not happen halfway through a reading.
     queueMicrotask(() => this.announce('reset', isFlat));
     return true;
@@ -208,7 +208,7 @@ export class Watch implements BrokerListener {
     const { account } = this;
     account.link?.close();
     account.link = null;
-    account.subscriptions.forget();
+    account.watchlist.forget();
     this.#feed.restart();
   }
 

@@ -1,15 +1,13 @@
-import type { LimitName } from '@risk-guardian/core/limits';
 import { type Position, dealNet } from '@risk-guardian/core/market';
 import { type Big, type Instant, SECOND_MS, sum } from '@risk-guardian/core/values';
 import type { CloseStep } from '@risk-guardian/core/wire';
-import type { Account, Holdings } from '../account/account';
-import type { Episode } from '../records/state';
+import type { Account, BrokerState } from '../account/account';
+import type { Liquidation } from '../state/liquidations';
+import { LIMIT_WORDS } from '../limits/lines';
 import type { Closer } from './closer';
 import type { Trip } from './lines';
 
 const TELL_OF_FAILURE_AFTER_MS = 5 * SECOND_MS;
-
-export const LIMIT_WORDS: Record<LimitName, string> = { dailyLoss: 'daily loss', drawdown: 'drawdown' };
 
 function explain(account: Account, { cause, limit, isLockoutOnly }: Trip, equity: Big): string {
   if (isLockoutOnly) return 'A position was open during the auto-protect lockout.';
@@ -17,7 +15,10 @@ function explain(account: Account, { cause, limit, isLockoutOnly }: Trip, equity
   return `Equity of ${account.money(equity)} reached ${line}; the ${LIMIT_WORDS[limit.name]} floor is ${account.money(limit.floor)}.`;
 }
 
-function saveEpisode(account: Account, { serial, cause, message, trippedAt, receipt }: Episode): void {
+function saveLiquidation(
+  account: Account,
+  { serial, cause, message, trippedAt, receipt }: Liquidation,
+): void {
   const detail = { receipt: structuredClone(receipt) };
   account.recorder.saveEvent({
     id: String(serial),
@@ -45,20 +46,19 @@ function stepFor({ id, symbol, side, volume }: Position, sentAfterMs: number): C
 }
 
 /** Records an auto-close whose first closes have just gone out. */
-export function beginEpisode(
+export function beginLiquidation(
   account: Account,
-  holdings: Holdings,
+  broker: BrokerState,
   trip: Trip,
   equity: Big,
   sentAfterMs: number,
 ): void {
   const { state } = account;
   const why = explain(account, trip, equity);
-  const closes = holdings.positions.map((position) => stepFor(position, sentAfterMs));
+  const closes = broker.positions.map((position) => stepFor(position, sentAfterMs));
   const { line, floor } = trip.limit;
-  state.lastEventSerial += 1;
-  state.episode = {
-    serial: state.lastEventSerial,
+  const started: Liquidation = {
+    serial: state.eventIds.take(),
     cause: trip.cause,
     message: why,
     trippedAt: account.now(),
@@ -71,10 +71,14 @@ export function beginEpisode(
       closes,
       cancelledOrders: 0,
       flatAfterMs: null,
+      balanceBefore: null,
+      gaveUpAfterMs: null,
+      isFittedStop: false,
       balanceAfter: null,
     },
   };
-  saveEpisode(account, state.episode);
+  state.liquidations.set(started);
+  saveLiquidation(account, started);
   account.alert(
     'autoClose',
     'Auto-protect fired',
@@ -82,15 +86,15 @@ export function beginEpisode(
   );
 }
 
-export function episodeTargets(
-  { until }: Episode,
-  { positions }: Holdings,
+export function liquidationTargets(
+  { until }: Liquidation,
+  { positions }: BrokerState,
   now: Instant,
 ): readonly Position[] {
   return now < until ? positions : positions.filter(({ openAt }) => openAt < until);
 }
 
-export function stillOpenText({ receipt }: Episode): string {
+export function stillOpenText({ receipt }: Liquidation): string {
   return receipt.closes
     .filter(({ closedAfterMs }) => closedAfterMs === null)
     .map(
@@ -99,7 +103,7 @@ export function stillOpenText({ receipt }: Episode): string {
     .join('; ');
 }
 
-function noteFills(account: Account, episode: Episode, step: CloseStep): void {
+function noteFills(account: Account, episode: Liquidation, step: CloseStep): void {
   const fills = account.ledger
     .dealsSince(episode.trippedAt - 2 * SECOND_MS)
     .flatMap((deal) =>
@@ -111,10 +115,10 @@ function noteFills(account: Account, episode: Episode, step: CloseStep): void {
 }
 
 /** Brings the receipt up to date, ends the episode once it is done, and returns when to look again. */
-export function followEpisode(
+export function followLiquidation(
   account: Account,
-  holdings: Holdings,
-  episode: Episode,
+  broker: BrokerState,
+  episode: Liquidation,
   closer: Closer,
   now: Instant,
 ): Instant {
@@ -122,7 +126,7 @@ export function followEpisode(
   const shown = (): string =>
     JSON.stringify(receipt.closes.map(({ closedAfterMs, problem, net }) => [closedAfterMs, problem, net]));
   const before = shown();
-  const targets = episodeTargets(episode, holdings, now);
+  const targets = liquidationTargets(episode, broker, now);
   for (const position of targets) {
     if (!receipt.closes.some(({ positionId }) => positionId === position.id))
       receipt.closes.push(stepFor(position, now - trippedAt));
@@ -137,17 +141,17 @@ export function followEpisode(
     if (step.net === null) noteFills(account, episode, step);
   }
 
-  const isFlat = targets.length === 0 && Object.keys(account.state.cancelling).length === 0;
+  const isFlat = targets.length === 0 && Object.keys(account.state.liquidations.cancelling).length === 0;
   if (isFlat) {
     receipt.flatAfterMs = Math.max(
       now - trippedAt,
       ...receipt.closes.map(({ closedAfterMs }) => closedAfterMs ?? 0),
     );
-    receipt.balanceAfter = holdings.balance;
+    receipt.balanceAfter = broker.balance;
   }
   const isOver = isFlat || !account.rules.autoProtect;
-  if (isOver || shown() !== before) saveEpisode(account, episode);
-  if (isOver) account.state.episode = null;
+  if (isOver || shown() !== before) saveLiquidation(account, episode);
+  if (isOver) account.state.liquidations.set(null);
   if (isOver || episode.hasToldOfFailure || targets.length === 0) return Infinity;
 
   const tellAt = trippedAt + TELL_OF_FAILURE_AFTER_MS;

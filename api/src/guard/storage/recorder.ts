@@ -7,7 +7,7 @@ import type { Queries } from '../../db/database';
 import type { Cancel } from '../../time/clock';
 import type { Alert, GuardServices } from '../ports';
 import { type OrderRecord, saveEvents, saveOrders, saveRules, saveState, saveTrades } from './queries';
-import type { GuardState } from './state';
+import type { StoredState } from '../state/guard-state';
 
 const RETRY_MS = SECOND_MS;
 /** How many events, alerts and orders wait for a database that is down; the oldest give way. */
@@ -47,7 +47,7 @@ export class Recorder {
   constructor(
     private readonly services: GuardServices,
     private readonly accountId: string,
-    private readonly state: GuardState,
+    private readonly state: StoredState,
     private readonly onLogged: (event: GuardEvent) => void,
   ) {}
 

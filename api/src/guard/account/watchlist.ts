@@ -5,7 +5,7 @@ import type { Prices } from './prices';
 const MOST_VIEWED = 6;
 
 /** Keeps the link quoting the symbols that the trader looks at or has orders in, and their conversion pairs. */
-export class Subscriptions {
+export class Watchlist {
   #viewed: string[] = [];
   #watched = '';
   #quoted: Promise<void> | null = null;

@@ -1,7 +1,7 @@
 import { tradingSpanFrom } from '@risk-guardian/core/market';
 import type { Instant } from '@risk-guardian/core/values';
-import type { Account } from './account';
-import { STALE_AFTER_MS } from './prices';
+import type { Account } from '../account/account';
+import { STALE_AFTER_MS } from '../account/prices';
 
 interface Health {
   /** Held symbols whose feed is lost while their market is open. */
@@ -9,9 +9,9 @@ interface Health {
   recheckAt: Instant;
 }
 
-function feedHealth({ holdings, prices, linkChangedAt }: Account, now: Instant): Health {
+function feedHealth({ broker, prices, linkChangedAt }: Account, now: Instant): Health {
   const health: Health = { silentSymbols: [], recheckAt: Infinity };
-  for (const { symbol, openAt } of holdings?.positions ?? []) {
+  for (const { symbol, openAt } of broker?.positions ?? []) {
     const spec = prices.symbols.get(symbol);
     const span = spec && tradingSpanFrom(now, spec);
     if (!span) continue;
@@ -24,8 +24,8 @@ function feedHealth({ holdings, prices, linkChangedAt }: Account, now: Instant):
 }
 
 function setUnprotected(account: Account, cause: string | null): void {
-  if (account.state.isUnprotected === (cause !== null)) return;
-  account.state.isUnprotected = cause !== null;
+  if (account.state.protection.isUnprotected === (cause !== null)) return;
+  account.state.protection.setUnprotected(cause !== null);
   if (cause === null)
     account.alert(
       'protectionRestored',
@@ -44,7 +44,7 @@ function setUnprotected(account: Account, cause: string | null): void {
 export function checkLinkHealth(account: Account, now: Instant): Health {
   const healthy = { silentSymbols: [], recheckAt: Infinity };
   // An account that has never been read has had no protection to lose.
-  if (!account.link || !account.state.day) return healthy;
+  if (!account.link || !account.state.day.opening) return healthy;
   if (!account.isLive) {
     const lostAt = account.linkChangedAt + STALE_AFTER_MS;
     if (now < lostAt) return { ...healthy, recheckAt: lostAt };

@@ -1,7 +1,7 @@
 import type { Limit, LimitName } from '@risk-guardian/core/limits';
 import type { Big } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
-import { LIMIT_WORDS } from './episode';
+import { LIMIT_WORDS } from './lines';
 
 export const breachTopic = (name: LimitName): string => `breach ${name}`;
 

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { ArchiveState, archiveFields } from './archive';
+import { ConductState, conductFields } from './conduct';
+import { DayState, dayFields } from './day';
+import { EventIdState, eventIdFields } from './event-ids';
+import { IntentState, intentFields } from './intents';
+import { LiquidationState, liquidationFields } from './liquidations';
+import { LockoutState, lockoutFields } from './lockouts';
+import { NoticeState, noticeFields } from './notices';
+import type { StateWriter } from './part';
+import { PeakState, peakFields } from './peaks';
+import { ProtectionState, protectionFields } from './protection';
+import { RuleChangeState, ruleChangeFields } from './rule-changes';
+
+/** All that a guard remembers besides its rules, stored as one JSON object. A new field needs only a default. */
+export const storedState = z.object({
+  ...archiveFields.shape,
+  ...conductFields.shape,
+  ...dayFields.shape,
+  ...eventIdFields.shape,
+  ...intentFields.shape,
+  ...liquidationFields.shape,
+  ...lockoutFields.shape,
+  ...noticeFields.shape,
+  ...peakFields.shape,
+  ...protectionFields.shape,
+  ...ruleChangeFields.shape,
+});
+export type StoredState = z.output<typeof storedState>;
+
+/** The stored state, each part behind its owner. */
+export class GuardState {
+  readonly archive: ArchiveState;
+  readonly conduct: ConductState;
+  readonly day: DayState;
+  readonly eventIds: EventIdState;
+  readonly intents: IntentState;
+  readonly liquidations: LiquidationState;
+  readonly lockouts: LockoutState;
+  readonly notices: NoticeState;
+  readonly peaks: PeakState;
+  readonly protection: ProtectionState;
+  readonly ruleChanges: RuleChangeState;
+
+  constructor(stored: StoredState, writer: StateWriter) {
+    this.archive = new ArchiveState(stored, writer);
+    this.conduct = new ConductState(stored, writer);
+    this.day = new DayState(stored, writer);
+    this.eventIds = new EventIdState(stored, writer);
+    this.intents = new IntentState(stored, writer);
+    this.liquidations = new LiquidationState(stored, writer);
+    this.lockouts = new LockoutState(stored, writer);
+    this.notices = new NoticeState(stored, writer);
+    this.peaks = new PeakState(stored, writer);
+    this.protection = new ProtectionState(stored, writer);
+    this.ruleChanges = new RuleChangeState(stored, writer);
+  }
+}

@@ -1,0 +1,44 @@
+import { type Lockout, activeLockouts, lockout } from '@risk-guardian/core/limits';
+import type { Instant } from '@risk-guardian/core/values';
+import { z } from 'zod';
+import { StatePart } from './part';
+
+export const lockoutFields = z.object({
+  lockouts: z.array(lockout.extend({ since: z.number(), until: z.number() })).default([]),
+  isInsideDrawdownBuffer: z.boolean().default(false),
+});
+
+export class LockoutState extends StatePart<z.output<typeof lockoutFields>> {
+  /** Those that ended today too. */
+  get all(): readonly Lockout[] {
+    return this.stored.lockouts;
+  }
+
+  get isInsideDrawdownBuffer(): boolean {
+    return this.stored.isInsideDrawdownBuffer;
+  }
+
+  activeAt(now: Instant): Lockout[] {
+    return activeLockouts(this.all, now);
+  }
+
+  overlapping({ cause, since, until }: Lockout): Lockout | undefined {
+    return this.all.find((other) => other.cause === cause && other.since <= until && since < other.until);
+  }
+
+  /** Adds a lockout, or lengthens the one of its cause that it overlaps. */
+  impose(added: Lockout): void {
+    const running = this.overlapping(added);
+    if (running && running.until >= added.until) return;
+    const since = Math.min(added.since, running?.since ?? Infinity);
+    this.save({ lockouts: [...this.all.filter((other) => other !== running), { ...added, since }] });
+  }
+
+  dropEnded(now: Instant): void {
+    this.save({ lockouts: this.all.filter(({ until }) => until > now) });
+  }
+
+  setInsideDrawdownBuffer(isInsideDrawdownBuffer: boolean): void {
+    if (isInsideDrawdownBuffer !== this.isInsideDrawdownBuffer) this.save({ isInsideDrawdownBuffer });
+  }
+}
