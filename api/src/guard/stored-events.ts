@@ -1,7 +1,10 @@
-import type { GuardEvent } from '@risk-guardian/core/wire';
+import { type GuardEvent, guardEvent } from '@risk-guardian/core/wire';
+import { z } from 'zod';
 import type { Tables } from '../db/tables';
 
 type EventRow = Tables['guard_events'];
+
+const storedDetail = guardEvent.shape.detail.extend({ until: z.number().optional() });
 
 export function eventFromRow({ serial, kind, reason, message, detail, at }: EventRow): GuardEvent {
   return {
@@ -10,7 +13,7 @@ export function eventFromRow({ serial, kind, reason, message, detail, at }: Even
     reason,
     message,
     at,
-    detail: JSON.parse(detail) as GuardEvent['detail'],
+    detail: storedDetail.parse(JSON.parse(detail)),
   };
 }
 
