@@ -46,7 +46,10 @@ export interface AccountReading {
   sequence: number;
   balance: Decimal;
   credit: Decimal;
+  /** The broker's figure, which includes credit. */
   equity: Decimal;
+  /** What the open positions tie up: free margin is the broker's equity less this. Left out where it is not told. */
+  usedMargin?: Decimal | undefined;
   /** All of them, not only those that changed. */
   positions: readonly Position[];
   orders: readonly PendingOrder[];
@@ -58,6 +61,8 @@ export interface Snapshot extends AccountReading {
   mode: AccountMode;
   currency: string;
   isNetting: boolean;
+  /** The provider stopped at its limit, so deals between the instant asked for and the first one may be missing. */
+  isHistoryCutShort?: boolean;
   symbols: ReadonlyMap<string, SymbolSpec>;
   /** The latest known for the held and the watched symbols. */
   quotes: readonly Quote[];
@@ -92,7 +97,7 @@ export interface BrokerLink {
   read(dealsFrom: Instant): Promise<AccountReading>;
   /**
    * Sets the symbols to quote besides the held ones, which are always quoted; it holds across reconnections.
-   * Resolves once the new ones have ticked, or after a short wait. It never rejects.
+   * Their quotes carry `marginPerLot`. Resolves once the new ones have ticked, or after a short wait. It never rejects.
    */
   watch(symbols: readonly string[]): Promise<void>;
   /** The last `limit` candles that start before `before`, oldest first. */
@@ -120,12 +125,33 @@ export type TradeCommand =
     } & Stops)
   | ({ type: 'modifyPosition'; positionId: string } & Stops)
   | ({ type: 'modifyOrder'; orderId: string; price: Decimal } & Stops)
-  | { type: 'close'; positionId: string; /** Null closes all of it. */ volume: Decimal | null }
+  | {
+      type: 'close';
+      positionId: string;
+      /** Null closes all of it. Either way, the broker refuses more than the symbol's `maxVolume`. */
+      volume: Decimal | null;
+      /** The share of its nearest limit that the account has used: 1 at the floor. Where closes queue, the highest goes first. */
+      urgency?: number;
+    }
   | { type: 'cancel'; orderId: string };
+
+export type RefusalCause =
+  | 'marketClosed'
+  /** No such position or order. */
+  | 'gone'
+  /** The broker's FIFO rule. */
+  | 'oldestFirst'
+  /** The broker takes no trades from programs. */
+  | 'automationRefused'
+  /** The link is down, so the broker never saw it. */
+  | 'unreachable'
+  /** The provider's quota is used up, so the broker never saw it. */
+  | 'rateLimited'
+  | 'other';
 
 export type TradeOutcome =
   /** Perhaps only in part: the stream shows how much. `orderId` is that of the pending order or of the deals. */
   | { status: 'done'; orderId: string | null }
-  /** It certainly did not execute. `gone`: no such position or order. `oldestFirst`: the broker's FIFO rule. */
-  | { status: 'refused'; cause: 'marketClosed' | 'gone' | 'oldestFirst' | 'other'; message: string }
+  /** It certainly did not execute. */
+  | { status: 'refused'; cause: RefusalCause; message: string }
   | { status: 'unknown' };

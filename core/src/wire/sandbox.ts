@@ -9,6 +9,8 @@ export const SANDBOX_SERVER = 'Sandbox';
 const name = z.string().min(1).max(64);
 const unsignedDecimal = givenDecimal.refine((value) => Number(value) >= 0, 'must not be below 0');
 
+const comment = z.string().max(200).optional();
+
 /** Costs are negative. Prices that are left out are worked out from the symbol's quote and the profit. */
 const pastTrade = z
   .strictObject({
@@ -30,7 +32,7 @@ const pastTrade = z
     error: 'must not be before openAt',
   });
 
-const historyRow = z.union([pastTrade, z.strictObject({ amount: givenDecimal, at: instant })]);
+const historyRow = z.union([pastTrade, z.strictObject({ amount: givenDecimal, at: instant, comment })]);
 export type HistoryRow = z.output<typeof historyRow>;
 const history = z.array(historyRow).max(10_000);
 
@@ -71,6 +73,8 @@ const scriptedSymbol = z.strictObject({
   /** In points. */
   stopsLevel: z.int().min(0),
   commissionPerLot: unsignedDecimal,
+  /** Left out, the symbol needs no margin. */
+  marginPerLot: unsignedDecimal.optional(),
   bid: positiveDecimal,
   ask: positiveDecimal,
 });
@@ -94,7 +98,11 @@ const brokerAction = z.discriminatedUnion('type', [
     price: positiveDecimal,
   }),
   z.strictObject({ type: z.literal('close'), id, volume: positiveDecimal.nullish() }),
-  z.strictObject({ type: z.literal('cash'), amount: givenDecimal }),
+  /** A stop or target that is left out stays as it is, and null removes it. */
+  z.strictObject({ type: z.literal('modify'), id, sl: entry.sl, tp: entry.tp }),
+  z.strictObject({ type: z.literal('cash'), amount: givenDecimal, comment }),
+  z.strictObject({ type: z.literal('credit'), amount: givenDecimal }),
+  z.strictObject({ type: z.literal('automation'), allowed: z.boolean() }),
   z.strictObject({ type: z.literal('link'), up: z.boolean() }),
   z.strictObject({ type: z.literal('market'), symbol: name, open: z.boolean() }),
   z.strictObject({ type: z.literal('rejectCloses'), count: z.int().min(0) }),
@@ -180,6 +188,8 @@ export const readScriptedAccount = endpoint({
       }),
     ),
     orders: z.array(z.object({ id: z.string(), symbol: z.string(), price: decimal })),
+    /** The guard's trade requests that reached the broker, refused ones too. */
+    requests: z.number(),
   }),
 });
 

@@ -54,7 +54,7 @@ export class MetaApiLink implements BrokerLink {
   }
 
   send(command: TradeCommand): Promise<TradeOutcome> {
-    if (this.#isClosed) return Promise.resolve(refusal('The broker connection is closed.'));
+    if (this.#isClosed) return Promise.resolve(refusal('The broker connection is closed.', 'unreachable'));
     return this.#services.api.send(command);
   }
 

@@ -25,8 +25,11 @@ const READ_DEADLINE_MS = 10 * SECOND_MS;
 const PAGE_SIZE = 1000;
 const READ_ATTEMPTS = 3;
 
-const UNREACHABLE = refusal('The broker could not be reached, so nothing was sent.');
-const TOO_BUSY = refusal('The broker connection is busy, so nothing was sent. Try again in a moment.');
+const UNREACHABLE = refusal('The broker could not be reached, so nothing was sent.', 'unreachable');
+const TOO_BUSY = refusal(
+  'The broker connection is busy, so nothing was sent. Try again in a moment.',
+  'rateLimited',
+);
 
 function outcomeOf(result: Answer | NoAnswer): TradeOutcome {
   if (result.status === null) return result.mayHaveArrived ? { status: 'unknown' } : UNREACHABLE;
@@ -71,7 +74,7 @@ export class TerminalApi {
   send(command: TradeCommand): Promise<TradeOutcome> {
     const isRepeatable = command.type === 'cancel' || (command.type === 'close' && command.volume === null);
     if (!isRepeatable) return this.#send(command);
-    const key = JSON.stringify(command);
+    const key = JSON.stringify(toProviderTrade(command));
     const forget = (): void => {
       if (this.#waitingExits.get(key) === outcome) this.#waitingExits.delete(key);
     };
@@ -118,11 +121,12 @@ export class TerminalApi {
       const later = await this.#dealPages(dealsFrom, deals.length);
       for (const deal of later) deals.push(deal);
       if (later.length > 0) continue;
-      const { balance, credit, equity, isMt4 } = toAccountState(account);
+      const { balance, credit, equity, usedMargin, isMt4 } = toAccountState(account);
       return {
         balance,
         credit,
         equity,
+        usedMargin,
         positions: positions.map((position) => toPosition(position, isMt4)),
         orders: orders.flatMap((order) => toPendingOrder(order) ?? []),
         deals: oldestFirst(deals.map((deal) => toDeal(deal, isMt4))),

@@ -222,7 +222,7 @@ export class AccountFeed {
     this.#footing = replica.footing;
     this.#terms = termsOf(holdings);
     this.#equity = replica.equity(this.symbols);
-    const { balance = '0', credit = '0' } = replica.account ?? {};
-    return { balance, credit, equity: this.#equity, ...holdings, deals };
+    const { balance = '0', credit = '0', usedMargin } = replica.account ?? {};
+    return { balance, credit, equity: this.#equity, usedMargin, ...holdings, deals };
   }
 }

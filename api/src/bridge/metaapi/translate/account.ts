@@ -20,6 +20,7 @@ export interface AccountState {
   balance: Decimal;
   credit: Decimal;
   equity: Decimal;
+  usedMargin: Decimal | undefined;
 }
 
 export function toAccountState(account: ProviderAccount): AccountState {
@@ -33,6 +34,7 @@ export function toAccountState(account: ProviderAccount): AccountState {
     balance: decimalOf(account.balance),
     credit: decimalOf(account.credit ?? 0),
     equity: decimalOf(account.equity),
+    usedMargin: account.margin === undefined ? undefined : decimalOf(account.margin),
   };
 }
 

@@ -57,9 +57,10 @@ const REFUSALS: [codes: number[], refusal: Refusal][] = [
   [[10014, 10038, 131], refusal('The broker does not accept this volume.')],
   [[10015, 129], refusal('The broker does not accept this price.')],
   [[10016, 130], refusal('The broker does not accept this stop-loss or take-profit.')],
+  [[10017, 10032, 133], refusal('The broker has turned off trading for this account or symbol.')],
   [
-    [10017, 10026, 10027, 10032, 133],
-    refusal('The broker has turned off trading for this account or symbol.'),
+    [10026, 10027, 4109, 4112],
+    refusal('The broker does not allow programs to trade on this account.', 'automationRefused'),
   ],
   [[10019, 134], refusal('There is not enough free margin.')],
   [[10024, 8, 141], refusal('The broker is getting too many requests. Try again in a moment.')],
