@@ -1,6 +1,14 @@
-import { type RuleField, type RuleSet, allowsMoreTime, changedFields } from '../rules';
+import {
+  type FieldWith,
+  RULES,
+  type RuleField,
+  type RuleSet,
+  allowsMoreTime,
+  changedFields,
+  isTrailing,
+} from '../rules';
 import { type Decimal, big } from '../values';
-import { type Baseline, type Limit, limitsOf } from './limits';
+import { type Baseline, type Limit, type Limits, limitsOf } from './limits';
 import { PEAKS_RISING } from './peaks';
 
 type Amount = Decimal | number | null;
@@ -20,74 +28,88 @@ function isLower(before: Limit | null, after: Limit | null): boolean {
   );
 }
 
+interface Edit {
+  before: RuleSet;
+  after: RuleSet;
+  changed: readonly RuleField[];
+  /** Null when the day's figures are not known. */
+  limits: { was: Limits; is: Limits } | null;
+}
+
+function dailyLimitGrows({ before, after, changed, limits }: Edit): boolean {
+  if (limits) return raisedOrOff(limits.was.dailyLoss?.amount ?? null, limits.is.dailyLoss?.amount ?? null);
+  const isShareOfDayStart = after.dailyLossBasis === 'percent' && after.dailyPercentOf === 'dayStart';
+  return (
+    raisedOrOff(before.dailyLossLimit, after.dailyLossLimit) ||
+    (before.dailyLossLimit !== null &&
+      (changed.includes('dailyLossBasis') ||
+        changed.includes('dailyPercentOf') ||
+        (changed.includes('dayStartBasis') && isShareOfDayStart)))
+  );
+}
+
+/** A stricter-looking edit can still lower it: a corrected peak is left behind, or a stopped floor's buffer shrinks. */
+function overallFloorFalls({ before, after, changed, limits }: Edit): boolean {
+  if (limits) return isLower(limits.was.drawdown, limits.is.drawdown);
+  return (
+    isTrailing(before) &&
+    (changed.includes('trailOn') || (before.trailStopsAtStart && after.trailStopsAtStart))
+  );
+}
+
+const startsTrailing = ({ before, after }: Edit): boolean => !isTrailing(before) && isTrailing(after);
+
+type FloorField = FieldWith<{ looserWhen: 'floorCouldFall' }>;
+
+const FLOOR_COULD_FALL: Record<FloorField, (edit: Edit) => boolean> = {
+  dayStartBasis: (edit) => {
+    const { before, after } = edit;
+    const isFirstDailyLimit =
+      before.dailyLossLimit === null && before.ownDailyLimit === null && after.dailyLossLimit !== null;
+    return dailyLimitGrows(edit) || (after.dayStartBasis !== 'higher' && !isFirstDailyLimit);
+  },
+  maxDrawdown: (edit) =>
+    raisedOrOff(edit.before.maxDrawdown, edit.after.maxDrawdown) || overallFloorFalls(edit),
+  drawdownType: ({ after }) => after.drawdownType === 'static',
+  trailOn: (edit) =>
+    overallFloorFalls(edit) ||
+    (!startsTrailing(edit) &&
+      PEAKS_RISING.indexOf(edit.after.trailOn) < PEAKS_RISING.indexOf(edit.before.trailOn)),
+  trailStopsAtStart: (edit) => !startsTrailing(edit) && edit.after.trailStopsAtStart,
+};
+
+function isLooser(field: RuleField, edit: Edit): boolean {
+  const { before, after } = edit;
+  // The table's type ties each direction to its fields, but a switch on the direction does not narrow the field.
+  const amounts = (): [Amount, Amount] => [before[field] as Amount, after[field] as Amount];
+  switch (RULES[field].looserWhen) {
+    case 'higher':
+      return raisedOrOff(...amounts());
+    case 'lower':
+      return loweredOrOff(...amounts());
+    case 'off':
+      return after[field] === false;
+    case 'changed':
+      return true;
+    case 'never':
+      return false;
+    case 'narrower':
+      return after.ideaScope === 'side';
+    case 'moreTime':
+      return allowsMoreTime(before.sessions, after.sessions);
+    case 'dailyLimitGrows':
+      return dailyLimitGrows(edit);
+    case 'floorCouldFall':
+      return FLOOR_COULD_FALL[field as FloorField](edit);
+  }
+}
+
 /**
  * The changed fields that make the rules looser: what a lock refuses. Without a baseline nothing can be
  * compared in money, so only what is tighter whatever the figures counts as tighter.
  */
 export function loosenedFields(before: RuleSet, after: RuleSet, baseline: Baseline | null): RuleField[] {
   const changed = changedFields(before, after);
-  const [was, is] = baseline ? [limitsOf(before, baseline), limitsOf(after, baseline)] : [];
-  const amountOf = (limit: Limit | null): Amount => limit && limit.amount;
-  const isShareOfDayStart = after.dailyLossBasis === 'percent' && after.dailyPercentOf === 'dayStart';
-  const isDailyLarger =
-    was && is
-      ? raisedOrOff(amountOf(was.dailyLoss), amountOf(is.dailyLoss))
-      : raisedOrOff(before.dailyLossLimit, after.dailyLossLimit) ||
-        (before.dailyLossLimit !== null &&
-          (changed.includes('dailyLossBasis') ||
-            changed.includes('dailyPercentOf') ||
-            (changed.includes('dayStartBasis') && isShareOfDayStart)));
-  const trails = (rules: RuleSet): boolean => rules.maxDrawdown !== null && rules.drawdownType === 'trailing';
-  // A stricter-looking edit can still lower it: a corrected peak is left behind, or a stopped floor's buffer shrinks.
-  const isDrawdownLower =
-    was && is
-      ? isLower(was.drawdown, is.drawdown)
-      : trails(before) &&
-        (changed.includes('trailOn') || (before.trailStopsAtStart && after.trailStopsAtStart));
-  const startsTrailing = !trails(before) && trails(after);
-  const startsDailyLimit = before.dailyLossLimit === null && after.dailyLossLimit !== null;
-
-  const isLooser = (field: RuleField): boolean => {
-    switch (field) {
-      case 'dailyLossLimit':
-      case 'dailyLossBasis':
-      case 'dailyPercentOf':
-        return isDailyLarger;
-      case 'dayStartBasis':
-        return isDailyLarger || (after.dayStartBasis !== 'higher' && !startsDailyLimit);
-      case 'maxDrawdown':
-        return raisedOrOff(before[field], after[field]) || isDrawdownLower;
-      case 'riskPerTradePct':
-      case 'maxTradesPerDay':
-      case 'profitTargetDaily':
-        return raisedOrOff(before[field], after[field]);
-      case 'minRR':
-      case 'cooldownMinutes':
-      case 'newsBlackoutMinutes':
-      case 'autoProtectBufferPct':
-        return loweredOrOff(before[field], after[field]);
-      case 'armed':
-      case 'autoProtect':
-      case 'requireSL':
-      case 'closeOutsideTrades':
-        return before[field];
-      case 'sessions':
-        return allowsMoreTime(before.sessions, after.sessions);
-      case 'drawdownType':
-        return after.drawdownType === 'static';
-      case 'trailOn':
-        return (
-          isDrawdownLower ||
-          (!startsTrailing && PEAKS_RISING.indexOf(after.trailOn) < PEAKS_RISING.indexOf(before.trailOn))
-        );
-      case 'trailStopsAtStart':
-        return !startsTrailing && after.trailStopsAtStart;
-      case 'startBalance':
-      case 'resetTimezone':
-      case 'resetTime':
-      case 'sessionTimezone':
-        return true;
-    }
-  };
-  return changed.filter(isLooser);
+  const limits = baseline && { was: limitsOf(before, baseline), is: limitsOf(after, baseline) };
+  return changed.filter((field) => isLooser(field, { before, after, changed, limits }));
 }

@@ -1,45 +1,14 @@
 import { type Instant, big } from '../values';
-import { type RuleField, type RulePatch, type RuleSet, ruleField } from './rule-set';
+import type { RuleField, RulePatch, RuleSet } from './rule-set';
+import { RULES, RULE_FIELDS, isNumberField } from './rule-table';
 
-export const RULE_LABELS: Record<RuleField, string> = {
-  armed: 'Order guard',
-  startBalance: 'Start balance',
-  dailyLossLimit: 'Daily loss limit',
-  dailyLossBasis: 'Daily limit unit',
-  dailyPercentOf: 'Daily percentage of',
-  dayStartBasis: 'Day starts from',
-  maxDrawdown: 'Maximum drawdown',
-  drawdownType: 'Drawdown type',
-  trailOn: 'Drawdown trails',
-  trailStopsAtStart: 'Trailing stops at the start balance',
-  resetTimezone: 'Reset time zone',
-  resetTime: 'Reset time',
-  autoProtect: 'Auto-protect',
-  autoProtectBufferPct: 'Auto-protect buffer',
-  riskPerTradePct: 'Risk per trade',
-  minRR: 'Minimum reward-to-risk',
-  requireSL: 'Stop-loss required',
-  sessions: 'Trading sessions',
-  sessionTimezone: 'Session time zone',
-  maxTradesPerDay: 'Trades per day',
-  cooldownMinutes: 'Cooldown after a loss',
-  newsBlackoutMinutes: 'News blackout',
-  profitTargetDaily: 'Daily profit target',
-  closeOutsideTrades: 'Close trades made elsewhere',
-};
+export const RULE_LABELS = Object.fromEntries(
+  RULE_FIELDS.map((field) => [field, RULES[field].label]),
+) as Record<RuleField, string>;
 
-const DECIMAL_FIELDS: ReadonlySet<RuleField> = new Set([
-  'startBalance',
-  'dailyLossLimit',
-  'maxDrawdown',
-  'autoProtectBufferPct',
-  'riskPerTradePct',
-  'minRR',
-  'profitTargetDaily',
-]);
-
-export function isLocked({ lockedUntil }: RuleSet, now: Instant): boolean {
-  return lockedUntil !== null && now < lockedUntil;
+/** A daily lock holds whatever `lockedUntil` says, so that a missed reset leaves no gap. */
+export function isLocked({ lockDaily, lockedUntil }: RuleSet, now: Instant): boolean {
+  return lockDaily || (lockedUntil !== null && now < lockedUntil);
 }
 
 export function applyPatch(rules: RuleSet, patch: RulePatch): RuleSet {
@@ -48,9 +17,9 @@ export function applyPatch(rules: RuleSet, patch: RulePatch): RuleSet {
 }
 
 export function changedFields(before: RuleSet, after: RuleSet): RuleField[] {
-  return ruleField.options.filter((field) => {
+  return RULE_FIELDS.filter((field) => {
     const [was, is] = [before[field], after[field]];
-    return DECIMAL_FIELDS.has(field) && typeof was === 'string' && typeof is === 'string'
+    return isNumberField(field) && typeof was === 'string' && typeof is === 'string'
       ? !big(was).eq(is)
       : JSON.stringify(was) !== JSON.stringify(is);
   });

@@ -1,4 +1,5 @@
 export * from './rule-set';
+export * from './rule-table';
 export * from './changes';
 export * from './rule-text';
 export * from './sessions';

@@ -12,6 +12,7 @@ const session = z.strictObject({
 export type Session = z.output<typeof session>;
 
 const minutes = z.int().min(0).max(MINUTES_A_DAY);
+const positivePercent = percent.refine((value) => Number(value) > 0, 'must be above 0');
 
 /** What a trader can set. A rule that is off is null. */
 export const ruleValues = z.strictObject({
@@ -29,7 +30,7 @@ export const ruleValues = z.strictObject({
   resetTime: timeOfDay,
   autoProtect: z.boolean(),
   autoProtectBufferPct: percent,
-  riskPerTradePct: percent.refine((value) => Number(value) > 0, 'must be above 0').nullable(),
+  riskPerTradePct: positivePercent.nullable(),
   minRR: positiveDecimal.nullable(),
   requireSL: z.boolean(),
   sessions: z.array(session).max(21),
@@ -39,8 +40,25 @@ export const ruleValues = z.strictObject({
   newsBlackoutMinutes: minutes.nullable(),
   profitTargetDaily: positiveDecimal.nullable(),
   closeOutsideTrades: z.boolean(),
+  keepBuffer: z.boolean(),
+  protectiveStops: z.boolean(),
+  ownDailyLimit: positiveDecimal.nullable(),
+  lockDaily: z.boolean(),
+  coolOffs: z.boolean(),
+  maxOpenRisk: positiveDecimal.nullable(),
+  maxFloatingLoss: positiveDecimal.nullable(),
+  maxIdeaLoss: positiveDecimal.nullable(),
+  ideaScope: z.enum(['side', 'symbol']),
+  maxOpenLots: positiveDecimal.nullable(),
+  flatBeforeNews: z.boolean(),
+  flatBeforeBreaks: z.boolean(),
+  afterPayout: z.enum(['floorStays', 'floorToStart', 'trailRestarts']),
+  phaseTarget: positiveDecimal.nullable(),
+  minTradingDays: z.int().min(1).max(365).nullable(),
+  minDayProfit: positiveDecimal.nullable(),
+  bestDayPct: positivePercent.nullable(),
 });
-type RuleValues = z.output<typeof ruleValues>;
+export type RuleValues = z.output<typeof ruleValues>;
 
 export const ruleField = ruleValues.keyof();
 export type RuleField = keyof RuleValues;
@@ -83,7 +101,31 @@ export function defaultRules(resetTimezone: string): RuleSet {
     newsBlackoutMinutes: null,
     profitTargetDaily: null,
     closeOutsideTrades: false,
+    keepBuffer: false,
+    protectiveStops: false,
+    ownDailyLimit: null,
+    lockDaily: false,
+    coolOffs: true,
+    maxOpenRisk: null,
+    maxFloatingLoss: null,
+    maxIdeaLoss: null,
+    ideaScope: 'side',
+    maxOpenLots: null,
+    flatBeforeNews: false,
+    flatBeforeBreaks: false,
+    afterPayout: 'floorStays',
+    phaseTarget: null,
+    minTradingDays: null,
+    minDayProfit: null,
+    bestDayPct: null,
     presetId: null,
     lockedUntil: null,
   };
 }
+
+/** Rules as any release has stored them, with instants as numbers. A rule that they lack takes its default. */
+export const storedRules = z.preprocess(
+  (stored) =>
+    typeof stored === 'object' && stored !== null ? { ...defaultRules('UTC'), ...stored } : stored,
+  ruleSet.extend({ lockedUntil: z.number().nullable() }),
+);

@@ -1,15 +1,22 @@
 import { moneyText } from '../values';
 import type { RuleField, RuleSet } from './rule-set';
+import { type NumberUnit, RULES, isChoiceField, isNumberField, unitOf } from './rule-table';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
-const CHOICES: Record<string, string> = {
-  amount: 'money',
-  startBalance: 'start balance',
-  dayStart: 'day’s start',
-  higher: 'the higher of balance and equity',
-  closedBalance: 'closed balance',
-  endOfDayBalance: 'end-of-day balance',
+const counted =
+  (noun: string) =>
+  (count: string): string =>
+    `${count} ${noun}${Number(count) === 1 ? '' : 's'}`;
+
+const NUMBER_TEXTS: Record<NumberUnit, (value: string, currency: string) => string> = {
+  money: moneyText,
+  percent: (value) => `${value}%`,
+  ratio: (value) => value,
+  trades: (value) => value,
+  lots: counted('lot'),
+  days: counted('day'),
+  minutes: (value) => `${value} min`,
 };
 
 /** "Mon–Fri" for three or more days in a row, else each day's name. */
@@ -29,20 +36,7 @@ export function ruleValueText(field: RuleField, rules: RuleSet, currency: string
   if (value === null) return field === 'sessionTimezone' ? 'the reset zone' : 'off';
   if (typeof value === 'boolean') return value ? 'on' : 'off';
   const text = String(value);
-  switch (field) {
-    case 'dailyLossLimit':
-      return rules.dailyLossBasis === 'percent' ? `${text}%` : moneyText(text, currency);
-    case 'startBalance':
-    case 'maxDrawdown':
-    case 'profitTargetDaily':
-      return moneyText(text, currency);
-    case 'autoProtectBufferPct':
-    case 'riskPerTradePct':
-      return `${text}%`;
-    case 'cooldownMinutes':
-    case 'newsBlackoutMinutes':
-      return `${text} min`;
-    default:
-      return CHOICES[text] ?? text;
-  }
+  if (isNumberField(field)) return NUMBER_TEXTS[unitOf(field, rules)](text, currency);
+  const words: Record<string, string> = isChoiceField(field) ? RULES[field].choices : {};
+  return words[text] ?? text;
 }

@@ -142,5 +142,39 @@ export function explainRule(field: RuleField, rules: RuleSet, account: RuleAccou
       return t`Its daylight saving is followed.`;
     case 'closeOutsideTrades':
       return t`Closes one opened in a lockout, a blackout or outside your sessions.`;
+    case 'lockDaily':
+      return t`Renews the lock at every reset.`;
+    case 'keepBuffer':
+      return t`Sizes orders so that their stops are hit before auto-protect would fire.`;
+    case 'protectiveStops':
+      return t`Keeps a stop at the broker behind every position, so that an outage cannot cost the account.`;
+    case 'ownDailyLimit':
+      return t`Closes everything and ends your day at this loss. It is never a breach.`;
+    case 'coolOffs':
+      return t`The coach may pause you when it sees revenge trading or overtrading.`;
+    case 'maxOpenRisk':
+      return t`The most that all your stops together may lose.`;
+    case 'maxFloatingLoss':
+      return t`The most that losing positions may be down together.`;
+    case 'maxIdeaLoss':
+      return t`The most one idea may lose, re-entries within 10 minutes included.`;
+    case 'ideaScope':
+      return t`Which positions count together against that cap.`;
+    case 'maxOpenLots':
+      return t`The most lots open and pending at once.`;
+    case 'flatBeforeNews':
+      return t`Closes affected positions and cancels their orders a minute before each blackout.`;
+    case 'flatBeforeBreaks':
+      return t`Closes positions and cancels orders 15 minutes before a weekend or long break.`;
+    case 'afterPayout':
+      return t`What your first payout does to the overall floor.`;
+    case 'phaseTarget':
+      return t`The closed profit that passes this phase. New orders are refused once you have passed.`;
+    case 'minTradingDays':
+      return t`The days of trading that passing takes.`;
+    case 'minDayProfit':
+      return t`A day counts only if it closed with this much profit.`;
+    case 'bestDayPct':
+      return t`The most of your profit that may come from one day.`;
   }
 }
