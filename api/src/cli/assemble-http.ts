@@ -17,18 +17,18 @@ import { registerRuleRoutes } from '../trading/rule-routes';
 import { registerUserRoutes } from '../users/routes';
 import type { Services } from './assemble-services';
 import { VERSION } from '../installation';
-import type { Surroundings } from './surroundings';
+import type { Dependencies } from './dependencies';
 import type { Teardown } from './teardown';
 
 /** Expo's development server serves the app from a port of its own. */
 const THIS_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 export async function assembleHttp(
-  surroundings: Surroundings,
+  dependencies: Dependencies,
   services: Services,
   teardown: Teardown,
 ): Promise<FastifyInstance> {
-  const { mode, settings, log, clock, db, hasRateLimits } = surroundings;
+  const { mode, settings, log, clock, db, hasRateLimits } = dependencies;
   const { outbox, sessions, guards, billing, accounts } = services;
 
   const corsOrigins = [...settings.TRG_CORS_ORIGINS, ...(mode === 'live' ? [] : [THIS_MACHINE])];

@@ -6,15 +6,15 @@ import { registerJournalRoutes } from '../journal/routes';
 import type { PartnerServices } from '../partner/ports';
 import { registerPartnerRoutes } from '../partner/routes';
 import type { Services } from './assemble-services';
-import type { Surroundings } from './surroundings';
+import type { Dependencies } from './dependencies';
 
 /** The subjects that read what the guard records. Returns what the partners' weekly job needs. */
 export function assembleRecords(
   app: FastifyInstance,
-  surroundings: Surroundings,
+  dependencies: Dependencies,
   services: Services,
 ): PartnerServices {
-  const { db, clock, log } = surroundings;
+  const { db, clock, log } = dependencies;
   const { guards, outbox, billing } = services;
   const records = { db, clock, guards };
   const partners: PartnerServices = {
@@ -22,7 +22,7 @@ export function assembleRecords(
     clock,
     log,
     outbox,
-    publicUrl: () => surroundings.publicUrl(),
+    publicUrl: () => dependencies.publicUrl(),
     disciplinesOf: (userId) => readDisciplines(records, userId),
     isEntitled: (userId) => billing.entitlements.isEntitled(userId),
   };

@@ -6,7 +6,7 @@ import { NewsCalendar } from '../news/news-calendar';
 import { Outbox } from '../notify/outbox';
 import { httpPushGateway } from '../notify/push-gateway';
 import { systemClock } from '../time/clock';
-import type { Surroundings } from './surroundings';
+import type { Dependencies } from './dependencies';
 import type { Teardown } from './teardown';
 
 /** For scripted mode, whose passwords are all made up. The other modes always have a key. */
@@ -22,8 +22,8 @@ export interface Services {
 }
 
 /** The parts that hold state. They are not started, so that listeners can be added first. */
-export async function assembleServices(surroundings: Surroundings, teardown: Teardown): Promise<Services> {
-  const { mode, settings, log, clock, db, bridge, mailer, stores } = surroundings;
+export async function assembleServices(dependencies: Dependencies, teardown: Teardown): Promise<Services> {
+  const { mode, settings, log, clock, db, bridge, mailer, stores } = dependencies;
   const basics = { db, clock, log };
 
   const push = settings.TRG_PUSH_URL

@@ -4,7 +4,7 @@ import type { Repeating } from '../time/repeat';
 import { assembleHttp } from './assemble-http';
 import { assembleRecords } from './assemble-records';
 import { assembleServices, type Services, startServices } from './assemble-services';
-import type { Surroundings } from './surroundings';
+import type { Dependencies } from './dependencies';
 import type { Teardown } from './teardown';
 
 export interface AssembledServer extends Services {
@@ -14,12 +14,12 @@ export interface AssembledServer extends Services {
 
 /** The whole server, guarding but not yet listening. A mode may add routes of its own to `app`. */
 export async function assembleServer(
-  surroundings: Surroundings,
+  dependencies: Dependencies,
   teardown: Teardown,
 ): Promise<AssembledServer> {
-  const services = await assembleServices(surroundings, teardown);
-  const app = await assembleHttp(surroundings, services, teardown);
-  const partners = assembleRecords(app, surroundings, services);
+  const services = await assembleServices(dependencies, teardown);
+  const app = await assembleHttp(dependencies, services, teardown);
+  const partners = assembleRecords(app, dependencies, services);
   await startServices(services);
   const weeklyJob = teardown.closes(startWeeklyJob(partners));
   return { ...services, app, weeklyJob };

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createLog } from '../ops/log';
-import { startLive, startSandbox } from './lasting-modes';
+import { startLive, startSandbox } from './persistent-modes';
 import { ScriptedServer } from './scripted-mode';
 import { readLiveSettings, readSettings } from './settings';
 import { Teardown } from './teardown';

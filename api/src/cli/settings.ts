@@ -6,6 +6,7 @@ import { storeProblems, storeVariables } from './store-settings';
 
 const NOT_A_PORT = 'must be a port number, 0 to 65535';
 const NOT_A_COUNT = 'must be a whole number above 0';
+const NOT_SLOTS = 'must be a whole number, 1 to 10';
 const path = z.string().transform((given) => resolve(given));
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 const secret = z.string().min(16, 'must be at least 16 characters');
@@ -57,6 +58,12 @@ const variables = z.object({
     .regex(/^[\w.-]+(:\d+)?$/, 'must be a domain, with no https:// or path')
     .default('agiliumtrade.agiliumtrade.ai'),
   TRG_METAAPI_REGION: z.string().optional(),
+  TRG_METAAPI_MAX_RESOURCE_SLOTS: z.coerce
+    .number(NOT_SLOTS)
+    .int(NOT_SLOTS)
+    .min(1, NOT_SLOTS)
+    .max(10, NOT_SLOTS)
+    .default(1),
   TRG_ENCRYPTION_KEY: z
     .string()
     .min(32, 'must be at least 32 characters: try `openssl rand -base64 32`')

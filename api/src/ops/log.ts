@@ -10,14 +10,14 @@ export function createLog(level: string, destination?: DestinationStream): Logge
       base: null,
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: (label) => ({ level: label }) },
-      serializers: { err: describeError },
+      serializers: { err: loggableError },
       redact: SECRET_FIELDS.flatMap((field) => [field, `*.${field}`]),
     },
     destination,
   );
 }
 
-function describeError(error: unknown): object {
+function loggableError(error: unknown): object {
   if (!(error instanceof Error)) return { message: String(error) };
   const { message, stack } = pino.stdSerializers.err(error);
   return { type: error.name, code: (error as { code?: unknown }).code, message, stack };

@@ -1,4 +1,4 @@
-import { daysAfter, weekStartOf } from '@risk-guardian/core/discipline';
+import { daysAfter, mondayOf } from '@risk-guardian/core/discipline';
 import { HOUR_MS, type Instant } from '@risk-guardian/core/values';
 import { newLink } from './links';
 import type { PartnerServices } from './ports';
@@ -17,7 +17,7 @@ interface DuePartner {
 
 /** The Monday of the week that is still running, as far as check-ins go. */
 export function checkInWeekAt(now: Instant): string {
-  return weekStartOf(new Date(now - WEEK_TURNS_AFTER_MS).toISOString().slice(0, 10));
+  return mondayOf(new Date(now - WEEK_TURNS_AFTER_MS).toISOString().slice(0, 10));
 }
 
 /** The mail and the mark that it was sent are one write, so neither a restart nor a second run can repeat it. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { conductOf, dayRecordOf, disciplineOf, weekStartOf } from '.';
+import { conductOf, dayRecordOf, disciplineOf, mondayOf } from '.';
 
 const TODAY = '2027-01-20';
 const day = (date, ...kinds) =>
@@ -47,7 +47,7 @@ test('each day with an auto-close is a breach, and a week without trading has no
       summary: '1 of 3 trading days clean. 1 blocked order, 2 breaches.',
     },
   ]);
-  expect(['2027-01-17', '2027-01-18'].map(weekStartOf)).toEqual(['2027-01-11', '2027-01-18']);
+  expect(['2027-01-17', '2027-01-18'].map(mondayOf)).toEqual(['2027-01-11', '2027-01-18']);
 });
 
 test('a streak passes over days without trading, and today can end it but not yet lengthen it', () => {

@@ -15,7 +15,7 @@ export function daysAfter(date: string, days: number): string {
 }
 
 /** The Monday on or before a date. */
-export function weekStartOf(date: string): string {
+export function mondayOf(date: string): string {
   return daysAfter(date, 1 - isoWeekday(Date.parse(date) / DAY_MS));
 }
 
@@ -33,7 +33,7 @@ function weeklyReportOf(weekStart: string, days: readonly DayRecord[], today: st
   ].filter((slip) => slip !== false);
   return {
     weekStart,
-    isOngoing: weekStart >= weekStartOf(today),
+    isOngoing: weekStart >= mondayOf(today),
     score,
     grade: LOWEST_SCORES.find(([, lowest]) => score >= lowest)?.[0] ?? 'F',
     summary: `${cleanDays} of ${countText(days.length, 'trading day')} clean. ${slips.join(', ') || 'No rule was broken'}.`,
@@ -49,7 +49,7 @@ function weeklyReportOf(weekStart: string, days: readonly DayRecord[], today: st
 export function weeklyReports(days: readonly DayRecord[], today: string): WeeklyReport[] {
   const weeks = new Map<string, DayRecord[]>();
   for (const day of days) {
-    const weekStart = weekStartOf(day.date);
+    const weekStart = mondayOf(day.date);
     weeks.set(weekStart, [...(weeks.get(weekStart) ?? []), day]);
   }
   return [...weeks].map(([weekStart, week]) => weeklyReportOf(weekStart, week, today)).reverse();
