@@ -38,6 +38,6 @@ test('a preset with no known clock leaves the account’s reset as it is', async
   const clock = { resetTimezone: 'Asia/Dubai', resetTime: '01:30' };
   const account = await trader.connect({ rules: clock });
   const { resetsAt } = await account.view();
-  await account.setRules({ presetId: 'fintokei:protrader:funded:10000' });
+  await account.setRules({ presetId: 'city-traders-imperium:2-step:funded:10000' });
   expect(await account.view()).toMatchObject({ resetsAt, rules: { ...clock, maxDrawdown: '1000' } });
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { ruleValues } from '../rules';
+import { ruleField, ruleValues } from '../rules';
 import { percent, positiveDecimal, timeOfDay, timeZone } from '../values';
+import { applies, conduct } from './conduct';
 
 const slug = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'must be lower-case words joined by hyphens');
 const sentence = z.string().min(1);
@@ -12,14 +13,13 @@ function listWithIds<Item extends z.ZodType<{ id: string }>>(item: Item): z.ZodA
     .refine((items) => new Set(items.map(({ id }) => id)).size === items.length, 'has an id twice');
 }
 
-/** When a firm's rule holds: in every phase, or only once the account is funded. */
-const applies = z.enum(['always', 'funded']);
-
 const notes = {
   /** Where sources conflict or are silent: which reading the preset took. */
   readings: z.array(sentence).default([]),
-  /** The firm's rules that the guard does not enforce. */
-  notEnforced: z.array(z.strictObject({ applies, text: sentence })).default([]),
+  /** The firm's rules that are left to the trader. `endsAccount` is set only where a source says so. */
+  notEnforced: z
+    .array(z.strictObject({ applies, endsAccount: z.boolean().default(false), text: sentence }))
+    .default([]),
 };
 
 const phase = z.strictObject({
@@ -54,6 +54,11 @@ const programme = z.strictObject({
   }),
   /** Minutes each side of a high-impact event. */
   news: z.strictObject({ minutes: z.int().positive(), applies }).nullable(),
+  /** Each rule here replaces the firm's of the same name. */
+  conduct: conduct.optional(),
+  /** Limits that the buyer picks. The preset gives the strictest, and the trader may set what they bought. */
+  traderSets: z.array(ruleField).optional(),
+  /** In the order in which they are passed. */
   phases: listWithIds(phase),
   source: sentence,
   /** Null where the copy of the page carried no date. */
@@ -74,6 +79,7 @@ const firm = z.strictObject({
     .nullable(),
   /** Null where no source gives the firm's clock: the account then keeps its own. */
   reset: z.strictObject({ time: timeOfDay, timezone: timeZone }).nullable(),
+  conduct: conduct.optional(),
   ...notes,
   programmes: listWithIds(programme),
 });

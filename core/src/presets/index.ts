@@ -1,3 +1,4 @@
 export * from './bundled';
 export * from './catalogue';
 export * from './preset';
+export * from './preset-drift';

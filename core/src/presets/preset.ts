@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { ruleValues } from '../rules';
-import { type Decimal, big, decimal, percentOf } from '../values';
+import { type Decimal, big, decimal, greatest, percentOf } from '../values';
 import type { Catalogue, Firm, Phase, Programme } from './catalogue';
+import { type Applies, type Conduct, tierFor } from './conduct';
 
 const BUFFER_PCT = '10';
+const ANY_PROFIT = big('0.01');
 const COMMON_SIZES = ['5000', '10000', '25000', '50000', '100000', '200000'];
 
 /** Every preset sets all of these, so that no limit of the last firm survives a switch; the clock only if it is known. */
@@ -22,6 +24,21 @@ const firmValues = ruleValues
     resetTime: true,
     newsBlackoutMinutes: true,
     autoProtectBufferPct: true,
+    requireSL: true,
+    keepBuffer: true,
+    protectiveStops: true,
+    maxOpenRisk: true,
+    maxFloatingLoss: true,
+    maxIdeaLoss: true,
+    ideaScope: true,
+    maxOpenLots: true,
+    flatBeforeNews: true,
+    flatBeforeBreaks: true,
+    afterPayout: true,
+    phaseTarget: true,
+    minTradingDays: true,
+    minDayProfit: true,
+    bestDayPct: true,
   })
   .partial({ resetTimezone: true, resetTime: true });
 
@@ -48,11 +65,52 @@ export interface PresetChoice {
   size: Decimal;
 }
 
-function inPhase<Rule extends { applies: 'always' | 'funded' }>(
-  rule: Rule | null,
+type FirmValues<Field extends keyof Preset['values']> = Pick<Preset['values'], Field>;
+
+function holdsIn({ isFunded }: Phase, applies: Applies | undefined): boolean {
+  return applies === 'always' || applies === (isFunded ? 'funded' : 'challenge');
+}
+
+function inPhase<Rule extends { applies: Applies }>(
+  rule: Rule | null | undefined,
   phase: Phase,
 ): Rule | null {
-  return rule && (rule.applies === 'always' || phase.isFunded) ? rule : null;
+  return rule && holdsIn(phase, rule.applies) ? rule : null;
+}
+
+function shareOf(size: Decimal, pct: Decimal | null | undefined): Decimal | null {
+  return pct ? percentOf(pct, size).toFixed() : null;
+}
+
+function capsOf(
+  { ideaLoss, floatingLoss, openRisk, openLots }: Conduct,
+  phase: Phase,
+  size: Decimal,
+): FirmValues<'maxOpenRisk' | 'maxFloatingLoss' | 'maxIdeaLoss' | 'ideaScope' | 'maxOpenLots'> {
+  const idea = inPhase(ideaLoss, phase);
+  const lots = inPhase(openLots, phase);
+  return {
+    maxOpenRisk: shareOf(size, inPhase(openRisk, phase)?.pct),
+    maxFloatingLoss: shareOf(size, inPhase(floatingLoss, phase)?.pct),
+    maxIdeaLoss: shareOf(size, idea && tierFor(idea.pct, size)),
+    ideaScope: idea?.scope ?? 'side',
+    maxOpenLots: lots && tierFor(lots.lots, size),
+  };
+}
+
+function passingOf(
+  conduct: Conduct,
+  { targetPct }: Phase,
+  size: Decimal,
+): FirmValues<'phaseTarget' | 'minTradingDays' | 'minDayProfit' | 'bestDayPct'> {
+  const { minDays, bestDayPct }: Conduct = targetPct ? conduct : {};
+  const dayProfit = shareOf(size, minDays?.profitPct);
+  return {
+    phaseTarget: shareOf(size, targetPct),
+    minTradingDays: minDays?.count ?? null,
+    minDayProfit: dayProfit && greatest(big(dayProfit), ANY_PROFIT).toFixed(),
+    bestDayPct: bestDayPct ?? null,
+  };
 }
 
 /** `size` must pass `accountSize`. */
@@ -60,6 +118,7 @@ export function presetFor({ firm, programme, phase, size: givenSize }: PresetCho
   const size = big(givenSize).toFixed();
   const daily = inPhase(programme.daily, phase);
   const { pct, larger, trailOn, stopsAtStart } = programme.overall;
+  const conduct = { ...firm.conduct, ...programme.conduct };
   return {
     id: [firm.id, programme.id, phase.id, size].join(':'),
     firm: firm.name,
@@ -72,15 +131,30 @@ export function presetFor({ firm, programme, phase, size: givenSize }: PresetCho
       dailyLossBasis: 'percent',
       dailyPercentOf: daily?.of ?? 'startBalance',
       dayStartBasis: daily?.startsFrom ?? 'higher',
-      maxDrawdown: percentOf(larger && big(size).gt(larger.above) ? larger.pct : pct, size).toFixed(),
+      maxDrawdown: shareOf(size, larger && big(size).gt(larger.above) ? larger.pct : pct),
       drawdownType: trailOn ? 'trailing' : 'static',
       trailOn: trailOn ?? 'closedBalance',
       trailStopsAtStart: stopsAtStart,
       ...(firm.reset && { resetTimezone: firm.reset.timezone, resetTime: firm.reset.time }),
       newsBlackoutMinutes: inPhase(programme.news, phase)?.minutes ?? null,
       autoProtectBufferPct: BUFFER_PCT,
+      requireSL: true,
+      keepBuffer: true,
+      protectiveStops: true,
+      ...capsOf(conduct, phase, size),
+      flatBeforeNews: holdsIn(phase, conduct.flatBeforeNews),
+      flatBeforeBreaks: holdsIn(phase, conduct.flatBeforeBreaks),
+      afterPayout: (phase.isFunded && conduct.afterPayout) || 'floorStays',
+      ...passingOf(conduct, phase, size),
     },
   };
+}
+
+/** The phase that passing this one leads to, at the same size. */
+export function nextPhaseOf(choice: PresetChoice): PresetChoice | undefined {
+  const { phases } = choice.programme;
+  const phase = phases[phases.findIndex(({ id }) => id === choice.phase.id) + 1];
+  return phase && { ...choice, phase };
 }
 
 /** What a preset's id stands for. */
@@ -106,15 +180,30 @@ export function offeredSizes(programme: Programme): Decimal[] {
   return sizeRange ? [...new Set([sizeRange.min, ...within, sizeRange.max])] : within;
 }
 
+export interface RuleLeftToTrader {
+  text: string;
+  endsAccount: boolean;
+}
+
+/** The firm's rules that the guard does not keep in this phase, those that end the account first. */
+export function rulesLeftToTrader({
+  firm,
+  programme,
+  phase,
+}: Omit<PresetChoice, 'size'>): RuleLeftToTrader[] {
+  return [...programme.notEnforced, ...firm.notEnforced]
+    .filter(({ applies }) => holdsIn(phase, applies))
+    .map(({ text, endsAccount }) => ({ text, endsAccount }))
+    .sort((first, second) => Number(second.endsAccount) - Number(first.endsAccount));
+}
+
 /** What the trader should read before trusting a preset. */
-export function presetNotes({ firm, programme, phase }: Omit<PresetChoice, 'size'>): {
+export function presetNotes(choice: Omit<PresetChoice, 'size'>): {
   readings: string[];
   notEnforced: string[];
 } {
   return {
-    readings: [...programme.readings, ...firm.readings],
-    notEnforced: [...programme.notEnforced, ...firm.notEnforced]
-      .filter((rule) => inPhase(rule, phase))
-      .map(({ text }) => text),
+    readings: [...choice.programme.readings, ...choice.firm.readings],
+    notEnforced: rulesLeftToTrader(choice).map(({ text }) => text),
   };
 }

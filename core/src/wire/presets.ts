@@ -6,6 +6,7 @@ import { endpoint } from './endpoint';
 // The app takes these from here, since the presets folder's index would put the firms' data in its bundle.
 export * from '../presets/catalogue';
 export * from '../presets/preset';
+export * from '../presets/preset-drift';
 
 export const listPresets = endpoint({
   method: 'GET',
@@ -18,7 +19,7 @@ export const listPresets = endpoint({
 export const getCatalogue = endpoint({
   method: 'GET',
   path: '/presets/catalogue',
-  summary: 'Firms, programmes and phases, with their sources and the rules that are not enforced',
+  summary: 'Firms, programmes and phases, with their sources and the rules that are left to the trader',
   access: 'user',
   response: catalogue,
 });
