@@ -27,23 +27,9 @@ export const PLACES_OF_STEP: ReadonlyMap<Decimal, number> = new Map(
   Array.from({ length: 11 }, (_, places) => [new BigNumber(`1e-${places}`).toFixed(), places]),
 );
 
-/** Right to 14 digits. `toNumber` would go through a string. */
-function roughly({ s: sign, c: limbs, e: exponent }: Big): number {
-  const [first = NaN, second = 0] = limbs ?? [];
-  return (sign ?? NaN) * (first + second / 1e14) * 1e14 ** Math.floor((exponent ?? 0) / 14);
-}
-
-const DOUBT = 1e-11;
-
-/**
- * How many whole steps `dividend / divisor` is, exactly. The long division is made only where an estimate, a hundred
- * times surer than `DOUBT`, lies too near a whole number to tell.
- */
-export function wholeSteps(dividend: Big, divisor: Big, step: Decimal): Big | number {
-  const estimate = roughly(dividend) / (roughly(divisor) * Number(step));
-  const count = Math.trunc(estimate * (1 - DOUBT));
-  const isCertain = Number.isFinite(count) && count === Math.trunc(estimate * (1 + DOUBT));
-  return isCertain ? count : dividend.dividedToIntegerBy(divisor.times(big(step)));
+/** How many whole steps `dividend / divisor` is. */
+export function wholeSteps(dividend: Big, divisor: Big, step: Decimal): Big {
+  return dividend.dividedToIntegerBy(divisor.times(big(step)));
 }
 
 export function sum(values: readonly (Big | Decimal)[]): Big {
