@@ -25,6 +25,16 @@ export const trade = z.object({
 });
 export type Trade = z.output<typeof trade>;
 
+/** One closing deal of a trade. Its P&L belongs to the day of `at`, and a closed trade's parts add up to its net. */
+export const tradeClose = z.object({
+  at: instant,
+  volume: decimal,
+  price: decimal,
+  /** With this volume's share of what the entries cost. */
+  net: decimal,
+});
+export type TradeClose = z.output<typeof tradeClose>;
+
 /** One entry order filled, in however many parts: what counts against the day's maximum. */
 export interface Entry {
   orderId: string;
@@ -37,6 +47,8 @@ export interface Entry {
 
 export interface TracedTrade extends Trade {
   entries: Entry[];
+  /** In order, those of a trade that is still partly open too. */
+  closes: TradeClose[];
   /** Every ticket it has had, oldest first. */
   positionIds: string[];
   /** In order; a closed trade's last deal closed it. A reversal's deal belongs to both its trades. */

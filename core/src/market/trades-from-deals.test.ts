@@ -181,3 +181,36 @@ test('tickets that name each other do not hang it', () => {
     ),
   ).toMatchObject([{ closeAt: 1 }]);
 });
+
+test('each closing part has its own time, and its share of the entry’s commission', () => {
+  const rows = [
+    ['in buy 0.3 1.1 7', { commission: '-1' }],
+    ['out sell 0.1 1.14 7', { profit: '400' }],
+    ['out sell 0.1 1.1 7', { commission: '-0.5' }],
+    ['out sell 0.1 1.0901 7', { profit: '-99', swap: '-2' }],
+  ];
+  expect(trades(...rows.slice(0, 2))[0].closes).toEqual([
+    { at: 1, volume: '0.1', price: '1.14', net: '399.67' },
+  ]);
+  const [{ closes, net }] = trades(...rows);
+  expect([closes.map((part) => part.net), net]).toEqual([['399.67', '-0.84', '-101.33'], '297.5']);
+});
+
+test('the closing parts of a reversal’s two trades add up to their nets', () => {
+  const both = trades(
+    ['in buy 1 1.1 7', { commission: '-3' }],
+    ['reverse sell 3 1.09 7', { profit: '-1000', commission: '-9' }],
+    ['out buy 2 1.08 7', { profit: '2000' }],
+  );
+  expect(both.map(({ closes }) => closes.map(({ net }) => net))).toEqual([['-1006'], ['1994']]);
+});
+
+test.each([
+  ['1.1', '1.10001', '1.10001'],
+  ['1.1', '1.11', '1.10667'],
+  ['2001', '2002', '2001.67'],
+  ['64000.25', '64001', '64000.75'],
+  ['0.00001234', '0.00001236', '0.00001235'],
+])('fills at %s and twice as much at %s average %s', (first, second, average) => {
+  expect(trades(`in buy 1 ${first} 7`, `in buy 2 ${second} 7`)[0].openPrice).toBe(average);
+});

@@ -1,15 +1,21 @@
 import { type Big, ZERO, big, least, sum } from '../values';
-import type { Deal, TradeDeal } from './deal';
+import { type Deal, type TradeDeal, dealNet } from './deal';
 import { type Lineage, ticketLineages } from './ticket-lineage';
-import type { Entry, TracedTrade } from './trade';
+import type { Entry, TracedTrade, TradeClose } from './trade';
 
-const PRICE_DECIMALS = 8;
+/** As many as brokers quote, as in 1.10333, 150.123 and 2001.33. */
+const PRICE_DIGITS = 6;
+const CENTS = 2;
 
 /** The part of a deal that belongs to one trade. Only a reversal has two parts. */
 interface Fill {
   deal: TradeDeal;
   volume: Big;
+  /** What a reversal booked for its other trade. */
+  foreign?: Costs;
 }
+
+type Costs = Record<'profit' | 'commission' | 'swap', Big>;
 
 interface Draft {
   first: TradeDeal;
@@ -18,8 +24,6 @@ interface Draft {
   exits: Fill[];
   held: Big;
   tickets: string[];
-  /** What a reversal booked for its other trade. */
-  foreign: { profit: Big; commission: Big; swap: Big };
 }
 
 /** Trades in the order they opened. A deal that closes something opened before the first of `deals` is left out. */
@@ -53,15 +57,15 @@ export function tradeIdOf({ id }: TradeDeal): string {
   return id.replace(/[^\w-]/g, (character) => `~${character.charCodeAt(0).toString(16)}~`);
 }
 
-function begin(deal: TradeDeal, volume: Big): Draft {
+function begin(entry: Fill): Draft {
+  const { deal, volume } = entry;
   return {
     first: deal,
     deals: [deal],
-    entries: [{ deal, volume }],
+    entries: [entry],
     exits: [],
     held: volume,
     tickets: [deal.positionId],
-    foreign: { profit: ZERO, commission: ZERO, swap: ZERO },
   };
 }
 
@@ -72,7 +76,7 @@ function splitWhereFlat(deals: readonly TradeDeal[]): Draft[] {
     const volume = big(deal.volume);
     const open = drafts.at(-1);
     if (!open?.held.gt(0)) {
-      if (deal.entry !== 'out') drafts.push(begin(deal, volume));
+      if (deal.entry !== 'out') drafts.push(begin({ deal, volume }));
       continue;
     }
     open.deals.push(deal);
@@ -81,21 +85,21 @@ function splitWhereFlat(deals: readonly TradeDeal[]): Draft[] {
       open.held = open.held.plus(volume);
       continue;
     }
-    const closed = least(volume, open.held);
-    open.exits.push({ deal, volume: closed });
-    open.held = open.held.minus(closed);
-    if (deal.entry === 'reverse' && volume.gt(closed)) drafts.push(reverse(open, deal, closed));
+    const exit: Fill = { deal, volume: least(volume, open.held) };
+    open.exits.push(exit);
+    open.held = open.held.minus(exit.volume);
+    if (deal.entry === 'reverse' && volume.gt(exit.volume)) drafts.push(reverse(exit));
   }
   return drafts;
 }
 
 /** Profit and swap stay with the trade that closed; commission is shared by volume. */
-function reverse(closing: Draft, deal: TradeDeal, closed: Big): Draft {
-  const opened = begin(deal, big(deal.volume).minus(closed));
-  const closingShare = closed.times(deal.commission).div(deal.volume).decimalPlaces(2);
-  opened.foreign = { profit: big(deal.profit), commission: closingShare, swap: big(deal.swap) };
-  closing.foreign.commission = closing.foreign.commission.plus(deal.commission).minus(closingShare);
-  return opened;
+function reverse(exit: Fill): Draft {
+  const { deal, volume: closed } = exit;
+  const closingShare = closed.times(deal.commission).div(deal.volume).decimalPlaces(CENTS);
+  exit.foreign = { profit: ZERO, commission: big(deal.commission).minus(closingShare), swap: ZERO };
+  const foreign = { profit: big(deal.profit), commission: closingShare, swap: big(deal.swap) };
+  return begin({ deal, volume: big(deal.volume).minus(closed), foreign });
 }
 
 /**
@@ -119,7 +123,7 @@ function joinTickets(deals: TradeDeal[], lineages: ReadonlyMap<string, Lineage>)
   const tickets = [...new Set(deals.map(({ positionId }) => positionId))];
   return [
     {
-      ...begin(first, entered),
+      ...begin({ deal: first, volume: entered }),
       deals: held.gt(0) ? deals : [...ins, ...outs],
       exits: outs.map((deal) => ({ deal, volume: big(deal.volume) })),
       held,
@@ -128,10 +132,13 @@ function joinTickets(deals: TradeDeal[], lineages: ReadonlyMap<string, Lineage>)
   ];
 }
 
-function finish({ first, deals, entries, exits, held, tickets, foreign }: Draft): TracedTrade {
-  const total = (part: keyof Draft['foreign']): Big =>
-    sum(deals.map((deal) => deal[part])).minus(foreign[part]);
+function finish({ first, deals, entries, exits, held, tickets }: Draft): TracedTrade {
+  const foreign = [...entries, ...exits].flatMap((fill) => fill.foreign ?? []);
+  const total = (part: keyof Costs): Big =>
+    sum(deals.map((deal) => deal[part])).minus(sum(foreign.map((costs) => costs[part])));
   const [profit, commission, swap] = [total('profit'), total('commission'), total('swap')];
+  const net = profit.plus(commission).plus(swap);
+  const entered = sum(entries.map(({ volume }) => volume));
   const lastExit = held.gt(0) ? undefined : exits.at(-1);
   const own = deals.filter((deal) => deal === first || deal.entry !== 'reverse');
   return {
@@ -139,7 +146,7 @@ function finish({ first, deals, entries, exits, held, tickets, foreign }: Draft)
     ticket: first.positionId,
     symbol: first.symbol,
     side: first.side,
-    volume: sum(entries.map(({ volume }) => volume)).toFixed(),
+    volume: entered.toFixed(),
     openAt: first.at,
     closeAt: lastExit?.deal.at ?? null,
     openPrice: averagePrice(entries),
@@ -149,20 +156,36 @@ function finish({ first, deals, entries, exits, held, tickets, foreign }: Draft)
     profit: profit.toFixed(),
     commission: commission.toFixed(),
     swap: swap.toFixed(),
-    net: profit.plus(commission).plus(swap).toFixed(),
+    net: net.toFixed(),
     entries: entriesByOrder(entries),
+    closes: closesOf(exits, entered, net),
     positionIds: tickets,
     dealIds: deals.map(({ id }) => id),
   };
 }
 
+/** What the exits did not book is the entries' cost, which the parts share by volume. The last takes what rounding left. */
+function closesOf(exits: readonly Fill[], entered: Big, tradeNet: Big): TradeClose[] {
+  const nets = exits.map(({ deal, foreign }) => dealNet(deal).minus(foreign?.commission ?? ZERO));
+  let [cost, held] = [tradeNet.minus(sum(nets)), entered];
+  return exits.map(({ deal, volume }, index) => {
+    const share = volume.gte(held) ? cost : cost.times(volume).div(held).decimalPlaces(CENTS);
+    [cost, held] = [cost.minus(share), held.minus(volume)];
+    const net = share.plus(nets[index] ?? ZERO).toFixed();
+    return { at: deal.at, volume: volume.toFixed(), price: deal.price, net };
+  });
+}
+
+/** Rounded as a quote would be, but to no fewer places than a fill had. */
 function averagePrice(fills: readonly Fill[]): string {
   const price = fills[0]?.deal.price ?? '0';
   if (fills.every(({ deal }) => deal.price === price)) return price;
-  return sum(fills.map(({ deal, volume }) => volume.times(deal.price)))
-    .div(sum(fills.map(({ volume }) => volume)))
-    .decimalPlaces(PRICE_DECIMALS)
-    .toFixed();
+  const average = sum(fills.map(({ deal, volume }) => volume.times(deal.price))).div(
+    sum(fills.map(({ volume }) => volume)),
+  );
+  const wholeDigits = String(Math.trunc(Number(price))).length;
+  const places = fills.reduce((most, { deal }) => Math.max(most, big(deal.price).decimalPlaces() ?? 0), 0);
+  return average.decimalPlaces(Math.max(places, PRICE_DIGITS - wholeDigits)).toFixed();
 }
 
 function entriesByOrder(fills: readonly Fill[]): Entry[] {
