@@ -4,4 +4,4 @@ export * from './trading-day';
 export * from './balance-history';
 export * from './loosening';
 export * from './day-finder';
-export { withPeak } from './peaks';
+export * from './peaks';

@@ -55,3 +55,27 @@ test('a walk tells the highest balance from the highest at a reset', () => {
   walk.reach(Date.parse('2027-02-09T00:00:00Z'));
   expect([walk.highest.toFixed(), walk.highestAtReset.toFixed()]).toEqual(['1500', '1300']);
 });
+
+const paidOut = { peaksSincePayout: { closedBalance: '20300', endOfDayBalance: '20100', equity: '20700' } };
+
+test.each([
+  [{ maxDrawdown: '1200' }, '18800'],
+  [{ maxDrawdown: '1200', afterPayout: 'floorToStart' }, '20000'],
+  [{ maxDrawdown: '1200', afterPayout: 'trailRestarts' }, '18800'],
+  [trailing, '20400'],
+  [{ ...trailing, afterPayout: 'floorToStart' }, '20400'],
+  [{ ...trailing, afterPayout: 'floorToStart', trailOn: 'endOfDayBalance' }, '20000'],
+  [{ ...trailing, afterPayout: 'trailRestarts' }, '19100'],
+  [{ ...trailing, afterPayout: 'trailRestarts', trailOn: 'equity' }, '19500'],
+])('after a payout, the drawdown floor under %j is %s', (rules, floor) => {
+  expect(limitsOf(sampleRules(rules), { ...baseline, ...paidOut }).drawdown.floor).toBe(floor);
+});
+
+test('the trader’s own daily stop has no buffer, and counts towards the room and the first line', () => {
+  const limits = limitsOf(sampleRules({ dailyLossLimit: '1000', ownDailyLimit: '400' }), flatBaseline());
+  expect(firstLine(limits)).toEqual({ name: 'ownDaily', amount: '400', floor: '19600', line: '19600' });
+  expect(['19900', '25000'].map((equity) => remainingDD(limits, big(equity)).toFixed())).toEqual([
+    '300',
+    '400',
+  ]);
+});

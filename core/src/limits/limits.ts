@@ -13,18 +13,35 @@ const limit = z.object({
 export type Limit = z.output<typeof limit>;
 
 /** A limit that is off is null. */
-export const limits = z.object({ dailyLoss: limit.nullable(), drawdown: limit.nullable() });
+export const limits = z.object({
+  dailyLoss: limit.nullable(),
+  drawdown: limit.nullable(),
+  /** The trader's own daily stop. It has no buffer, so its line is its floor, and reaching it is no breach. */
+  ownDaily: limit.nullable().default(null),
+});
 export type Limits = z.output<typeof limits>;
-export type LimitName = keyof Limits;
-export const LIMIT_NAMES: readonly LimitName[] = ['dailyLoss', 'drawdown'];
+export const NO_LIMITS: Limits = { dailyLoss: null, drawdown: null, ownDaily: null };
 
-/** What floors are measured from. */
+/** The firm's limits: touching one of their floors is a breach. */
+export const LIMIT_NAMES = ['dailyLoss', 'drawdown'] as const;
+export type LimitName = (typeof LIMIT_NAMES)[number];
+
+/** Every limit at whose line auto-protect fires. */
+export const LINE_NAMES = [...LIMIT_NAMES, 'ownDaily'] as const;
+export type LineName = (typeof LINE_NAMES)[number];
+
+/** The highest each has been. */
+export const peaks = z.object({ closedBalance: decimal, endOfDayBalance: decimal, equity: decimal });
+export type Peaks = z.output<typeof peaks>;
+
+/** What floors are measured from. Equity is always the trader's own: the broker's less credit. */
 export const baseline = z.object({
-  /** At the last reset, shifted by the deposits and payouts since. */
+  /** At the last reset, shifted by the deposits, payouts and adjustments since. */
   dayBalance: decimal,
   dayEquity: decimal,
-  /** The highest each has been. */
-  peaks: z.object({ closedBalance: decimal, endOfDayBalance: decimal, equity: decimal }),
+  peaks,
+  /** Starting from the balance that the last payout left; null before the first. */
+  peaksSincePayout: peaks.nullable().default(null),
 });
 export type Baseline = z.output<typeof baseline>;
 
@@ -51,35 +68,62 @@ function dailyLossLimit(rules: RuleSet, from: Baseline): Limit | null {
   return limitBelow(big(dayStart), amount, rules.autoProtectBufferPct);
 }
 
+/** Which of the baseline's peaks a trailing floor follows. */
+export function trailedPeaksOf({ afterPayout }: RuleSet, from: Baseline): 'peaks' | 'peaksSincePayout' {
+  return afterPayout === 'trailRestarts' && from.peaksSincePayout ? 'peaksSincePayout' : 'peaks';
+}
+
+/** The peak that a trailing floor follows, also once the floor has stopped at the start balance. */
+export function trailingPeakOf(rules: RuleSet, from: Baseline): Decimal {
+  return (from[trailedPeaksOf(rules, from)] ?? from.peaks)[rules.trailOn];
+}
+
 function drawdownLimit(rules: RuleSet, from: Baseline): Limit | null {
   if (rules.maxDrawdown === null) return null;
   const amount = big(rules.maxDrawdown);
   const start = big(rules.startBalance ?? from.dayBalance);
-  let top = rules.drawdownType === 'trailing' ? greatest(start, big(from.peaks[rules.trailOn])) : start;
+  let top = rules.drawdownType === 'trailing' ? greatest(start, big(trailingPeakOf(rules, from))) : start;
   if (rules.trailStopsAtStart) top = least(top, start.plus(amount));
+  if (rules.afterPayout === 'floorToStart' && from.peaksSincePayout) top = greatest(top, start.plus(amount));
   return limitBelow(top, amount, rules.autoProtectBufferPct);
 }
 
+function ownDailyLimit(rules: RuleSet, from: Baseline): Limit | null {
+  if (rules.ownDailyLimit === null) return null;
+  return limitBelow(big(dayStartOf(rules, from)), big(rules.ownDailyLimit), '0');
+}
+
 export function limitsOf(rules: RuleSet, from: Baseline): Limits {
-  return { dailyLoss: dailyLossLimit(rules, from), drawdown: drawdownLimit(rules, from) };
+  return {
+    dailyLoss: dailyLossLimit(rules, from),
+    drawdown: drawdownLimit(rules, from),
+    ownDaily: ownDailyLimit(rules, from),
+  };
 }
 
-/** What can still be lost under one limit. The day's profit does not enlarge the day's limit. */
-export function remainingUnder(name: LimitName, { floor, amount }: Limit, equity: Big): Big {
+/** What can still be lost under one limit. The day's profit does not enlarge a daily limit. */
+export function remainingUnder(name: LineName, { floor, amount }: Limit, equity: Big): Big {
   const aboveFloor = greatest(ZERO, equity.minus(big(floor)));
-  return name === 'dailyLoss' ? least(aboveFloor, big(amount)) : aboveFloor;
+  return name === 'drawdown' ? aboveFloor : least(aboveFloor, big(amount));
 }
 
-/** What can still be lost under the nearer limit; null when both are off. */
-export function remainingDD({ dailyLoss, drawdown }: Limits, equity: Big): Big | null {
-  const today = dailyLoss && remainingUnder('dailyLoss', dailyLoss, equity);
-  const overall = drawdown && remainingUnder('drawdown', drawdown, equity);
-  return today && overall ? least(today, overall) : (today ?? overall);
+/** What can still be lost under the nearest limit; null when all are off. */
+export function remainingDD(all: Partial<Limits>, equity: Big): Big | null {
+  let nearest: Big | null = null;
+  for (const name of LINE_NAMES) {
+    const one = all[name];
+    const remaining = one && remainingUnder(name, one, equity);
+    if (remaining) nearest = nearest ? least(nearest, remaining) : remaining;
+  }
+  return nearest;
 }
 
 /** The auto-protect line that falling equity meets first. */
-export function firstLine({ dailyLoss, drawdown }: Limits): (Limit & { name: LimitName }) | null {
-  if (dailyLoss && (!drawdown || big(dailyLoss.line).gte(big(drawdown.line))))
-    return { name: 'dailyLoss', ...dailyLoss };
-  return drawdown && { name: 'drawdown', ...drawdown };
+export function firstLine(all: Partial<Limits>): (Limit & { name: LineName }) | null {
+  let first: (Limit & { name: LineName }) | null = null;
+  for (const name of LINE_NAMES) {
+    const one = all[name];
+    if (one && (!first || big(one.line).gt(big(first.line)))) first = { name, ...one };
+  }
+  return first;
 }

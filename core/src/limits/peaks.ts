@@ -1,7 +1,10 @@
+import type { RuleSet } from '../rules';
 import { type Decimal, big } from '../values';
-import type { Baseline } from './limits';
+import { type Baseline, type Peaks, trailedPeaksOf } from './limits';
 
-type Peaks = Baseline['peaks'];
+export function peaksAt(balance: Decimal): Peaks {
+  return { closedBalance: balance, endOfDayBalance: balance, equity: balance };
+}
 
 /** Each is at least the one before it: a day's last balance was a balance, and a balance was once equity. */
 export const PEAKS_RISING: readonly (keyof Peaks)[] = ['endOfDayBalance', 'closedBalance', 'equity'];
@@ -14,4 +17,10 @@ export function withPeak(peaks: Peaks, name: keyof Peaks, value: Decimal): Peaks
       : other === name || big(peaks[other]).lt(value),
   );
   return { ...peaks, ...Object.fromEntries(moved.map((other) => [other, value])) };
+}
+
+/** Sets the peak that a trailing floor follows under these rules. */
+export function withTrailingPeak(rules: RuleSet, baseline: Baseline, value: Decimal): Baseline {
+  const trailed = trailedPeaksOf(rules, baseline);
+  return { ...baseline, [trailed]: withPeak(baseline[trailed] ?? baseline.peaks, rules.trailOn, value) };
 }

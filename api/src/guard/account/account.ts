@@ -1,4 +1,10 @@
-import { type Baseline, type Limits, type TradingDay, tradingDayAt } from '@risk-guardian/core/limits';
+import {
+  type Baseline,
+  type Limits,
+  NO_LIMITS,
+  type TradingDay,
+  tradingDayAt,
+} from '@risk-guardian/core/limits';
 import type { AccountMode, PendingOrder, Position } from '@risk-guardian/core/market';
 import type { RuleSet } from '@risk-guardian/core/rules';
 import { type Big, type Decimal, type Instant, moneyText } from '@risk-guardian/core/values';
@@ -25,8 +31,6 @@ export interface BrokerState {
   /** How much balance and credit have moved that no known deal accounts for. */
   unexplained: Big;
 }
-
-export const NO_LIMITS: Limits = { dailyLoss: null, drawdown: null };
 
 const URGENT_ALERTS: ReadonlySet<Alert['kind']> = new Set([
   'autoClose',

@@ -2,13 +2,14 @@ import {
   type Baseline,
   type TradingDay,
   balanceChange,
+  NO_LIMITS,
   limitsOf,
   netOfKind,
   tradingDayAt,
 } from '@risk-guardian/core/limits';
 import { type Big, type Decimal, HOUR_MS, big } from '@risk-guardian/core/values';
 import type { DayOpening } from '../state/day';
-import { type Account, type BrokerState, NO_LIMITS } from './account';
+import { type Account, type BrokerState } from './account';
 import { STALE_AFTER_MS } from './prices';
 
 /** What history says of a reset that we did not witness. It cannot give floating P&L, so equity is taken as the balance. */
@@ -33,6 +34,7 @@ export function baselineOf({ ledger, state }: Account, opening: DayOpening): Bas
   return {
     dayBalance: cash.plus(opening.balance).toFixed(),
     dayEquity: cash.plus(netOfKind('credit', since)).plus(opening.equity).toFixed(),
+    peaksSincePayout: null,
     peaks: { closedBalance, endOfDayBalance, equity },
   };
 }
