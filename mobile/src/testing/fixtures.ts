@@ -1,5 +1,5 @@
 import { defaultRules } from '@risk-guardian/core/rules';
-import type { AccountView, UserProfile } from '@risk-guardian/core/wire';
+import { accountView, type AccountView, type UserProfile } from '@risk-guardian/core/wire';
 
 /** A Wednesday, 11:00 in the tests' zone, Berlin. */
 export const NOW = Date.parse('2026-03-04T10:00:00Z');
@@ -15,8 +15,10 @@ export const aUser = (changes: Partial<UserProfile> = {}): UserProfile => ({
   ...changes,
 });
 
-/** 10,000 USD, flat and armed, with a daily limit of 500, a drawdown of 1,000 and a buffer of 10%. */
-export const anAccount = (changes: Partial<AccountView> = {}): AccountView => ({
+const sentAt = new Date(NOW).toISOString();
+
+/** As the server sends it, so that the schema fills in each field that has a default. */
+const SENT_ACCOUNT = {
   id: 'account-1',
   platform: 'MT5',
   server: 'Sandbox',
@@ -24,9 +26,9 @@ export const anAccount = (changes: Partial<AccountView> = {}): AccountView => ({
   firm: null,
   status: 'connected',
   failure: null,
-  connectedAt: NOW,
-  serverTime: NOW,
-  lastTickAt: NOW,
+  connectedAt: sentAt,
+  serverTime: sentAt,
+  lastTickAt: sentAt,
   balance: '10000',
   equity: '10000',
   equityAtStops: '10000',
@@ -61,10 +63,15 @@ export const anAccount = (changes: Partial<AccountView> = {}): AccountView => ({
     peaks: { closedBalance: '10000', endOfDayBalance: '10000', equity: '10000' },
   },
   tradesToday: 0,
-  resetsAt: Date.parse('2026-03-05T00:00:00Z'),
+  resetsAt: '2026-03-05T00:00:00.000Z',
   orders: [],
   lockouts: [],
   nextBlackout: null,
   warnings: [],
+};
+
+/** 10,000 USD, flat and armed, with a daily limit of 500, a drawdown of 1,000 and a buffer of 10%. */
+export const anAccount = (changes: Partial<AccountView> = {}): AccountView => ({
+  ...accountView.parse(SENT_ACCOUNT),
   ...changes,
 });

@@ -1,20 +1,16 @@
 import { t } from '@lingui/core/macro';
-import { plansFor } from '@risk-guardian/core/coach';
-import type { Lockout } from '@risk-guardian/core/limits';
 import { MINUTE_MS } from '@risk-guardian/core/values';
-import { getCoach, listIfThenPlans, type CoachView } from '@risk-guardian/core/wire';
+import { getCoach, type CoachView } from '@risk-guardian/core/wire';
 import { useIsFocused } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useRead } from '@/api';
 import {
-  Banner,
   Card,
   CountdownRing,
   Detail,
@@ -25,6 +21,8 @@ import {
   type Tone,
 } from '@/components/ui';
 import { formatTime } from '@/lib/format';
+
+import { LockoutPlans } from './lockout-plans';
 
 function signalText({ signals }: CoachView): string {
   switch ([...signals].sort((first, second) => second.score - first.score)[0]?.kind) {
@@ -42,7 +40,9 @@ function describeState(coach: CoachView): { title: string; message: string; tone
     const end = formatTime(coach.coolOff.until);
     return {
       title: t`Cooling off`,
-      message: t`No new trades until ${end}. You can still close.`,
+      message: coach.isArmed
+        ? t`No new trades until ${end}. You can still close.`
+        : t`It runs until ${end}, but orders pass while the guard is disarmed.`,
       tone: 'warning',
       icon: Hourglass,
     };
@@ -83,7 +83,7 @@ export function TiltCard({ accountId }: { accountId: string }): ReactElement {
           </Text>
         </View>
       </View>
-      {coolOff && <CoolOffPlans coolOff={coolOff} />}
+      {coolOff && <LockoutPlans lockouts={[coolOff]} />}
       <View className="gap-1.5">
         <Detail
           label={t`Trades in the last hour`}
@@ -95,11 +95,4 @@ export function TiltCard({ accountId }: { accountId: string }): ReactElement {
       )}
     </Card>
   );
-}
-
-function CoolOffPlans({ coolOff }: { coolOff: Lockout }): ReactElement[] {
-  const plans = useRead(listIfThenPlans, {}).data?.plans ?? [];
-  return plansFor(plans, { reason: 'lockout', lockout: coolOff }).map((plan) => (
-    <Banner key={plan.id} icon={ListChecks} title={t`Your plan`} message={plan.action} />
-  ));
 }
