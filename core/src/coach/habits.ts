@@ -47,6 +47,16 @@ export function withEntries(habits: Habits, entryTimes: readonly Instant[]): Hab
   return { ...habits, hoursByTrades };
 }
 
+/** One more entry, in a clock hour of which `counted` trades are in `habits` already. */
+export function withEntry(habits: Habits, counted: number): Habits {
+  const hoursByTrades = { ...habits.hoursByTrades };
+  const hoursLeft = (hoursByTrades[counted] ?? 0) - 1;
+  if (hoursLeft > 0) hoursByTrades[counted] = hoursLeft;
+  else delete hoursByTrades[counted];
+  hoursByTrades[counted + 1] = (hoursByTrades[counted + 1] ?? 0) + 1;
+  return { ...habits, hoursByTrades };
+}
+
 /** Over the hours with a trade; null with too few trades. */
 export function medianTradesAnHour({ hoursByTrades }: Habits): number | null {
   const rows = Object.entries(hoursByTrades).map(([trades, hours]) => ({ trades: Number(trades), hours }));

@@ -1,61 +1,101 @@
 import type { Trade } from '../market';
-import { type Decimal, type Instant, MINUTE_MS, big, lotsText } from '../values';
+import type { CoolOffTrigger } from '../orders';
+import { type Decimal, HOUR_MS, type Instant, MINUTE_MS, big, countWhile, lotsText } from '../values';
 import { type Habits, medianTradesAnHour, medianVolume } from './habits';
 
-export const COOL_OFF_MS = 30 * MINUTE_MS;
+export { COOL_OFF_MS } from '../orders';
 export const REVENGE_WINDOW_MS = 10 * MINUTE_MS;
 const COOL_OFF_SCORE = 0.7;
 const REVENGE_FACTOR = '1.5';
 const OVERTRADE_FACTOR = 2;
 const DEFAULT_HOURLY_THRESHOLD = 6;
+/** Someone who usually makes one trade an hour is not overtrading with a second or third. */
+const LEAST_HOURLY_THRESHOLD = 4;
+
+type Closed = Pick<Trade, 'symbol' | 'volume' | 'closeAt' | 'net'>;
 
 export interface TiltSignal {
-  kind: 'tilt' | 'revenge' | 'overtrade';
+  kind: CoolOffTrigger['kind'];
   /** 0 to 1; a cool-off starts at 0.7, which is the threshold itself. */
   score: number;
-  startsCoolOff: boolean;
-  message: string;
 }
 
-function scored(
-  observed: Decimal | number,
-  threshold: Decimal | number,
-): Pick<TiltSignal, 'score' | 'startsCoolOff'> {
-  return {
-    score: Math.min(1, big(observed).times(COOL_OFF_SCORE).dividedBy(threshold).toNumber()),
-    startsCoolOff: big(observed).gte(threshold),
-  };
+export function tiltScore(observed: Decimal | number, threshold: Decimal | number): number {
+  return Math.min(1, big(observed).times(COOL_OFF_SCORE).dividedBy(threshold).toNumber());
 }
 
 export function hourlyThreshold(habits: Habits): number {
   const median = medianTradesAnHour(habits);
-  return median === null ? DEFAULT_HOURLY_THRESHOLD : OVERTRADE_FACTOR * median;
+  return median === null
+    ? DEFAULT_HOURLY_THRESHOLD
+    : Math.max(LEAST_HOURLY_THRESHOLD, OVERTRADE_FACTOR * median);
 }
 
-export function overtradeSignal(tradesLastHour: number, habits: Habits): TiltSignal {
-  const threshold = hourlyThreshold(habits);
-  const message = `${tradesLastHour} trades in the last hour; your threshold is ${threshold}.`;
-  return { kind: 'overtrade', ...scored(tradesLastHour, threshold), message };
+/** `entries` are oldest first, and none is later than `at`. */
+export function tradesInHourBefore(at: Instant, entries: readonly { at: Instant }[]): number {
+  return entries.length - countWhile(entries, (entry) => at - entry.at >= HOUR_MS);
 }
 
-/** Sizing up soon after a loss. `closed` is in order of closing. */
-export function revengeSignal(
-  { symbol, volume, at }: { symbol: string; volume: Decimal; at: Instant },
-  closed: readonly Trade[],
+/**
+ * Any order, while the last hour holds the threshold's number of trades. The trades that started one cool-off, at
+ * `lastCoolOffAt`, cannot start the next by themselves. `entries` are oldest first, and none is later than `at`.
+ */
+export function overtradeTrigger(
+  at: Instant,
+  entries: readonly { at: Instant }[],
   habits: Habits,
-): TiltSignal | null {
-  const losses = closed.filter(
-    ({ closeAt, net }) =>
-      closeAt !== null && closeAt <= at && at - closeAt <= REVENGE_WINDOW_MS && Number(net) < 0,
-  );
-  if (losses.length === 0) return null;
-  const median = medianVolume(habits, symbol);
-  const usual = median ?? losses.findLast((loss) => loss.symbol === symbol)?.volume;
-  if (usual === undefined) return null;
-  const against = median === null ? `the ${usual} that just lost` : `your usual ${usual}`;
+  lastCoolOffAt: Instant | undefined,
+): CoolOffTrigger | null {
+  const threshold = hourlyThreshold(habits);
+  const trades = tradesInHourBefore(at, entries);
+  const [oldestNeeded, latest] = [entries.at(-threshold), entries.at(-1)];
+  if (trades < threshold || !oldestNeeded || !latest || latest.at <= (lastCoolOffAt ?? -Infinity))
+    return null;
+  const message = `${trades} trades in the last hour; your threshold is ${threshold}.`;
+  return {
+    kind: 'overtrade',
+    from: latest.at,
+    until: oldestNeeded.at + HOUR_MS - 1,
+    minVolume: '0',
+    message,
+  };
+}
+
+/** The latest trade that closed at a loss in the ten minutes up to `at`. `closed` is in order of closing. */
+function recentLoss(at: Instant, closed: readonly Closed[], symbol: string | null): Closed | null {
+  for (
+    let index = countWhile(closed, ({ closeAt }) => (closeAt ?? Infinity) <= at) - 1;
+    index >= 0;
+    index--
+  ) {
+    const trade = closed[index] as Closed;
+    if (at - (trade.closeAt ?? at) > REVENGE_WINDOW_MS) break;
+    if (Number(trade.net) < 0 && (symbol ?? trade.symbol) === trade.symbol) return trade;
+  }
+  return null;
+}
+
+/** Sizing up soon after a loss. Without a usual size, only the loser's own symbol can be compared with it. */
+export function revengeTrigger(
+  symbol: string,
+  at: Instant,
+  closed: readonly Closed[],
+  habits: Habits,
+): CoolOffTrigger | null {
+  const anyLoss = recentLoss(at, closed, null);
+  const median = anyLoss && medianVolume(habits, symbol);
+  const loss = anyLoss && median === null ? recentLoss(at, closed, symbol) : anyLoss;
+  if (!loss) return null;
+  const from = loss.closeAt ?? at;
+  const minVolume = big(median ?? loss.volume)
+    .times(REVENGE_FACTOR)
+    .toFixed();
+  const against = median === null ? `the ${loss.volume} that just lost` : `your usual ${median}`;
   return {
     kind: habits.lossesInARow >= 2 ? 'tilt' : 'revenge',
-    ...scored(volume, big(usual).times(REVENGE_FACTOR).toFixed()),
-    message: `${lotsText(volume)} of ${symbol} within ${REVENGE_WINDOW_MS / MINUTE_MS} minutes of a loss, against ${against}.`,
+    from,
+    until: from + REVENGE_WINDOW_MS,
+    minVolume,
+    message: `Within ${REVENGE_WINDOW_MS / MINUTE_MS} minutes of a loss, ${lotsText(minVolume)} or more of ${symbol} is sizing up, against ${against}.`,
   };
 }

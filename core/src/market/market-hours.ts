@@ -3,15 +3,16 @@ import type { SymbolSpec } from './symbol';
 
 const FIRST_MONDAY = 4 * DAY_MS;
 
-interface Span {
+/** `until` is the first instant after it. */
+export interface TimeSpan {
   from: Instant;
   until: Instant;
 }
 
 /** Last week's, this week's and next week's, with those that touch joined. */
-function spansAround(at: Instant, hours: NonNullable<SymbolSpec['tradingHours']>): Span[] {
+export function tradingSpansAround(at: Instant, hours: NonNullable<SymbolSpec['tradingHours']>): TimeSpan[] {
   const monday = at - ((at - FIRST_MONDAY) % WEEK_MS);
-  const spans: Span[] = [];
+  const spans: TimeSpan[] = [];
   for (const week of [monday - WEEK_MS, monday, monday + WEEK_MS]) {
     for (const { from, to } of hours) {
       const span = { from: week + from * MINUTE_MS, until: week + to * MINUTE_MS };
@@ -24,14 +25,14 @@ function spansAround(at: Instant, hours: NonNullable<SymbolSpec['tradingHours']>
 }
 
 /** The stretch of trading that is under way or comes next; null for a symbol that never trades. */
-export function tradingSpanFrom(at: Instant, { tradingHours }: SymbolSpec): Span | null {
+export function tradingSpanFrom(at: Instant, { tradingHours }: SymbolSpec): TimeSpan | null {
   if (!tradingHours) return { from: -Infinity, until: Infinity };
-  return spansAround(at, tradingHours).find(({ until }) => until > at) ?? null;
+  return tradingSpansAround(at, tradingHours).find(({ until }) => until > at) ?? null;
 }
 
 /** When the symbol last trades before `at`: `at` itself if its market is open then. */
 export function lastTradingMoment(at: Instant, { tradingHours }: SymbolSpec): Instant {
   if (!tradingHours) return at;
-  const span = spansAround(at, tradingHours).findLast(({ from }) => from < at);
+  const span = tradingSpansAround(at, tradingHours).findLast(({ from }) => from < at);
   return span ? Math.min(at, span.until) : -Infinity;
 }

@@ -15,6 +15,8 @@ const [EURGBP, USDJPY, GBPJPY] = [
   pair('USDJPY.m', { tickSize: '0.001' }),
   pair('GBPJPY', { tickSize: '0.001' }),
 ];
+const GOLD = pair('USDUSD', { name: 'XAUUSD', tickSize: '0.01', contractSize: '100' });
+const UK100 = pair('GBPGBP', { name: 'UK100', tickSize: '0.01', contractSize: '1' });
 const quoted = (symbol, price) => ({ symbol, quote: { bid: price, ask: price } });
 
 test('profit is converted through the pair that holds both currencies, whatever its name', () => {
@@ -28,13 +30,27 @@ test('profit is converted through the pair that holds both currencies, whatever 
   ]);
 });
 
+test('an index is converted through a currency pair, and never through its own price', () => {
+  const nikkei = pair('USDJPY', { name: 'JP225', contractSize: '100' });
+  expect(conversionSymbol(UK100, 'USD', [UK100, GBPUSD])).toBe(GBPUSD);
+  expect(conversionSymbol(nikkei, 'USD', [nikkei, USDJPY])).toBe(USDJPY);
+  expect(conversionSymbol(nikkei, 'USD', [nikkei])).toBeNull();
+});
+
+test('a dollar index on a yen account is valued in yen', () => {
+  const dow = pair('USDUSD', { name: 'US30', tickSize: '0.01', contractSize: '1' });
+  expect(trustedTickValue(dow, '0.01', 'JPY', quoted(USDJPY, '160')).tickValue).toBe('1.6');
+});
+
 test.each([
   [EURGBP, '1.1875', quoted(GBPUSD, '1.25'), '1.1875'],
   [EURGBP, '1.18', quoted(GBPUSD, '1.25'), '1.25'],
   [EURGBP, '0.1', null, '0.1'],
   [GBPJPY, '0.06', quoted(USDJPY, '150'), '0.6666666667'],
   [GBPUSD, '0.1', null, '1'],
-  [pair('USDUSD'), '0.1', null, '0.1'],
+  [GOLD, '0.1', null, '1'],
+  [UK100, '0.01', quoted(GBPUSD, '1.25'), '0.0125'],
+  [UK100, '0.01', null, '0.01'],
 ])(
   'a tick value over 5% too small gives way to ours (case %#)',
   (symbol, reported, conversion, tickValue) => {

@@ -23,25 +23,23 @@ export function valuePerLot(move: Big, tickSize: Decimal, tickValue: Decimal): B
     : move.times(big(`${tickValue}e${places}`));
 }
 
-function isCurrencyPair({ baseCurrency, profitCurrency }: SymbolSpec): boolean {
-  return baseCurrency !== '' && baseCurrency !== profitCurrency;
-}
+/** A micro lot. Indices and shares may carry two currencies too, but their price is no exchange rate. */
+const SMALLEST_CURRENCY_CONTRACT = 1000;
 
-/** The symbol whose price turns this one's profit into the account's currency, where one is needed and offered. */
+/** The currency pair whose price turns this symbol's profit into the account's currency, where one is needed and offered. */
 export function conversionSymbol(
   symbol: SymbolSpec,
   currency: string,
   offered: Iterable<SymbolSpec>,
 ): SymbolSpec | null {
-  if (!isCurrencyPair(symbol) || symbol.profitCurrency === currency) return null;
-  if (symbol.baseCurrency === currency) return symbol;
-  let best: SymbolSpec | null = null;
-  for (const other of offered) {
-    const pair = [other.baseCurrency, other.profitCurrency];
-    // Indices and shares may carry two currencies too; a true pair has the largest contract.
-    const isBetter = !best || big(other.contractSize).gt(best.contractSize);
-    if (pair.includes(currency) && pair.includes(symbol.profitCurrency) && isBetter) best = other;
-  }
+  if (symbol.profitCurrency === currency) return null;
+  const converts = ({ baseCurrency, profitCurrency, contractSize }: SymbolSpec): boolean =>
+    [baseCurrency, profitCurrency].includes(currency) &&
+    [baseCurrency, profitCurrency].includes(symbol.profitCurrency) &&
+    big(contractSize).gte(SMALLEST_CURRENCY_CONTRACT);
+  let best = converts(symbol) ? symbol : null;
+  for (const other of offered)
+    if (converts(other) && (!best || big(other.contractSize).gt(best.contractSize))) best = other;
   return best;
 }
 
@@ -54,7 +52,7 @@ const TOLERATED_SHARE = big('0.95');
 const TICK_VALUE_PLACES = 10;
 const ROUND_UP = 0;
 
-/** Some brokers report a tick value far too small, which would inflate the largest size. */
+/** Some brokers report a tick value far too small, or in the symbol's own currency, which would inflate the largest size. */
 export function trustedTickValue(
   symbol: SymbolSpec,
   reported: Decimal,
@@ -62,7 +60,6 @@ export function trustedTickValue(
   conversion: { symbol: SymbolSpec; quote: Quote } | null,
 ): TickValue {
   const asReported = { tickValue: reported, isTickValueDerived: false };
-  if (!isCurrencyPair(symbol)) return asReported;
   let derived = big(symbol.contractSize).times(big(symbol.tickSize));
   if (symbol.profitCurrency !== currency) {
     if (!conversion) return asReported;

@@ -1,11 +1,20 @@
 import type { PendingOrder } from '../market';
 import { type Decimal, big } from '../values';
+import { refusalToRemoveStop } from './checks/stop-loss';
 import { judgeOrder } from './judge-order';
 import { type Stops, widensStop } from './judge-stops';
-import type { OrderContext } from './order';
-import { type Verdict, plainVerdict } from './verdict';
+import type { Order, OrderContext } from './order';
+import { type Verdict, plainVerdict, refused } from './verdict';
 
 const isSame = (first: Decimal | null, second: Decimal | null): boolean => big(first ?? 0).eq(second ?? 0);
+
+/** A change is no new entry to the coach. */
+function judgeAfresh(order: Order, removesStop: boolean, context: OrderContext): Verdict {
+  const verdict = judgeOrder(order, { ...context, coolOffTriggers: [] });
+  const refusal =
+    verdict.reason === null && removesStop && context.rules.armed && refusalToRemoveStop(context);
+  return refusal ? refused(refusal) : verdict;
+}
 
 /**
  * A changed pending order is judged afresh, unless its stop is only tightened. `context` leaves out the order's old
@@ -17,8 +26,11 @@ export function judgeEdit(
   context: OrderContext | Verdict,
 ): Verdict {
   const { symbol, side, type, volume } = pending;
+  const removesStop = pending.sl !== null && levels.sl === null;
   const verdict =
-    'result' in context ? context : judgeOrder({ symbol, side, type, volume, ...levels }, context);
+    'result' in context
+      ? context
+      : judgeAfresh({ symbol, side, type, volume, ...levels }, removesStop, context);
   if (verdict.reason === null || verdict.reason === 'invalid') return verdict;
   const onlyTightens =
     isSame(levels.price, pending.price) &&

@@ -1,14 +1,21 @@
-import { LIMIT_NAMES } from '../limits';
 import { type Position, type Side, closingPrice, favourableMove } from '../market';
-import { type Big, type Decimal, big, moneyText } from '../values';
-import { refusalWithoutRoom } from './checks/drawdown';
+import { type Decimal, ZERO, big } from '../values';
 import { checkLockout } from './checks/lockout';
-import { refusalWithoutStop } from './checks/stop-loss';
-import { isInsideDrawdownBuffer, lossPerLotOver, riskBudget, roomLeft } from './measure';
-import { furthestStop } from './netting';
+import { refusalToRemoveStop } from './checks/stop-loss';
 import type { OrderContext } from './order';
+import { isInsideDrawdownBuffer, whyNoRoom } from './room';
+import { belowLevel, capRisk, lossAtStop, overBudget, overCap } from './stop-risk';
 import { levelProblem } from './validity';
-import { MONITOR_ONLY, type Refusal, type Verdict, invalid, noLivePrice, plainVerdict } from './verdict';
+import {
+  MONITOR_ONLY,
+  type Refusal,
+  type Verdict,
+  allowed,
+  invalid,
+  noLivePrice,
+  plainVerdict,
+  refused,
+} from './verdict';
 import { NO_STOP } from './warnings';
 
 export type Stops = Pick<Position, 'sl' | 'tp'>;
@@ -18,50 +25,59 @@ export function widensStop(side: Side, before: Decimal | null, after: Decimal | 
   return before !== null && (after === null || favourableMove(side, before, after).lt(0));
 }
 
-function refusalToWiden(position: Position, sl: Decimal | null, context: OrderContext): Refusal | null {
-  if (sl === null || position.sl === null) {
-    return (
-      refusalWithoutStop(context.rules) ?? (roomLeft(context)?.isZero() ? refusalWithoutRoom(context) : null)
-    );
-  }
-  const { currency, rules, limits } = context;
-  const held = { side: position.side, type: 'market', price: position.openPrice } as const;
-  const furthest = (stop: Decimal): Decimal => furthestStop(held, stop, context.nettedOrders);
-  const lossFrom = (price: Decimal): Big =>
-    lossPerLotOver(favourableMove(position.side, furthest(sl), price), context).times(position.volume);
+function refusalWithoutRoom(context: OrderContext): Refusal | null {
+  const message = whyNoRoom(context);
+  return message ? { reason: 'drawdown', message } : null;
+}
 
-  const risk = lossFrom(position.openPrice);
-  const budget = riskBudget(context);
-  if (budget && risk.gt(budget)) {
-    const message = `That stop risks ${moneyText(risk, currency)}; your ${rules.riskPerTradePct}% per trade allows ${moneyText(budget, currency)}.`;
-    return { reason: 'risk', message };
-  }
-  if (isInsideDrawdownBuffer(context)) return refusalWithoutRoom(context);
-  const equityLeft = big(context.equityAtStops).minus(lossFrom(furthest(position.sl)));
-  const crossed = LIMIT_NAMES.map((name) => limits[name]).find(
-    (limit) => limit && equityLeft.lt(limit.floor),
+/** Steps 9 to 11 for a stop in place of the position's own, which the context counts. */
+function refusalOfStop(position: Position, sl: Decimal, context: OrderContext): Refusal | null {
+  const loss = lossAtStop(position, sl, context);
+  const before =
+    position.sl === null ? big(position.profit).negated() : lossAtStop(position, position.sl, context);
+  const risk = capRisk(position, loss, context).minus(capRisk(position, before, context));
+  return (
+    overBudget('That stop', loss, context) ??
+    (isInsideDrawdownBuffer(context) ? refusalWithoutRoom(context) : null) ??
+    belowLevel(big(context.equityAtStops).plus(before).minus(loss), context) ??
+    overCap('With that stop', position.side, { risk, lots: ZERO }, context)
   );
-  if (!crossed) return null;
-  const message = `With that stop, equity could fall to ${moneyText(equityLeft, currency)}, below your floor of ${moneyText(crossed.floor, currency)}.`;
-  return { reason: 'drawdown', message };
+}
+
+function judgeWiderStop(position: Position, sl: Decimal | null, context: OrderContext): Verdict {
+  const { armed } = context.rules;
+  const refusal =
+    armed &&
+    (checkLockout(context) ??
+      (sl === null
+        ? (refusalToRemoveStop(context) ?? refusalWithoutRoom(context))
+        : refusalOfStop(position, sl, context)));
+  return refusal ? refused(refusal) : allowed(armed, sl === null ? [NO_STOP] : []);
+}
+
+/** It always passes, but the stop that it leaves may still be outside the rules. */
+function judgeWayOut(position: Position, sl: Decimal | null, context: OrderContext): Verdict {
+  const { armed } = context.rules;
+  if (sl === null) return allowed(armed, [NO_STOP]);
+  if (Number(context.tickValue) <= 0) return plainVerdict('allowed', null, 'This change always passes.');
+  const beyond = armed && refusalOfStop(position, sl, context);
+  return allowed(armed, beyond ? [{ code: 'stopOutsideRules', message: beyond.message }] : []);
 }
 
 /** Judges a change to an open position's stop and target. */
 export function judgeStops(position: Position, { sl, tp }: Stops, context: OrderContext): Verdict {
-  const { quote, symbol, rules } = context;
+  const { quote, symbol } = context;
   const { side } = position;
   if (context.mode === 'monitor') return MONITOR_ONLY;
-  const isWider = widensStop(side, position.sl, sl);
   if (quote) {
     const market = closingPrice(side, quote);
     const problem =
       (sl !== null && sl !== position.sl ? levelProblem('stop-loss', sl, side, market, symbol) : null) ??
       (tp !== null && tp !== position.tp ? levelProblem('take-profit', tp, side, market, symbol) : null);
     if (problem) return invalid(problem);
-  } else if (isWider) return noLivePrice(symbol.name);
-
-  const refusal =
-    isWider && rules.armed ? (checkLockout(context) ?? refusalToWiden(position, sl, context)) : null;
-  if (refusal) return { ...plainVerdict('refused', null, ''), ...refusal };
-  return { ...plainVerdict('allowed', null, 'Within your rules.'), warnings: sl === null ? [NO_STOP] : [] };
+  }
+  if (!widensStop(side, position.sl, sl)) return judgeWayOut(position, sl, context);
+  return quote && Number(context.tickValue) > 0
+    ? judgeWiderStop(position, sl, context)
+    : noLivePrice(symbol.name);
 }

@@ -1,8 +1,18 @@
-import { remainingDD } from '../limits';
+import { type CapUse, NO_EXPOSURE, capUses, hasCap, leftUnder } from '../caps';
 import { type Quote, favourableMove, openingPrice, valuePerLot } from '../market';
 import { type Big, type Decimal, ZERO, big, floorToStep, greatest, percentOf, wholeSteps } from '../values';
-import { furthestStop } from './netting';
-import type { NettedOrder, Order, OrderContext } from './order';
+import { furthestStop, wideningBy } from './netting';
+import type { Order, OrderContext } from './order';
+import { roomOf } from './room';
+import type { SizeLimit } from './verdict';
+
+/** Something that an order uses up by the lot: money, margin or lots themselves. */
+export interface Allowance {
+  name: SizeLimit;
+  left: Big;
+  /** Null for a loss, when the order has no stop. */
+  perLot: Big | null;
+}
 
 /** An order's numbers, worked out once for all checks. */
 export interface Measures {
@@ -10,116 +20,150 @@ export interface Measures {
   /** Price distances from the entry; null without that stop or target. */
   stopDistance: Big | null;
   targetDistance: Big | null;
-  lossPerLot: Big | null;
   /** The loss at the stop, and the same with commission. */
   risk: Big | null;
   cost: Big | null;
-  /** What the risk rule and the limits allow this order to lose; null where they are off. */
-  budget: Big | null;
-  room: Big | null;
-  largestSize: Big | null;
+  /** Null where the rule is off or, for margin, the broker asks for none. */
+  budget: Allowance | null;
+  room: Allowance | null;
+  caps: readonly (Allowance & CapUse)[];
+  margin: Allowance | null;
+  /** Null without a stop, or while no risk rule, limit or cap is on. */
+  largest: { size: Big; limitedBy: Allowance | null } | null;
   /** Whether this order's stop would replace a nearer one, or be replaced by a further one. */
   sharesStop: boolean;
 }
+
+const ONE = big('1');
 
 export function entryPrice(order: Pick<Order, 'type' | 'side' | 'price'>, quote: Quote): Decimal {
   return order.type !== 'market' && order.price ? order.price : openingPrice(order.side, quote);
 }
 
-export function lossPerLotOver(distance: Big, { symbol, tickValue }: OrderContext): Big {
+export function lossPerLotOver(
+  distance: Big,
+  { symbol, tickValue }: Pick<OrderContext, 'symbol' | 'tickValue'>,
+): Big {
   return valuePerLot(distance, symbol.tickSize, tickValue);
 }
 
-export function isInsideDrawdownBuffer({ rules, limits, equity }: OrderContext): boolean {
-  return rules.autoProtect && limits.drawdown !== null && big(equity).lte(big(limits.drawdown.line));
-}
-
-export function riskBudget({ rules, equity }: OrderContext): Big | null {
+export function riskBudget({ rules, equity }: Pick<OrderContext, 'rules' | 'equity'>): Big | null {
   return rules.riskPerTradePct === null ? null : greatest(ZERO, percentOf(rules.riskPerTradePct, equity));
 }
 
-export function roomLeft(context: OrderContext): Big | null {
-  return isInsideDrawdownBuffer(context) ? ZERO : remainingDD(context.limits, big(context.equityAtStops));
+function stepsWithin(allowance: Big, perLot: Big, { symbol }: OrderContext): Big {
+  return big(symbol.volumeStep).times(wholeSteps(allowance, perLot, symbol.volumeStep));
 }
 
-/** The most lots whose loss fits in `allowance`, on the broker's step; 0 below the minimum lot. */
-export function lotsWithin(allowance: Big, lossPerLot: Big, { symbol }: OrderContext): Big {
-  const lots = big(symbol.volumeStep).times(wholeSteps(allowance, lossPerLot, symbol.volumeStep));
+function inBrokersRange(lots: Big, { symbol }: OrderContext): Big {
   if (lots.gt(big(symbol.maxVolume))) return floorToStep(big(symbol.maxVolume), symbol.volumeStep);
   return lots.lt(big(symbol.minVolume)) ? ZERO : lots;
 }
 
-/** On a netting account an added order's stop becomes the whole position's, so a wider one spends budget and room. */
-function spentByWidening(added: NettedOrder, context: OrderContext): { budget: Big; room: Big } | null {
-  const { netted, nettedOrders: orders = [] } = context;
-  const held = netted?.sl
-    ? [{ ...netted, type: 'market' as const, price: netted.openPrice, sl: netted.sl }]
-    : [];
-  let [budget, room] = [ZERO, ZERO];
-  for (const part of [...held, ...orders]) {
-    const [before, after] = [
-      furthestStop(part, part.sl, orders),
-      furthestStop(part, part.sl, [...orders, added]),
-    ];
-    if (favourableMove(part.side, after, before).lte(0)) continue;
-    const lossFrom = (price: Decimal): Big =>
-      greatest(ZERO, lossPerLotOver(favourableMove(part.side, after, price), context).times(part.volume));
-    [budget, room] = [budget.plus(lossFrom(part.price)), room.plus(lossFrom(before))];
-  }
-  return room.isZero() ? null : { budget, room };
+/** The most lots that fit in `allowance`, on the broker's step; 0 below the minimum lot. */
+export function lotsWithin(allowance: Big, perLot: Big, context: OrderContext): Big {
+  return inBrokersRange(stepsWithin(allowance, perLot, context), context);
 }
 
-function less(allowance: Big | null, spent: Big | undefined): Big | null {
-  return allowance && spent ? greatest(ZERO, allowance.minus(spent)) : allowance;
+export function exceeds({ left, perLot }: Allowance, volume: Big): boolean {
+  return perLot !== null && perLot.times(volume).gt(left);
+}
+
+/** The allowance that holds the fewest lots; the first of equals. */
+export function tightest<Each extends Allowance>(
+  allowances: readonly (Each | null)[],
+  context: OrderContext,
+): { lots: Big; allowance: Each } | null {
+  let found: { lots: Big; allowance: Each } | null = null;
+  for (const allowance of allowances) {
+    if (allowance?.perLot && (!found || exceeds(allowance, found.lots)))
+      found = { lots: stepsWithin(allowance.left, allowance.perLot, context), allowance };
+  }
+  return found;
+}
+
+function largestWithin(
+  allowances: readonly (Allowance | null)[],
+  context: OrderContext,
+): Measures['largest'] {
+  const found = tightest(allowances, context);
+  if (!found) return null;
+  const size = inBrokersRange(found.lots, context);
+  return { size, limitedBy: size.isZero() || size === found.lots ? found.allowance : null };
+}
+
+function less(left: Big, spent: Big | undefined): Big {
+  return spent ? greatest(ZERO, left.minus(spent)) : left;
+}
+
+function marginFor(
+  { side, type }: Order,
+  quote: Quote,
+  { equity, usedMargin, netted }: OrderContext,
+): Allowance | null {
+  if (usedMargin === undefined || !(Number(quote.marginPerLot) > 0)) return null;
+  const perLot = big(quote.marginPerLot ?? '0');
+  const free = big(equity).minus(big(usedMargin));
+  // A reversal's first lots need no margin, and free as much again.
+  const isReversal = netted !== null && netted.side !== side && type === 'market';
+  const left = isReversal ? perLot.times(netted.volume).times(2).plus(free) : free;
+  return { name: 'margin', left: greatest(ZERO, left), perLot };
+}
+
+function capsFor(
+  { side }: Order,
+  costPerLot: Big | null,
+  spent: Big | undefined,
+  context: OrderContext,
+): Measures['caps'] {
+  const { rules, exposure = NO_EXPOSURE, now } = context;
+  if (!hasCap(rules)) return [];
+  return capUses(rules, exposure, side, now).map((use) =>
+    use.name === 'openLots'
+      ? { left: leftUnder(use), perLot: ONE, ...use }
+      : { left: less(leftUnder(use), spent), perLot: costPerLot, ...use },
+  );
 }
 
 export function measure(order: Order, quote: Quote, context: OrderContext): Measures {
+  const { side, sl, tp } = order;
   const entry = entryPrice(order, quote);
   const volume = big(order.volume);
   const isNetted = context.netted !== null || context.nettedOrders !== undefined;
-  const added = isNetted && order.sl ? { ...order, price: entry, sl: order.sl } : null;
-  const spent = added && spentByWidening(added, context);
-  const budget = less(riskBudget(context), spent?.budget);
-  const room = less(roomLeft(context), spent?.room);
-  const targetDistance = order.tp ? favourableMove(order.side, entry, order.tp) : null;
-  if (!order.sl) {
-    return {
-      volume,
-      stopDistance: null,
-      targetDistance,
-      lossPerLot: null,
-      risk: null,
-      cost: null,
-      budget,
-      room,
-      largestSize: null,
-      sharesStop: false,
-    };
-  }
+  const added = isNetted && sl ? { ...order, price: entry, sl } : null;
+  const widening = added && wideningBy(added, context);
+  const lastStop = added ? furthestStop(added, added.sl, context.nettedOrders) : sl;
 
-  const stopDistance = favourableMove(order.side, order.sl, entry);
-  const lastStop = added ? furthestStop(added, order.sl, context.nettedOrders) : order.sl;
-  const isMoved = lastStop !== order.sl;
-  const lossPerLot = lossPerLotOver(
-    isMoved ? favourableMove(order.side, lastStop, entry) : stopDistance,
-    context,
-  );
-  const costPerLot = lossPerLot.plus(big(context.commissionPerLot));
-  const byBudget = budget && lotsWithin(budget, lossPerLot, context);
-  const isRoomTighter = room && (!byBudget || byBudget.times(costPerLot).gt(room));
-  const largestSize = isRoomTighter ? lotsWithin(room, costPerLot, context) : byBudget;
-  const [risk, cost] = [lossPerLot.times(volume), costPerLot.times(volume)];
-  const sharesStop = isMoved || spent !== null;
+  const stopDistance = sl ? favourableMove(side, sl, entry) : null;
+  const lossDistance = lastStop && lastStop !== sl ? favourableMove(side, lastStop, entry) : stopDistance;
+  const lossPerLot = lossDistance && lossPerLotOver(lossDistance, context);
+  const costPerLot = lossPerLot && lossPerLot.plus(big(context.commissionPerLot));
+
+  const [wholeBudget, wholeRoom] = [riskBudget(context), roomOf(context)];
+  const budget: Allowance | null = wholeBudget && {
+    name: 'risk',
+    left: less(wholeBudget, widening?.budget),
+    perLot: lossPerLot,
+  };
+  const room = wholeRoom && {
+    name: wholeRoom.name,
+    left: less(wholeRoom.amount, widening?.room),
+    perLot: costPerLot,
+  };
+  const caps = capsFor(order, costPerLot, widening?.caps, context);
+  const margin = marginFor(order, quote, context);
+  const isLimited = sl && (budget || room || caps.length > 0);
   return {
     volume,
     stopDistance,
-    targetDistance,
-    lossPerLot,
-    risk,
-    cost,
+    targetDistance: tp ? favourableMove(side, entry, tp) : null,
+    risk: lossPerLot && lossPerLot.times(volume),
+    cost: costPerLot && costPerLot.times(volume),
     budget,
     room,
-    largestSize,
-    sharesStop,
+    caps,
+    margin,
+    largest: isLimited ? largestWithin([budget, room, ...caps, margin], context) : null,
+    sharesStop: lastStop !== sl || widening !== null,
   };
 }

@@ -1,6 +1,6 @@
-import { favourableMove } from '../market';
-import type { Decimal } from '../values';
-import type { NettedOrder } from './order';
+import { favourableMove, valuePerLot } from '../market';
+import { type Big, type Decimal, ZERO, greatest } from '../values';
+import type { NettedOrder, OrderContext } from './order';
 
 type Part = Pick<NettedOrder, 'side' | 'type' | 'price'>;
 
@@ -26,4 +26,35 @@ export function furthestStop(part: Part, stop: Decimal, orders: readonly NettedO
       (order.type !== 'limit' || favourableMove(side, stop, order.price).gte(0)),
   );
   return wider ? furthestStop(part, wider.sl, orders) : stop;
+}
+
+/** What a wider stop for the whole position takes of the risk budget, of the room and of the caps. */
+export interface Widening {
+  budget: Big;
+  room: Big;
+  caps: Big;
+}
+
+/** On a netting account an added order's stop becomes the whole position's. Null where that widens no stop. */
+export function wideningBy(added: NettedOrder, context: OrderContext): Widening | null {
+  const { netted, nettedOrders: orders = [], symbol, tickValue } = context;
+  const held = netted?.sl
+    ? [{ ...netted, type: 'market' as const, price: netted.openPrice, sl: netted.sl }]
+    : [];
+  const total = { budget: ZERO, room: ZERO, caps: ZERO };
+  for (const part of [...held, ...orders]) {
+    const before = furthestStop(part, part.sl, orders);
+    const after = furthestStop(part, part.sl, [...orders, added]);
+    if (favourableMove(part.side, after, before).lte(0)) continue;
+    const lossBetween = (price: Decimal, stop: Decimal): Big =>
+      greatest(
+        ZERO,
+        valuePerLot(favourableMove(part.side, stop, price), symbol.tickSize, tickValue).times(part.volume),
+      );
+    const risk = lossBetween(part.price, after);
+    total.budget = total.budget.plus(risk);
+    total.room = total.room.plus(lossBetween(before, after));
+    total.caps = total.caps.plus(risk).minus(lossBetween(part.price, before));
+  }
+  return total.room.isZero() ? null : total;
 }

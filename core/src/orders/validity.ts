@@ -6,13 +6,16 @@ import type { Order } from './order';
 type Level = 'stop-loss' | 'take-profit';
 type Where = 'above' | 'below';
 
+/** A close may be larger than the broker's largest order, since it is then sent in parts. */
 export function volumeProblem(
   volume: Decimal,
   { name, minVolume, maxVolume, volumeStep }: SymbolSpec,
+  purpose: 'open' | 'close' = 'open',
 ): string | null {
   const lots = big(volume);
   if (lots.lt(big(minVolume))) return `The smallest size in ${name} is ${lotsText(minVolume)}.`;
-  if (lots.gt(big(maxVolume))) return `The broker’s largest size in ${name} is ${lotsText(maxVolume)}.`;
+  if (purpose === 'open' && lots.gt(big(maxVolume)))
+    return `The broker’s largest size in ${name} is ${lotsText(maxVolume)}.`;
   return isOnStep(lots, volumeStep) ? null : `Sizes in ${name} go in steps of ${lotsText(volumeStep)}.`;
 }
 
@@ -67,6 +70,8 @@ export function orderProblem(order: Order, quote: Quote, symbol: SymbolSpec): st
   const reference = order.type === 'market' ? closingPrice(side, quote) : entry;
   const problemWith = (level: Level, price: Decimal | null | undefined): string | null => {
     if (!price) return null;
+    if (Number(price) <= 0)
+      return `The ${level} is so far from the entry that its price would not be above 0.`;
     const where = placeOf(level, side);
     if (big(price).comparedTo(big(entry)) === (where === 'above' ? 1 : -1))
       return levelProblem(level, price, side, reference, symbol);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { capName } from '../caps';
 import { lockout } from '../limits';
 import { decimal, instant } from '../values';
 
@@ -7,12 +8,14 @@ export const blockReason = z.enum([
   'lockout',
   'session',
   'news',
+  'marketBreak',
   'maxTrades',
   'green',
   'stopLoss',
   'rr',
   'risk',
   'drawdown',
+  'cap',
 ]);
 type BlockReason = z.output<typeof blockReason>;
 
@@ -21,6 +24,9 @@ const verdictReason = z.enum([
   'monitorMode',
   'guardUnavailable',
   'invalid',
+  'passed',
+  'margin',
+  'expired',
   'brokerRejected',
   'unconfirmed',
 ]);
@@ -38,10 +44,25 @@ export const warning = z.object({
     'dayStartEstimated',
     'stillClosing',
     'limitNear',
+    'newsWindow',
+    'targetAtRisk',
+    'stopOutsideRules',
   ]),
   message: z.string(),
 });
 export type Warning = z.output<typeof warning>;
+
+/** What can set the largest size: the risk rule, a loss limit, a cap, free margin or the broker's largest order. */
+const sizeLimit = z.enum([
+  'risk',
+  'dailyLoss',
+  'ownDaily',
+  'drawdown',
+  ...capName.options,
+  'margin',
+  'broker',
+]);
+export type SizeLimit = z.output<typeof sizeLimit>;
 
 export const verdict = z.object({
   /** `allowed` is a preview's pass; `error` is the broker's rejection or an outcome not yet known. */
@@ -50,20 +71,36 @@ export const verdict = z.object({
   message: z.string(),
   /** 0 when no size is allowed; null without a stop, or when nothing limits the size. */
   maxAllowedVolume: decimal.nullable(),
+  /** What sets that size. */
+  limitedBy: sizeLimit.optional(),
+  /** The size that is sent, or would be: smaller than asked for only with `shrinkToFit`. */
+  volume: decimal.optional(),
+  /** Only where the guard is armed, every rule was checked and met, and there is no warning. */
+  isWithinRules: z.literal(true).optional(),
   lockout: lockout.optional(),
+  /** In a preview: that lockout is not running, but sending the order would start it. */
+  startsCoolOff: z.literal(true).optional(),
   /** When the refusal ends, where it does by itself. */
   until: instant.optional(),
   /** The loss at the stop, in money and as a percentage of equity. */
   risk: z.object({ amount: decimal, pct: decimal }).optional(),
   rewardToRisk: decimal.optional(),
+  margin: z.object({ needed: decimal, free: decimal }).optional(),
   warnings: z.array(warning),
 });
 export type Verdict = z.output<typeof verdict>;
 
-export type Refusal = Pick<Verdict, 'message' | 'lockout' | 'until'> & { reason: VerdictReason };
+export type Refusal = Pick<Verdict, 'message' | 'lockout' | 'until' | 'startsCoolOff'> & {
+  reason: VerdictReason;
+};
 
 export function isBlock(reason: VerdictReason | null): reason is BlockReason {
-  return blockReason.safeParse(reason).success;
+  return (blockReason.options as readonly unknown[]).includes(reason);
+}
+
+/** Whether a smaller size could pass. */
+export function isSizeRefusal(reason: VerdictReason | null): boolean {
+  return reason === 'risk' || reason === 'drawdown' || reason === 'cap' || reason === 'margin';
 }
 
 export function plainVerdict(
@@ -91,3 +128,19 @@ export const MONITOR_ONLY: Verdict = plainVerdict(
   'monitorMode',
   'This account is connected with an investor password, which can only watch.',
 );
+
+const DISARMED = 'The guard is disarmed, so your rules were not applied.';
+
+/** A pass, in words that claim only what was checked. */
+export function allowed(isArmed: boolean, warnings: Warning[]): Verdict {
+  const isWithinRules = isArmed && warnings.length === 0;
+  const doubt = `No rule refuses this, but mind the ${warnings.length === 1 ? 'warning' : 'warnings'}.`;
+  const message = isWithinRules ? 'Within your rules.' : isArmed ? doubt : DISARMED;
+  const verdict: Verdict = { result: 'allowed', reason: null, message, maxAllowedVolume: null, warnings };
+  if (isWithinRules) verdict.isWithinRules = true;
+  return verdict;
+}
+
+export function refused(refusal: Refusal): Verdict {
+  return { result: 'refused', maxAllowedVolume: null, warnings: [], ...refusal };
+}

@@ -1,4 +1,5 @@
 import { firstLine } from '../limits';
+import { blackoutAt, eventsText } from '../schedule';
 import { type Big, big, moneyText } from '../values';
 import type { OrderContext } from './order';
 import type { Warning } from './verdict';
@@ -18,9 +19,15 @@ export const NO_STOP: Warning = {
   message: 'Without a stop-loss there is no limit to what this trade can lose.',
 };
 
-/** `cost` is the order's loss at its stop, with commission. */
+const TARGET_AT_RISK: Warning = {
+  code: 'targetAtRisk',
+  message:
+    'Your profit target is met, and this order could lose it. Check whether a smaller trade would count for the days that are left.',
+};
+
+/** `cost` is the order's loss at its stop, with commission; null without a stop. */
 export function orderWarnings(context: OrderContext, cost: Big | null): Warning[] {
-  const { rules, currency } = context;
+  const { rules, currency, targetBalance } = context;
   const warnings: Warning[] = [];
   if (context.isTickValueDerived) {
     const message = `The broker’s tick value looks too small, so sizes use ours: ${context.tickValue} ${currency} a tick.`;
@@ -28,12 +35,24 @@ export function orderWarnings(context: OrderContext, cost: Big | null): Warning[
   }
   if (context.hasPositionWithoutStop) warnings.push(POSITION_WITHOUT_STOP);
   if (rules.newsBlackoutMinutes !== null && !context.isCalendarKnown) warnings.push(NEWS_UNKNOWN);
-  if (!cost) return [...warnings, NO_STOP];
+
+  const equityLeft = cost && big(context.equityAtStops).minus(cost);
+  if (targetBalance !== undefined && (!equityLeft || equityLeft.lt(big(targetBalance))))
+    warnings.push(TARGET_AT_RISK);
+  if (!equityLeft) return [...warnings, NO_STOP];
 
   const first = rules.autoProtect ? firstLine(context.limits) : null;
-  if (first && big(context.equityAtStops).minus(cost).lt(big(first.line))) {
+  if (first && equityLeft.lt(big(first.line))) {
     const message = `Auto-protect would close this before its stop, at an equity of ${moneyText(first.line, currency)}.`;
     warnings.push({ code: 'autoProtectFirst', message });
   }
   return warnings;
+}
+
+/** For a close by the trader. `news` are the events that affect the symbols being closed, oldest first. */
+export function closeWarnings({ rules, news, now }: Pick<OrderContext, 'rules' | 'news' | 'now'>): Warning[] {
+  const blackout = blackoutAt(news, rules.newsBlackoutMinutes, now);
+  if (!blackout) return [];
+  const message = `This is inside the news blackout for ${eventsText(blackout.events)}. Some firms count a close in it as a breach.`;
+  return [{ code: 'newsWindow', message }];
 }

@@ -1,12 +1,27 @@
 import { z } from 'zod';
 import { candle, symbolSpec, timeframe } from '../market';
-import { order, orderContext, verdict } from '../orders';
+import { type OrderRequest, order, orderContext, orderRequest, verdict } from '../orders';
 import { instant, positiveDecimal } from '../values';
 import { accountParams, endpoint, id } from './endpoint';
 
 const positionParams = accountParams.extend({ positionId: id });
 const orderParams = accountParams.extend({ orderId: id });
 const stops = z.strictObject({ sl: positiveDecimal.nullish(), tp: positiveDecimal.nullish() });
+const oneFormOfEachLevel = z.superRefine<OrderRequest>((request, { addIssue }) => {
+  for (const level of ['sl', 'tp'] as const) {
+    if (request[level] && request[`${level}Distance`])
+      addIssue({
+        code: 'custom',
+        path: [`${level}Distance`],
+        message: `cannot be given together with ${level}`,
+      });
+  }
+});
+const expiresAt = instant
+  .optional()
+  .describe(
+    'An id first seen after this is refused `expired`, so that an order which never arrived is not sent late',
+  );
 const exit = z.strictObject({ id: id.optional() });
 
 export const placeOrder = endpoint({
@@ -15,7 +30,7 @@ export const placeOrder = endpoint({
   summary: 'Judge an order and, if it passes, send it. An id sent again returns that order’s outcome',
   access: 'entitled',
   params: accountParams,
-  body: order.extend({ id }),
+  body: orderRequest.extend({ id, expiresAt }).check(oneFormOfEachLevel),
   response: verdict,
 });
 
@@ -25,7 +40,7 @@ export const previewOrder = endpoint({
   summary: 'Judge an order without sending or logging it',
   access: 'entitled',
   params: accountParams,
-  body: order.extend({ id: id.optional() }),
+  body: orderRequest.extend({ id: id.optional(), expiresAt }).check(oneFormOfEachLevel),
   response: verdict,
 });
 
@@ -75,11 +90,11 @@ export const closePosition = endpoint({
 export const closeAll = endpoint({
   method: 'POST',
   path: '/accounts/:accountId/positions/close',
-  summary: 'Close every position',
+  summary: 'Close every position and, with `cancelOrders`, cancel every pending order',
   access: 'user',
   isExit: true,
   params: accountParams,
-  body: exit,
+  body: exit.extend({ cancelOrders: z.boolean().optional() }),
   response: verdict,
 });
 

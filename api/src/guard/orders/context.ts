@@ -138,7 +138,6 @@ function contextOf(
   return {
     mode: broker.mode,
     currency: broker.currency,
-    symbol,
     quote: prices.live(symbol.name, now),
     commissionPerLot: commissionPerLot(account, symbol.name),
     equity: broker.equity,
@@ -150,6 +149,7 @@ function contextOf(
     nettedOrders: risk.netted && (risk.netted.get(symbol.name) ?? []),
     ...timingContext(account, symbol.name, now, slotsUsed),
     ...prices.tickValue(symbol),
+    symbol,
   };
 }
 

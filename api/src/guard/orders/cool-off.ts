@@ -2,12 +2,13 @@ import {
   COOL_OFF_MS,
   type TiltSignal,
   hourlyThreshold,
-  overtradeSignal,
-  revengeSignal,
+  overtradeTrigger,
+  revengeTrigger,
+  tiltScore,
 } from '@risk-guardian/core/coach';
 import { LOCKOUT_REASONS } from '@risk-guardian/core/limits';
 import type { Entry } from '@risk-guardian/core/market';
-import { type Decimal, HOUR_MS, type Instant } from '@risk-guardian/core/values';
+import { type Decimal, HOUR_MS, type Instant, big } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import { imposeLockout } from '../limits/lockouts';
 
@@ -36,17 +37,24 @@ export function coachEntry(account: Account, attempt: Attempt, earlier: readonly
   if (lastCoolOff && attempt.at < lastCoolOff.until) return false;
 
   const lastHour = inHourBefore(attempt.at, earlier);
-  // The trades that started one cool-off cannot start the next by themselves.
-  const hasTradedSince = lastHour.some(({ at }) => at > (lastCoolOff?.since ?? -Infinity));
   const signal = [
-    revengeSignal(attempt, ledger.closedTrades(), ledger.habits),
-    hasTradedSince ? overtradeSignal(lastHour.length, ledger.habits) : null,
-  ].find((candidate) => candidate?.startsCoolOff);
-  if (!signal) return false;
+    revengeTrigger(attempt.symbol, attempt.at, ledger.closedTrades(), ledger.habits),
+    overtradeTrigger(
+      attempt.at,
+      lastHour.sort((a, b) => a.at - b.at),
+      ledger.habits,
+      lastCoolOff?.since,
+    ),
+  ].find((trigger) => trigger && big(attempt.volume).gte(trigger.minVolume));
+  if (!signal || !account.rules.coolOffs) return false;
+  const score =
+    signal.kind === 'overtrade'
+      ? tiltScore(lastHour.length, hourlyThreshold(ledger.habits))
+      : tiltScore(attempt.volume, signal.minVolume);
 
   const until = attempt.at + COOL_OFF_MS;
   const message = `${LOCKOUT_REASONS.coolOff} ${signal.message}`;
-  account.log('coolOff', signal.kind, message, { until, score: signal.score });
+  account.log('coolOff', signal.kind, message, { until, score });
   if (imposeLockout(account, { cause: 'coolOff', since: attempt.at, until }))
     account.alert('coolOff', 'Time to cool off', message);
   return true;
@@ -62,12 +70,15 @@ export function coachState(account: Account): CoachState {
   const others = closed.filter((trade) => trade !== latest);
   const revenge =
     latest && now - latest.openAt < COOL_OFF_MS
-      ? revengeSignal({ ...latest, at: latest.openAt }, others, habits)
+      ? revengeTrigger(latest.symbol, latest.openAt, others, habits)
       : null;
   return {
-    signals: [overtradeSignal(tradesLastHour, habits), ...(revenge ? [revenge] : [])].map(
-      ({ kind, score }) => ({ kind, score }),
-    ),
+    signals: [
+      { kind: 'overtrade', score: tiltScore(tradesLastHour, hourlyThreshold(habits)) },
+      ...(latest && revenge
+        ? [{ kind: revenge.kind, score: tiltScore(latest.volume, revenge.minVolume) }]
+        : []),
+    ],
     tradesLastHour,
     hourlyThreshold: hourlyThreshold(habits),
     lossesInARow: habits.lossesInARow,

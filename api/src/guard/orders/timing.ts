@@ -53,6 +53,7 @@ export function timingContext(
     lockouts: [...state.lockouts.all],
     sessionOpensAt: sessionOpensAt(at, rules),
     news,
+    symbol: account.prices.symbols.get(symbol) ?? { name: symbol, tradingHours: null },
     slotsUsed,
     resetsAt: today.resetsAt,
   };

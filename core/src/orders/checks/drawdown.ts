@@ -1,26 +1,21 @@
 import { big, moneyText } from '../../values';
-import { isInsideDrawdownBuffer } from '../measure';
-import type { OrderContext } from '../order';
-import type { Refusal } from '../verdict';
-import { type SizeCheck, sizeAdvice } from './check';
-
-export function refusalWithoutRoom(context: OrderContext): Refusal {
-  const message = isInsideDrawdownBuffer(context)
-    ? 'No size is allowed: equity is inside the auto-protect buffer above your drawdown floor. A smaller buffer is the way to trade again.'
-    : 'No size is allowed: with your open risk counted, there is no room left above your limits.';
-  return { reason: 'drawdown', message };
-}
+import { whyNoRoom } from '../room';
+import { sizeAdvice } from '../size-advice';
+import type { SizeCheck } from './check';
 
 export const checkDrawdown: SizeCheck = (context, measures) => {
   const { cost, room } = measures;
   if (!room) return null;
-  if (room.isZero()) return refusalWithoutRoom(context);
-  if (!cost || cost.lte(room)) return null;
-  const { currency, commissionPerLot, equity, equityAtStops } = context;
+  const noRoom = room.left.isZero() && whyNoRoom(context);
+  if (noRoom) return { reason: 'drawdown', message: noRoom };
+  if (!cost || cost.lte(room.left)) return null;
+  const { currency, commissionPerLot, equity, equityAtStops, rules } = context;
   const withCommission = big(commissionPerLot).isZero() ? '' : ' with commission';
+  const before =
+    room.name === 'ownDaily' ? ' before your own daily stop' : rules.keepBuffer ? ' before auto-protect' : '';
   const afterOpenRisk = big(equity).eq(equityAtStops) ? '' : ' once your open risk is counted';
   const message =
-    `This order risks ${moneyText(cost, currency)}${withCommission}; you have ${moneyText(room, currency)} of room left${afterOpenRisk}.` +
-    sizeAdvice(measures);
+    `This order risks ${moneyText(cost, currency)}${withCommission}; you have ${moneyText(room.left, currency)} of room left${before}${afterOpenRisk}.` +
+    sizeAdvice(measures, room, context);
   return { reason: 'drawdown', message };
 };

@@ -2,18 +2,26 @@ import { LOCKOUT_REASONS, activeLockouts } from '../../limits';
 import type { TimingCheck } from './check';
 
 export const checkMaxTrades: TimingCheck = ({
-  rules: { maxTradesPerDay },
+  rules,
   slotsUsed,
+  slotsPending = 0,
   lockouts,
   now,
   resetsAt,
 }) => {
+  const most = rules.maxTradesPerDay;
   const lockout = activeLockouts(lockouts, now).find(({ cause }) => cause === 'maxTrades');
-  if (maxTradesPerDay !== null && slotsUsed >= maxTradesPerDay) {
-    const message = `You have used ${slotsUsed} of today’s ${maxTradesPerDay} trades${lockout ? '' : ', counting pending orders'}.`;
-    return { reason: 'maxTrades', message, lockout, until: resetsAt };
+  if (most === null || slotsUsed < most)
+    return lockout
+      ? { reason: 'maxTrades', message: LOCKOUT_REASONS.maxTrades, lockout, until: lockout.until }
+      : null;
+  const trades = slotsUsed - slotsPending;
+  if (lockout || trades >= most) {
+    const message = `You have made ${trades} of today’s ${most} trades.`;
+    return { reason: 'maxTrades', message, lockout, until: lockout?.until ?? resetsAt };
   }
-  return lockout
-    ? { reason: 'maxTrades', message: LOCKOUT_REASONS.maxTrades, lockout, until: lockout.until }
-    : null;
+  // No countdown: cancelling frees the slot at once, and the reset may not.
+  const holders = slotsPending === 1 ? 'a pending order holds' : 'pending orders hold';
+  const message = `You have made ${trades} of today’s ${most} trades, and ${holders} the rest. Cancel one to place this order.`;
+  return { reason: 'maxTrades', message };
 };

@@ -1,16 +1,16 @@
-import { MINUTE_MS } from '../../values';
+import { blackoutAt, eventsText, newsWindows, windowAt } from '../../schedule';
+import { countText } from '../../values';
 import type { TimingCheck } from './check';
 
-export const checkNews: TimingCheck = ({ rules: { newsBlackoutMinutes }, news, now }) => {
-  if (newsBlackoutMinutes === null) return null;
-  const windowMs = newsBlackoutMinutes * MINUTE_MS;
-  const event = news.find(({ at }) => Math.abs(at - now) <= windowMs);
-  if (!event) return null;
-  // Blackouts that overlap end together.
-  const until = news.reduce(
-    (end, { at }) => (at - windowMs <= end ? Math.max(end, at + windowMs) : end),
-    now,
-  );
-  const message = `News blackout: ${event.title} (${event.currency}), ${newsBlackoutMinutes} minutes either side.`;
-  return { reason: 'news', message, until };
+export const checkNews: TimingCheck = ({ rules, news, now }) => {
+  const minutes = rules.newsBlackoutMinutes;
+  if (minutes === null || news.length === 0) return null;
+  const window = windowAt(newsWindows(rules, news), now);
+  const blackout = window
+    ? { events: window.events, until: window.until - 1 }
+    : blackoutAt(news, minutes, now);
+  if (!blackout) return null;
+  const early = window ? ', and a minute before that to be flat' : '';
+  const message = `News blackout: ${eventsText(blackout.events)}, ${countText(minutes, 'minute')} either side${early}.`;
+  return { reason: 'news', message, until: blackout.until };
 };

@@ -1,0 +1,4 @@
+export * from './caps';
+export * from './exposure';
+export * from './ideas';
+export * from './losses';

@@ -1,0 +1,3 @@
+export * from './blackouts';
+export * from './flat-windows';
+export * from './long-breaks';
