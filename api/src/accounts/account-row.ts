@@ -7,6 +7,7 @@ export type AccountRow = AccountTables['accounts'];
 export interface Failure {
   code: ExplainedFailure['code'];
   suggestions?: string[];
+  resourceSlots?: number;
 }
 
 /** One name for a broker account, however its server and login were typed. */
@@ -15,16 +16,16 @@ export function identityOf({ server, login }: Pick<Credentials, 'server' | 'logi
   return `${BigInt(login)}@${foldedServer}`;
 }
 
-export function labelOf({ platform, login }: AccountRow): string {
-  return `${platform} ${login}`;
-}
-
 export function failureOf(row: AccountRow): Failure | null {
   return row.failure === null ? null : (JSON.parse(row.failure) as Failure);
 }
 
 export function isBeingConnected({ phase }: AccountRow): boolean {
   return phase === 'provisioning' || phase === 'deploying';
+}
+
+export function hasPasswordOnTrial({ phase, sealed_password: sealed }: AccountRow): boolean {
+  return phase === 'running' && sealed !== null;
 }
 
 /** Whether a master password takes the claim from this holder, which closes no trades for anyone. */

@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { Queries } from '../db/database';
+import { deleteAccountRecords } from '../db/slices';
+import { nameAmong } from './account-name';
 import type { AccountRow } from './account-row';
 import type { AccountAlert, AccountServices } from './ports';
 import { Retries } from './retries';
@@ -14,6 +16,10 @@ export interface Effects {
 }
 
 export type AccountEvents = EventEmitter<{ changed: [accountId: string]; removed: [accountId: string] }>;
+
+const REMOVED = { phase: 'removed', claim: null, sealed_password: null, attempt_hash: null } as const;
+
+const erasureKey = ({ id }: AccountRow): string => `erase ${id}`;
 
 /** Every account's row, held in memory and written through. */
 export class AccountStore {
@@ -41,7 +47,10 @@ export class AccountStore {
       .orderBy('created_at')
       .orderBy('login')
       .execute();
-    for (const row of rows) this.#index(row);
+    for (const row of rows) {
+      if (row.phase === 'removed') this.#eraseLater(row);
+      else this.#index(row);
+    }
   }
 
   get(accountId: string): AccountRow | undefined {
@@ -58,6 +67,11 @@ export class AccountStore {
 
   ofUser(userId: string): readonly AccountRow[] {
     return this.#byUser.get(userId) ?? [];
+  }
+
+  nameOf(row: AccountRow): string {
+    const { guards } = this.#services;
+    return nameAmong(row, this.ofUser(row.user_id), ({ id }) => guards.get(id)?.rules.presetId ?? null);
   }
 
   holderOf(claim: string): AccountRow | undefined {
@@ -87,13 +101,13 @@ export class AccountStore {
     this.events.emit('changed', row.id);
   }
 
-  /** Deletes the accounts with all their records, keeping only their terminals' ids until those are removed. */
-  async remove(rows: readonly AccountRow[], alongside?: Effects['write']): Promise<void> {
+  /** Ends the accounts in one short commit, and has their terminals removed. Follow it with `erase`. */
+  async remove(rows: readonly AccountRow[]): Promise<void> {
     const stored = await this.#services.db.write(async (queries) => {
       const chores = rows.flatMap((row) => removalOf(row) ?? []);
       for (const chore of chores) await storeChore(queries, chore);
-      for (const { id } of rows) await queries.deleteFrom('accounts').where('id', '=', id).execute();
-      await alongside?.(queries);
+      for (const { id } of rows)
+        await queries.updateTable('accounts').set(REMOVED).where('id', '=', id).execute();
       return chores;
     });
     for (const chore of stored) this.#chores.begin(chore);
@@ -105,7 +119,20 @@ export class AccountStore {
     }
   }
 
-  /** For a terminal whose account is gone. */
+  /** Deletes a removed account's records a slice at a time. If that fails it is tried again, also after a restart. */
+  async erase(row: AccountRow): Promise<void> {
+    const { db, log } = this.#services;
+    try {
+      await deleteAccountRecords(db, row.id);
+      await db.write((queries) => queries.deleteFrom('accounts').where('id', '=', row.id).execute());
+      this.#retries.forget(erasureKey(row));
+    } catch (error) {
+      log.error({ err: error, accountId: row.id }, 'A removed account’s records were not deleted yet');
+      this.#eraseLater(row);
+    }
+  }
+
+  /** For a terminal that no account uses. */
   discard(chore: Chore): void {
     this.#services.db
       .write((queries) => storeChore(queries, chore))
@@ -115,6 +142,10 @@ export class AccountStore {
 
   close(): void {
     this.#retries.close();
+  }
+
+  #eraseLater(row: AccountRow): void {
+    this.#retries.later(erasureKey(row), () => void this.erase(row));
   }
 
   async #write(row: AccountRow, latest: Effects): Promise<void> {
@@ -190,6 +221,11 @@ async function updateRow(queries: Queries, row: AccountRow): Promise<boolean> {
       .where('chore', '=', 'undeploy')
       .execute();
   }
-  const result = await queries.updateTable('accounts').set(columns).where('id', '=', id).executeTakeFirst();
+  const result = await queries
+    .updateTable('accounts')
+    .set(columns)
+    .where('id', '=', id)
+    .where('phase', '!=', 'removed')
+    .executeTakeFirst();
   return result.numUpdatedRows > 0n;
 }

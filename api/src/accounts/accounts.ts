@@ -1,43 +1,66 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { type AccountView, type ConnectionRequest, RequestError } from '@risk-guardian/core/wire';
-import type { Credentials } from '../bridge/bridge';
+import { randomUUID } from 'node:crypto';
+import type { Instant } from '@risk-guardian/core/values';
+import {
+  type AccountChange,
+  type AccountView,
+  type ConnectionRequest,
+  type PasswordChange,
+  RequestError,
+} from '@risk-guardian/core/wire';
 import type { AccountGuard } from '../guard/account-guard';
 import { type AccountRow, identityOf } from './account-row';
-import { type AccountEvents, AccountStore, type Effects, removalOf } from './account-store';
+import { type AccountEvents, AccountStore, type Effects } from './account-store';
 import { accountViewOf } from './account-view';
-import { checkFirm, checkPasswordMayChange, checkRemovable, checkUnclaimed } from './admission';
-import { checkAttemptAllowed } from './attempt-limits';
+import { checkFirm, checkRemovable, checkUnclaimed } from './admission';
+import { Attempts } from './attempts';
 import { Connector } from './connector';
 import { GuardOpener } from './guard-opener';
+import { KeyedMutex } from './keyed-mutex';
 import { Lapses } from './lapses';
 import { PasswordVault } from './password-vault';
 import type { AccountServices } from './ports';
 import { TerminalChores } from './terminal-chores';
 
-type NewAttempt = Pick<
-  AccountRow,
-  'phase' | 'failure' | 'sealed_password' | 'attempt_hash' | 'transaction_id'
->;
+const UNSET = {
+  name: null,
+  firm_id: null,
+  acknowledged_at: null,
+  terminal_id: null,
+  claim: null,
+  mode: null,
+  connected_at: null,
+};
+
+function detailsOf(
+  { name, firmId, acknowledgesHostedAccess }: AccountChange,
+  now: Instant,
+): Partial<AccountRow> {
+  return {
+    ...(name !== undefined && { name }),
+    ...(firmId !== undefined && { firm_id: firmId, acknowledged_at: acknowledgesHostedAccess ? now : null }),
+  };
+}
 
 /** Traders' broker accounts, from the first password to removal. */
 export class Accounts {
   readonly events: AccountEvents;
   readonly #services: AccountServices;
-  readonly #vault: PasswordVault;
   readonly #chores: TerminalChores;
   readonly #store: AccountStore;
   readonly #connector: Connector;
+  readonly #attempts: Attempts;
   readonly #opener: GuardOpener;
   readonly #lapses: Lapses;
-  /** By user, the last of their changes. */
-  readonly #turns = new Map<string, Promise<unknown>>();
+  /** One user's changes run one at a time, so that a double tap makes one account and no limit is raced past. */
+  readonly #turns = new KeyedMutex();
 
   constructor(services: AccountServices) {
     this.#services = services;
-    this.#vault = new PasswordVault(services.encryptionKey);
+    const vault = new PasswordVault(services.encryptionKey);
     this.#chores = new TerminalChores(services);
     this.#store = new AccountStore(services, this.#chores);
-    this.#connector = new Connector(services, this.#store, this.#chores, this.#vault);
+    this.#connector = new Connector(services, this.#store, this.#chores, vault);
+    this.#attempts = new Attempts(services, this.#store, this.#connector, vault);
     this.#opener = new GuardOpener(services, this.#store, this.#connector);
     this.#lapses = new Lapses(services, this.#store, this.#connector);
     this.events = this.#store.events;
@@ -72,7 +95,7 @@ export class Accounts {
   view(accountId: string): AccountView | undefined {
     const row = this.#store.get(accountId);
     const guard = this.#services.guards.get(accountId);
-    return row && guard && accountViewOf(row, guard.view());
+    return row && guard && accountViewOf(row, this.#store.nameOf(row), guard.view());
   }
 
   async list(userId: string): Promise<AccountView[]> {
@@ -88,14 +111,11 @@ export class Accounts {
   }
 
   connect(userId: string, request: ConnectionRequest): Promise<AccountView> {
-    return this.#inTurn(userId, async () => {
+    return this.#turns.runExclusive(userId, async () => {
       checkFirm(request);
       const now = this.#services.clock.now();
       const { platform, server, login } = request;
-      const firm = {
-        firm_id: request.firmId ?? null,
-        acknowledged_at: request.acknowledgesHostedAccess ? now : null,
-      };
+      const details = detailsOf(request, now);
       const own = this.#store.ofUser(userId);
       const same = own.find((row) => identityOf(row) === identityOf(request));
       if (same && same.phase !== 'failed') {
@@ -108,16 +128,20 @@ export class Accounts {
       if (same) {
         // An account with history keeps its platform and spelling, which the broker has accepted before.
         const spelling = same.connected_at === null && { platform, server, login };
-        await this.#retry(same, request.password, { ...spelling, ...(request.firmId !== undefined && firm) });
+        await this.#attempts.retry(
+          same,
+          this.#guardOf(same),
+          { password: request.password },
+          { ...spelling, ...details },
+        );
         if (replaced) await this.#delete([replaced]);
         return this.#viewOf(same);
       }
 
       this.#checkRoom(own.length - (replaced ? 1 : 0));
       const id = randomUUID();
-      const attempt = await this.#beginAttempt({ id, user_id: userId }, request);
+      const attempt = await this.#attempts.first({ id, user_id: userId }, request);
       if (replaced) await this.#delete([replaced]);
-      const unconnected = { terminal_id: null, claim: null, mode: null, connected_at: null };
       const row = {
         id,
         user_id: userId,
@@ -125,9 +149,9 @@ export class Accounts {
         server,
         login,
         created_at: now,
-        ...firm,
+        ...UNSET,
+        ...details,
         ...attempt,
-        ...unconnected,
       };
       await this.#store.add(row);
       await this.#opener.open([row]);
@@ -135,8 +159,18 @@ export class Accounts {
     });
   }
 
-  changePassword(userId: string, accountId: string, password: string): Promise<AccountView> {
-    return this.#inTurn(userId, async () => {
+  update(userId: string, accountId: string, change: AccountChange): Promise<AccountView> {
+    return this.#turns.runExclusive(userId, async () => {
+      const row = this.#owned(userId, accountId);
+      checkFirm(change);
+      const details = detailsOf(change, this.#services.clock.now());
+      if (Object.keys(details).length > 0) await this.#store.request(row, details, {});
+      return this.#viewOf(row);
+    });
+  }
+
+  changePassword(userId: string, accountId: string, change: PasswordChange): Promise<AccountView> {
+    return this.#turns.runExclusive(userId, async () => {
       const row = this.#owned(userId, accountId);
       const isLapsed = this.#services.subscribers.protectionEndsBy(userId) !== null;
       if (isLapsed && (row.phase === 'suspended' || row.terminal_id === null)) {
@@ -146,73 +180,32 @@ export class Accounts {
         );
       }
       checkUnclaimed(this.#store.holderOf(identityOf(row)), userId);
-      await this.#retry(row, password, {});
+      await this.#attempts.retry(row, this.#guardOf(row), change, {});
       return this.#viewOf(row);
     });
   }
 
   remove(userId: string, accountId: string): Promise<void> {
-    return this.#inTurn(userId, () => {
+    return this.#turns.runExclusive(userId, () => {
       const row = this.#owned(userId, accountId);
       checkRemovable(this.#services.guards.get(row.id));
       return this.#delete([row]);
     });
   }
 
-  /** For deleting a user, which no lock prevents. `alongside` runs in the same commit. */
-  removeAllOf(userId: string, alongside?: Effects['write']): Promise<void> {
-    return this.#inTurn(userId, () => this.#delete(this.#store.ofUser(userId), alongside));
-  }
-
-  /** One user's changes run one at a time, so that a double tap makes one account and no limit is raced past. */
-  #inTurn<T>(userId: string, change: () => Promise<T>): Promise<T> {
-    const result = Promise.resolve(this.#turns.get(userId)).then(change);
-    const turn = Promise.allSettled([result]).then(() => {
-      if (this.#turns.get(userId) === turn) this.#turns.delete(userId);
+  /** For deleting a user, which no lock prevents. `afterwards` runs before any other change of theirs can. */
+  removeAllOf(userId: string, afterwards?: Effects['write']): Promise<void> {
+    return this.#turns.runExclusive(userId, async () => {
+      await this.#delete(this.#store.ofUser(userId));
+      if (afterwards) await this.#services.db.write(afterwards);
     });
-    this.#turns.set(userId, turn);
-    return result;
   }
 
-  async #retry(row: AccountRow, password: string, changes: Partial<AccountRow>): Promise<void> {
-    const attempt = await this.#beginAttempt(row, { ...row, ...changes, password });
-    checkPasswordMayChange(row, this.#guardOf(row));
-    if (this.#connector.isBusy(row)) {
-      throw new RequestError(
-        'conflict',
-        'This account is being connected. Wait for the result, then try again.',
-      );
-    }
-    const abandoned = row.terminal_id === null ? removalOf(row) : undefined;
-    this.#connector.stopRetrying(row);
-    try {
-      await this.#store.request(row, { ...changes, ...attempt }, { chore: abandoned });
-    } finally {
-      this.#connector.start(row);
-    }
-  }
-
-  async #beginAttempt(
-    row: Pick<AccountRow, 'id' | 'user_id'>,
-    credentials: Credentials,
-  ): Promise<NewAttempt> {
-    const { clock, db } = this.#services;
-    const hash = this.#vault.fingerprint(credentials);
-    // Asked as a write, so that it comes after any failure that is still being stored.
-    await db.write((queries) => checkAttemptAllowed(queries, { userId: row.user_id, hash, at: clock.now() }));
-    return {
-      phase: 'provisioning',
-      failure: null,
-      sealed_password: this.#vault.seal(row.id, credentials.password),
-      attempt_hash: hash,
-      transaction_id: randomBytes(16).toString('hex'),
-    };
-  }
-
-  /** The guards go last: without the database one could not be opened again, were the removal to fail. */
-  async #delete(rows: readonly AccountRow[], alongside?: Effects['write']): Promise<void> {
-    await this.#store.remove(rows, alongside);
+  /** The guards go after the commit: without the database one could not be opened again, were the removal to fail. */
+  async #delete(rows: readonly AccountRow[]): Promise<void> {
+    await this.#store.remove(rows);
     for (const row of rows) this.#services.guards.remove(row.id);
+    for (const row of rows) await this.#store.erase(row);
   }
 
   #checkReplaceable(row: AccountRow): void {
@@ -245,6 +238,6 @@ export class Accounts {
   }
 
   #viewOf(row: AccountRow): AccountView {
-    return accountViewOf(row, this.#guardOf(row).view());
+    return accountViewOf(row, this.#store.nameOf(row), this.#guardOf(row).view());
   }
 }

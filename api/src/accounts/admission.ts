@@ -1,10 +1,10 @@
 import { firmById, needsAcknowledgement } from '@risk-guardian/core/presets';
-import { type ConnectionRequest, RequestError } from '@risk-guardian/core/wire';
+import { type AccountChange, RequestError } from '@risk-guardian/core/wire';
 import type { AccountGuard } from '../guard/account-guard';
 import { type AccountRow, yieldsClaim } from './account-row';
 import { failureSentences } from './failure-text';
 
-export function checkFirm({ firmId, acknowledgesHostedAccess }: ConnectionRequest): void {
+export function checkFirm({ firmId, acknowledgesHostedAccess }: AccountChange): void {
   if (!firmId) return;
   const firm = firmById(firmId);
   if (!firm) throw new RequestError('invalid', 'That firm is not in our list.', ['firmId']);
@@ -32,10 +32,14 @@ export function checkRemovable(guard: AccountGuard | undefined): void {
   );
 }
 
-/** A wrong password would stop the terminal, so under a lock a new one is taken only once the old has stopped working. */
+/** A short outage is no sign that it has stopped working. */
+export function passwordMayStillWork(row: AccountRow, guard: AccountGuard): boolean {
+  return guard.isLive || (row.phase === 'running' && !guard.isUnprotected);
+}
+
+/** A change restarts the terminal, so under a lock a new password is taken only once the old has stopped working. */
 export function lockKeepsPassword(row: AccountRow, guard: AccountGuard): boolean {
-  const mayStillWork = guard.isLive || (row.phase === 'running' && !guard.isUnprotected);
-  return guard.isLocked && row.mode === 'trade' && mayStillWork;
+  return guard.isLocked && row.mode === 'trade' && passwordMayStillWork(row, guard);
 }
 
 export function checkPasswordMayChange(row: AccountRow, guard: AccountGuard): void {

@@ -37,7 +37,10 @@ export async function checkAttemptAllowed(queries: Queries, { userId, hash, at }
     );
   }
 
-  const same = failures.find((failure) => failure.attempt_hash === hash);
+  // The operator mends a lack of resources, after which the same details work.
+  const same = failures.find(
+    (failure) => failure.attempt_hash === hash && failure.code !== 'needsMoreResources',
+  );
   if (same && at < same.at + RESEND_AFTER_MS) {
     const { message } = explainFailure({ code: same.code as Failure['code'] });
     throw new RequestError(

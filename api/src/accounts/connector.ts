@@ -2,15 +2,16 @@ import type { AccountMode } from '@risk-guardian/core/market';
 import {
   type AccountRow,
   type Failure,
+  hasPasswordOnTrial,
   identityOf,
   isBeingConnected,
-  labelOf,
   yieldsClaim,
 } from './account-row';
 import { type AccountStore, type Effects, removalOf } from './account-store';
 import { lockKeepsPassword } from './admission';
 import { storeFailedAttempt } from './attempt-limits';
 import { failureSentences } from './failure-text';
+import { PasswordTrials } from './password-trials';
 import type { PasswordVault } from './password-vault';
 import type { AccountServices } from './ports';
 import { Retries } from './retries';
@@ -33,6 +34,7 @@ export class Connector {
   readonly #store: AccountStore;
   readonly #chores: TerminalChores;
   readonly #vault: PasswordVault;
+  readonly #trials: PasswordTrials;
   readonly #retries: Retries;
   readonly #busy = new Set<string>();
   #isClosed = false;
@@ -42,6 +44,7 @@ export class Connector {
     this.#store = store;
     this.#chores = chores;
     this.#vault = vault;
+    this.#trials = new PasswordTrials(services, store, vault, (row) => this.start(row));
     this.#retries = new Retries(services.clock);
 
     services.guards.events.on('synced', (guard, mode) => {
@@ -56,7 +59,7 @@ export class Connector {
 
   /** Whether a call to the provider is under way. */
   isBusy(row: AccountRow): boolean {
-    return this.#busy.has(row.id);
+    return this.#busy.has(row.id) || hasPasswordOnTrial(row);
   }
 
   /** For an account whose guard has just been opened. A known terminal is guarded first, whatever else is pending. */
@@ -64,6 +67,13 @@ export class Connector {
     const hasRun = row.phase === 'running' || (row.connected_at !== null && row.phase !== 'suspended');
     if (hasRun) this.#attach(row);
     this.start(row);
+    // Which kind the trader meant is not stored, so a master password is not given up on a guess.
+    if (hasPasswordOnTrial(row)) this.tryPassword(row, row.mode === 'trade');
+  }
+
+  /** For a running account whose row holds a sealed password. */
+  tryPassword(row: AccountRow, needsMaster: boolean): void {
+    void this.#trials.run(row, needsMaster);
   }
 
   start(row: AccountRow): void {
@@ -77,6 +87,7 @@ export class Connector {
 
   close(): void {
     this.#isClosed = true;
+    this.#trials.close();
     this.#retries.close();
   }
 
@@ -90,7 +101,7 @@ export class Connector {
   }
 
   async #advance(row: AccountRow): Promise<void> {
-    if (this.isBusy(row)) return;
+    if (this.#busy.has(row.id)) return;
     this.#busy.add(row.id);
     let failure: Failure | null = null;
     try {
@@ -196,14 +207,16 @@ export class Connector {
       this.#fail(holder, { code: 'displaced' });
     }
     if (holder === row && row.phase === 'running' && row.mode === mode && !isNewPassword) return;
-    this.#store.note(row, {
-      phase: 'running',
-      failure: null,
-      attempt_hash: null,
-      claim,
-      mode,
-      connected_at: row.connected_at ?? this.#services.clock.now(),
-    });
+    const hasLostMaster = isNewPassword && row.mode === 'trade' && mode === 'monitor';
+    const title = `${this.#store.nameOf(row)} is now only monitored`;
+    const connectedAt = row.connected_at ?? this.#services.clock.now();
+    this.#store.note(
+      row,
+      { phase: 'running', failure: null, attempt_hash: null, claim, mode, connected_at: connectedAt },
+      hasLostMaster
+        ? { alert: { kind: 'unprotected', title, body: failureSentences('investorPassword') } }
+        : {},
+    );
   }
 
   #fail(row: AccountRow, failure: Failure): void {
@@ -220,7 +233,7 @@ export class Connector {
     if (row.connected_at !== null && (dropsTerminal || row.phase === 'deploying')) {
       effects.alert = {
         kind: code === 'displaced' ? 'displaced' : 'unprotected',
-        title: `${labelOf(row)} is no longer connected`,
+        title: `${this.#store.nameOf(row)} is no longer connected`,
         body: failureSentences(code),
       };
     }

@@ -34,7 +34,7 @@ const TEXTS: Record<Failure['code'], Pick<ExplainedFailure, 'message' | 'nextSte
   },
   needsMoreResources: {
     message: 'This account needs a larger terminal than this service starts.',
-    nextStep: 'Tell whoever runs this service.',
+    nextStep: 'Ask whoever runs this service to allow it, then try again.',
   },
   deployFailed: {
     message: 'The terminal for this account did not start.',
@@ -53,14 +53,21 @@ const TEXTS: Record<Failure['code'], Pick<ExplainedFailure, 'message' | 'nextSte
     message: 'Another user connected this account with its master password.',
     nextStep: 'If that was not you, change the master password at the broker and enter the new one here.',
   },
+  investorPassword: {
+    message: 'That is the investor password, or trading is turned off for this account.',
+    nextStep:
+      'With it the guard can alert you, but cannot place orders or close positions. Enter the master password, the one you trade with in MetaTrader.',
+  },
   masterPasswordNeeded: {
     message: 'That is the investor password, which cannot protect an account whose rules are locked.',
     nextStep: 'Enter the master password, or wait for the lock to end at the next reset.',
   },
 };
 
-export function explainFailure({ code, suggestions = [] }: Failure): ExplainedFailure {
-  return { code, ...TEXTS[code], suggestions };
+export function explainFailure({ code, suggestions = [], resourceSlots }: Failure): ExplainedFailure {
+  const { message, nextStep } = TEXTS[code];
+  const needs = resourceSlots === undefined ? '' : ` It needs ${resourceSlots} resource slots.`;
+  return { code, message: message + needs, nextStep, suggestions };
 }
 
 export function failureSentences(code: Failure['code']): string {

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { type AccountRow, labelOf } from './account-row';
+import type { GuardedAccount } from '../guard/ports';
+import type { AccountRow } from './account-row';
 import type { AccountStore } from './account-store';
 import type { Connector } from './connector';
 import type { AccountServices } from './ports';
@@ -42,7 +43,7 @@ export class GuardOpener {
           .select('reset_timezone')
           .where('id', '=', row.user_id)
           .executeTakeFirstOrThrow();
-        await guards.open({ id: row.id, userId: row.user_id, label: labelOf(row) }, user.reset_timezone);
+        await guards.open(this.#asGuarded(row), user.reset_timezone);
       }
       if (this.#store.holds(row)) this.#connector.resume(row);
       else guards.remove(row.id);
@@ -54,8 +55,20 @@ export class GuardOpener {
     }
   }
 
+  /** The name is looked up each time, since it follows the preset and the trader may change it. */
+  #asGuarded(row: AccountRow): GuardedAccount {
+    const store = this.#store;
+    return {
+      id: row.id,
+      userId: row.user_id,
+      get label() {
+        return store.nameOf(row);
+      },
+    };
+  }
+
   #warn(row: AccountRow): void {
-    const title = `${labelOf(row)} is not protected`;
+    const title = `${this.#store.nameOf(row)} is not protected`;
     const body =
       'Its guard did not start on the server, which keeps trying. Watch any open position in MetaTrader.';
     this.#store.note(row, {}, { alert: { kind: 'unprotected', title, body } });

@@ -1,5 +1,5 @@
 import type { Cancel } from '../time/clock';
-import { type AccountRow, labelOf } from './account-row';
+import type { AccountRow } from './account-row';
 import { type AccountStore, removalOf } from './account-store';
 import type { Connector } from './connector';
 import type { AccountServices } from './ports';
@@ -61,7 +61,7 @@ export class Lapses {
           row.terminal_id === null ? removalOf(row) : { terminal_id: row.terminal_id, chore: 'undeploy' },
         alert: {
           kind: 'protectionEnded',
-          title: `Protection has ended for ${labelOf(row)}`,
+          title: `Protection has ended for ${this.#store.nameOf(row)}`,
           body: `Your subscription has lapsed, so no limit is enforced on this account.${warning} Your rules and history are kept, and it reconnects when you renew.`,
         },
       },

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@risk-guardian/core/values';
-import { expect, test } from 'vitest';
-import { alertKinds, failsToConnect, shows, SILENCE, withTrader } from './testing/connections';
+import { expect, test, vi } from 'vitest';
+import { alertKinds, failsToConnect, holdAnswer, shows, SILENCE, withTrader } from './testing/connections';
 
 async function withAccount(options = {}) {
   const { server, provider, trader } = await withTrader();
@@ -10,7 +10,7 @@ async function withAccount(options = {}) {
     provider,
     trader,
     account,
-    enter: (password) => trader.ok('PUT', `${account.path}/password`, { password }),
+    enter: (password, kind?) => trader.ok('PUT', `${account.path}/password`, { password, kind }),
     becomes: (expected) => shows(trader, account.id, expected),
     async changeAtBroker(password) {
       server.bridge.broker.account(account.login).setPassword('trade', password);
@@ -44,11 +44,63 @@ test('unlocked, the trader may move between master and investor', async () => {
   await becomes({ status: 'connected', mode: 'trade' });
 });
 
-test('a mistyped password on a working account is told as lost protection', async () => {
-  const { server, trader, enter, becomes } = await withAccount();
-  await enter('typo');
+test.each([
+  ['a typo', 'typo', 'badCredentials'],
+  ['the investor password, given as the master,', 'investor', 'investorPassword'],
+])('%s is refused, and the password that works stays', async (_, password, code) => {
+  const { server, provider, trader, enter, becomes } = await withAccount();
+  await enter(password, 'master');
+  const newPassword = { status: 'refused', failure: { code } };
+  await becomes({ status: 'connected', mode: 'trade', protection: 'protected', failure: null, newPassword });
+  expect(provider.changePassword).not.toHaveBeenCalled();
+  expect(await alertKinds(server, trader)).not.toContain('unprotected');
+  expect(provider.remove).toHaveBeenCalledTimes(1);
+
+  await enter('master', 'master');
+  await vi.waitFor(() => expect(provider.changePassword).toHaveBeenCalledTimes(1));
+  await becomes({ status: 'connected', newPassword: null });
+});
+
+test('a trial that a restart cuts short goes on with the same terminal, while the account is guarded', async () => {
+  const { server, provider, enter, becomes } = await withAccount();
+  holdAnswer(server.bridge, provider.provision, 'provision');
+  expect(await enter('investor')).toMatchObject({
+    protection: 'protected',
+    newPassword: { status: 'checking' },
+  });
+  await expect(enter('master')).rejects.toMatchObject({ code: 'conflict' });
+  await server.restart();
+  await becomes({ mode: 'trade', newPassword: { failure: { code: 'investorPassword' } } });
+  const [, [first], [second]] = provider.provision.mock.calls;
+  expect(second).toBe(first);
+  await vi.waitFor(() => expect(provider.remove).toHaveBeenCalledWith(`terminal-${first}`));
+});
+
+test('the investor password in place of a lost master password is taken, and the trader is told', async () => {
+  const { server, trader, enter, becomes, changeAtBroker } = await withAccount();
+  await changeAtBroker('new');
   await becomes({ status: 'failed' });
-  expect(await alertKinds(server, trader)).toContain('unprotected');
+  await enter('investor', 'master');
+  await becomes({ status: 'connected', mode: 'monitor' });
+  await server.settle();
+  const { notifications } = await trader.ok('GET', '/notifications');
+  expect(notifications).toContainEqual(
+    expect.objectContaining({ body: expect.stringContaining('investor password') }),
+  );
+});
+
+test('no number of failed logins bars restoring an account that has been connected', async () => {
+  const { server, trader, enter, becomes, changeAtBroker } = await withAccount();
+  await changeAtBroker('new');
+  await becomes({ status: 'failed' });
+  for (const typo of ['a', 'b', 'c', 'd', 'e', 'new ', 'new ']) {
+    await enter(typo);
+    await becomes({ status: 'failed' });
+  }
+  const other = await server.openAtBroker();
+  await expect(trader.ok('POST', '/accounts', other)).rejects.toMatchObject({ code: 'rateLimited' });
+  await enter('new');
+  await becomes({ status: 'connected', protection: 'protected' });
 });
 
 test('locked, a working password cannot be replaced, even in a short outage', async () => {
@@ -67,7 +119,6 @@ test('locked, the investor password is not taken in place of a lost master passw
   await becomes({ status: 'failed' });
   const request = { platform: 'MT5', server: 'Sandbox', login: account.login, password: 'investor' };
   expect(await failsToConnect(trader, request, 'masterPasswordNeeded')).toMatchObject({ id: account.id });
-  await expect(enter('investor')).rejects.toThrow('investor password');
   await enter('new');
   await becomes({ status: 'connected', mode: 'trade', rules: { lockedUntil: expect.any(String) } });
 });
@@ -83,6 +134,7 @@ test('while the provider is silent the guard goes on, and the change is retried 
   const { server, provider, account, enter, becomes } = await withAccount();
   provider.changePassword.mockResolvedValue(SILENCE);
   await enter('investor');
+  await becomes({ status: 'connecting' });
   await server.advance(30 * MINUTE_MS);
   expect(await account.view()).toMatchObject({ status: 'connecting', protection: 'protected' });
   provider.changePassword.mockReset();
@@ -93,7 +145,8 @@ test('while the provider is silent the guard goes on, and the change is retried 
 test('a lock set while a change waits for the provider calls the change off', async () => {
   const { server, provider, account, enter, becomes } = await withAccount();
   provider.changePassword.mockResolvedValueOnce(SILENCE);
-  await enter('wrong');
+  await enter('investor');
+  await becomes({ status: 'connecting' });
   await account.lock();
   await server.advance(MINUTE_MS);
   await becomes({ status: 'connected', protection: 'protected' });

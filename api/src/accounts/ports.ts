@@ -25,7 +25,7 @@ interface Subscribers {
 export interface AccountServices {
   clock: Clock;
   db: Database;
-  bridge: Pick<Bridge, 'provision' | 'deploy' | 'changePassword' | 'undeploy' | 'remove'>;
+  bridge: Omit<Bridge, 'close'>;
   guards: Guards;
   subscribers: Subscribers;
   outbox: { addAlert(queries: Queries, alert: AccountAlert): Promise<void>; wake(): void };

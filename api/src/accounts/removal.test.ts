@@ -76,3 +76,29 @@ test('an account removed while the provider is silent has its terminal looked fo
   expect(transactionId).toMatch(/^[0-9a-f]{32}$/);
   await vi.waitFor(() => expect(provider.remove).toHaveBeenCalledWith(transactionId));
 });
+
+test('a long log is deleted in slices, and a removal that a restart cuts short is finished', async () => {
+  const { server, trader, credentials } = await withTrader();
+  const id = await trader.connectTo(credentials);
+  await trader.ok('PATCH', `/accounts/${id}/rules`, { maxTradesPerDay: 3 });
+  const [event] = await rowsOf(server, 'guard_events');
+  const copies = Array.from({ length: 1000 }, (_, index) => ({ ...event, serial: 1000 + index }));
+  await server.db.write((queries) => queries.insertInto('guard_events').values(copies).execute());
+
+  const write = server.db.write.bind(server.db);
+  const fault = vi.spyOn(server.db, 'write').mockImplementation(async (work) => {
+    const left = await server.db.read.selectFrom('guard_events').select('serial').execute();
+    if (left.length < 1000) throw new Error('the database is down');
+    return write(work);
+  });
+  await trader.ok('DELETE', `/accounts/${id}`);
+  fault.mockRestore();
+  expect((await rowsOf(server, 'guard_events')).length).toBeGreaterThan(500);
+
+  await server.restart();
+  expect(await trader.ok('GET', '/accounts')).toEqual({ accounts: [] });
+  const again = await trader.connectTo(credentials);
+  await server.advance(MINUTE_MS);
+  await vi.waitFor(async () => expect(await rowsOf(server, 'accounts')).toMatchObject([{ id: again }]));
+  expect((await rowsOf(server, 'guard_events')).filter((row) => row.account_id === id)).toEqual([]);
+});

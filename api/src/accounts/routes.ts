@@ -5,6 +5,7 @@ import {
   getAccount,
   listAccounts,
   removeAccount,
+  updateAccount,
 } from '@risk-guardian/core/wire';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
@@ -17,11 +18,9 @@ export function registerAccountRoutes(app: FastifyInstance, accounts: Accounts):
   route(app, listAccounts, async ({ userId }) => ({ accounts: await accounts.list(userId) }));
   route(app, getAccount, ({ userId, params }) => accounts.read(userId, params.accountId));
   route(app, connectAccount, ({ userId, body }) => accounts.connect(userId, body), ATTEMPTS);
-  route(
-    app,
-    changeBrokerPassword,
-    ({ userId, params, body }) => accounts.changePassword(userId, params.accountId, body.password),
-    ATTEMPTS,
+  route(app, updateAccount, ({ userId, params, body }) => accounts.update(userId, params.accountId, body));
+  route(app, changeBrokerPassword, ({ userId, params, body }) =>
+    accounts.changePassword(userId, params.accountId, body),
   );
   route(app, removeAccount, async ({ userId, params }) => {
     await accounts.remove(userId, params.accountId);

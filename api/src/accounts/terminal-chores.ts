@@ -1,5 +1,6 @@
 import type { Queries } from '../db/database';
 import type { AccountTables } from '../db/tables/accounts';
+import { KeyedMutex } from './keyed-mutex';
 import type { AccountServices } from './ports';
 import { Retries } from './retries';
 
@@ -18,8 +19,8 @@ export class TerminalChores {
   readonly #services: Pick<AccountServices, 'db' | 'bridge' | 'log'>;
   readonly #retries: Retries;
   readonly #wanted = new Map<string, Chore>();
-  /** The last call for each terminal. One terminal's calls never overlap. */
-  readonly #calls = new Map<string, Promise<void>>();
+  /** One terminal's calls never overlap. */
+  readonly #calls = new KeyedMutex();
 
   constructor(services: Pick<AccountServices, 'clock' | 'db' | 'bridge' | 'log'>) {
     this.#services = services;
@@ -42,7 +43,7 @@ export class TerminalChores {
   async callOffUndeploy(terminalId: string): Promise<void> {
     if (this.#wanted.get(terminalId)?.chore !== 'undeploy') return;
     this.#drop(terminalId);
-    await this.#calls.get(terminalId);
+    await this.#calls.runExclusive(terminalId, () => {});
   }
 
   close(): void {
@@ -51,13 +52,7 @@ export class TerminalChores {
   }
 
   #queue(chore: Chore): void {
-    const terminalId = chore.terminal_id;
-    const call = Promise.resolve(this.#calls.get(terminalId))
-      .then(() => this.#attempt(chore))
-      .finally(() => {
-        if (this.#calls.get(terminalId) === call) this.#calls.delete(terminalId);
-      });
-    this.#calls.set(terminalId, call);
+    void this.#calls.runExclusive(chore.terminal_id, () => this.#attempt(chore));
   }
 
   async #attempt(chore: Chore): Promise<void> {

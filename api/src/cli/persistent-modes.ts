@@ -9,6 +9,7 @@ import { lockDatabase } from '../db/server-lock';
 import { drainOnClose } from '../http/draining';
 import { smtpMailer, terminalMailer } from '../notify/mailer';
 import { registerSimulatedAccountRoutes } from '../sandbox/simulated-account-routes';
+import { registerSimulationRoutes } from '../sandbox/simulation-routes';
 import { systemClock as clock } from '../time/clock';
 import { assembleServer } from './assemble';
 import { explainingFailure } from './database-failure';
@@ -35,11 +36,12 @@ export async function startSandbox(settings: Settings, run: Run): Promise<string
   const mailer = terminalMailer(console.log);
   let url = '';
   const publicUrl = (): string => settings.TRG_PUBLIC_URL ?? url;
-  const { app } = await assembleServer(
+  const { app, accounts } = await assembleServer(
     { mode: 'sandbox', settings, log, clock, db, bridge, mailer, stores: {}, hasRateLimits: true, publicUrl },
     teardown,
   );
   registerSimulatedAccountRoutes(app, { clock, broker: bridge.broker, isScripted: false });
+  registerSimulationRoutes(app, { bridge, accounts });
   url = await listen(app, settings);
   return url;
 }

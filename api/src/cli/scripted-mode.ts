@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { Instant } from '@risk-guardian/core/values';
+import { Mutex } from 'async-mutex';
 import type { Logger } from 'pino';
 import { Broker } from '../bridge/simulated/broker';
 import { SimulatedBridge } from '../bridge/simulated/simulated-bridge';
@@ -10,21 +11,22 @@ import { WatchedDatabase } from '../db/watched-database';
 import { MemoryMailer } from '../notify/mailer';
 import { registerSandboxRoutes } from '../sandbox/scripted-routes';
 import { registerSimulatedAccountRoutes } from '../sandbox/simulated-account-routes';
+import { registerSimulationRoutes } from '../sandbox/simulation-routes';
 import { systemClock } from '../time/clock';
 import { ManualClock } from '../time/manual-clock';
 import { type AssembledServer, assembleServer } from './assemble';
+import type { Dependencies } from './dependencies';
 import { listenAsSet } from './listen';
 import type { Settings } from './settings';
-import type { Surroundings } from './surroundings';
 import { Teardown } from './teardown';
 
 interface ScriptedOptions {
   settings: Settings;
   log: Logger;
   now?: Instant;
-  /** Tests may give an empty database, and surroundings of their own. */
+  /** Tests may give an empty database, and dependencies of their own. */
   databaseUrl?: string;
-  surroundings?: Partial<Pick<Surroundings, 'mailer' | 'stores' | 'hasRateLimits'>>;
+  overrides?: Partial<Pick<Dependencies, 'mailer' | 'stores' | 'hasRateLimits'>>;
 }
 
 /** What a restart keeps and a reset does not. */
@@ -44,13 +46,13 @@ export class ScriptedServer {
   readonly #worldTeardown = new Teardown();
   readonly #partsTeardown = new Teardown();
   readonly #front = createServer({ keepAliveTimeout: 72_000 });
-  #rebuilt: Promise<unknown> = Promise.resolve();
+  readonly #rebuilding = new Mutex();
 
   private constructor(options: ScriptedOptions) {
     this.#options = options;
     for (const event of ['request', 'upgrade']) {
       this.#front.on(event, (...given: unknown[]) => {
-        void this.#rebuilt.then(() => this.parts.app.server.emit(event, ...given));
+        void this.#rebuilding.waitForUnlock().then(() => this.parts.app.server.emit(event, ...given));
       });
     }
   }
@@ -96,24 +98,22 @@ export class ScriptedServer {
   }
 
   async close(): Promise<void> {
-    await this.#rebuilt;
+    await this.#rebuilding.waitForUnlock();
     this.#front.close().closeAllConnections();
     await this.#partsTeardown.run();
     await this.#worldTeardown.run();
   }
 
   #rebuild(between: () => unknown): Promise<void> {
-    const rebuilding = this.#rebuilt.then(async () => {
+    return this.#rebuilding.runExclusive(async () => {
       await this.#partsTeardown.run();
       await between();
       await this.#assemble();
     });
-    this.#rebuilt = rebuilding.catch(() => {});
-    return rebuilding;
   }
 
   async #assemble(): Promise<void> {
-    const { settings, log, surroundings } = this.#options;
+    const { settings, log, overrides } = this.#options;
     const publicUrl = (): string => settings.TRG_PUBLIC_URL ?? this.url;
     this.parts = await assembleServer(
       {
@@ -124,13 +124,14 @@ export class ScriptedServer {
         hasRateLimits: false,
         publicUrl,
         ...this.world,
-        ...surroundings,
+        ...overrides,
       },
       this.#partsTeardown,
     );
-    const { app, calendar } = this.parts;
+    const { accounts, app, calendar } = this.parts;
     const { clock, bridge, mailer } = this.world;
     registerSimulatedAccountRoutes(app, { clock, broker: bridge.broker, isScripted: true });
+    registerSimulationRoutes(app, { bridge, accounts });
     registerSandboxRoutes(app, {
       clock,
       bridge,

@@ -12,9 +12,9 @@ export const START = Date.parse('2027-01-12T10:00:00Z');
 
 /**
  * The whole server in scripted mode, on a port of its own, until the test ends. `env` holds TRG_* settings, and
- * `surroundings` may replace `mailer`, `stores` and `hasRateLimits`.
+ * `overrides` may replace `mailer`, `stores` and `hasRateLimits`.
  */
-export async function startTestServer({ now = START, env = {}, databaseUrl, ...surroundings } = {}) {
+export async function startTestServer({ now = START, env = {}, databaseUrl, ...overrides } = {}) {
   const logLines = [];
   const log = createLog('debug', { write: (line) => logLines.push(JSON.parse(line)) });
   const settings = readSettings({ TRG_PORT: '0', TRG_WEB_DIR: '/no-web-app', ...env });
@@ -23,7 +23,7 @@ export async function startTestServer({ now = START, env = {}, databaseUrl, ...s
     log,
     now,
     databaseUrl: databaseUrl ?? (await testDatabaseUrl()),
-    surroundings,
+    overrides,
   });
   onTestFinished(({ task }) => {
     if (task.result?.state === 'fail') console.error(logLines.filter(({ level }) => level === 'error'));

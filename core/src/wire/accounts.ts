@@ -14,7 +14,7 @@ const accountStatus = z.enum(['connecting', 'deployed', 'connected', 'failed', '
 export type AccountStatus = z.output<typeof accountStatus>;
 
 const explainedFailure = z.object({
-  code: z.enum([...connectionFailure.shape.code.options, 'masterPasswordNeeded']),
+  code: z.enum([...connectionFailure.shape.code.options, 'masterPasswordNeeded', 'investorPassword']),
   message: z.string(),
   nextStep: z.string(),
   /** Server names like the one given, for `unknownServer`. */
@@ -24,6 +24,9 @@ export type ExplainedFailure = z.output<typeof explainedFailure>;
 
 export const accountView = z.object({
   id: z.string(),
+  /** For headers, alerts and mail: the trader's own, or else its firm, size and phase. */
+  name: z.string(),
+  customName: z.string().nullable(),
   platform,
   server: z.string(),
   login: z.string(),
@@ -31,6 +34,13 @@ export const accountView = z.object({
   status: accountStatus,
   /** Set while the status is `failed`. */
   failure: explainedFailure.nullable(),
+  /** A new password for a working account: it is being tried on a second terminal, or was not taken. The old one holds. */
+  newPassword: z
+    .discriminatedUnion('status', [
+      z.object({ status: z.literal('checking') }),
+      z.object({ status: z.literal('refused'), failure: explainedFailure }),
+    ])
+    .nullable(),
   /** When the broker was first read. Null for an account that has never connected. */
   connectedAt: instant.nullable(),
   ...guardView.shape,
@@ -45,6 +55,19 @@ const brokerPassword = z
   .max(128, 'A password has at most 128 characters')
   .regex(NO_CONTROL_CHARACTERS, 'A password cannot hold line breaks or tabs');
 
+const accountName = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name')
+  .max(40, 'A name has at most 40 characters')
+  .regex(NO_CONTROL_CHARACTERS, 'A name cannot hold line breaks or tabs');
+
+const firmChoice = {
+  firmId: id.nullish(),
+  /** Needed where the firm forbids hosted access. */
+  acknowledgesHostedAccess: z.boolean().optional(),
+};
+
 export const connectionRequest = z.strictObject({
   platform,
   server: z
@@ -58,9 +81,8 @@ export const connectionRequest = z.strictObject({
     .trim()
     .regex(/^\d{1,20}$/, 'A login is the account’s number, in digits only'),
   password: brokerPassword,
-  firmId: id.nullish(),
-  /** Needed where the firm forbids hosted access. */
-  acknowledgesHostedAccess: z.boolean().optional(),
+  name: accountName.nullish(),
+  ...firmChoice,
   /** A failed account that never connected, which this request corrects. It is removed. */
   replaces: id.nullish(),
 });
@@ -95,14 +117,36 @@ export const connectAccount = endpoint({
   response: accountView,
 });
 
+/** What is left out stays, and null clears it. */
+const accountChange = z.strictObject({ name: accountName.nullish(), ...firmChoice });
+export type AccountChange = z.output<typeof accountChange>;
+
+export const updateAccount = endpoint({
+  method: 'PATCH',
+  path: '/accounts/:accountId',
+  summary: 'Rename an account or change its firm. Its rules stay',
+  access: 'user',
+  params: accountParams,
+  body: accountChange,
+  response: accountView,
+});
+
+const passwordChange = z.strictObject({
+  password: brokerPassword,
+  /** With `master`, an investor password does not replace a password that works. */
+  kind: z.enum(['master', 'investor']).optional(),
+});
+export type PasswordChange = z.output<typeof passwordChange>;
+
 export const changeBrokerPassword = endpoint({
   method: 'PUT',
   path: '/accounts/:accountId/password',
-  summary: 'Reconnect with another broker password. History, rules and locks stay',
+  summary:
+    'Reconnect with another broker password. One that works stays until the broker has accepted the new one',
   access: 'user',
   status: 202,
   params: accountParams,
-  body: z.strictObject({ password: brokerPassword }),
+  body: passwordChange,
   response: accountView,
 });
 

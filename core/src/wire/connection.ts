@@ -17,5 +17,7 @@ export const connectionFailure = z.object({
   ]),
   /** Server names like the one given, for `unknownServer`. */
   suggestions: z.array(z.string()).optional(),
+  /** How many the provider asks for, with `needsMoreResources`. */
+  resourceSlots: z.number().optional(),
 });
 export type ConnectionFailure = z.output<typeof connectionFailure>;

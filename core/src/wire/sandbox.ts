@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { newsEvent, platform, side } from '../market';
+import { newsEvent, platform, position, side } from '../market';
 import { decimal, givenDecimal, instant, positiveDecimal } from '../values';
-import { emptyAnswer, endpoint, id } from './endpoint';
+import { accountParams, emptyAnswer, endpoint, id } from './endpoint';
 
 /** The simulated broker's only server. */
 export const SANDBOX_SERVER = 'Sandbox';
@@ -109,6 +109,44 @@ const brokerAction = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('loseNextReply') }),
 ]);
 export type BrokerAction = z.output<typeof brokerAction>;
+
+const simulationAction = z.discriminatedUnion('type', [
+  /** As if in MetaTrader, past the guard. */
+  z.strictObject({ type: z.literal('open'), ...entry }),
+  /** By a signed price distance, for this account alone. Prices go on moving from there. */
+  z.strictObject({ type: z.literal('movePrice'), symbol: name, by: givenDecimal }),
+  z.strictObject({ type: z.literal('link'), up: z.boolean() }),
+]);
+export type SimulationAction = z.output<typeof simulationAction>;
+
+/** The broker's own view, which goes on while the link is cut. */
+const simulation = z.object({
+  isLinkUp: z.boolean(),
+  equity: decimal,
+  positions: z.array(position),
+  symbols: z.array(z.object({ name: z.string(), isOpen: z.boolean(), bid: decimal, ask: decimal })),
+});
+export type Simulation = z.output<typeof simulation>;
+
+export const getSimulation = endpoint({
+  method: 'GET',
+  path: '/accounts/:accountId/simulation',
+  summary: 'A simulated account as its broker sees it, and whether its link is cut. Not in live mode',
+  access: 'user',
+  params: accountParams,
+  response: simulation,
+});
+
+export const simulate = endpoint({
+  method: 'POST',
+  path: '/accounts/:accountId/simulation',
+  summary:
+    'On a simulated account: trade as if in MetaTrader, move a price or cut the link. Not in live mode',
+  access: 'user',
+  params: accountParams,
+  body: simulationAction,
+  response: simulation,
+});
 
 const loginParams = z.object({ login: id });
 const now = z.strictObject({ now: instant });

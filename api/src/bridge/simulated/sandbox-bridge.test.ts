@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { timeframe } from '@risk-guardian/core/market';
-import { MINUTE_MS } from '@risk-guardian/core/values';
+import { MINUTE_MS, big } from '@risk-guardian/core/values';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder } from '../../testing/scratch-folder';
 import { ManualClock, nextTurn } from '../../time/manual-clock';
@@ -72,4 +72,23 @@ test('a recording plays at its own pace, skips long pauses, and goes on after a 
   expect((await start(dataDir, MONDAY + 70_000, `usdjpy=${file}`)).bid('USDJPY')).toBe('93.1');
   await expect(start(dataDir, MONDAY, `NOPE=${file}`)).rejects.toThrow('offers EURUSD');
   await expect(start(dataDir, MONDAY, file)).rejects.toThrow('SYMBOL=FILE');
+});
+
+test('a price moved for one account follows the market at that distance, for it alone and after a restart', async () => {
+  const dataDir = scratchFolder();
+  const first = await start(dataDir, MONDAY);
+  const open = (login) => first.bridge.broker.openAccount({ login, password: 'a', investorPassword: 'b' });
+  const [moved, other] = [open('1'), open('2')];
+  const gap = ({ bid }, account) =>
+    big(account.market.listing('EURUSD').quote.bid).minus(bid('EURUSD')).toFixed();
+  const before = first.bid('EURUSD');
+  moved.shiftPrice('EURUSD', '-0.003');
+  moved.shiftPrice('EURUSD', '-0.001');
+  await first.clock.advanceBy(MINUTE_MS);
+  expect(first.bid('EURUSD')).not.toBe(before);
+  expect([gap(first, moved), gap(first, other)]).toEqual(['-0.004', '0']);
+
+  const second = await start(dataDir, first.clock.now());
+  await second.clock.advanceBy(1000);
+  expect(gap(second, second.bridge.broker.account('1'))).toBe('-0.004');
 });

@@ -7,20 +7,23 @@ export interface AccountTables {
     platform: Platform;
     server: string;
     login: string;
+    /** What the trader calls it; null for the default. */
+    name: string | null;
     firm_id: string | null;
     /** When the trader acknowledged the firm's rule on hosted access. */
     acknowledged_at: number | null;
     /**
      * How far the connection has come. `provisioning`: a terminal is being made for the sealed password.
      * `deploying`: it is being started. `running`: the guard is attached. `suspended`: the subscription lapsed.
+     * `removed`: its records are being deleted.
      */
-    phase: 'provisioning' | 'deploying' | 'running' | 'failed' | 'suspended';
-    /** JSON, in the failed phase. */
+    phase: 'provisioning' | 'deploying' | 'running' | 'failed' | 'suspended' | 'removed';
+    /** JSON. In the running phase, it is why the last new password was not taken. */
     failure: string | null;
     terminal_id: string | null;
     /** Lets the provider tell a resumed request from a new one. */
     transaction_id: string | null;
-    /** Encrypted, and only until the provider has it. */
+    /** Encrypted, and only until the provider has it. In the running phase, it is on trial. */
     sealed_password: string | null;
     /** Keyed hash of the credentials being tried. */
     attempt_hash: string | null;

@@ -1,1 +1,0 @@
-export type { Dependencies as Surroundings } from './dependencies';
