@@ -10,16 +10,22 @@ export const PASSWORD = 'correct horse battery';
 export const BROKER = { platform: 'MT5', server: 'Sandbox', login: '100001', password: 'master-secret' };
 export const INVESTOR_PASSWORD = 'investor-secret';
 
+const SAVED_CACHE = 'risk-guardian\\REACT_QUERY_OFFLINE_CACHE';
+/** A little longer than the app waits between two saves. */
+const SAVE_INTERVAL_MS = 2200;
+
 /** Sets up and drives a scripted server over HTTP, for the steps that a test is not about. */
 export class World {
   token = '';
   accountId = '';
   private readonly url: string;
   private readonly page: Page;
+  private readonly isRelaunched: boolean;
 
-  constructor(url: string, page: Page) {
+  constructor(url: string, page: Page, isRelaunched = false) {
     this.url = url;
     this.page = page;
+    this.isRelaunched = isRelaunched;
   }
 
   /** Any route, as the signed-up trader. A refusal throws. */
@@ -95,6 +101,26 @@ export class World {
       (token) => localStorage.setItem('risk-guardian\\session-token', token),
       this.token,
     );
+    if (this.isRelaunched) {
+      await this.page.goto(this.url + path);
+      await this.quit();
+    }
     await this.page.goto(this.url + path);
+  }
+
+  /** Closes the app once it has saved what it shows. */
+  async quit(): Promise<void> {
+    const saved = () => this.page.evaluate((key) => localStorage.getItem(key), SAVED_CACHE);
+    await expect.poll(saved).toContain('entitlementActive');
+    await this.page.waitForTimeout(SAVE_INTERVAL_MS);
+    await this.page.goto(`${this.url}/healthz`);
+  }
+
+  /** Closes the app, lets `meanwhile` happen, and opens the app again where it was. */
+  async relaunch(meanwhile?: () => Promise<unknown>): Promise<void> {
+    const address = this.page.url();
+    await this.quit();
+    await meanwhile?.();
+    await this.page.goto(address);
   }
 }

@@ -70,6 +70,11 @@
     display: inline-block;
   }
 
+  /* Pulling down refreshes a list, and must not reload the page as well. */
+  html {
+    overscroll-behavior-y: none;
+  }
+
   body {
     background-color: var(--background);
   }

@@ -17,9 +17,10 @@ import { deviceStorage, eraseDeviceStorage } from '@/storage';
 
 import { hasErrorCode } from './errors';
 import { onSessionEnd } from './sign-in-state';
+import { upgradeCache } from './upgrade-cache';
 
 const SAVED_KEY = 'REACT_QUERY_OFFLINE_CACHE';
-/** Another release may read answers of another shape. */
+/** Another release may have saved answers of another shape. */
 const RELEASE = Constants.expoConfig?.version ?? '';
 
 /** Reading the user again is what sends a lapsed subscriber to the Paywall. */
@@ -49,13 +50,18 @@ export function firstPageOf<Page>({ pages, pageParams }: InfiniteData<Page>): In
 export function restoreCache(): void {
   try {
     const saved: Saved | null = JSON.parse(deviceStorage.getItem(SAVED_KEY) ?? 'null');
-    if (saved?.buster !== RELEASE || Date.now() - saved.timestamp > WEEK_MS) return;
-    hydrate(queryClient, saved.clientState);
+    if (!saved || Date.now() - saved.timestamp > WEEK_MS) return;
+    hydrate(queryClient, saved.buster === RELEASE ? saved.clientState : upgradeCache(saved.clientState));
   } catch {
     deviceStorage.removeItem(SAVED_KEY);
   }
   // However recent they are, they may have missed a change just before the app closed.
   void queryClient.invalidateQueries();
+}
+
+/** Drops every answer but the user's profile, which the screens around the caller stand on, and reads anew. */
+export function forgetAnswers(): void {
+  void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== getMe.path });
 }
 
 function saveCache(): void {

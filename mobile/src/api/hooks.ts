@@ -1,6 +1,7 @@
 import type { AnswerOf, Endpoint, InputOf } from '@risk-guardian/core/wire';
 import { MINUTE_MS } from '@risk-guardian/core/values';
 import {
+  notifyManager,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -11,8 +12,9 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
-import { queryClient } from './cache';
+import { firstPageOf, queryClient } from './cache';
 import { call, type InputArgs } from './call';
 
 export function keyOf(endpoint: Endpoint, input: object = {}): QueryKey {
@@ -28,6 +30,11 @@ type ReadOptions<Answer, Data> = Omit<UseQueryOptions<Answer, Error, Data>, 'que
   persist?: boolean;
 };
 
+const keeping = (persist: boolean): { meta: { persist: boolean }; gcTime?: number } => ({
+  meta: { persist },
+  ...(!persist && { gcTime: MINUTE_MS }),
+});
+
 /** Reads an endpoint through the cache. */
 export function useRead<E extends Endpoint, Data = AnswerOf<E>>(
   endpoint: E,
@@ -37,8 +44,7 @@ export function useRead<E extends Endpoint, Data = AnswerOf<E>>(
   return useQuery({
     queryKey: keyOf(endpoint, input),
     queryFn: () => callWith(endpoint, input),
-    meta: { persist },
-    ...(!persist && { gcTime: MINUTE_MS }),
+    ...keeping(persist),
     ...options,
   });
 }
@@ -47,17 +53,53 @@ export function pagesKeyOf(endpoint: Endpoint, input: object): QueryKey {
   return [...keyOf(endpoint, input), 'pages'];
 }
 
+export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>> & {
+  /** Reads the list again from its top. A plain refresh reads every page that has been scrolled through. */
+  restart: () => Promise<unknown>;
+};
+
 /** Reads a list whose answers carry `nextCursor`. */
 export function usePages<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E> & { query: object },
-): UseInfiniteQueryResult<InfiniteData<AnswerOf<E>>> {
-  return useInfiniteQuery({
-    queryKey: pagesKeyOf(endpoint, input),
+  { persist = true } = {},
+): Pages<AnswerOf<E>> {
+  const queryKey = pagesKeyOf(endpoint, input);
+  const pages = useInfiniteQuery({
+    queryKey,
     queryFn: ({ pageParam }) =>
-      callWith(endpoint, { ...input, query: { ...input.query, cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
+      callWith(endpoint, { ...input, query: { ...input.query, cursor: pageParam ?? undefined } }),
+    // Null is what the saved cache would make of undefined.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => (page as { nextCursor: string | null }).nextCursor,
+    ...keeping(persist),
+  });
+  const restart = (): Promise<unknown> => {
+    queryClient.setQueryData<InfiniteData<unknown>>(queryKey, (data) =>
+      data && data.pages.length > 1 ? firstPageOf(data) : undefined,
+    );
+    return pages.refetch();
+  };
+  return { ...pages, restart };
+}
+
+const watchCache = (onChange: () => void): (() => void) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
+
+/** Why an answer in use from one of these endpoints is out of date, if its last refresh failed. */
+export function useRefreshError(endpoints: Endpoint[]): Error | null {
+  return useSyncExternalStore(watchCache, () => {
+    const failed = queryClient
+      .getQueryCache()
+      .getAll()
+      .find(
+        (query) =>
+          query.state.status === 'error' &&
+          query.state.data !== undefined &&
+          query.isActive() &&
+          endpoints.some(({ path }) => path === query.queryKey[0]),
+      );
+    return failed?.state.error ?? null;
   });
 }
 

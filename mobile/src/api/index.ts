@@ -9,7 +9,7 @@ export {
 } from './accounts';
 export { call } from './call';
 export { failureMessage, hasErrorCode } from './errors';
-export { patchAnswer, refresh, usePages, useRead, useWrite } from './hooks';
+export { patchAnswer, refresh, usePages, useRead, useWrite, type Pages } from './hooks';
 export { useSocketEvent } from './live';
 export { useOnline } from './reachability';
 export { endSession, onSessionEnd } from './sign-in-state';

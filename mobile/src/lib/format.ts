@@ -6,6 +6,18 @@ import { AppState } from 'react-native';
 
 export { moneyText as formatMoney } from '@risk-guardian/core/values';
 
+/** Finds what `formatMoney` wrote, here or in the server's sentences. Only these codes count, since "1.00 DAX" is a size. */
+export function amountPattern(currencies: readonly string[]): RegExp {
+  const digits = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
+  const codes = currencies.filter((code) => /^\w+$/.test(code));
+  const forms = [`[$€£¥]${digits}`, ...codes.map((code) => String.raw`\d+(?:,\d{3})*\.\d\d ${code}\b`)];
+  return new RegExp(`[+-]?(?:${forms.join('|')})`, 'g');
+}
+
+export function hideAmounts(text: string, pattern: RegExp): string {
+  return text.replace(pattern, '••••');
+}
+
 let knownZone: string | undefined;
 AppState.addEventListener('change', () => (knownZone = undefined));
 

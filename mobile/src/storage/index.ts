@@ -1,20 +1,34 @@
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
 import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
 
-const mmkv = createMMKV({ id: 'risk-guardian' });
+interface TextStorage {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+}
 
-/** What the app keeps between launches. Secrets go in `./token` instead. */
-export const deviceStorage = {
-  getItem: (key: string): string | null => mmkv.getString(key) ?? null,
-  setItem: (key: string, value: string): void => mmkv.set(key, value),
-  removeItem: (key: string): void => void mmkv.remove(key),
-};
+const userData = createMMKV({ id: 'risk-guardian' });
+const phoneData = createMMKV({ id: 'phone' });
+
+const textStorage = (mmkv: MMKV): TextStorage => ({
+  getItem: (key) => mmkv.getString(key) ?? null,
+  setItem: (key, value) => mmkv.set(key, value),
+  removeItem: (key) => void mmkv.remove(key),
+});
+
+/** What the app keeps between launches, until the user signs out. Secrets go in `./secrets` instead. */
+export const deviceStorage = textStorage(userData);
 
 export function eraseDeviceStorage(): void {
-  mmkv.clearAll();
+  userData.clearAll();
 }
 
 /** The `storage` option of zustand's `persist`. */
 export function storeStorage<State>(): PersistStorage<State> | undefined {
   return createJSONStorage<State>(() => deviceStorage);
+}
+
+/** The same, for what outlasts a sign-out. */
+export function phoneStorage<State>(): PersistStorage<State> | undefined {
+  return createJSONStorage<State>(() => textStorage(phoneData));
 }

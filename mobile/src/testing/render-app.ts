@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { useReachability } from '@/api/reachability';
 import { endSession, useSignInState } from '@/api/sign-in-state';
+import { DOUBLE_TAP_MS } from '@/components/ui/tap-shield';
 
 import { fakeServer } from './fake-server';
 import { anAccount, aUser, NOW } from './fixtures';
@@ -27,10 +28,11 @@ export async function settle(durationMs = 100) {
   for (let step = 0; step < 4; step++) await act(() => jest.advanceTimersByTimeAsync(durationMs / 4));
 }
 
-/** Presses a control by its name, and lets what follows happen. */
+/** Presses a control by its name, and waits until the next tap would not count as its double. */
 export async function tap(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
+  await settle(0);
+  await settle(DOUBLE_TAP_MS);
 }
 
 beforeEach(() => {

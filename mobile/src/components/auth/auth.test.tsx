@@ -5,13 +5,12 @@ import { savedToken } from '@/storage/token';
 import { fakeServer } from '@/testing/fake-server';
 import { fakeSocket } from '@/testing/fake-socket';
 import { aUser } from '@/testing/fixtures';
-import { renderApp, settle } from '@/testing/render-app';
+import { renderApp, settle, tap } from '@/testing/render-app';
 
 async function submit(button, email, password) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  fireEvent.press(screen.getByText(button));
-  await settle();
+  await tap(button);
 }
 
 async function enter(code) {

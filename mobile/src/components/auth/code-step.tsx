@@ -68,7 +68,7 @@ export function CodeStep({ attempt, onSubmit, onBack, checking, error }: CodeSte
           <InputOTP.Slot
             key={index}
             index={index}
-            className={`h-14 flex-1 rounded-touch ${index === code.length || failure ? 'web:outline-solid' : ''}`}
+            className={`h-14 flex-1 rounded-touch bg-well ${index === code.length || failure ? 'web:outline-solid' : ''}`}
           />
         ))}
       </InputOTP>

@@ -3,10 +3,10 @@ import type { JournalDay, JournalTrade } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SideBadge } from '@/components/trade';
-import { Icon, Money, Text } from '@/components/ui';
+import { Icon, Money, TapTarget, Text } from '@/components/ui';
 import { formatDate, formatTime } from '@/lib/format';
 import { formatLots } from '@/lib/trade/levels';
 
@@ -15,7 +15,7 @@ import { tradePrice } from './trade-prices';
 
 export function DayHeading({ day, currency }: { day: JournalDay; currency: string }): ReactElement {
   return (
-    <View className="flex-row items-baseline gap-3 px-5 pt-3 pb-2">
+    <View className="flex-row items-baseline gap-3 px-1 pt-3 pb-2">
       <Text variant="label" role="heading" className="flex-1">
         {`${formatDate(day.date)} · ${plural(day.trades, { one: '# trade', other: '# trades' })}`}
       </Text>
@@ -34,8 +34,8 @@ export function JournalListItem({ accountId, currency, trade }: JournalListItemP
   const hasDraft = useUnsavedNote(accountId, trade.id) !== undefined;
   const remarks = [...trade.tags, trade.note.trim()].filter(Boolean).join(' · ');
   return (
-    <View className="px-4 pb-2">
-      <Pressable
+    <View className="pb-2">
+      <TapTarget
         role="button"
         onPress={() => router.push({ pathname: '/journal/[tradeId]', params: { tradeId: trade.id } })}
         className="gap-1 rounded-card bg-surface px-4 py-3 active:opacity-70"
@@ -68,7 +68,7 @@ export function JournalListItem({ accountId, currency, trade }: JournalListItemP
             </Text>
           </View>
         )}
-      </Pressable>
+      </TapTarget>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import {
 } from '@risk-guardian/core/wire';
 import type { InfiniteData } from '@tanstack/react-query';
 
-import { firstPageOf, queryClient } from '@/api/cache';
+import { queryClient } from '@/api/cache';
 import { pagesKeyOf } from '@/api/hooks';
 
 type Page = AnswerOf<typeof listTrades>;
@@ -50,8 +50,4 @@ export function replaceListedTrade(accountId: string, edited: JournalTrade): voi
     cacheKey(accountId),
     (data) => data && { ...data, pages: data.pages.map(replaceIn) },
   );
-}
-
-export function forgetLaterPages(accountId: string): void {
-  queryClient.setQueryData<InfiniteData<Page>>(cacheKey(accountId), (data) => data && firstPageOf(data));
 }

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Linking, Pressable, View } from 'react-native';
+import { Linking, View } from 'react-native';
 
-import { Text, toast } from '@/components/ui';
+import { TapTarget, Text, toast } from '@/components/ui';
 
 function open(url: string): void {
   Linking.openURL(url).catch(() => toast({ tone: 'danger', title: t`This page did not open`, message: url }));
@@ -18,7 +18,7 @@ export function LegalLinks(): ReactElement | null {
   return (
     <View className="flex-row flex-wrap justify-center">
       {links.map(({ label, url }) => (
-        <Pressable
+        <TapTarget
           key={label}
           role="link"
           onPress={() => open(url)}
@@ -27,7 +27,7 @@ export function LegalLinks(): ReactElement | null {
           <Text variant="caption" className="underline">
             {label}
           </Text>
-        </Pressable>
+        </TapTarget>
       ))}
     </View>
   );

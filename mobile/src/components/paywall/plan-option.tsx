@@ -1,9 +1,9 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Badge, Icon, Text } from '@/components/ui';
+import { Badge, Icon, TapTarget, Text } from '@/components/ui';
 import type { Offer } from '@/lib/billing';
 
 import { planName, priceText, trialText } from './plan-text';
@@ -12,12 +12,12 @@ interface PlanOptionProps {
   offer: Offer;
   chosen: boolean;
   disabled: boolean;
-  onPress: () => void;
+  onPress: () => unknown;
 }
 
 export function PlanOption({ offer, chosen, ...props }: PlanOptionProps): ReactElement {
   return (
-    <Pressable
+    <TapTarget
       role="radio"
       aria-checked={chosen}
       className={`flex-row items-center gap-3 rounded-card border-2 bg-surface px-3.5 py-2.5 active:opacity-70 ${chosen ? 'border-accent' : 'border-surface'}`}
@@ -31,6 +31,6 @@ export function PlanOption({ offer, chosen, ...props }: PlanOptionProps): ReactE
         </Text>
       </View>
       {offer.trial && <Badge label={trialText(offer.trial)} tone="accent" />}
-    </Pressable>
+    </TapTarget>
   );
 }

@@ -1,31 +1,25 @@
 import { t } from '@lingui/core/macro';
-import { Redirect, type ErrorBoundaryProps } from 'expo-router';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { Redirect } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
 
-import { queryClient } from '@/api/cache';
-import { Button, EmptyStateCard, Screen } from '@/components/ui';
+import { useSignInState } from '@/api/sign-in-state';
+import { FaultBoundary, goBack, homePath } from '@/components/ui';
 
 export function UnknownRoute(): ReactElement {
-  return <Redirect href="/" />;
+  return <Redirect href={homePath(useSignInState((session) => session.token))} />;
 }
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  const reload = (): void => {
-    // A saved answer may be the cause, and would crash the screen again.
-    queryClient.clear();
-    void retry();
-  };
-  return (
-    <Screen>
-      <EmptyStateCard
-        icon={TriangleAlert}
-        tone="warning"
-        title={t`The app hit a fault`}
-        message={t`The server still enforces your rules. If you need to close a trade now, use MetaTrader.`}
-      >
-        <Button label={t`Reload`} onPress={reload} />
-      </EmptyStateCard>
-    </Screen>
-  );
+/** Routes that have nothing behind them to go back to. */
+const FIRST_ROUTES = new Set(['(member)', '(tabs)', '(guest)/welcome']);
+
+/** A stack's `screenLayout`. */
+export function catchFaults({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactNode;
+}): ReactElement {
+  const wayOut = FIRST_ROUTES.has(route.name) ? undefined : { label: t`Go back`, onPress: goBack };
+  return <FaultBoundary wayOut={wayOut}>{children}</FaultBoundary>;
 }

@@ -9,6 +9,7 @@ import { AlertHost } from '@/components/alerts/alert-host';
 import { Button, LoadFailure, Screen, Skeleton, useColor } from '@/components/ui';
 
 import { gateScreen } from './entitlement-gate';
+import { catchFaults } from './fallbacks';
 import { useFirstStop } from './first-stop';
 import { StaleStrip } from './strips';
 
@@ -30,7 +31,7 @@ export function MemberLayout(): ReactElement {
     <>
       <StaleStrip />
       <Stack
-        screenLayout={gateScreen}
+        screenLayout={(screen) => catchFaults({ ...screen, children: gateScreen(screen) })}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
       >
         <Stack.Screen name="(tabs)" />

@@ -7,7 +7,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmHost, ToastHost } from '@/components/ui';
 import { KeyboardProvider } from '@/components/ui/keyboard';
+import { TapShield } from '@/components/ui/tap-shield';
 
+import { AmountHidingProvider } from './amount-hiding-provider';
 import { CacheProvider } from './cache-provider';
 
 export function Providers({ children }: { children: ReactNode }): ReactElement {
@@ -18,15 +20,18 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
           <HeroUINativeProviderRaw config={{ devInfo: { stylingPrinciples: false } }}>
             <View className="flex-1 items-center bg-background">
               <View className="w-full max-w-xl flex-1 overflow-hidden">
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-                <ConfirmHost />
-                <PortalHost />
-                <ToastHost />
+                <AmountHidingProvider>
+                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  <ConfirmHost />
+                  <PortalHost />
+                  <ToastHost />
+                </AmountHidingProvider>
               </View>
             </View>
           </HeroUINativeProviderRaw>
         </CacheProvider>
       </KeyboardProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

@@ -6,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHeartbeat } from '@/api/heartbeat';
 import { useSignInState } from '@/api/sign-in-state';
+import { FaultBoundary } from '@/components/ui';
 import { Palette, useColor, usePalette } from '@/components/ui/theme';
 
+import { catchFaults } from './fallbacks';
 import { Providers } from './providers';
 import { SimulatedStrip } from './strips';
 
@@ -16,7 +18,9 @@ export function RootLayout(): ReactElement {
     <Palette value={usePalette()}>
       <Providers>
         <StatusBar style="auto" />
-        <RootStack />
+        <FaultBoundary>
+          <RootStack />
+        </FaultBoundary>
       </Providers>
     </Palette>
   );
@@ -30,7 +34,10 @@ function RootStack(): ReactElement {
   return (
     <View className="flex-1" style={{ paddingTop: insets.top }}>
       <SimulatedStrip />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+      <Stack
+        screenLayout={catchFaults}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+      >
         <Stack.Protected guard={signedIn}>
           <Stack.Screen name="(member)" />
         </Stack.Protected>

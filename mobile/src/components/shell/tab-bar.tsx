@@ -7,10 +7,10 @@ import Compass from 'lucide-react-native/icons/compass';
 import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useEntitled } from '@/api';
-import { Icon, Text } from '@/components/ui';
+import { Icon, TapTarget, Text } from '@/components/ui';
 
 import { isFreeRoute } from './entitlement-gate';
 
@@ -36,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const selected = state.routes[state.index]?.name === name;
           const tone = selected ? 'accent' : 'muted';
           return (
-            <Pressable
+            <TapTarget
               key={name}
               role="tab"
               aria-selected={selected}
@@ -51,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               >
                 {label}
               </Text>
-            </Pressable>
+            </TapTarget>
           );
         })}
       </View>

@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useColor } from '@/components/ui';
+import { FaultBoundary, useColor } from '@/components/ui';
 
 import { gateScreen } from './entitlement-gate';
 import { TabBar } from './tab-bar';
@@ -11,7 +11,9 @@ import { TabBar } from './tab-bar';
 /** In a browser the other tabs lie under the open one, and would be gone through again for every frame. */
 function TabScene({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:[content-visibility:hidden]'}>{children}</View>
+    <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:[content-visibility:hidden]'}>
+      <FaultBoundary>{children}</FaultBoundary>
+    </View>
   );
 }
 

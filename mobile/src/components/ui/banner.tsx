@@ -27,7 +27,7 @@ interface BannerProps {
   title?: string;
   message?: string;
   /** What to do about it. */
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => unknown };
   children?: ReactNode;
   className?: string;
 }

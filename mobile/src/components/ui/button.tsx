@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Icon } from './icon';
+import { TapTarget } from './tap-target';
 import { Text } from './text';
 import { useColor, type Tone } from './theme';
 
@@ -18,7 +19,7 @@ const variants = {
 
 interface ButtonProps {
   label: ReactNode;
-  onPress: () => void;
+  onPress: () => unknown;
   variant?: keyof typeof variants;
   icon?: LucideIcon;
   small?: boolean;
@@ -41,7 +42,7 @@ export function Button({
   const { ground, ink } = variants[variant];
   const color = useColor(ink);
   return (
-    <Pressable
+    <TapTarget
       role="button"
       disabled={disabled || loading}
       aria-busy={loading}
@@ -62,7 +63,7 @@ export function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </TapTarget>
   );
 }
 
@@ -70,15 +71,17 @@ interface IconButtonProps {
   icon: LucideIcon;
   /** Read aloud, since the button shows no text. */
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
   tone?: Tone;
+  /** For a stepper, which is meant to be tapped several times in a row. */
+  repeats?: boolean;
   disabled?: boolean;
   className?: string;
 }
 
 export function IconButton({ icon, label, tone, className, ...props }: IconButtonProps): ReactElement {
   return (
-    <Pressable
+    <TapTarget
       role="button"
       aria-label={label}
       className={twMerge(
@@ -89,6 +92,6 @@ export function IconButton({ icon, label, tone, className, ...props }: IconButto
       {...props}
     >
       <Icon icon={icon} tone={tone} />
-    </Pressable>
+    </TapTarget>
   );
 }

@@ -1,15 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Icon } from './icon';
+import { TapTarget } from './tap-target';
 import { Text } from './text';
 import { washTone, type Tone } from './theme';
 
 interface ChipProps {
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
   selected?: boolean;
   icon?: LucideIcon;
   disabled?: boolean;
@@ -19,7 +20,7 @@ interface ChipProps {
 export function Chip({ label, selected, icon, ...props }: ChipProps): ReactElement {
   const tone = selected ? 'accent' : 'muted';
   return (
-    <Pressable
+    <TapTarget
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       className={twMerge(
@@ -39,7 +40,7 @@ export function Chip({ label, selected, icon, ...props }: ChipProps): ReactEleme
           {label}
         </Text>
       </View>
-    </Pressable>
+    </TapTarget>
   );
 }
 

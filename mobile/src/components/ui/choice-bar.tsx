@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { haptics } from '@/lib/haptics';
 
+import { TapTarget } from './tap-target';
 import { Text } from './text';
 import { washTone, type Tone } from './theme';
 
@@ -38,7 +39,7 @@ export function ChoiceBar<Value extends string | number>({
         const chosen = option.value === value;
         const isOff = disabled || option.disabled;
         return (
-          <Pressable
+          <TapTarget
             key={option.value}
             role="radio"
             aria-checked={chosen}
@@ -63,7 +64,7 @@ export function ChoiceBar<Value extends string | number>({
                 {option.label}
               </Text>
             </View>
-          </Pressable>
+          </TapTarget>
         );
       })}
     </View>

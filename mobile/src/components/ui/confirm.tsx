@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { create } from 'zustand';
 
 import { Button } from './button';
+import { pauseTaps } from './tap-shield';
 import { Text } from './text';
 
 interface Question {
@@ -27,6 +28,7 @@ function answer(confirmed: boolean): void {
 /** Asks in a dialog. Anything but the confirming button answers `false`. */
 export function confirm(question: Question): Promise<boolean> {
   answer(false);
+  pauseTaps();
   return new Promise((resolve) => useAsked.setState({ asked: { ...question, resolve } }));
 }
 

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { matchesSearch } from '@/lib/search';
@@ -11,6 +11,7 @@ import { Field } from './field';
 import { Icon } from './icon';
 import { Row } from './rows';
 import { Sheet, type SheetProps } from './sheet';
+import { TapTarget } from './tap-target';
 import { Text } from './text';
 
 const SEARCH_FROM = 16;
@@ -112,7 +113,7 @@ export function PickerField<Value extends string | number>({
       <Text variant="small" className="font-medium">
         {label}
       </Text>
-      <Pressable
+      <TapTarget
         role="button"
         aria-label={`${label}: ${shown}`}
         disabled={disabled}
@@ -126,7 +127,7 @@ export function PickerField<Value extends string | number>({
           {shown}
         </Text>
         <Icon icon={ChevronDown} tone="muted" size={18} />
-      </Pressable>
+      </TapTarget>
       {hint !== undefined && <Text variant="caption">{hint}</Text>}
       <ChoiceSheet title={label} open={open} onClose={() => setOpen(false)} {...choice} />
     </View>

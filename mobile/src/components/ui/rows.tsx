@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Icon } from './icon';
+import { TapTarget } from './tap-target';
 import { Text } from './text';
 import type { Tone } from './theme';
 
@@ -48,7 +49,7 @@ interface RowProps {
   tone?: Tone;
   /** Takes the chevron's place: a switch, a badge, or `null` for nothing. */
   trailing?: ReactNode;
-  onPress?: () => void;
+  onPress?: () => unknown;
   disabled?: boolean;
   className?: string;
 }
@@ -94,8 +95,8 @@ export function Row({
   );
   if (!onPress) return <View className={layout}>{content}</View>;
   return (
-    <Pressable role="button" onPress={onPress} disabled={disabled} className={`${layout} active:bg-well`}>
+    <TapTarget role="button" onPress={onPress} disabled={disabled} className={`${layout} active:bg-well`}>
       {content}
-    </Pressable>
+    </TapTarget>
   );
 }

@@ -11,6 +11,8 @@ import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
+import { FaultBoundary } from './fault-boundary';
+import { pauseTaps } from './tap-shield';
 import { Text } from './text';
 import { useColor } from './theme';
 
@@ -45,8 +47,10 @@ export function Sheet({ open, onClose, title, tall, footer, children }: SheetPro
   const handle = useColor('border');
 
   useEffect(() => {
-    if (open) modal.current?.present();
-    else if (showing.current) modal.current?.dismiss();
+    if (open) {
+      pauseTaps();
+      modal.current?.present();
+    } else if (showing.current) modal.current?.dismiss();
     showing.current = open;
   }, [open]);
 
@@ -60,6 +64,7 @@ export function Sheet({ open, onClose, title, tall, footer, children }: SheetPro
   }, [open, onClose]);
 
   const dialog = { role: 'dialog', 'aria-label': title, 'aria-modal': true } as const;
+  const wayOut = { label: t`Go back`, onPress: onClose };
   const heading = (
     <View className="flex-row items-center gap-3">
       <Text variant="heading" role="heading" className="flex-1">
@@ -97,16 +102,19 @@ export function Sheet({ open, onClose, title, tall, footer, children }: SheetPro
       {tall ? (
         <View {...dialog} className="flex-1" style={{ paddingBottom: insets.bottom }}>
           <View className="px-4 pb-2">{heading}</View>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
-            <View className="gap-3 px-4 pb-3">{children}</View>
-          </BottomSheetScrollView>
-          {footer && <View className="gap-2 border-t border-separator px-4 pt-2 pb-3">{footer}</View>}
+          <FaultBoundary wayOut={wayOut}>
+            {' '}
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
+              <View className="gap-3 px-4 pb-3">{children}</View>
+            </BottomSheetScrollView>
+            {footer && <View className="gap-2 border-t border-separator px-4 pt-2 pb-3">{footer}</View>}
+          </FaultBoundary>{' '}
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View {...dialog} className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
             {heading}
-            {children}
+            <FaultBoundary wayOut={wayOut}>{children}</FaultBoundary>
           </View>
         </BottomSheetScrollView>
       )}

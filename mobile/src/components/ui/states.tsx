@@ -59,7 +59,7 @@ export function EmptyStateCard({ icon, title, message, tone, children }: EmptySt
   );
 }
 
-export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
   return (
     <EmptyStateCard icon={CloudOff} tone="muted" title={t`This did not load`} message={failureMessage(error)}>
       <Button label={t`Try again`} variant="secondary" onPress={() => onRetry()} />

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { twMerge } from 'tailwind-merge';
 
 import { haptics } from '@/lib/haptics';
 
+import { TapTarget } from './tap-target';
 import { Text } from './text';
 import { useColor } from './theme';
 
@@ -24,7 +25,7 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps): React
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 140 }) }],
   }));
   return (
-    <Pressable
+    <TapTarget
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -40,14 +41,14 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps): React
           <View className="size-7 rounded-full bg-[#ffffff]" />
         </Animated.View>
       </View>
-    </Pressable>
+    </TapTarget>
   );
 }
 
 export function Checkbox({ label, value, onChange, disabled }: SwitchProps): ReactElement {
   const tickColor = useColor('accent-foreground');
   return (
-    <Pressable
+    <TapTarget
       role="checkbox"
       aria-checked={value}
       disabled={disabled}
@@ -62,6 +63,6 @@ export function Checkbox({ label, value, onChange, disabled }: SwitchProps): Rea
       <Text variant="small" className="flex-1">
         {label}
       </Text>
-    </Pressable>
+    </TapTarget>
   );
 }

@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { Children, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { hideAmounts } from '@/lib/format';
+
+import { HiddenAmounts } from './amounts';
 import { textTone, type Tone } from './theme';
 
 const variants = {
@@ -22,7 +25,8 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone, className, ...props }: TextProps): ReactElement {
+export function Text({ variant = 'body', tone, className, children, ...props }: TextProps): ReactElement {
+  const amounts = use(HiddenAmounts);
   const usualTone = variant === 'caption' || variant === 'label' ? 'muted' : 'default';
   const isDisplay = variant === 'title' || variant === 'hero';
   return (
@@ -30,6 +34,10 @@ export function Text({ variant = 'body', tone, className, ...props }: TextProps)
       maxFontSizeMultiplier={isDisplay ? 1.3 : 2}
       className={twMerge(variants[variant], textTone[tone ?? usualTone], className)}
       {...props}
-    />
+    >
+      {amounts
+        ? Children.map(children, (child) => (typeof child === 'string' ? hideAmounts(child, amounts) : child))
+        : children}
+    </NativeText>
   );
 }

@@ -1,10 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { toneIcon } from './banner';
 import { IconDisc } from './icon';
+import { TapTarget } from './tap-target';
 import { Text } from './text';
 import type { Tone } from './theme';
 
@@ -14,7 +15,7 @@ interface Toast {
   tone?: Tone;
   /** An urgent message gives way only to another urgent one. */
   isUrgent?: boolean;
-  onPress?: () => void;
+  onPress?: () => unknown;
 }
 
 const useToast = create<{ shown: Toast | null }>(() => ({ shown: null }));
@@ -41,7 +42,7 @@ export function ToastHost(): ReactElement | null {
   const tone = shown.tone ?? 'success';
   return (
     <View className="absolute inset-x-3" style={{ top: insets.top + 6 }}>
-      <Pressable
+      <TapTarget
         role="status"
         onPress={() => {
           hide();
@@ -56,7 +57,7 @@ export function ToastHost(): ReactElement | null {
           </Text>
           {shown.message !== undefined && <Text variant="caption">{shown.message}</Text>}
         </View>
-      </Pressable>
+      </TapTarget>
     </View>
   );
 }

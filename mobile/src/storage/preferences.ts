@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { phoneStorage } from '.';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+interface Preferences {
+  appearance: Appearance;
+  hidesAmounts: boolean;
+}
+
+/** They belong to the phone, and outlast a sign-out. */
+export const usePreferences = create(
+  persist<Preferences>(() => ({ appearance: 'system', hidesAmounts: false }), {
+    name: 'preferences',
+    storage: phoneStorage(),
+  }),
+);
+
+export function setPreferences(change: Partial<Preferences>): void {
+  usePreferences.setState(change);
+}
