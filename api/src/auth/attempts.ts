@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@risk-guardian/core/values';
-import { RequestError } from '@risk-guardian/core/wire';
+import { CODE_LENGTH, RequestError } from '@risk-guardian/core/wire';
 import type { Selectable } from 'kysely';
 import type { Database, Queries } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -9,7 +9,8 @@ import { ALREADY_REGISTERED_MAIL, CODE_LIFETIME_MINUTES, codeMail, type Purpose 
 import { fingerprint, newCode } from './secrets';
 
 type Attempt = Tables['auth_attempts'];
-type User = Selectable<Tables['users']>;
+type StoredCode = Pick<Attempt, 'code_hash' | 'expires_at'>;
+export type User = Selectable<Tables['users']>;
 
 export interface CodeEntry {
   email: string;
@@ -29,6 +30,8 @@ const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
 const ATTEMPT_LIFETIME_MS = HOUR_MS;
 /** Over an attempt's whole life, so that resending buys no guesses. */
 const MOST_TRIES = 5;
+/** Requests within this time share one long code, so that strangers cannot flood the mailbox. */
+const LONG_CODE_SHARED_MS = 5 * MINUTE_MS;
 
 export function userByEmail(queries: Queries, email: string): Promise<User | undefined> {
   return queries.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
@@ -49,12 +52,21 @@ export class Attempts {
     this.#outbox = services.outbox;
   }
 
-  /** Returns the attempt's id. */
+  /** `isOverLimit`: the address has had so many requests that a short code could be guessed by making more. */
   async begin(
     request: Pick<Attempt, 'purpose' | 'email' | 'password_hash' | 'reset_timezone'>,
-  ): Promise<string> {
+    { isOverLimit }: { isOverLimit: boolean },
+  ): Promise<{ attemptId: string; codeLength: number }> {
     const now = this.#clock.now();
-    const attempt = { ...request, id: randomUUID(), tries: 0, started_at: now };
+    const codeLength = isOverLimit ? CODE_LENGTH.long : CODE_LENGTH.usual;
+    const attempt = {
+      ...request,
+      id: randomUUID(),
+      code_length: codeLength,
+      tries: 0,
+      unnamed_tries: 0,
+      started_at: now,
+    };
     await this.#db.write(async (queries) => {
       await queries
         .deleteFrom('auth_attempts')
@@ -67,7 +79,7 @@ export class Attempts {
         .execute();
     });
     this.#outbox.wake();
-    return attempt.id;
+    return { attemptId: attempt.id, codeLength };
   }
 
   async resend(email: string, attemptId: string): Promise<void> {
@@ -98,34 +110,56 @@ export class Attempts {
     { email, code, attemptId }: CodeEntry,
     purposes: readonly Purpose[],
   ): Promise<{ attempt: Attempt; user: User | undefined } | undefined> {
+    // Anyone who knows the address can send codes without the id, so those tries are counted apart.
+    const counter = attemptId === undefined ? 'unnamed_tries' : 'tries';
     const open = await queries
       .updateTable('auth_attempts')
-      .set((row) => ({ tries: row('tries', '+', 1) }))
-      .where((row) => row.and({ email, id: attemptId }))
+      .set((row) => ({ [counter]: row(counter, '+', 1) }))
+      .where('email', '=', email)
+      .where((row) =>
+        attemptId === undefined ? row('code_length', '=', CODE_LENGTH.usual) : row('id', '=', attemptId),
+      )
       .where('purpose', 'in', purposes)
       .where('tries', '<', MOST_TRIES)
+      .where(counter, '<', MOST_TRIES)
       .where('expires_at', '>', this.#clock.now())
       .returningAll()
       .execute();
     const user = await userByEmail(queries, email);
-    const attempt = open.find((one) => one.code_hash === codeHash(one.id, code) && canSucceed(one, user));
+    const attempt = open.find((one) => one.code_hash === codeHash(one, code) && canSucceed(one, user));
     if (!attempt) return undefined;
-    await queries.deleteFrom('auth_attempts').where('id', '=', attempt.id).execute();
+    await queries
+      .deleteFrom('auth_attempts')
+      .where((row) => row.and({ email, code_hash: attempt.code_hash }))
+      .execute();
     return { attempt, user };
   }
 
-  async #mailCode(
-    queries: Queries,
-    attempt: Omit<Attempt, 'code_hash' | 'expires_at'>,
-  ): Promise<Pick<Attempt, 'code_hash' | 'expires_at'>> {
-    const code = newCode();
+  async #mailCode(queries: Queries, attempt: Omit<Attempt, keyof StoredCode>): Promise<StoredCode> {
+    const shared = attempt.code_length === CODE_LENGTH.long && (await this.#recentLongCode(queries, attempt));
+    if (shared) return shared;
+    const code = newCode(attempt.code_length);
     const user = await userByEmail(queries, attempt.email);
     const envelope = { userId: user?.id ?? null, to: attempt.email, lifetimeMs: CODE_LIFETIME_MS };
     if (canSucceed(attempt, user))
       await this.#outbox.addMail(queries, { ...envelope, ...codeMail(attempt.purpose, code) });
     else if (attempt.purpose === 'signUp')
       await this.#outbox.addMail(queries, { ...envelope, ...ALREADY_REGISTERED_MAIL });
-    return { code_hash: codeHash(attempt.id, code), expires_at: this.#clock.now() + CODE_LIFETIME_MS };
+    return { code_hash: codeHash(attempt, code), expires_at: this.#clock.now() + CODE_LIFETIME_MS };
+  }
+
+  #recentLongCode(
+    queries: Queries,
+    { email, purpose, password_hash }: Omit<Attempt, keyof StoredCode>,
+  ): Promise<StoredCode | undefined> {
+    return queries
+      .selectFrom('auth_attempts')
+      .select(['code_hash', 'expires_at'])
+      .where((row) => row.and({ email, purpose, code_length: CODE_LENGTH.long }))
+      .$if(purpose !== 'signUp', (attempts) => attempts.where('password_hash', '=', password_hash))
+      .where('expires_at', '>', this.#clock.now() + CODE_LIFETIME_MS - LONG_CODE_SHARED_MS)
+      .limit(1)
+      .executeTakeFirst();
   }
 }
 
@@ -134,6 +168,10 @@ function canSucceed(attempt: Pick<Attempt, 'purpose' | 'password_hash'>, user: U
   return attempt.purpose === 'signUp' ? !user : user?.password_hash === attempt.password_hash;
 }
 
-function codeHash(attemptId: string, code: string): string {
-  return fingerprint(`${attemptId}:${code}`);
+/** A short code is bound to its attempt, and a long one to its address. */
+function codeHash(
+  { id, email, code_length }: Pick<Attempt, 'id' | 'email' | 'code_length'>,
+  code: string,
+): string {
+  return fingerprint(`${code_length === CODE_LENGTH.long ? email : id}:${code}`);
 }

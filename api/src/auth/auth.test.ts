@@ -101,11 +101,24 @@ describe('a code', () => {
   ])('after %i wrong tries at once answers %i', async (tries, status) => {
     const entry = await ask('signup');
     await Promise.all(
-      Array.from({ length: tries }, () => post('verify', { email, code: another(entry.code) })),
+      Array.from({ length: tries }, () => post('verify', { ...entry, code: another(entry.code) })),
     );
     await post('resend', { email, attemptId: entry.attemptId });
     expect(await statusOf('verify', { ...entry, code: await server.lastCode(email) })).toBe(status);
   });
+
+  it.each(['login', 'forgot'])(
+    'from /%s is not voided by a stranger’s tries, which stop at five',
+    async (path) => {
+      await server.signUp({ email });
+      const [finish, fields] = path === 'login' ? ['verify', {}] : ['reset', { password: OTHER_PASSWORD }];
+      const entry = { ...(await ask(path, path === 'login' ? undefined : {})), ...fields };
+      const unnamed = { ...entry, attemptId: undefined };
+      for (let tries = 0; tries < 5; tries++) await post(finish, { ...unnamed, code: another(entry.code) });
+      expect(await statusOf(finish, unnamed)).toBe(400);
+      expect(await statusOf(finish, entry)).toBe(200);
+    },
+  );
 
   it('serves only its own purpose', async () => {
     await server.signUp({ email });

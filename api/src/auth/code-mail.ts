@@ -1,3 +1,4 @@
+import { CODE_LENGTH } from '@risk-guardian/core/wire';
 import type { Tables } from '../db/tables';
 
 export type Purpose = Tables['auth_attempts']['purpose'];
@@ -15,10 +16,12 @@ const WORDING: Record<Purpose, { action: string; otherwise: string }> = {
 
 export function codeMail(purpose: Purpose, code: string): { subject: string; text: string } {
   const { action, otherwise } = WORDING[purpose];
+  const isLong = code.length === CODE_LENGTH.long;
   return {
     subject: `Your Trading Risk Guardian code to ${action}`,
     text:
-      `Your code is ${code}\n\nEnter it in the app within ${CODE_LIFETIME_MINUTES} minutes to ${action}.\n` +
+      `Your code is ${isLong ? code.replace(/\d{4}(?!$)/g, '$& ') : code}\n\nEnter it in the app within ${CODE_LIFETIME_MINUTES} minutes to ${action}.\n` +
+      (isLong ? 'It is longer than usual because there have been many requests for this address.\n' : '') +
       `If you did not ask for it, ${otherwise}.`,
   };
 }

@@ -20,8 +20,8 @@ export function newToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
-export function newCode(): string {
-  return String(randomInt(1_000_000)).padStart(6, '0');
+export function newCode(length: number): string {
+  return String(randomInt(10 ** length)).padStart(length, '0');
 }
 
 export function fingerprint(secret: string): string {

@@ -79,6 +79,20 @@ describe('local billing', () => {
     expect(alerts).toEqual([]);
   });
 
+  test('can be ended, which is a lapse, and bought again without a second trial', async () => {
+    const { billing, userId, moveTo, shows, alerts } = await setUp({ isLocal: true });
+    await expect(billing.endLocal(userId)).rejects.toMatchObject({ code: 'conflict' });
+    await billing.purchase(userId, 'monthly', undefined);
+    await billing.endLocal(userId);
+    await moveTo(NOW + 8 * DAY_MS);
+    await shows({ active: false, isOnHold: false, expiresAt: NOW, protectionEndsBy: NOW + 7 * DAY_MS });
+    expect(alerts).toEqual([userId]);
+    expect(await billing.purchase(userId, 'monthly', undefined)).toMatchObject({
+      active: true,
+      isTrial: false,
+    });
+  });
+
   test('does not exist in live mode', async () => {
     const { billing, userId } = await setUp();
     expect(billing.offer(userId)).toMatchObject({ billing: 'stores', stores: ['google'] });
@@ -119,6 +133,33 @@ describe('a store purchase', () => {
     expect(alerts).toEqual([]);
     expect(logged.join()).toContain('503');
     expect(logged.join()).not.toMatch(/token\.0|granted/);
+  });
+
+  test('on hold says so, until the store revives or ends it', async () => {
+    const { google, buy, userId, moveTo, shows } = await setUp();
+    const { token, purchase } = google.sell(EXPIRY, userId);
+    await buy(token);
+    purchase.subscriptionState = 'SUBSCRIPTION_STATE_ON_HOLD';
+    await moveTo(EXPIRY);
+    await shows({ active: false, isOnHold: true });
+    purchase.subscriptionState = 'SUBSCRIPTION_STATE_EXPIRED';
+    await moveTo(EXPIRY + HOUR_MS);
+    await shows({ active: false, isOnHold: false });
+  });
+
+  test('made again in the store goes to the earlier buyer, and is acknowledged even if the first try fails', async () => {
+    const { db, google, buy, userId, moveTo } = await setUp();
+    const { token, purchase } = google.sell(NOW + 30 * DAY_MS);
+    purchase.outOfAppPurchaseContext = {
+      expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId: userId },
+    };
+    await expect(buy(token, await insertUser(db))).rejects.toThrow('belongs to another user');
+    google.outage.acknowledging = true;
+    expect(await buy(token)).toMatchObject({ active: true });
+    expect(purchase.acknowledgementState).toBe('ACKNOWLEDGEMENT_STATE_PENDING');
+    google.outage.acknowledging = false;
+    await moveTo(NOW + DAY_MS);
+    expect(purchase.acknowledgementState).toBe('ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
   });
 
   test('belongs to its buyer, or else to the first who presents it', async () => {

@@ -12,7 +12,7 @@ import {
 import type { Queries } from '../db/database';
 import { Entitlements, type EntitlementServices } from './entitlements';
 import { LOCAL_CURRENCY, LOCAL_TRIAL_DAYS, PLANS } from './plans';
-import { askStore, Renewals, type RenewalServices } from './renewals';
+import { acknowledge, askStore, Renewals, type RenewalServices } from './renewals';
 import { STORE_NAMES, type StoreStanding } from './store';
 import { ended, fromStanding, localPeriod, storeSubscription, type Subscription } from './subscription';
 
@@ -84,6 +84,16 @@ export class Billing {
     return this.entitlements.describe(userId);
   }
 
+  async endLocal(userId: string): Promise<Entitlement> {
+    const current = this.#localSubscription(userId);
+    if (!current) throw new RequestError('conflict', 'You have no sandbox subscription to end.');
+    if (current.is_active) {
+      const over = { ...ended(current), expires_at: this.#services.clock.now() };
+      await this.entitlements.settle(userId, (queries) => storeSubscription(queries, over));
+    }
+    return this.entitlements.describe(userId);
+  }
+
   #localSubscription(userId: string): Subscription | undefined {
     return this.entitlements.subscriptionsOf(userId).find(({ source }) => source === 'local');
   }
@@ -121,11 +131,7 @@ export class Billing {
       formerOwner = await this.#tie(queries, userId, store, standing);
     });
     if (formerOwner) await this.entitlements.settle(formerOwner);
-    // The app acknowledges too, so a failure here costs nothing.
-    await askStore(
-      this.#services,
-      standing.acknowledge?.().then(() => null),
-    );
+    await acknowledge(this.#services, standing);
     return standing;
   }
 

@@ -23,26 +23,34 @@ export interface EntitlementServices {
   outbox: { addAlert(queries: Queries, alert: LapseAlert): Promise<void>; wake(): void };
 }
 
-interface Holding {
+interface Membership {
   subscriptions: Subscription[];
   lapsedAt: Instant | null;
 }
 
-function isActive({ subscriptions }: Holding): boolean {
+function isActive({ subscriptions }: Membership): boolean {
   return subscriptions.some((subscription) => subscription.is_active === 1);
 }
 
-/** An active one first, then the one that ends last. */
+function isOnHold({ is_active: active, check_at: checkAt }: Subscription): boolean {
+  return active === 0 && checkAt !== null;
+}
+
+/** An active one first, then one on hold, then the one that ends last. */
 function byPrecedence(first: Subscription, second: Subscription): number {
   const end = ({ expires_at: expiresAt }: Subscription): number => expiresAt ?? Number.MAX_SAFE_INTEGER;
-  return second.is_active - first.is_active || end(second) - end(first);
+  return (
+    second.is_active - first.is_active ||
+    Number(isOnHold(second)) - Number(isOnHold(first)) ||
+    end(second) - end(first)
+  );
 }
 
 /** Who is entitled, answered from memory. Every change passes through here, so that no lapse goes untold. */
 export class Entitlements {
   readonly events = new EventEmitter<{ changed: [userId: string] }>();
   readonly #services: EntitlementServices;
-  readonly #holdings = new Map<string, Holding>();
+  readonly #memberships = new Map<string, Membership>();
 
   constructor(services: EntitlementServices) {
     this.#services = services;
@@ -55,27 +63,27 @@ export class Entitlements {
     for (const subscription of await read.selectFrom('subscriptions').selectAll().execute()) {
       const userId = subscription.user_id;
       const subscriptions = [...this.subscriptionsOf(userId), subscription];
-      this.#holdings.set(userId, { subscriptions, lapsedAt: lapseTimes.get(userId) ?? null });
+      this.#memberships.set(userId, { subscriptions, lapsedAt: lapseTimes.get(userId) ?? null });
     }
     // The operator may have granted or revoked while no server ran.
-    const unsettled = [...this.#holdings].filter(
-      ([, holding]) => isActive(holding) !== (holding.lapsedAt === null),
+    const unsettled = [...this.#memberships].filter(
+      ([, membership]) => isActive(membership) !== (membership.lapsedAt === null),
     );
     await Promise.all(unsettled.map(([userId]) => this.settle(userId)));
   }
 
   isEntitled(userId: string): boolean {
-    const holding = this.#holdings.get(userId);
-    return holding !== undefined && isActive(holding);
+    const membership = this.#memberships.get(userId);
+    return membership !== undefined && isActive(membership);
   }
 
   protectionEndsBy(userId: string): Instant | null {
-    const lapsedAt = this.#holdings.get(userId)?.lapsedAt ?? null;
+    const lapsedAt = this.#memberships.get(userId)?.lapsedAt ?? null;
     return lapsedAt === null ? null : lapsedAt + PROTECTED_DAYS_AFTER_LAPSE * DAY_MS;
   }
 
   subscriptionsOf(userId: string): readonly Subscription[] {
-    return this.#holdings.get(userId)?.subscriptions ?? [];
+    return this.#memberships.get(userId)?.subscriptions ?? [];
   }
 
   describe(userId: string): Entitlement {
@@ -87,6 +95,7 @@ export class Entitlements {
       isTrial: shown?.is_trial === 1,
       expiresAt: shown?.expires_at ?? null,
       willRenew: shown?.will_renew === 1,
+      isOnHold: shown !== undefined && isOnHold(shown),
       protectionEndsBy: this.protectionEndsBy(userId),
     };
   }
@@ -94,21 +103,21 @@ export class Entitlements {
   /** Runs `change` on a user's stored subscriptions, and in the same commit begins or ends their lapse. */
   async settle(userId: string, change?: (queries: Queries) => Promise<unknown>): Promise<void> {
     const { db, outbox } = this.#services;
-    const holding = await db.write(async (queries) => {
+    const membership = await db.write(async (queries) => {
       await change?.(queries);
       return this.#reconcile(queries, userId);
     });
-    this.#holdings.set(userId, holding);
-    if (holding.lapsedAt !== null) outbox.wake();
+    this.#memberships.set(userId, membership);
+    if (membership.lapsedAt !== null) outbox.wake();
     this.events.emit('changed', userId);
   }
 
   /** For a user who has been deleted. */
   forget(userId: string): void {
-    this.#holdings.delete(userId);
+    this.#memberships.delete(userId);
   }
 
-  async #reconcile(queries: Queries, userId: string): Promise<Holding> {
+  async #reconcile(queries: Queries, userId: string): Promise<Membership> {
     const subscriptions = await queries
       .selectFrom('subscriptions')
       .selectAll()
@@ -119,21 +128,22 @@ export class Entitlements {
       .select('at')
       .where('user_id', '=', userId)
       .executeTakeFirst();
-    const holding = { subscriptions, lapsedAt: lapse?.at ?? null };
-    if (isActive(holding)) {
+    const membership = { subscriptions, lapsedAt: lapse?.at ?? null };
+    if (isActive(membership)) {
       if (lapse) await queries.deleteFrom('lapses').where('user_id', '=', userId).execute();
       return { subscriptions, lapsedAt: null };
     }
-    if (lapse || subscriptions.length === 0) return holding;
+    if (lapse || subscriptions.length === 0) return membership;
 
     const at = this.#services.clock.now();
+    const remedy = subscriptions.some(isOnHold) ? 'Mend the payment or resume it in the store' : 'Renew';
     await queries.insertInto('lapses').values({ user_id: userId, at }).execute();
     await this.#services.outbox.addAlert(queries, {
       userId,
       accountId: null,
       kind: 'entitlementLapsed',
       title: 'Your subscription has lapsed',
-      body: `Each account stays protected until its first daily reset with nothing open, and for ${PROTECTED_DAYS_AFTER_LAPSE} days at most. Until then you can still close positions in the app. Renew to keep your protection.`,
+      body: `Each account stays protected until its first daily reset with nothing open, and for ${PROTECTED_DAYS_AFTER_LAPSE} days at most. Until then you can still close positions in the app. ${remedy} to keep your protection.`,
       at,
       isUrgent: true,
     });

@@ -80,6 +80,10 @@ export async function openGoogleStore(
     const [item] = ours.toSorted((first, second) => (second.expiresAt ?? 0) - (first.expiresAt ?? 0));
     if (!purchase || !item) return null;
     const subscriptionId = item.productId ?? '';
+    // One bought again in the store carries no id from the app, only that of the subscription before it.
+    const buyer =
+      purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId ??
+      purchase.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers?.obfuscatedExternalAccountId;
     return {
       reference: token,
       planId: item.planId,
@@ -87,7 +91,7 @@ export async function openGoogleStore(
       expiresAt: item.expiresAt,
       isTrial: item.offerPhase?.freeTrial !== undefined,
       willRenew: ours.some((one) => one.autoRenewingPlan?.autoRenewEnabled),
-      buyerToken: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
+      buyerToken: buyer ?? null,
       ...(purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING' && {
         acknowledge: () =>
           purchases.subscriptions.acknowledge({ packageName, subscriptionId, token, requestBody: {} }),

@@ -1,4 +1,5 @@
 import { type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
+import { Mutex } from 'async-mutex';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
 import { type Cancel, type Clock, withDeadline } from '../time/clock';
@@ -34,6 +35,15 @@ export async function askStore(
   }
 }
 
+/** Google refunds a purchase that is not acknowledged in three days. The daily recheck repeats a try that failed. */
+export async function acknowledge(services: RenewalServices, standing: StoreStanding): Promise<void> {
+  if (standing.state !== 'active') return;
+  await askStore(
+    services,
+    standing.acknowledge?.().then(() => null),
+  );
+}
+
 /** Looks at each subscription again when it is due, and notices what the operator's commands have stored. */
 export class Renewals {
   readonly #services: RenewalServices;
@@ -41,7 +51,7 @@ export class Renewals {
   #sweepAt: Instant = Infinity;
   #cancelSweep: Cancel | undefined;
   #cancelPoll: Cancel | undefined;
-  #sweeping: Promise<void> = Promise.resolve();
+  readonly #sweeping = new Mutex();
   #isClosed = false;
 
   constructor(services: RenewalServices, entitlements: Entitlements) {
@@ -53,7 +63,7 @@ export class Renewals {
   }
 
   start(): void {
-    this.#sweeping = this.#sweep();
+    void this.#sweep();
     this.#pollLater();
   }
 
@@ -87,7 +97,9 @@ export class Renewals {
 
     const standing = await askStore(this.#services, stores[source]?.recheck(subscription.reference));
     if (standing === undefined) return unanswered(subscription, clock.now());
-    return standing ? fromStanding(source, userId, standing, clock.now()) : ended(subscription);
+    if (standing === null) return ended(subscription);
+    await acknowledge(this.#services, standing);
+    return fromStanding(source, userId, standing, clock.now());
   }
 
   #sweepBy(at: Instant | null): void {
@@ -97,11 +109,15 @@ export class Renewals {
     this.#sweepAt = at;
     this.#cancelSweep = clock.after(Math.max(0, at - clock.now()), () => {
       this.#sweepAt = Infinity;
-      this.#sweeping = this.#sweeping.then(() => this.#sweep());
+      void this.#sweep();
     });
   }
 
-  async #sweep(): Promise<void> {
+  #sweep(): Promise<void> {
+    return this.#sweeping.runExclusive(() => this.#recheckDue());
+  }
+
+  async #recheckDue(): Promise<void> {
     const { clock, db, log } = this.#services;
     try {
       while (!this.#isClosed) {

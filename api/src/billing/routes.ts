@@ -1,5 +1,11 @@
 import { MINUTE_MS } from '@risk-guardian/core/values';
-import { getEntitlement, listPlans, recordPurchase, restorePurchases } from '@risk-guardian/core/wire';
+import {
+  endLocalSubscription,
+  getEntitlement,
+  listPlans,
+  recordPurchase,
+  restorePurchases,
+} from '@risk-guardian/core/wire';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
 import type { Billing } from './billing';
@@ -10,6 +16,7 @@ const STORE_CALLS = { rateLimit: { max: 10, windowMs: MINUTE_MS } };
 export function registerBillingRoutes(app: FastifyInstance, billing: Billing): void {
   route(app, listPlans, ({ userId }) => billing.offer(userId));
   route(app, getEntitlement, ({ userId }) => billing.entitlements.describe(userId));
+  route(app, endLocalSubscription, ({ userId }) => billing.endLocal(userId));
   route(
     app,
     recordPurchase,

@@ -50,18 +50,26 @@ export async function assembleHttp(
   registerStatusRoutes(app, { mode, version: VERSION, clock });
   if (settings.TRG_METRICS_TOKEN)
     registerMetricsRoute(app, collectMetrics(services), settings.TRG_METRICS_TOKEN);
-  registerAuthRoutes(app, { db, clock, outbox, sessions });
+  registerAuthRoutes(app, {
+    db,
+    clock,
+    outbox,
+    sessions,
+    onSignedUp: (user) => outbox.contacts.setUser(user),
+  });
   registerUserRoutes(app, {
     db,
     isPassword,
     guardsOf: (userId) => [...guards.all()].filter((guard) => guard.account.userId === userId),
     removeAccounts: (userId, alongside) => accounts.removeAllOf(userId, alongside),
+    onEdited: (user) => outbox.contacts.setUser(user),
     forget(userId) {
+      outbox.contacts.forgetUser(userId);
       sessions.forgetUser(userId);
       billing.entitlements.forget(userId);
     },
   });
-  registerNotificationRoutes(app, db);
+  registerNotificationRoutes(app, db, outbox.contacts);
   registerBillingRoutes(app, billing);
   registerPresetRoutes(app);
   registerAccountRoutes(app, accounts);

@@ -5,6 +5,7 @@ import { Guards } from '../guard/guards';
 import { NewsCalendar } from '../news/news-calendar';
 import { Outbox } from '../notify/outbox';
 import { httpPushGateway } from '../notify/push-gateway';
+import { markUndeliverable } from '../partner/partners';
 import { systemClock } from '../time/clock';
 import type { Dependencies } from './dependencies';
 import type { Teardown } from './teardown';
@@ -29,8 +30,11 @@ export async function assembleServices(dependencies: Dependencies, teardown: Tea
   const push = settings.TRG_PUSH_URL
     ? httpPushGateway(settings.TRG_PUSH_URL, settings.TRG_PUSH_TOKEN)
     : undefined;
-  const outbox = teardown.closes(new Outbox({ ...basics, mailer, push }));
+  const outbox = teardown.closes(
+    new Outbox({ ...basics, mailer, push, onPartnerMailDropped: markUndeliverable }),
+  );
   const sessions = new Sessions(basics);
+  sessions.events.on('signedOut', (sessionId) => outbox.contacts.forgetSession(sessionId));
   const calendar = teardown.closes(await NewsCalendar.open({ ...basics, mode }));
   const guards = teardown.closes(new Guards({ ...basics, bridge, calendar, outbox }));
   calendar.events.on('changed', () => guards.calendarChanged());
@@ -53,7 +57,7 @@ export async function assembleServices(dependencies: Dependencies, teardown: Tea
 
 export async function startServices({ sessions, billing, accounts, outbox }: Services): Promise<void> {
   await sessions.start();
+  await outbox.start();
   await billing.start();
   await accounts.start();
-  outbox.wake();
 }

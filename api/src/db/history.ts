@@ -6,7 +6,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { pacer } from '../time/pacer';
 import type { Database } from './database';
 
-const SLICE_ROWS = 200;
+export const SLICE_ROWS = 200;
 
 /** The start is included and the end is not. */
 interface Span {
@@ -15,7 +15,9 @@ interface Span {
 }
 
 /** Reads by key in small slices, and lets ticks through while the caller works on the rows. */
-async function* inSlices<Row>(readAfter: (last: Row | undefined) => Promise<Row[]>): AsyncGenerator<Row> {
+export async function* inSlices<Row>(
+  readAfter: (last: Row | undefined) => Promise<Row[]>,
+): AsyncGenerator<Row> {
   const pause = pacer();
   let slice: Row[] = [];
   do {

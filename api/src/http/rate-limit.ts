@@ -16,21 +16,28 @@ const KEYS_REMEMBERED = 100_000;
 
 type RateCheck = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
-/** The check counts a request, and throws once it is over the limit. */
-export function rateCheck(app: FastifyInstance, { max, windowMs, by }: RateLimit): RateCheck {
-  if (!app.hasRateLimits) return () => Promise.resolve();
-  const options = {
-    max,
-    timeWindow: windowMs,
-    cache: KEYS_REMEMBERED,
-    ...(by && { keyGenerator: by }),
-  };
+/** The counter counts a request, and gives the seconds to wait once it is over the limit. */
+export function rateCounter(
+  app: FastifyInstance,
+  { max, windowMs, by }: RateLimit,
+): (request: FastifyRequest) => Promise<number | null> {
+  if (!app.hasRateLimits) return () => Promise.resolve(null);
+  const options = { max, timeWindow: windowMs, cache: KEYS_REMEMBERED, ...(by && { keyGenerator: by }) };
   const count = app.createRateLimit(options);
-  return async (request, reply) => {
+  return async (request) => {
     const state = await count(request);
-    if (state.isAllowed || !state.isExceeded) return;
-    reply.header('retry-after', state.ttlInSeconds);
-    throw new RequestError('rateLimited', `Too many requests. Try again in ${waitText(state.ttlInSeconds)}.`);
+    return state.isAllowed || !state.isExceeded ? null : state.ttlInSeconds;
+  };
+}
+
+/** The check counts a request, and throws once it is over the limit. */
+export function rateCheck(app: FastifyInstance, limit: RateLimit): RateCheck {
+  const count = rateCounter(app, limit);
+  return async (request, reply) => {
+    const waitSeconds = await count(request);
+    if (waitSeconds === null) return;
+    reply.header('retry-after', waitSeconds);
+    throw new RequestError('rateLimited', `Too many requests. Try again in ${waitText(waitSeconds)}.`);
   };
 }
 

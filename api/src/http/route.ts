@@ -31,7 +31,7 @@ interface RouteOptions<E extends Endpoint> {
 export function route<E extends Endpoint>(
   app: FastifyInstance,
   endpoint: E,
-  handler: (input: RouteInput<E>) => AnswerOf<E> | Promise<AnswerOf<E>>,
+  handler: (input: RouteInput<E>, request: FastifyRequest) => AnswerOf<E> | Promise<AnswerOf<E>>,
   { rateLimit = DEFAULT_RATE_LIMIT, isExit, bodyLimitBytes }: RouteOptions<E> = {},
 ): void {
   const { access } = app;
@@ -80,7 +80,7 @@ export function route<E extends Endpoint>(
         if (isExit) requireEntitlement(caller);
         for (const check of rateChecks) await check(request, reply);
       }
-      const answer = await handler(input);
+      const answer = await handler(input, request);
       reply.code(status);
       return answer;
     },

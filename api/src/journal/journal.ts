@@ -4,6 +4,7 @@ import {
   type AnswerOf,
   type JournalDay,
   type JournalTrade,
+  MAX_TAGS,
   PAGE_SIZE,
   RequestError,
   type TradeNotes,
@@ -31,6 +32,7 @@ function journalTradeOf(row: NotedRow, dayAt: (at: Instant) => TradingDay): Jour
   return {
     ...tradeFromRow(row),
     date: dayAt(row.close_at ?? row.open_at).date,
+    closes: [],
     note: row.note ?? '',
     tags: row.tags === null ? [] : (JSON.parse(row.tags) as string[]),
   };
@@ -65,7 +67,7 @@ export async function journalPage(
     .execute();
   const page = rows.slice(0, limit);
   const [newest, oldest] = [page[0], page.at(-1)];
-  if (!newest || !oldest) return { trades: [], days: [], nextCursor: null };
+  if (!newest || !oldest) return { trades: [], partialCloses: [], days: [], nextCursor: null };
 
   const span = {
     from: tradingDayAt(oldest.close_at, clock).startsAt,
@@ -78,6 +80,7 @@ export async function journalPage(
   const dayAt = tradingDayFinder(clock);
   return {
     trades: page.map((row) => journalTradeOf(row, dayAt)),
+    partialCloses: [],
     days,
     nextCursor: rows.length > limit ? `${oldest.close_at}_${oldest.id}` : null,
   };
@@ -104,7 +107,11 @@ export function saveNotes(
   return db.write(async (queries) => {
     const trade = await journalEntry(queries, accountId, clock, tradeId);
     const note = edit.note ?? trade.note;
-    const tags = distinctTags(edit.tags ?? trade.tags);
+    const removed = new Set(edit.removeTags?.map((tag) => tag.toLowerCase()));
+    const kept = (edit.tags ?? trade.tags).filter((tag) => !removed.has(tag.toLowerCase()));
+    const tags = distinctTags([...kept, ...(edit.addTags ?? [])]);
+    if (tags.length > MAX_TAGS)
+      throw new RequestError('invalid', `A trade can have ${MAX_TAGS} tags at most.`, ['addTags']);
     const columns = { note, tags: JSON.stringify(tags) };
     await queries
       .insertInto('trade_notes')

@@ -16,11 +16,13 @@ export interface Mailer {
 export class Undeliverable extends Error {}
 
 const SMTP_TIMEOUT_MS = 15_000;
+export const SMTP_CONNECTIONS = 10;
 
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
     pool: true,
+    maxConnections: SMTP_CONNECTIONS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

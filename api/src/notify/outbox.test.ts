@@ -37,6 +37,7 @@ async function setUp({ send, user } = {}) {
     return outbox;
   }
   const outbox = open(send && { mailer: { send } });
+  await outbox.contacts.load();
   async function add(work) {
     await db.write(work);
     outbox.wake();
@@ -86,6 +87,45 @@ describe('an alert', () => {
     expect(announced).toEqual([]);
   });
 
+  it('for a lockout carries the trader’s active plans for its cause', async () => {
+    const { outbox, add, mailer } = await setUp();
+    const plans = [
+      ['dailyLoss', 'Go for a walk', 1],
+      ['dailyLoss', 'Switched off', 0],
+      ['cooldown', 'Make tea', 1],
+      ['lockout', 'Shut the laptop', 1],
+    ].map(([trigger, action, is_active], position) => ({
+      id: action,
+      user_id: 'ana',
+      position,
+      trigger,
+      action,
+      is_active,
+    }));
+    await add((queries) => queries.insertInto('plans').values(plans).execute());
+    await add((queries) => outbox.addAlert(queries, { ...alert, planTrigger: 'dailyLoss' }));
+    await add((queries) => outbox.addAlert(queries, alert));
+    await outbox.idle();
+    expect(mailer.messagesTo('ana@example.com').map(({ text }) => text)).toEqual([
+      'All of it.\n\nYour plan: Go for a walk\n\nYour plan: Shut the laptop',
+      'All of it.',
+    ]);
+  });
+
+  it('that cannot be stored leaves once on each channel, and is listed later without leaving again', async () => {
+    let mails = 0;
+    const { outbox, add, advance, pushed, announced } = await setUp({
+      send: async () => (++mails === 1 ? Promise.reject(new Error('busy')) : undefined),
+    });
+    for (let second = 0; second < 12; second++) {
+      outbox.sendUnstored(alert);
+      await advance(SECOND_MS);
+    }
+    await add((queries) => outbox.addAlert(queries, alert));
+    await outbox.idle();
+    expect([mails, pushed, announced]).toEqual([2, [['t', '0']], [['ana', '1']]]);
+  });
+
   it('is pushed while the mail server hangs', async () => {
     const hanging = [];
     const { outbox, add, pushed } = await setUp({
@@ -113,6 +153,31 @@ describe('mail', () => {
     next.wake();
     await next.idle();
     expect(mailer.messagesTo(mail.to)).toHaveLength(1);
+  });
+
+  it('is not held up by retries to more hanging recipients than there are connections', async () => {
+    const [tried, hanging] = [[], []];
+    let isHanging = false;
+    const { clock, outbox, add } = await setUp({
+      async send({ to }) {
+        tried.push(to);
+        if (to === mail.to) return;
+        if (isHanging) await new Promise((resolve) => hanging.push(resolve));
+        throw new Error('timed out');
+      },
+    });
+    await add(async (queries) => {
+      for (let count = 0; count < 20; count++)
+        await outbox.addMail(queries, { ...mail, to: `${count}@example.com` });
+    });
+    await outbox.idle();
+    isHanging = true;
+    await clock.advanceBy(5 * SECOND_MS);
+    await expect.poll(() => hanging).toHaveLength(5);
+    await add((queries) => outbox.addMail(queries, mail));
+    await expect.poll(() => tried).toContain(mail.to);
+    isHanging = false;
+    for (const release of hanging) release();
   });
 
   it('backs off, and is given up when it expires', async () => {

@@ -1,16 +1,16 @@
 import {
   listNotifications,
   markNotificationsSeen,
-  type Notification,
   PAGE_SIZE,
   registerDevice,
 } from '@risk-guardian/core/wire';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
-import type { Tables } from '../db/tables';
 import { route } from '../http/route';
+import { notificationFromRow } from './alerts';
+import type { Contacts } from './contacts';
 
-export function registerNotificationRoutes(app: FastifyInstance, db: Database): void {
+export function registerNotificationRoutes(app: FastifyInstance, db: Database, contacts: Contacts): void {
   route(app, listNotifications, async ({ userId, query: { cursor, only, limit = PAGE_SIZE } }) => {
     const own = db.read.selectFrom('notifications').where('user_id', '=', userId);
     const unseen = own.where('is_seen', '=', 0);
@@ -45,30 +45,7 @@ export function registerNotificationRoutes(app: FastifyInstance, db: Database): 
   });
 
   route(app, registerDevice, async ({ userId, sessionId, body: { platform, token } }) => {
-    await db.write(async (queries) => {
-      // A phone that passes to another user must stop getting the first one's alerts.
-      await queries
-        .deleteFrom('devices')
-        .where((device) => device.or({ token, session_id: sessionId }))
-        .execute();
-      await queries
-        .insertInto('devices')
-        .values({ token, platform, session_id: sessionId, user_id: userId })
-        .execute();
-    });
+    await contacts.registerDevice({ token, platform, session_id: sessionId, user_id: userId });
     return {};
   });
-}
-
-function notificationFromRow(row: Tables['notifications']): Notification {
-  return {
-    id: String(row.serial),
-    kind: row.kind,
-    accountId: row.account_id,
-    title: row.title,
-    body: row.body,
-    at: row.at,
-    isUrgent: row.is_urgent === 1,
-    isSeen: row.is_seen === 1,
-  };
 }

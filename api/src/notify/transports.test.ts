@@ -3,12 +3,13 @@ import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { PASSWORD } from '../testing/api-client';
 import { startTestServer } from '../testing/test-server';
 import { smtpMailer, Undeliverable } from './mailer';
 
 describe('SMTP', () => {
   async function setUp() {
-    const received = [];
+    const [received, hanging] = [[], []];
     const refusals = { 'gone@example.com': 550, 'busy@example.com': 451 };
     const smtp = new SMTPServer({
       disabledCommands: ['STARTTLS'],
@@ -17,7 +18,9 @@ describe('SMTP', () => {
       onAuth: ({ username, password }, _session, done) =>
         done(null, password === 'p@ss' ? { user: username } : {}),
       onRcptTo: ({ address }, _session, done) =>
-        done(refusals[address] && Object.assign(new Error('No'), { responseCode: refusals[address] })),
+        address === 'hangs@example.com'
+          ? hanging.push(done)
+          : done(refusals[address] && Object.assign(new Error('No'), { responseCode: refusals[address] })),
       async onData(stream, { envelope }, done) {
         received.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
         done();
@@ -32,7 +35,7 @@ describe('SMTP', () => {
       mailer.close();
       smtp.close();
     });
-    return { mailer, received };
+    return { mailer, received, hanging };
   }
 
   it('signs in and delivers, with a subject that stays one header', async () => {
@@ -46,6 +49,29 @@ describe('SMTP', () => {
       { to: ['ana@example.com'], raw: expect.stringContaining('From: Guardian <guard@example.com>') },
     ]);
     expect(received[0].raw).not.toMatch(/^Bcc:/m);
+  });
+
+  it('delivers a sign-in code while sixty mails wait for a recipient that hangs', async () => {
+    const { mailer, received, hanging } = await setUp();
+    const server = await startTestServer({ mailer });
+    const stuck = {
+      userId: null,
+      to: 'hangs@example.com',
+      subject: 'Hello',
+      text: 'Hello',
+      lifetimeMs: 1000,
+    };
+    await server.db.write(async (queries) => {
+      for (let count = 0; count < 60; count++) await server.parts.outbox.addMail(queries, stuck);
+    });
+    server.parts.outbox.wake();
+    await expect.poll(() => hanging).toHaveLength(1);
+    await server.ok('POST', '/auth/signup', { email: 'ana@example.com', password: PASSWORD });
+    await expect.poll(() => received, { timeout: 5000 }).toMatchObject([{ to: ['ana@example.com'] }]);
+
+    await server.db.write((queries) => queries.deleteFrom('outbox').execute());
+    hanging[0](new Error('Timed out'));
+    await server.clock.advanceBy(1000);
   });
 
   it('tells a lasting refusal from a passing one', async () => {

@@ -43,6 +43,7 @@ async function checkIn(
     const link = await newLink(queries, id, services.publicUrl());
     await outbox.addMail(queries, {
       userId,
+      partnerId: id,
       to,
       ...checkInMail(traderEmail, daysAfter(week, -7), accounts, link),
     });

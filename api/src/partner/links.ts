@@ -4,9 +4,9 @@ import type { Tables } from '../db/tables';
 
 export const LINK_PATH = '/check-in';
 
-const hashOf = (token: string): string => hash('sha256', token, 'base64url');
+export const hashOf = (text: string): string => hash('sha256', text, 'base64url');
 
-export interface LinkedPartner extends Pick<Tables['partners'], 'id' | 'user_id' | 'status'> {
+export interface LinkedPartner extends Pick<Tables['partners'], 'id' | 'user_id' | 'email' | 'status'> {
   traderEmail: string;
 }
 
@@ -25,7 +25,7 @@ export function partnerBehind(queries: Queries, token: string): Promise<LinkedPa
     .selectFrom('partner_links')
     .innerJoin('partners', 'partners.id', 'partner_id')
     .innerJoin('users', 'users.id', 'partners.user_id')
-    .select(['partners.id', 'user_id', 'status', 'users.email as traderEmail'])
+    .select(['partners.id', 'user_id', 'partners.email', 'status', 'users.email as traderEmail'])
     .where('token_hash', '=', hashOf(token))
     .executeTakeFirst();
 }

@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { smtpMailer } from '../notify/mailer';
+import { PASSWORD } from '../testing/api-client';
 import { tradeElsewhere } from '../testing/past-trades';
 import { startTestServer } from '../testing/test-server';
 
@@ -13,11 +14,13 @@ const MONDAY_NOON = Date.parse('2027-01-18T12:00Z');
 
 /** A trader who has invited a partner, with all mail going through a real SMTP server. */
 async function invited() {
-  const received = [];
+  const [received, refusals] = [[], {}];
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, done) =>
+      done(refusals[address] && Object.assign(new Error('No'), { responseCode: refusals[address] })),
     async onData(stream, { envelope }, done) {
       // Long lines travel quoted-printable.
       received.push({ to: envelope.rcptTo[0].address, raw: (await text(stream)).replaceAll('=\r\n', '') });
@@ -45,6 +48,7 @@ async function invited() {
     trader,
     invite,
     mailTo,
+    refusals,
     link: linkIn((await mailTo())[0]),
     status: async () => (await trader.call(getPartner)).partner?.status,
   };
@@ -88,7 +92,9 @@ test('a partner who accepted gets one check-in a week, across restarts, with no 
     expect(shown).not.toMatch(new RegExp(`\\b(87,?654|USD|${account.login})\\b`));
 
   await server.moveTo(MONDAY_NOON + WEEK_MS + HOUR_MS);
-  expect((await mailTo()).slice(2)).toEqual([expect.stringContaining('No trading, so no grade.')]);
+  expect((await mailTo()).slice(2)).toEqual([
+    expect.stringContaining('No trading was recorded, so no grade.'),
+  ]);
   expect(JSON.stringify(server.logLines)).not.toContain(link);
 });
 
@@ -104,7 +110,7 @@ test('declining ends the mail and the summary, and holds against a new invitatio
   await expect(invite(PARTNER.toUpperCase())).rejects.toMatchObject({ code: 'conflict' });
   expect(await mailTo()).toHaveLength(1);
   await server.advance(2 * DAY_MS);
-  expect(await server.db.read.selectFrom('partners').selectAll().execute()).toEqual([]);
+  expect(await server.db.read.selectFrom('invitation_log').selectAll().execute()).toEqual([]);
 });
 
 test('a removed partner’s link is dead, also after they are invited again', async () => {
@@ -134,4 +140,50 @@ test('there is one partner at a time, and three invitations a day even across a 
   await expect(invite('fourth@example.com')).rejects.toMatchObject({ code: 'rateLimited' });
   await server.advance(DAY_MS);
   expect(await invite('fourth@example.com')).toMatchObject({ partner: { status: 'invited' } });
+});
+
+test('a refusal and the day’s count hold after the trader is deleted and signs up again', async () => {
+  const { server, trader, link, invite } = await invited();
+  await server.ok('POST', `${link}/decline`);
+  await invite('second@example.com');
+  await trader.ok('POST', '/me/delete', { password: PASSWORD });
+  expect(
+    JSON.stringify(await server.db.read.selectFrom('invitation_log').selectAll().execute()),
+  ).not.toContain('@');
+
+  const again = await server.signUp({ email: trader.email });
+  const inviteAgain = (email) => again.call(invitePartner, { body: { email } });
+  await expect(inviteAgain(PARTNER)).rejects.toThrow('They declined');
+  await inviteAgain('third@example.com');
+  await again.call(removePartner);
+  await expect(inviteAgain('fourth@example.com')).rejects.toMatchObject({ code: 'rateLimited' });
+});
+
+test('mail that is still waiting never reaches a partner who was removed, or who declined', async () => {
+  const { server, trader, link, invite, mailTo, refusals } = await invited();
+  await server.ok('POST', `${link}/accept`);
+  Object.assign(refusals, { [PARTNER]: 451, 'second@example.com': 451 });
+  await server.moveTo(MONDAY_NOON + HOUR_MS);
+  expect(await server.parts.outbox.depth()).toContainEqual({ channel: 'mail', count: 1 });
+  await server.ok('POST', `${link}/decline`);
+  delete refusals[PARTNER];
+  await server.advance(HOUR_MS);
+
+  await invite('second@example.com');
+  await server.settle();
+  await trader.call(removePartner);
+  delete refusals['second@example.com'];
+  await server.advance(HOUR_MS);
+  expect([(await mailTo()).length, await mailTo('second@example.com')]).toEqual([1, []]);
+});
+
+test('an address that the mail server refuses reads as undeliverable, and another can be invited', async () => {
+  const { server, trader, invite, status, refusals } = await invited();
+  await trader.call(removePartner);
+  refusals['typo@example.com'] = 550;
+  await invite('typo@example.com');
+  await server.settle();
+  expect(await status()).toBe('undeliverable');
+  await invite('second@example.com');
+  expect(await status()).toBe('invited');
 });

@@ -1,58 +1,28 @@
-import { DAY_MS } from '@risk-guardian/core/values';
 import { type Partner, RequestError } from '@risk-guardian/core/wire';
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../db/database';
 import { checkInWeekAt } from './check-ins';
-import { newLink } from './links';
+import { checkInvitationLimits, logInvitation } from './invitation-limits';
+import { type LinkedPartner, newLink } from './links';
 import type { PartnerServices } from './ports';
 import { invitationMail } from './wording';
 
-const INVITATIONS_A_DAY = 3;
-const REFUSAL_DAYS = 30;
-
-export async function partnerOf({ db }: PartnerServices, userId: string): Promise<Partner | null> {
-  const row = await db.read
+export async function partnerOf(queries: Queries, userId: string): Promise<Partner | null> {
+  const row = await queries
     .selectFrom('partners')
     .select(['email', 'status', 'invited_at as invitedAt', 'last_check_in_at as lastCheckInAt'])
     .where('user_id', '=', userId)
-    .where('status', '!=', 'removed')
-    .$narrowType<{ status: Partner['status'] }>()
     .executeTakeFirst();
   return row ?? null;
 }
 
+/** Their links, and any mail to them that is still waiting, go with the row. */
 async function endPartnership(queries: Queries, userId: string): Promise<void> {
-  const theirs = queries.selectFrom('partners').select('id').where('user_id', '=', userId);
-  await queries.deleteFrom('partner_links').where('partner_id', 'in', theirs).execute();
-  await queries.updateTable('partners').set({ status: 'removed' }).where('user_id', '=', userId).execute();
+  await queries.deleteFrom('partners').where('user_id', '=', userId).execute();
 }
 
 export function remove({ db }: PartnerServices, userId: string): Promise<void> {
   return db.write((queries) => endPartnership(queries, userId));
-}
-
-/** Counts invitations in the database, so that a restart does not lift the limit. */
-async function checkMayInvite(queries: Queries, userId: string, email: string, now: number): Promise<void> {
-  const earlier = await queries.selectFrom('partners').selectAll().where('user_id', '=', userId).execute();
-  if (earlier.some(({ status }) => status === 'invited' || status === 'accepted')) {
-    throw new RequestError('conflict', 'You already have a partner. Remove them before inviting another.');
-  }
-  const refusedSince = now - REFUSAL_DAYS * DAY_MS;
-  if (
-    earlier.some((row) => row.email === email && row.declined_at !== null && row.declined_at > refusedSince)
-  ) {
-    throw new RequestError(
-      'conflict',
-      `They declined, so they cannot be invited again for ${REFUSAL_DAYS} days.`,
-      ['email'],
-    );
-  }
-  if (earlier.filter(({ invited_at }) => invited_at > now - DAY_MS).length >= INVITATIONS_A_DAY) {
-    throw new RequestError(
-      'rateLimited',
-      `You can send ${INVITATIONS_A_DAY} invitations a day. Try again tomorrow.`,
-    );
-  }
 }
 
 export async function invite(services: PartnerServices, userId: string, email: string): Promise<Partner> {
@@ -66,7 +36,13 @@ export async function invite(services: PartnerServices, userId: string, email: s
       .executeTakeFirstOrThrow();
     if (trader.email === email)
       throw new RequestError('invalid', 'Invite someone other than yourself.', ['email']);
-    await checkMayInvite(queries, userId, email, now);
+    const status = (await partnerOf(queries, userId))?.status;
+    if (status === 'invited' || status === 'accepted') {
+      throw new RequestError('conflict', 'You already have a partner. Remove them before inviting another.');
+    }
+    const addresses = { sender: trader.email, recipient: email };
+    await checkInvitationLimits(queries, addresses, now);
+    await logInvitation(queries, addresses, 'invited', now);
     await endPartnership(queries, userId);
     const id = randomUUID();
     await queries
@@ -74,43 +50,51 @@ export async function invite(services: PartnerServices, userId: string, email: s
       .values({ id, user_id: userId, email, status: 'invited', invited_at: now })
       .execute();
     const link = await newLink(queries, id, services.publicUrl());
-    await outbox.addMail(queries, { userId, to: email, ...invitationMail(trader.email, link) });
+    await outbox.addMail(queries, {
+      userId,
+      partnerId: id,
+      to: email,
+      ...invitationMail(trader.email, link),
+    });
   });
   outbox.wake();
   return { email, status: 'invited', invitedAt: now, lastCheckInAt: null };
 }
 
-export async function accept({ db, clock }: PartnerServices, partnerId: string): Promise<void> {
+export async function accept({ db, clock }: PartnerServices, { id }: LinkedPartner): Promise<void> {
   await db.write((queries) =>
     queries
       .updateTable('partners')
       .set({ status: 'accepted', next_week: checkInWeekAt(clock.now()) })
-      .where('id', '=', partnerId)
-      .where('status', '=', 'invited')
+      .where('id', '=', id)
+      .where('status', 'in', ['invited', 'undeliverable'])
       .execute(),
   );
 }
 
-export async function decline({ db, clock }: PartnerServices, partnerId: string): Promise<void> {
-  await db.write((queries) =>
-    queries
+export async function decline(
+  { db, clock }: PartnerServices,
+  { id, email, traderEmail }: LinkedPartner,
+): Promise<void> {
+  await db.write(async (queries) => {
+    const { numUpdatedRows } = await queries
       .updateTable('partners')
-      .set({ status: 'declined', declined_at: clock.now() })
-      .where('id', '=', partnerId)
-      .where('status', 'in', ['invited', 'accepted'])
-      .execute(),
-  );
+      .set({ status: 'declined' })
+      .where('id', '=', id)
+      .where('status', '!=', 'declined')
+      .executeTakeFirst();
+    if (numUpdatedRows === 0n) return;
+    await queries.deleteFrom('outbox').where('partner_id', '=', id).execute();
+    await logInvitation(queries, { sender: traderEmail, recipient: email }, 'declined', clock.now());
+  });
 }
 
-/** Drops the addresses of removed partners once no limit needs them. */
-export async function forgetRemoved({ db, clock }: PartnerServices): Promise<void> {
-  await db.write((queries) =>
-    queries
-      .deleteFrom('partners')
-      .where('status', '=', 'removed')
-      .where((row) =>
-        row(row.fn.coalesce('declined_at', 'invited_at'), '<', clock.now() - REFUSAL_DAYS * DAY_MS),
-      )
-      .execute(),
-  );
+/** For an invitation that the outbox has given up on. */
+export async function markUndeliverable(queries: Queries, partnerId: string): Promise<void> {
+  await queries
+    .updateTable('partners')
+    .set({ status: 'undeliverable' })
+    .where('id', '=', partnerId)
+    .where('status', '=', 'invited')
+    .execute();
 }

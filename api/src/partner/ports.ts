@@ -4,7 +4,10 @@ import type { Database, Queries } from '../db/database';
 import type { Clock } from '../time/clock';
 
 /** All that a partner may see of one account. No money is in it. */
-export type SharedDiscipline = Pick<Discipline, 'today' | 'streak' | 'bestStreak' | 'reports'>;
+export type SharedDiscipline = Pick<
+  Discipline,
+  'today' | 'streak' | 'bestStreak' | 'reports' | 'unwatchedDays'
+>;
 
 export interface PartnerServices {
   db: Database;
@@ -13,7 +16,7 @@ export interface PartnerServices {
   outbox: {
     addMail(
       queries: Queries,
-      mail: { userId: string; to: string; subject: string; text: string },
+      mail: { userId: string; partnerId: string; to: string; subject: string; text: string },
     ): Promise<void>;
     wake(): void;
   };

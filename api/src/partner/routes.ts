@@ -37,7 +37,7 @@ function registerPages(app: FastifyInstance, services: PartnerServices): void {
   serve('GET', '', async (partner) => {
     if (partner.status === 'accepted')
       return summaryPage(partner, await services.disciplinesOf(partner.user_id));
-    return partner.status === 'invited' ? invitationPage(partner) : declinedPage(partner);
+    return partner.status === 'declined' ? declinedPage(partner) : invitationPage(partner);
   });
   serve('GET', '/decline', (partner) =>
     (partner.status === 'declined' ? declinedPage : declinePage)(partner),
@@ -47,16 +47,16 @@ function registerPages(app: FastifyInstance, services: PartnerServices): void {
     ['/accept', accept],
     ['/decline', decline],
   ] as const) {
-    serve('POST', suffix, async ({ id, path }, reply) => {
-      await answer(services, id);
-      reply.code(303).header('location', path);
+    serve('POST', suffix, async (partner, reply) => {
+      await answer(services, partner);
+      reply.code(303).header('location', partner.path);
       return '';
     });
   }
 }
 
 export function registerPartnerRoutes(app: FastifyInstance, services: PartnerServices): void {
-  route(app, getPartner, async ({ userId }) => ({ partner: await partnerOf(services, userId) }));
+  route(app, getPartner, async ({ userId }) => ({ partner: await partnerOf(services.db.read, userId) }));
   route(app, invitePartner, async ({ userId, body }) => ({
     partner: await invite(services, userId, body.email),
   }));

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@risk-guardian/core/values';
 import { type Repeating, repeat } from '../time/repeat';
 import { sendCheckIns } from './check-ins';
-import { forgetRemoved } from './partners';
+import { pruneInvitationLog } from './invitation-limits';
 import type { PartnerServices } from './ports';
 
 /** Looks for what is due at start-up and every hour. Start it once the accounts' guards are open. */
@@ -11,7 +11,7 @@ export function startWeeklyJob(services: PartnerServices): Repeating {
     HOUR_MS,
     async (stopped) => {
       await sendCheckIns(services, stopped);
-      await forgetRemoved(services);
+      await services.db.write((queries) => pruneInvitationLog(queries, services.clock.now()));
     },
     (error) => services.log.error({ err: error }, 'The weekly job failed, and will be tried again'),
   );

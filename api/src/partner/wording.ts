@@ -1,3 +1,4 @@
+import { mondayOf, unwatchedText } from '@risk-guardian/core/discipline';
 import { countText } from '@risk-guardian/core/values';
 import type { SharedDiscipline } from './ports';
 
@@ -33,13 +34,14 @@ export function checkInMail(
   accounts: readonly SharedDiscipline[],
   link: string,
 ): Letter {
-  const paragraphs = accounts.map(({ reports, streak }, index) => {
+  const paragraphs = accounts.map(({ reports, streak, unwatchedDays }, index) => {
+    const unwatched = unwatchedDays.filter((date) => mondayOf(date) === weekStart).length;
+    const whyUngraded =
+      unwatched > 0 ? `No grade. ${unwatchedText(unwatched)}` : 'No trading was recorded, so no grade.';
     const report = reports.find((week) => week.weekStart === weekStart);
     return [
       ...(accounts.length > 1 ? [`Account ${index + 1}`] : []),
-      report
-        ? `Grade ${report.grade} (${report.score} of 100). ${report.summary}`
-        : 'No trading, so no grade.',
+      report ? `Grade ${report.grade} (${report.score} of 100). ${report.summary}` : whyUngraded,
       `Streak: ${countText(streak, 'clean trading day')}.`,
     ].join('\n');
   });

@@ -3,6 +3,7 @@ import { deleteMe, editMe, getMe, RequestError, type UserProfile } from '@risk-g
 import type { FastifyInstance } from 'fastify';
 import type { Selectable } from 'kysely';
 import type { Database, Queries } from '../db/database';
+import { deleteInSlices } from '../db/slices';
 import type { Tables } from '../db/tables';
 import { route } from '../http/route';
 import { moveResets, type ZonedGuard } from './reset-zone';
@@ -15,6 +16,7 @@ interface UserServices {
   guardsOf(userId: string): readonly ZonedGuard[];
   /** Removes each of the user's accounts, locked or not, and queues its terminal's removal, in one write with `alongside`. */
   removeAccounts(userId: string, alongside: (queries: Queries) => Promise<void>): Promise<void>;
+  onEdited(user: User): void;
   /** Drops what is held in memory about a deleted user. */
   forget(userId: string): void;
 }
@@ -59,7 +61,9 @@ export function registerUserRoutes(app: FastifyInstance, services: UserServices)
         queries.updateTable('users').set(changes).where('id', '=', userId).execute(),
       );
     }
-    return { ...profileOf(await userOf(userId)), unmovedAccounts };
+    const user = await userOf(userId);
+    services.onEdited(user);
+    return { ...profileOf(user), unmovedAccounts };
   });
 
   route(
@@ -70,8 +74,14 @@ export function registerUserRoutes(app: FastifyInstance, services: UserServices)
       if (!(await services.isPassword(body.password, password_hash))) {
         throw new RequestError('wrongPassword', 'The password is wrong.', ['password']);
       }
+      await deleteInSlices(db, 'notifications', userId);
       await services.removeAccounts(userId, async (queries) => {
         await queries.deleteFrom('auth_attempts').where('email', '=', email).execute();
+        await queries
+          .deleteFrom('outbox')
+          .where('recipient', '=', email)
+          .where('user_id', 'is', null)
+          .execute();
         await queries.deleteFrom('users').where('id', '=', userId).execute();
       });
       services.forget(userId);

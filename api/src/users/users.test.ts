@@ -74,8 +74,17 @@ describe('deleting a user', () => {
       Object.keys(before)
         .filter((name) => during[name].length === before[name].length)
         .toSorted(),
-    ).toEqual(['lapses', 'news_events', 'news_revision', 'outbox', 'storage', 'terminal_chores']);
-    expect(await rowsByTable(server.db)).toEqual(before);
+    ).toEqual([
+      'heartbeat',
+      'lapses',
+      'news_events',
+      'news_revision',
+      'outbox',
+      'storage',
+      'terminal_chores',
+      'unwatched',
+    ]);
+    expect(await rowsByTable(server.db)).toEqual({ ...before, invitation_log: during.invitation_log });
     expect((await trader.request('GET', '/me')).status).toBe(401);
     expect(server.parts.guards.get(account.id)).toBeUndefined();
     expect((await server.signUp({ email: trader.email })).id).not.toBe(trader.id);

@@ -17,6 +17,8 @@ export const PLAN_TRIGGER_LABELS: Record<PlanTrigger, string> = {
   maxTrades: 'I have used all of today’s trades',
   green: 'I have reached today’s profit target',
   news: 'a news blackout stops me',
+  marketBreak: 'a weekend or long break stops me',
+  cap: 'my order would pass a cap',
   session: 'I am outside my trading hours',
   stopLoss: 'my order has no stop-loss',
   rr: 'my reward-to-risk is too low',

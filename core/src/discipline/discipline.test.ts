@@ -39,7 +39,11 @@ test('each day with an auto-close is a breach, and a week without trading has no
     day('2027-01-18'),
   ];
   expect(disciplineOf(days, TODAY).reports).toMatchObject([
-    { weekStart: '2027-01-18', isOngoing: true, summary: '1 of 1 trading day clean. No rule was broken.' },
+    {
+      weekStart: '2027-01-18',
+      isOngoing: true,
+      summary: '1 of 1 trading day clean. The guard recorded no break.',
+    },
     {
       weekStart: '2026-12-28',
       isOngoing: false,

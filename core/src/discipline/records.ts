@@ -6,14 +6,15 @@ export type Grade = z.output<typeof grade>;
 
 const conduct = { blocks: z.number(), breaches: z.number(), coolOffs: z.number() };
 
-/** A day with trading since the account was connected. Other days have no record. */
+/** A day with trading since the account was connected, unless it is one of `unwatchedDays`. Other days have no record. */
 const dayRecord = z.object({
   date: z.iso.date(),
   clean: z.boolean(),
   /** Today: a broken rule ends the streak at once, and a clean day adds to it at the reset. */
   isOngoing: z.boolean(),
-  /** Closed that day. */
+  /** Closed in full that day. */
   trades: z.number(),
+  /** Of that day's closes, partial ones too. */
   netPnl: decimal,
   ...conduct,
 });
@@ -28,6 +29,8 @@ const weeklyReport = z.object({
   summary: z.string(),
   tradingDays: z.number(),
   cleanDays: z.number(),
+  /** Not among `tradingDays`. */
+  unwatchedDays: z.number().default(0),
   ...conduct,
 });
 export type WeeklyReport = z.output<typeof weeklyReport>;
@@ -52,6 +55,8 @@ export const discipline = z.object({
   bestStreak: z.number(),
   /** Oldest first. */
   days: z.array(dayRecord),
+  /** Days on which a trade was held while the guard was not watching, and history shows no break. They count for nothing. */
+  unwatchedDays: z.array(z.iso.date()).default([]),
   /** Newest first. */
   reports: z.array(weeklyReport),
   /** Null until a clean day has finished. */

@@ -19,7 +19,16 @@ export function mondayOf(date: string): string {
   return daysAfter(date, 1 - isoWeekday(Date.parse(date) / DAY_MS));
 }
 
-function weeklyReportOf(weekStart: string, days: readonly DayRecord[], today: string): WeeklyReport {
+export function unwatchedText(days: number): string {
+  return `Not counted: ${countText(days, 'day')} of trading that the guard did not watch.`;
+}
+
+function weeklyReportOf(
+  weekStart: string,
+  days: readonly DayRecord[],
+  unwatchedDays: number,
+  today: string,
+): WeeklyReport {
   const total = (field: 'blocks' | 'breaches' | 'coolOffs'): number =>
     days.reduce((count, day) => count + day[field], 0);
   const [blocks, breaches, coolOffs] = [total('blocks'), total('breaches'), total('coolOffs')];
@@ -31,26 +40,42 @@ function weeklyReportOf(weekStart: string, days: readonly DayRecord[], today: st
     breaches > 0 && countText(breaches, 'breach', 'breaches'),
     coolOffs > 0 && countText(coolOffs, 'cool-off'),
   ].filter((slip) => slip !== false);
+  const sentences = [
+    `${cleanDays} of ${countText(days.length, 'trading day')} clean.`,
+    // Some rules are checked only while armed, so "no rule was broken" would claim too much.
+    `${slips.join(', ') || 'The guard recorded no break'}.`,
+    ...(unwatchedDays > 0 ? [unwatchedText(unwatchedDays)] : []),
+  ];
   return {
     weekStart,
     isOngoing: weekStart >= mondayOf(today),
     score,
     grade: LOWEST_SCORES.find(([, lowest]) => score >= lowest)?.[0] ?? 'F',
-    summary: `${cleanDays} of ${countText(days.length, 'trading day')} clean. ${slips.join(', ') || 'No rule was broken'}.`,
+    summary: sentences.join(' '),
     tradingDays: days.length,
     cleanDays,
+    unwatchedDays,
     blocks,
     breaches,
     coolOffs,
   };
 }
 
-/** Newest first, from days that are oldest first. A week without trading has no report. */
-export function weeklyReports(days: readonly DayRecord[], today: string): WeeklyReport[] {
+/** Newest first, from days that are oldest first. A week without a counted day has no report. */
+export function weeklyReports(
+  days: readonly DayRecord[],
+  today: string,
+  unwatchedDays: readonly string[] = [],
+): WeeklyReport[] {
+  const unwatchedWeeks = unwatchedDays.map(mondayOf);
   const weeks = new Map<string, DayRecord[]>();
   for (const day of days) {
     const weekStart = mondayOf(day.date);
     weeks.set(weekStart, [...(weeks.get(weekStart) ?? []), day]);
   }
-  return [...weeks].map(([weekStart, week]) => weeklyReportOf(weekStart, week, today)).reverse();
+  return [...weeks]
+    .map(([weekStart, week]) =>
+      weeklyReportOf(weekStart, week, unwatchedWeeks.filter((monday) => monday === weekStart).length, today),
+    )
+    .reverse();
 }

@@ -18,24 +18,31 @@ export const newPassword = z
   .min(MIN_PASSWORD_LENGTH, `must be at least ${MIN_PASSWORD_LENGTH} characters`)
   .max(256, 'must be at most 256 characters');
 
+/** A code is long while its address gets more requests than its owner would make. */
+export const CODE_LENGTH = { usual: 6, long: 12 } as const;
+
 /** Spaces and hyphens, as in a pasted "123 456", are dropped. */
 export const mailedCode = z
   .string()
   .overwrite((text) => text.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'must be the six digits from the e-mail');
+  .regex(/^(\d{6}|\d{12})$/, 'must be all the digits from the e-mail');
 
-/**
- * Names the request that a code was mailed for. Sent back with the code, it keeps a code that someone else asked for,
- * with a password of their own, from being accepted in its place.
- */
-const attempt = z.object({ attemptId: id });
+const attempt = z.object({
+  /**
+   * Names the request that a code was mailed for. Sent back with the code, it keeps a stranger's wrong codes from
+   * counting against the request, and a stranger's request from being accepted in its place. A long code needs it.
+   */
+  attemptId: id,
+  /** A long code is mailed once in five minutes at most, so the one to enter may already be in the mailbox. */
+  codeLength: z.number().default(CODE_LENGTH.usual),
+});
 const signedIn = z.object({ token: z.string() });
 const codeEntry = z.strictObject({ email: emailAddress, code: mailedCode, attemptId: id.optional() });
 
 export const signUp = endpoint({
   method: 'POST',
   path: '/auth/signup',
-  summary: 'Start signing up. A six-digit code is mailed; the answer is the same for an address in use',
+  summary: 'Start signing up. A code is mailed; the answer is the same for an address in use',
   access: 'public',
   status: 202,
   body: z.strictObject({ email: emailAddress, password: newPassword, resetTimezone: timeZone.optional() }),
@@ -45,7 +52,8 @@ export const signUp = endpoint({
 export const signIn = endpoint({
   method: 'POST',
   path: '/auth/login',
-  summary: 'Start signing in. A six-digit code is mailed; a wrong address or password is `wrongPassword`',
+  summary:
+    'Start signing in. A code is mailed; a wrong address or password is `wrongPassword`, or with a long code gets no mail',
   access: 'public',
   status: 202,
   body: z.strictObject({ email: emailAddress, password: givenPassword }),

@@ -28,6 +28,8 @@ const entitlement = z.object({
   /** The end of the paid period or trial. Null for a grant without an end. */
   expiresAt: instant.nullable(),
   willRenew: z.boolean(),
+  /** Not active, but the store may revive it: on hold, paused or in billing retry. Buying again would pay twice. */
+  isOnHold: z.boolean().default(false),
   /** After a lapse, protection ends at each account's first reset with nothing open, and at this time at the latest. */
   protectionEndsBy: instant.nullable(),
 });
@@ -82,5 +84,13 @@ export const restorePurchases = endpoint({
   summary: 'Verify the purchases that the phone’s store account holds, and recheck those already known',
   access: 'user',
   body: z.strictObject({ receipts: z.array(storeReceipt).max(4).optional() }),
+  response: entitlement,
+});
+
+export const endLocalSubscription = endpoint({
+  method: 'DELETE',
+  path: '/billing/local-subscription',
+  summary: 'End a trial or subscription of local billing now, to try what a lapse does',
+  access: 'user',
   response: entitlement,
 });

@@ -5,7 +5,8 @@ import { emptyAnswer, endpoint } from './endpoint';
 
 const partner = z.object({
   email: z.string(),
-  status: z.enum(['invited', 'accepted', 'declined']),
+  /** `undeliverable`: the mail server refused the address, or would not take the invitation for three days. */
+  status: z.enum(['invited', 'accepted', 'declined', 'undeliverable']),
   invitedAt: instant,
   lastCheckInAt: instant.nullable(),
 });

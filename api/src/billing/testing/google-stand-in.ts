@@ -15,7 +15,7 @@ const PURCHASES = `/androidpublisher/v3/applications/${PACKAGE}/purchases/`;
 export async function startGoogleStandIn() {
   const purchases = new Map<string, Purchase>();
   const key = generateKeyPairSync('rsa', { modulusLength: 2048 });
-  const outage = { api: false, key: false };
+  const outage = { api: false, key: false, acknowledging: false };
 
   const server = await startLoopback((request, body) => {
     const path = new URL(request.url!, 'http://127.0.0.1').pathname;
@@ -28,12 +28,16 @@ export async function startGoogleStandIn() {
         ? [200, { access_token: 'granted', expires_in: 3600 }]
         : [400, { error: 'invalid_grant' }];
     }
-    if (outage.api) return [503, { error: { code: 503, message: 'Unavailable' } }];
+    if (outage.api || (outage.acknowledging && path.endsWith(':acknowledge')))
+      return [503, { error: { code: 503, message: 'Unavailable' } }];
     if (request.headers.authorization !== 'Bearer granted' || !path.startsWith(PURCHASES)) return [401, {}];
     const [token, action] = path.split('/tokens/')[1].split(':');
     const purchase = purchases.get(token);
     if (!purchase) return [400, { error: { code: 400, message: 'Invalid Value' } }];
-    if (action === 'acknowledge') purchase.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
+    if (action === 'acknowledge') {
+      purchase.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
+      delete purchase.outOfAppPurchaseContext;
+    }
     return [200, action ? {} : purchase];
   });
   const serviceAccountFile = join(server.folder, 'account.json');

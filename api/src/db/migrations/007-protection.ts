@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { type ColumnDefinitionBuilder, type CreateTableBuilder, type Kysely, sql } from 'kysely';
 
 const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
@@ -46,6 +47,56 @@ async function extendGuardRecords(db: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+async function extendMessages({ schema }: Kysely<unknown>): Promise<void> {
+  const attempts = schema.alterTable('auth_attempts');
+  await attempts.addColumn('code_length', 'integer', (column) => column.notNull().defaultTo(6)).execute();
+  await attempts.addColumn('unnamed_tries', 'integer', (column) => column.notNull().defaultTo(0)).execute();
+
+  const outbox = schema.alterTable('outbox');
+  await outbox.addColumn('recipient', 'text', (column) => column.notNull().defaultTo('')).execute();
+  await outbox
+    .addColumn('partner_id', 'text', (column) => column.references('partners.id').onDelete('cascade'))
+    .execute();
+}
+
+interface OldInvitation {
+  sender: string;
+  recipient: string;
+  invited_at: number;
+  declined_at: number | null;
+}
+
+/** The limits on invitations move out of `partners`, whose rows go with their user. */
+async function moveInvitationLimits(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .createTable('invitation_log')
+    .addColumn('sender_hash', 'text', required)
+    .addColumn('recipient_hash', 'text', required)
+    .addColumn('kind', 'text', required)
+    .addColumn('at', 'bigint', required)
+    .execute();
+  await db.schema
+    .createIndex('invitation_log_by_sender')
+    .on('invitation_log')
+    .column('sender_hash')
+    .execute();
+
+  const { rows } =
+    await sql<OldInvitation>`select users.email as sender, partners.email as recipient, invited_at, declined_at
+    from partners join users on users.id = partners.user_id`.execute(db);
+  for (const { sender, recipient, invited_at: invited, declined_at: declined } of rows) {
+    const hashes = [sender, `${sender} ${recipient}`].map((text) => hash('sha256', text, 'base64url'));
+    for (const [kind, at] of Object.entries({ invited, declined })) {
+      if (at !== null)
+        await sql`insert into invitation_log values (${sql.join([...hashes, kind, at])})`.execute(db);
+    }
+  }
+  await sql`delete from partners where status = 'removed'`.execute(db);
+  await db.schema.alterTable('partners').dropColumn('declined_at').execute();
+}
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await extendGuardRecords(db);
+  await extendMessages(db);
+  await moveInvitationLimits(db);
 }

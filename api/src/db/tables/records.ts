@@ -12,18 +12,19 @@ export interface RecordTables {
     action: string;
     is_active: number;
   };
-  /** Removed partners stay for a while, since invitations are counted and a refusal is respected. */
+  /** A user has one at most. */
   partners: {
     id: string;
     user_id: string;
     email: string;
-    status: 'invited' | 'accepted' | 'declined' | 'removed';
+    status: 'invited' | 'accepted' | 'declined' | 'undeliverable';
     invited_at: number;
-    declined_at: number | null;
     /** The Monday of the week that the next check-in reports on; set on accepting. */
     next_week: string | null;
     last_check_in_at: number | null;
   };
+  /** Recent invitations and refusals. They outlive the user, so they hold hashes in place of addresses. */
+  invitation_log: { sender_hash: string; recipient_hash: string; kind: 'invited' | 'declined'; at: number };
   /** Each mail carries a link of its own, of which only the hash is kept. */
   partner_links: { token_hash: string; partner_id: string };
 }

@@ -22,7 +22,10 @@ export interface UserTables {
     code_hash: string;
     password_hash: string;
     reset_timezone: string | null;
+    code_length: number;
+    /** Wrong codes sent with the attempt's id, and without it. */
     tries: number;
+    unnamed_tries: number;
     started_at: number;
     expires_at: number;
   };
@@ -43,6 +46,10 @@ export interface UserTables {
     id: number;
     user_id: string | null;
     channel: 'socket' | 'push' | 'mail';
+    /** The address for mail, and else the user's id. */
+    recipient: string;
+    /** Ending this partnership drops the mail. */
+    partner_id: string | null;
     payload: string;
     attempts: number;
     due_at: number;
