@@ -3,14 +3,12 @@ import type { Order, OrderContext, Verdict } from '@risk-guardian/core/orders';
 import { type RuleSet, isLocked } from '@risk-guardian/core/rules';
 import type { Decimal, Instant } from '@risk-guardian/core/values';
 import {
-  type BaselineCorrection,
   type Figures,
   type GuardEvent,
   type GuardView,
   RequestError,
   type RuleEdit,
 } from '@risk-guardian/core/wire';
-import { Mutex } from 'async-mutex';
 import { Account } from './account/account';
 import { type CoachState, coachState } from './orders/cool-off';
 import { type StopsChange, editOrder, moveStops } from './orders/changes';
@@ -20,8 +18,8 @@ import { isExitOrder, placeOrder, previewOrder } from './orders/entries';
 import { cancelOrder, closeAll, closePosition } from './orders/exits';
 import type { GuardServices, GuardedAccount } from './ports';
 import type { StoredState } from './state/guard-state';
-import { correctBaseline } from './rules/corrections';
-import { type EditOptions, editRules, lockRules } from './rules/rule-editor';
+import { RuleEditor } from './rules/rule-editor';
+import type { EditOptions } from './rules/rule-edits';
 import { figuresOf, viewOf } from './view';
 import { Reconciler, type ReconcilerEvents } from './reconciler';
 
@@ -35,10 +33,10 @@ type Announce = (guard: AccountGuard, name: keyof GuardEvents, ...details: unkno
 
 /** One account's guard, as the rest of the server sees it. Only it sends trades to the bridge. */
 export class AccountGuard {
+  readonly ruleEditor: RuleEditor;
   readonly #live: Account;
   readonly #reconciler: Reconciler;
   readonly #desk: Desk;
-  readonly #edits = new Mutex();
 
   constructor(
     services: GuardServices,
@@ -47,7 +45,11 @@ export class AccountGuard {
     private readonly announce: Announce,
   ) {
     this.#live = new Account(services, account, rules, state, (event) => announce(this, 'logged', event));
-    this.#reconciler = new Reconciler(this.#live, (name, ...details) => announce(this, name, ...details));
+    this.#reconciler = new Reconciler(this.#live, (name, ...details) => {
+      if (name === 'reset' || name === 'synced') this.ruleEditor.followAwaitedZone();
+      announce(this, name, ...details);
+    });
+    this.ruleEditor = new RuleEditor(this.#live, this.#reconciler.reconcile);
     this.#desk = { account: this.#live, reconcile: this.#reconciler.reconcile, working: new Map() };
   }
 
@@ -165,30 +167,11 @@ export class AccountGuard {
     return closeAll(this.#desk, id);
   }
 
-  editRules(edit: RuleEdit, options: EditOptions = {}): Promise<RuleSet> {
-    return this.#inTurn(() => editRules(this.#live, edit, options));
+  editRules(edit: RuleEdit, options?: EditOptions): Promise<RuleSet> {
+    return this.ruleEditor.edit(edit, options);
   }
 
   lockRules(): Promise<RuleSet> {
-    return this.#inTurn(() => lockRules(this.#live));
-  }
-
-  async correctBaseline(correction: BaselineCorrection): Promise<void> {
-    await this.#inTurn(async () => correctBaseline(this.#live, correction));
-    if (!(await this.#live.recorder.flush())) {
-      throw new RequestError(
-        'unavailable',
-        'The correction is in force, but could not be saved yet. Check it again in a minute.',
-      );
-    }
-  }
-
-  /** Each edit is judged against the rules that the one before it left. */
-  #inTurn(edit: () => Promise<void>): Promise<RuleSet> {
-    return this.#edits.runExclusive(async () => {
-      await edit();
-      this.reconcile();
-      return this.view().rules;
-    });
+    return this.ruleEditor.lock();
   }
 }

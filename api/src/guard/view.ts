@@ -1,6 +1,5 @@
 import { activeLockouts, dayStartOf, netOfKind, remainingDD } from '@risk-guardian/core/limits';
 import { NEWS_UNKNOWN, POSITION_WITHOUT_STOP, type Warning } from '@risk-guardian/core/orders';
-import { isLocked } from '@risk-guardian/core/rules';
 import { ZERO, big, greatest } from '@risk-guardian/core/values';
 import type { Figures, GuardView } from '@risk-guardian/core/wire';
 import type { Account } from './account/account';
@@ -10,6 +9,7 @@ import { LIMIT_WORDS, linesReached } from './limits/lines';
 import { stillOpenText } from './protect/liquidation';
 import { resetRisk } from './protect/lines';
 import { resetRiskWarning } from './protect/protector';
+import { rulesInView } from './rules/rule-edits';
 
 const CENTS = 2;
 
@@ -87,7 +87,7 @@ function warningsOf(account: Account): Warning[] {
 }
 
 export function viewOf(account: Account): GuardView {
-  const { broker, rules, baseline, state, today, ledger } = account;
+  const { broker, baseline, state, today, ledger } = account;
   const now = account.now();
   const { since: _, ...peaks } = state.peaks.current;
   return {
@@ -101,7 +101,7 @@ export function viewOf(account: Account): GuardView {
     mode: broker && broker.mode,
     currency: broker && broker.currency,
     isNetting: broker?.isNetting ?? false,
-    rules: isLocked(rules, now) ? rules : { ...rules, lockedUntil: null },
+    rules: rulesInView(account),
     baseline: baseline && { ...baseline, peaks },
     tradesToday: ledger.entriesSince(today.startsAt).length,
     resetsAt: today.resetsAt,

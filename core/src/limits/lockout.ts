@@ -4,7 +4,13 @@ import { type Instant, instant } from '../values';
 const lockoutCause = z.enum(['cooldown', 'dailyLoss', 'drawdown', 'coolOff', 'maxTrades', 'green']);
 export type LockoutCause = z.output<typeof lockoutCause>;
 
-export const lockout = z.object({ cause: lockoutCause, since: instant, until: instant });
+export const lockout = z.object({
+  cause: lockoutCause,
+  since: instant,
+  until: instant,
+  /** Left out when trading caused it. Otherwise an edit can end it. */
+  causedBy: z.enum(['edit', 'payout']).optional(),
+});
 export type Lockout = z.output<typeof lockout>;
 
 export const LOCKOUT_REASONS: Record<LockoutCause, string> = {
@@ -15,6 +21,20 @@ export const LOCKOUT_REASONS: Record<LockoutCause, string> = {
   maxTrades: 'You have used all of today’s trades.',
   green: 'You have reached today’s profit target.',
 };
+
+const LEVELS_MET: Partial<Record<LockoutCause, string>> = {
+  dailyLoss: 'put your daily line at or above your equity',
+  drawdown: 'put your drawdown line at or above your equity',
+  maxTrades: 'left you no more trades for today',
+  green: 'set a profit target that today has already met',
+};
+
+/** Why new orders are refused, as a sentence. */
+export function lockoutReason({ cause, causedBy }: Pick<Lockout, 'cause' | 'causedBy'>): string {
+  if (causedBy === 'payout') return 'A payout took your equity to your drawdown line.';
+  const met = causedBy && LEVELS_MET[cause];
+  return met ? `A change to your rules ${met}. Taking it back ends this lockout.` : LOCKOUT_REASONS[cause];
+}
 
 export function activeLockouts(lockouts: readonly Lockout[], now: Instant): Lockout[] {
   return lockouts.filter(({ since, until }) => since <= now && now < until);

@@ -150,10 +150,10 @@ test('no run of edits accepted under a lock lowers a floor or line, or lets thro
             [limit?.floor, limit?.line].map((level) => Number(level ?? -Infinity)),
           );
         let rules = sampleRules(first);
-        fc.pre(!ruleConflict(rules));
+        fc.pre(!ruleConflict(sampleRules(), rules, null));
         let refused = refusedUnder(rules);
         for (const patch of edits) {
-          if (ruleConflict(applyPatch(rules, patch))) continue;
+          if (ruleConflict(rules, applyPatch(rules, patch), null)) continue;
           // Either judgement may be the one that the server makes.
           if ([figures.baseline, null].every((known) => loosened(patch, rules, known).length > 0)) continue;
           const levels = levelsUnder(rules);

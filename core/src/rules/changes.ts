@@ -1,4 +1,4 @@
-import { type Instant, big } from '../values';
+import { type Decimal, type Instant, big } from '../values';
 import type { RuleField, RulePatch, RuleSet } from './rule-set';
 import { RULES, RULE_FIELDS, isNumberField } from './rule-table';
 
@@ -25,17 +25,45 @@ export function changedFields(before: RuleSet, after: RuleSet): RuleField[] {
   });
 }
 
-/** What is wrong with fields that are each valid alone. */
-export function ruleConflict(rules: RuleSet): { field: RuleField; message: string } | null {
-  if (
-    rules.dailyLossBasis === 'percent' &&
-    rules.dailyLossLimit !== null &&
-    big(rules.dailyLossLimit).gt(100)
-  ) {
-    return {
-      field: 'dailyLossLimit',
-      message: `A daily loss limit of ${rules.dailyLossLimit}% is over 100%.`,
-    };
+interface RuleConflict {
+  field: RuleField;
+  message: string;
+}
+
+/**
+ * What is wrong with an edit whose fields are each valid alone. Only what it changes is checked, so that a value from
+ * an earlier release stands in the way of no other edit. `balance` is null until the broker has been read.
+ */
+export function ruleConflict(before: RuleSet, after: RuleSet, balance: Decimal | null): RuleConflict | null {
+  const changed = changedFields(before, after);
+  const touches = (...fields: RuleField[]): boolean => fields.some((field) => changed.includes(field));
+  const { startBalance, maxDrawdown, dailyLossLimit, autoProtectBufferPct } = after;
+
+  if (touches('autoProtectBufferPct') && big(autoProtectBufferPct).gte(100)) {
+    const message = 'The buffer must be under 100%, or auto-protect would fire before any loss.';
+    return { field: 'autoProtectBufferPct', message };
   }
-  return null;
+  if (
+    touches('maxDrawdown', 'startBalance') &&
+    maxDrawdown &&
+    startBalance &&
+    big(maxDrawdown).gt(startBalance)
+  ) {
+    const message = `A maximum drawdown of ${big(maxDrawdown).toFormat()} is more than the start balance of ${big(startBalance).toFormat()}.`;
+    return { field: touches('maxDrawdown') ? 'maxDrawdown' : 'startBalance', message };
+  }
+  if (!touches('dailyLossLimit', 'dailyLossBasis') || dailyLossLimit === null) return null;
+  const limit = big(dailyLossLimit);
+  if (after.dailyLossBasis === 'percent') {
+    const message = `A daily loss limit of ${dailyLossLimit}% is over 100%.`;
+    return limit.gt(100) ? { field: 'dailyLossLimit', message } : null;
+  }
+  const message = `A daily loss limit of ${limit.toFormat()} is more than the account holds.`;
+  return balance && limit.gt(balance) && limit.gt(startBalance ?? 0)
+    ? { field: 'dailyLossLimit', message }
+    : null;
+}
+
+export function hasSameClock(first: RuleSet, second: RuleSet): boolean {
+  return first.resetTimezone === second.resetTimezone && first.resetTime === second.resetTime;
 }

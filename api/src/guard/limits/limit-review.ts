@@ -1,77 +1,99 @@
-import { LIMIT_NAMES } from '@risk-guardian/core/limits';
-import type { Big } from '@risk-guardian/core/values';
+import { LIMIT_NAMES, type Lockout } from '@risk-guardian/core/limits';
+import { dealNet, isPayout } from '@risk-guardian/core/market';
+import { type Big, sum } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import { breachTopic, logBreach } from './breach';
-import { LIMIT_WORDS, type NamedLimit, linesReached } from './lines';
-import { hasLockout, startLockout } from './lockouts';
+import { causeOfMeeting, excusePayout, levelMetByTrading, settleExcuse, tradingLevel } from './excuses';
+import { limitUsedLevels, tellOfLimitUsed, tellOfLinesReached, tellOnceADay } from './limit-alerts';
+import { type NamedLimit, linesReached, lockoutCauseOf, namedLimits } from './lines';
+import { hasLockout, imposeLockout, isCovered, startLockout } from './lockouts';
+import { isOnEquity, levelOf } from './thresholds';
+
+const OWN_STOP_REASON = 'Auto-protect stopped trading for today, at your own daily stop.';
+
+function settleExcuses(account: Account, equity: Big): void {
+  excusePayout(
+    account,
+    sum(account.ledger.dealsSince(account.today.startsAt).filter(isPayout).map(dealNet)).negated().toFixed(),
+  );
+  const excused = account.state.excuses.thresholds.filter(isOnEquity);
+  // Those still met come first: one of them may hold the lockout that another has just let go.
+  const isMet = (name: (typeof excused)[number]): number =>
+    Number(levelOf(name, account)?.gte(equity) ?? false);
+  for (const name of excused.sort((first, second) => isMet(second) - isMet(first)))
+    settleExcuse(account, name, equity);
+}
+
+function lockOut(account: Account, { name, line }: NamedLimit, equity: Big): void {
+  const causedBy = causeOfMeeting(account, `${name}Line`, equity);
+  const cause = lockoutCauseOf(name);
+  if (isCovered(account, undefined, ...LIMIT_NAMES) || isCovered(account, causedBy, cause)) return;
+  const lockout: Lockout = {
+    cause,
+    since: account.now(),
+    until: account.today.resetsAt,
+    ...(causedBy && { causedBy }),
+  };
+  // An edit that passes both lines is told once, and each line holds its own lockout until it is mended.
+  if (causedBy && hasLockout(account, ...LIMIT_NAMES)) return void imposeLockout(account, lockout);
+  const met = levelMetByTrading(account, `${name}Line`, equity) ?? line;
+  const detail = `Equity is ${account.money(equity)}; the line is ${account.money(met)}.`;
+  startLockout(account, lockout, detail, name === 'ownDaily' && !causedBy ? OWN_STOP_REASON : undefined);
+}
 
 /** Stops trading until the reset, unless a line has done so already. */
 export function lockOutAtLine(account: Account, limit: NamedLimit, equity: Big): void {
-  if (hasLockout(account, ...LIMIT_NAMES)) return;
-  const lockout = { cause: limit.name, since: account.now(), until: account.today.resetsAt };
-  startLockout(
-    account,
-    lockout,
-    `Equity is ${account.money(equity)}; the line is ${account.money(limit.line)}.`,
-  );
+  settleExcuses(account, equity);
+  // Above the line, positions are being closed for a lockout that is running already.
+  if (equity.lte(limit.line)) lockOut(account, limit, equity);
 }
 
-/** Being past a level is told once a day, but not on each idle day of an account that was left there. */
-function tellOnceADay(account: Account, broker: BrokerState, topic: string, tell: (() => void) | null): void {
-  const { state, ledger, today } = account;
-  if (account.wasToldToday(topic)) return;
-  if (!tell) return state.notices.forget(topic);
-  const isLeftThere =
-    state.notices.lastTold(topic) !== undefined &&
-    broker.positions.length === 0 &&
-    !ledger.dealsSince(today.startsAt).some(({ kind }) => kind === 'trade');
-  if (isLeftThere) return;
-  account.markToldToday(topic);
-  tell();
-}
-
-function alertLimitNear(account: Account, { name, floor }: NamedLimit, equity: Big): void {
-  const numbers = `Equity is ${account.money(equity)} and the ${LIMIT_WORDS[name]} floor is ${account.money(floor)}.`;
-  account.alert(
-    'limitNear',
-    'You are near a limit',
-    `${numbers} With an investor password the guard cannot close anything.`,
-  );
+/** The lines that call for a lockout. Equity that merely stays inside the drawdown buffer starts no new one each day. */
+export function linesThatLockOut({ state }: Account, reached: readonly NamedLimit[]): NamedLimit[] {
+  return reached.filter(({ name }) => name !== 'drawdown' || !state.lockouts.isInsideDrawdownBuffer);
 }
 
 function reviewLines(account: Account, broker: BrokerState, equity: Big): void {
   const { state, rules, limits } = account;
   const reached = rules.autoProtect ? linesReached(limits, equity) : [];
-  // Equity that merely stays inside the drawdown buffer starts no new lockout each day.
-  const fresh = reached.find(({ name }) => name === 'dailyLoss' || !state.lockouts.isInsideDrawdownBuffer);
-  if (fresh && broker.mode === 'trade') lockOutAtLine(account, fresh, equity);
-  for (const name of broker.mode === 'monitor' ? LIMIT_NAMES : []) {
-    const limit = reached.find((one) => one.name === name);
-    tellOnceADay(
-      account,
-      broker,
-      `limitNear ${name}`,
-      limit ? () => alertLimitNear(account, limit, equity) : null,
-    );
-  }
+  // While an edit's lockout runs, trading can still reach the earlier line.
+  const due = hasLockout(account, 'drawdown') ? reached : linesThatLockOut(account, reached);
+  if (broker.mode === 'trade') for (const limit of due) lockOut(account, limit, equity);
   state.lockouts.setInsideDrawdownBuffer(reached.some(({ name }) => name === 'drawdown'));
 }
 
 function reviewFloors(account: Account, broker: BrokerState, equity: Big): void {
   for (const name of LIMIT_NAMES) {
-    const limit = account.limits[name];
-    const tell = limit && equity.lte(limit.floor) ? () => logBreach(account, name, limit, equity) : null;
-    tellOnceADay(account, broker, breachTopic(name), tell);
+    const floor = levelMetByTrading(account, `${name}Floor`, equity);
+    tellOnceADay(
+      account,
+      broker,
+      breachTopic(name),
+      floor && (() => logBreach(account, name, floor, equity)),
+    );
   }
 }
 
 /** Starts the lockouts, and logs the breaches, that this equity calls for. It runs after the closes have gone out. */
 export function reviewLimits(account: Account, broker: BrokerState, equity: Big): void {
+  settleExcuses(account, equity);
   reviewLines(account, broker, equity);
+  tellOfLinesReached(account, broker, equity);
   reviewFloors(account, broker, equity);
+  tellOfLimitUsed(account, broker, equity);
 }
 
-/** Every level of equity at which `reviewLimits` has something to do. A tick that reaches one wakes the guard. */
-export function watchedLevels({ limits }: Account): number[] {
-  return Object.values(limits).flatMap((limit) => (limit ? [Number(limit.line), Number(limit.floor)] : []));
+/** Every level of equity at which `reviewLimits` has something to do. A tick that falls to one wakes the guard. */
+export function watchedLevels(account: Account): number[] {
+  const earlier = account.state.excuses.thresholds
+    .filter(isOnEquity)
+    .flatMap((name) => tradingLevel(account, name)?.toNumber() ?? []);
+  const present = namedLimits(account.limits).flatMap(({ line, floor }) => [Number(line), Number(floor)]);
+  return [...present, ...earlier, ...limitUsedLevels(account)];
+}
+
+/** A tick above this wakes the guard too: once equity has been above an excused floor, that floor counts. */
+export function recoveryLevel(account: Account): number {
+  const excused = LIMIT_NAMES.filter((name) => account.state.excuses.of(`${name}Floor`));
+  return Math.min(...excused.map((name) => Number(account.limits[name]?.floor ?? Infinity)));
 }

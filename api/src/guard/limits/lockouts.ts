@@ -1,4 +1,4 @@
-import { LOCKOUT_REASONS, type Lockout } from '@risk-guardian/core/limits';
+import { type Lockout, lockoutReason } from '@risk-guardian/core/limits';
 import { MINUTE_MS } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 
@@ -6,18 +6,41 @@ import type { Account } from '../account/account';
 export function imposeLockout(account: Account, lockout: Lockout): boolean {
   const running = account.state.lockouts.overlapping(lockout);
   account.state.lockouts.impose(lockout);
-  return lockout.until > account.now() && lockout.until - (running?.until ?? -Infinity) >= MINUTE_MS;
+  const isNowTradings = running?.causedBy !== undefined && lockout.causedBy === undefined;
+  const isLonger = lockout.until - (running?.until ?? -Infinity) >= MINUTE_MS;
+  return lockout.until > account.now() && (isLonger || isNowTradings);
 }
 
 /** Imposes, logs and announces a lockout. */
-export function startLockout(account: Account, lockout: Lockout, detail: string): void {
+export function startLockout(
+  account: Account,
+  lockout: Lockout,
+  detail: string,
+  reason = lockoutReason(lockout),
+): void {
   if (!imposeLockout(account, lockout)) return;
-  const message = `${LOCKOUT_REASONS[lockout.cause]} ${detail}`;
+  const message = `${reason} ${detail}`;
   account.log('lockout', lockout.cause, message, { until: lockout.until });
   // An auto-close has an alert of its own.
-  if (!account.state.liquidations.current) account.alert('lockout', 'Trading is paused', message);
+  if (account.state.liquidations.current) return;
+  if (account.rules.armed) account.alert('lockout', 'Trading is paused', message, lockout.cause);
+  else {
+    const body = `${message} The order guard is off, so orders still pass.`;
+    account.alert('lockout', 'Your rules say to stop', body, lockout.cause);
+  }
 }
 
 export function hasLockout(account: Account, ...causes: Lockout['cause'][]): boolean {
   return account.state.lockouts.activeAt(account.now()).some(({ cause }) => causes.includes(cause));
+}
+
+/** Whether a lockout of these causes runs that this one would add nothing to. Trading's outranks an edit's. */
+export function isCovered(
+  account: Account,
+  causedBy: Lockout['causedBy'],
+  ...causes: Lockout['cause'][]
+): boolean {
+  return account.state.lockouts
+    .activeAt(account.now())
+    .some((running) => causes.includes(running.cause) && (causedBy !== undefined || !running.causedBy));
 }

@@ -1,10 +1,29 @@
-import { type Baseline, dayStartOf, limitsOf, withPeak } from '@risk-guardian/core/limits';
+import {
+  type Baseline,
+  dayStartOf,
+  limitsOf,
+  trailingPeakOf,
+  withTrailingPeak,
+} from '@risk-guardian/core/limits';
 import { type RuleSet, isLocked } from '@risk-guardian/core/rules';
 import { type Decimal, big, least } from '@risk-guardian/core/values';
 import { type BaselineCorrection, RequestError } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 import { refreshLimits } from '../account/day';
-import { askBeforeClosing, noteChange, ruleBreakEvents } from './rule-editor';
+import { excuseEdit } from '../limits/excuses';
+import type { Terms } from '../protect/lines';
+import type { DayOpening } from '../state/day';
+import { type Change, changeEvents } from './change-log';
+import { effectsOf, requireConfirmation } from './effects';
+import { type Proposal, lastKnownTerms } from './proposal';
+
+interface CorrectionProposal extends Proposal {
+  terms: Terms;
+  changes: Change[];
+  /** Null where today's start stays. */
+  opening: DayOpening | null;
+  lowersPeak: boolean;
+}
 
 function withDayStart(baseline: Baseline, { dayStartBasis }: RuleSet, dayStart: Decimal): Baseline {
   if (dayStartBasis === 'balance') return { ...baseline, dayBalance: dayStart };
@@ -15,62 +34,73 @@ function withDayStart(baseline: Baseline, { dayStartBasis }: RuleSet, dayStart: 
   return { ...baseline, dayBalance, dayEquity: dayStart };
 }
 
-/** Sets today's start or the trailing peak to what the firm's dashboard shows. */
-export function correctBaseline(
+/** The opening is stored without the day's deposits and payouts, so it moves by as much as the baseline does. */
+function movedOpening({ startsAt, balance, equity }: DayOpening, from: Baseline, to: Baseline): DayOpening {
+  return {
+    startsAt,
+    balance: big(balance).plus(to.dayBalance).minus(from.dayBalance).toFixed(),
+    equity: big(equity).plus(to.dayEquity).minus(from.dayEquity).toFixed(),
+    isEstimated: false,
+  };
+}
+
+export function proposeCorrection(
   account: Account,
-  { dayStart, peak, confirmClose }: BaselineCorrection,
-): void {
+  { dayStart, peak }: BaselineCorrection,
+): CorrectionProposal {
   const { rules, baseline, state, today } = account;
   if (!baseline || !state.day.opening)
     throw new RequestError('unavailable', 'Today’s figures are not known until the broker has been read.');
-  let next = dayStart ? withDayStart(baseline, rules, dayStart) : baseline;
-  if (peak) next = { ...next, peaks: withPeak(next.peaks, rules.trailOn, peak) };
-
   const changes = [
     { field: 'dayStart', label: 'Today’s start', from: dayStartOf(rules, baseline), to: dayStart },
-    { field: 'peak', label: 'Trailing peak', from: state.peaks.current[rules.trailOn], to: peak },
-  ].flatMap(({ to, ...change }) => (to === undefined ? [] : [{ ...change, to }]));
+    { field: 'peak', label: 'Trailing peak', from: trailingPeakOf(rules, baseline), to: peak },
+  ].flatMap(({ to, ...change }) =>
+    to === undefined
+      ? []
+      : [{ ...change, to, fromText: account.money(change.from), toText: account.money(to) }],
+  );
   if (changes.length === 0) throw new RequestError('invalid', 'Give dayStart, peak or both.');
   const lowered = changes.filter(({ from, to }) => big(to).lt(from));
   if (lowered.length > 0 && isLocked(rules, account.now())) {
-    const fields = lowered.map(({ field }) => field);
+    const message = 'Your rules are locked until the reset, so a correction may only raise a floor.';
     throw new RequestError(
       'rulesLocked',
-      'Your rules are locked until the reset, so a correction may only raise a floor.',
-      fields,
+      message,
+      lowered.map(({ field }) => field),
     );
   }
-  const limits = limitsOf(rules, next);
-  askBeforeClosing(account, { rules, baseline: next, limits, today }, confirmClose);
 
-  const shifted = (opening: Decimal, key: 'dayBalance' | 'dayEquity'): Decimal =>
-    big(opening).plus(next[key]).minus(baseline[key]).toFixed();
-  if (dayStart) {
-    const { startsAt, balance, equity } = state.day.opening;
-    state.day.open({
-      startsAt,
-      balance: shifted(balance, 'dayBalance'),
-      equity: shifted(equity, 'dayEquity'),
-      isEstimated: false,
-    });
-  }
-  if (peak) {
+  let next = dayStart ? withDayStart(baseline, rules, dayStart) : baseline;
+  if (peak) next = withTrailingPeak(rules, next, peak);
+  return {
+    rules,
+    terms: { rules, baseline: next, limits: limitsOf(rules, next), today },
+    loosened: lowered.map(({ label }) => label),
+    changes,
+    opening: dayStart ? movedOpening(state.day.opening, baseline, next) : null,
+    lowersPeak: lowered.some(({ field }) => field === 'peak'),
+  };
+}
+
+/** Sets today's start or the trailing peak to what the firm's dashboard shows. */
+export function correctBaseline(account: Account, correction: BaselineCorrection): void {
+  const { state } = account;
+  const proposal = proposeCorrection(account, correction);
+  const { terms, changes, loosened, opening, lowersPeak } = proposal;
+  const effects = effectsOf(account, proposal);
+  requireConfirmation(effects, correction.confirmClose);
+
+  const before = lastKnownTerms(account);
+  if (opening) state.day.open(opening);
+  if (correction.peak) {
     // History would undo only a correction downwards. Cutting it off for any other could hide a peak not yet seen.
-    const since = lowered.some(({ field }) => field === 'peak') ? account.now() : state.peaks.current.since;
-    state.peaks.set({ ...withPeak(state.peaks.current, rules.trailOn, peak), since });
+    const since = lowersPeak ? account.now() : state.peaks.current.since;
+    state.peaks.set({ ...terms.baseline.peaks, since });
     state.day.confirmPeak();
   }
-  const message = changes
-    .map(({ label, from, to }) => `${label}: ${account.money(from)} → ${account.money(to)}.`)
-    .join('\n');
-  account.log('ruleChange', 'correction', message, {
-    changes: changes.map(({ field, from, to }) => ({ field, from, to })),
-  });
-  for (const event of ruleBreakEvents(
-    account,
-    lowered.map(({ label }) => label),
-  ))
+  for (const event of changeEvents(account, 'correction', changes, loosened, effects))
     account.recorder.saveEvent(event);
-  noteChange(account, null);
+  state.ruleChanges.note(account.now(), false);
   refreshLimits(account);
+  excuseEdit(account, before, account);
 }

@@ -3,6 +3,7 @@ import { ArchiveState, archiveFields } from './archive';
 import { ConductState, conductFields } from './conduct';
 import { DayState, dayFields } from './day';
 import { EventIdState, eventIdFields } from './event-ids';
+import { ExcuseState, excuseFields } from './excuses';
 import { IntentState, intentFields } from './intents';
 import { LiquidationState, liquidationFields } from './liquidations';
 import { LockoutState, lockoutFields } from './lockouts';
@@ -18,6 +19,7 @@ export const storedState = z.object({
   ...conductFields.shape,
   ...dayFields.shape,
   ...eventIdFields.shape,
+  ...excuseFields.shape,
   ...intentFields.shape,
   ...liquidationFields.shape,
   ...lockoutFields.shape,
@@ -34,6 +36,7 @@ export class GuardState {
   readonly conduct: ConductState;
   readonly day: DayState;
   readonly eventIds: EventIdState;
+  readonly excuses: ExcuseState;
   readonly intents: IntentState;
   readonly liquidations: LiquidationState;
   readonly lockouts: LockoutState;
@@ -47,6 +50,7 @@ export class GuardState {
     this.conduct = new ConductState(stored, writer);
     this.day = new DayState(stored, writer);
     this.eventIds = new EventIdState(stored, writer);
+    this.excuses = new ExcuseState(stored, writer);
     this.intents = new IntentState(stored, writer);
     this.liquidations = new LiquidationState(stored, writer);
     this.lockouts = new LockoutState(stored, writer);

@@ -26,12 +26,18 @@ export class LockoutState extends StatePart<z.output<typeof lockoutFields>> {
     return this.all.find((other) => other.cause === cause && other.since <= until && since < other.until);
   }
 
-  /** Adds a lockout, or lengthens the one of its cause that it overlaps. */
+  /** Adds a lockout, or lengthens the one of its cause that it overlaps. What trading caused stays trading's. */
   impose(added: Lockout): void {
     const running = this.overlapping(added);
-    if (running && running.until >= added.until) return;
-    const since = Math.min(added.since, running?.since ?? Infinity);
-    this.save({ lockouts: [...this.all.filter((other) => other !== running), { ...added, since }] });
+    if (!running) return this.save({ lockouts: [...this.all, added] });
+    const causedBy = running.causedBy && added.causedBy;
+    if (running.until >= added.until && running.causedBy === causedBy) return;
+    const span = { since: Math.min(added.since, running.since), until: Math.max(added.until, running.until) };
+    this.#replace(running, { cause: added.cause, ...span, ...(causedBy && { causedBy }) });
+  }
+
+  end(running: Lockout, now: Instant): void {
+    this.#replace(running, { ...running, until: now });
   }
 
   dropEnded(now: Instant): void {
@@ -40,5 +46,9 @@ export class LockoutState extends StatePart<z.output<typeof lockoutFields>> {
 
   setInsideDrawdownBuffer(isInsideDrawdownBuffer: boolean): void {
     if (isInsideDrawdownBuffer !== this.isInsideDrawdownBuffer) this.save({ isInsideDrawdownBuffer });
+  }
+
+  #replace(old: Lockout, changed: Lockout): void {
+    this.save({ lockouts: [...this.all.filter((other) => other !== old), changed] });
   }
 }

@@ -5,6 +5,7 @@ import { StatePart } from './part';
 export const ruleChangeFields = z.object({
   rulesChangedAt: z.number().default(0),
   timingChangedAt: z.number().optional(),
+  awaitedZone: z.string().nullable().default(null),
 });
 
 /** What happened before a rule changed is not judged by it. */
@@ -16,6 +17,15 @@ export class RuleChangeState extends StatePart<z.output<typeof ruleChangeFields>
   /** The last change to the rules on when to trade. */
   get timingAt(): Instant {
     return this.stored.timingChangedAt ?? this.lastAt;
+  }
+
+  /** The user's zone, if a lock or open positions kept the reset from moving there with it. */
+  get awaitedZone(): string | null {
+    return this.stored.awaitedZone;
+  }
+
+  awaitZone(awaitedZone: string | null): void {
+    if (awaitedZone !== this.awaitedZone) this.save({ awaitedZone });
   }
 
   note(at: Instant, isTiming: boolean): void {

@@ -84,7 +84,7 @@ export function readRuleNumber(
   const basis = field === 'dailyLossLimit' && { dailyLossBasis: unit === 'money' ? 'amount' : 'percent' };
   const { data: patch, error } = rulePatch.safeParse({ [field]: isCount ? Number(value) : value, ...basis });
   if (patch) {
-    const conflict = ruleConflict(applyPatch(rules, patch));
+    const conflict = ruleConflict(rules, applyPatch(rules, patch), null);
     return conflict ? { patch: null, problem: conflict.message } : { patch, problem: null };
   }
   const [issue] = error.issues;

@@ -1,0 +1,108 @@
+import { type Lockout, type LockoutCause, dayStartOf } from '@risk-guardian/core/limits';
+import { type Big, ZERO, big, greatest } from '@risk-guardian/core/values';
+import { type DayStanding, type EditEffects, RequestError } from '@risk-guardian/core/wire';
+import type { Account, BrokerState } from '../account/account';
+import { closedSince } from '../limits/day-lockouts';
+import { thresholdsMoved } from '../limits/excuses';
+import { linesThatLockOut } from '../limits/limit-review';
+import { linesReached, lockoutCauseOf } from '../limits/lines';
+import { THRESHOLDS, levelOf, meets } from '../limits/thresholds';
+import type { Terms } from '../protect/lines';
+import { type Proposal, lastKnownTerms } from './proposal';
+import { termsUnder } from './terms';
+import { tradeActionsOf } from './trade-actions';
+
+function standingUnder(
+  account: Account,
+  { rules, baseline, limits, today }: Terms,
+  equity: Big,
+): DayStanding {
+  return {
+    limits,
+    dailyUsed: greatest(ZERO, big(dayStartOf(rules, baseline)).minus(equity)).toFixed(),
+    tradesToday: account.ledger.entriesSince(today.startsAt).length,
+    resetsAt: today.resetsAt,
+  };
+}
+
+/** The causes of a lockout that would hold under these terms, and those of them that would start one. */
+function lockoutCauses(
+  account: Account,
+  broker: BrokerState,
+  terms: Terms,
+): Record<'met' | 'due', LockoutCause[]> {
+  const { rules, limits, today } = terms;
+  const reached =
+    rules.autoProtect && broker.mode === 'trade' ? linesReached(limits, big(broker.equity)) : [];
+  const due = broker.positions.length > 0 ? reached : linesThatLockOut(account, reached);
+  const trades = big(account.ledger.entriesSince(today.startsAt).length);
+  const forTheDay: LockoutCause[] = [];
+  if (meets('maxTradesPerDay', trades, levelOf('maxTradesPerDay', terms))) forTheDay.push('maxTrades');
+  if (meets('profitTargetDaily', closedSince(account, today.startsAt), levelOf('profitTargetDaily', terms)))
+    forTheDay.push('green');
+  const causes = (lines: typeof reached): LockoutCause[] => [
+    ...new Set([...lines.map(({ name }) => lockoutCauseOf(name)), ...forTheDay]),
+  ];
+  return { met: causes(reached), due: causes(due) };
+}
+
+/** Those of the running lockouts that an edit or payout caused, and whose threshold this edit moves. */
+function lockoutsAddressed(account: Account, running: Lockout[], { rules, terms }: Proposal): Lockout[] {
+  const before = lastKnownTerms(account);
+  const moved = thresholdsMoved(before, terms ?? { ...before, rules }).map((name) => THRESHOLDS[name].cause);
+  return running.filter(({ cause, causedBy }) => causedBy && moved.includes(cause));
+}
+
+/** What a proposal would do if it took effect now. */
+export function effectsOf(account: Account, proposal: Proposal): EditEffects {
+  const { broker, state, isLive } = account;
+  const { rules, terms, loosened } = proposal;
+  const now = account.now();
+  const running = state.lockouts.activeAt(now);
+  const addressed = lockoutsAddressed(account, running, proposal);
+  const isMending = addressed.length > 0 && running.every(({ causedBy }) => causedBy);
+  const isRuleBreak = loosened.length > 0 && running.length > 0 && !isMending;
+  const inForce = termsUnder(account, account.rules);
+  if (!broker || !terms || !inForce) {
+    const nothing = { startsLockouts: [], endsLockouts: [], closes: [], cancels: 0, stops: [] };
+    return { rules, figures: null, ...nothing, dropsCorrection: false, isRuleBreak };
+  }
+
+  const equity = big(broker.equity);
+  const { met, due } = lockoutCauses(account, broker, terms);
+  const ended = addressed.filter(({ cause }) => !met.includes(cause));
+  const startsLockouts = due.filter((cause) => !running.some((lockout) => lockout.cause === cause));
+  const lockouts = [
+    ...running.filter((lockout) => !ended.includes(lockout)),
+    ...startsLockouts.map((cause) => ({ cause, since: now, until: terms.today.resetsAt })),
+  ];
+  const { opening } = state.day;
+  const isCorrected = opening?.startsAt === inForce.today.startsAt && !opening.seen;
+  return {
+    rules,
+    figures: {
+      equity: broker.equity,
+      isLive,
+      before: standingUnder(account, inForce, equity),
+      after: standingUnder(account, terms, equity),
+    },
+    startsLockouts,
+    endsLockouts: ended.map(({ cause }) => cause),
+    ...tradeActionsOf(account, broker, { ...inForce, lockouts: running }, { ...terms, lockouts }),
+    dropsCorrection: isCorrected && terms.today.startsAt !== inForce.today.startsAt,
+    isRuleBreak,
+  };
+}
+
+const positionsText = (count: number): string =>
+  count === 1 ? '1 open position' : `${count} open positions`;
+
+/** Refuses an edit that would close a position or move a stop, until the trader has confirmed it. */
+export function requireConfirmation({ closes, stops }: EditEffects, isConfirmed: boolean | undefined): void {
+  const acts = [
+    ...(closes.length > 0 ? [`close ${positionsText(closes.length)} at once`] : []),
+    ...(stops.length > 0 ? [`set the stop of ${positionsText(stops.length)}`] : []),
+  ];
+  if (acts.length > 0 && !isConfirmed)
+    throw new RequestError('confirmClose', `This change would ${acts.join(' and ')}.`);
+}
