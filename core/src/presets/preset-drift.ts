@@ -1,4 +1,4 @@
-import { loosenedFields } from '../limits';
+import { loosenedFields, peaksAt } from '../limits';
 import { type RuleField, type RuleSet, applyPatch } from '../rules';
 import { type PresetChoice, presetFor } from './preset';
 
@@ -21,11 +21,7 @@ export function fieldsBehindPreset(choice: PresetChoice, rules: RuleSet): RuleFi
   if (AFTER_PAYOUT.indexOf(rules.afterPayout) > AFTER_PAYOUT.indexOf(values.afterPayout))
     free.push('afterPayout');
   // Limits are compared as on the first day, so that the answer does not move with the balance.
-  const firstDay = {
-    dayBalance: size,
-    dayEquity: size,
-    peaks: { closedBalance: size, endOfDayBalance: size, equity: size },
-  };
+  const firstDay = { dayBalance: size, dayEquity: size, peaks: peaksAt(size), peaksSincePayout: null };
   const withPreset = { ...applyPatch(rules, values), autoProtectBufferPct: rules.autoProtectBufferPct };
   return loosenedFields(withPreset, rules, firstDay).filter((field) => !free.includes(field));
 }
