@@ -25,8 +25,8 @@ export type ExplainedFailure = z.output<typeof explainedFailure>;
 export const accountView = z.object({
   id: z.string(),
   /** For headers, alerts and mail: the trader's own, or else its firm, size and phase. */
-  name: z.string(),
-  customName: z.string().nullable(),
+  name: z.string().default(''),
+  customName: z.string().nullable().default(null),
   platform,
   server: z.string(),
   login: z.string(),
@@ -40,7 +40,8 @@ export const accountView = z.object({
       z.object({ status: z.literal('checking') }),
       z.object({ status: z.literal('refused'), failure: explainedFailure }),
     ])
-    .nullable(),
+    .nullable()
+    .default(null),
   /** When the broker was first read. Null for an account that has never connected. */
   connectedAt: instant.nullable(),
   ...guardView.shape,
