@@ -49,7 +49,7 @@ export async function assembleHttp(
 
   registerStatusRoutes(app, { mode, version: VERSION, clock });
   if (settings.TRG_METRICS_TOKEN)
-    registerMetricsRoute(app, collectMetrics(services), settings.TRG_METRICS_TOKEN);
+    registerMetricsRoute(app, collectMetrics({ db, ...services }), settings.TRG_METRICS_TOKEN);
   registerAuthRoutes(app, {
     db,
     clock,

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { startPruning } from '../ops/pruning';
 import { startWeeklyJob } from '../partner/weekly-job';
 import type { Repeating } from '../time/repeat';
 import { assembleHttp } from './assemble-http';
@@ -22,5 +23,6 @@ export async function assembleServer(
   const partners = assembleRecords(app, dependencies, services);
   await startServices(services);
   const weeklyJob = teardown.closes(startWeeklyJob(partners));
+  teardown.closes(startPruning(dependencies));
   return { ...services, app, weeklyJob };
 }

@@ -74,3 +74,5 @@ try {
 }
 // The provider's SDK leaves timers running, so the process would never end by itself.
 process.stdout.write('', () => process.exit());
+// Nor would it while nothing reads its output.
+setTimeout(() => process.exit(), 2000);

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { copyFileSync, cpSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { copyFileSync, cpSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { postgresUrl, takeDown, testDatabaseUrl } from '../db/testing/test-database';
@@ -120,6 +120,18 @@ it.runIf(postgresUrl)(
     expect(await server.stop()).toBe(0);
   },
 );
+
+it.runIf(existsSync('/dev/full'))('serves, and stops when told, while its log’s disk is full', async () => {
+  const server = await start(
+    { ...(await emptyStorage()), ...LIVE, TRG_LOG_LEVEL: 'debug' },
+    { args: ['--live'], outputFile: '/dev/full' },
+  );
+  const email = 'ana@example.com';
+  // Its mail cannot be sent, and that is logged.
+  await server.ok('POST', '/auth/signup', { email, password: 'a long password' });
+  expect((await server.request('POST', '/auth/login', { email, password: 'wrong' })).status).toBe(403);
+  expect(await server.stop()).toBe(0);
+});
 
 it('runs no operator’s command on a database that no server has used', async () => {
   const env = await emptyStorage();

@@ -13,3 +13,14 @@ export interface Database {
   write<T>(work: (queries: Queries) => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }
+
+/** The database is down, locked or full: no fault of the query, which may succeed later. */
+export class DatabaseUnavailable extends Error {}
+
+const SQLITE_OUTAGE = /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)/;
+
+export function isDatabaseOutage(error: Error): boolean {
+  return (
+    error instanceof DatabaseUnavailable || SQLITE_OUTAGE.test(String((error as { code?: unknown }).code))
+  );
+}

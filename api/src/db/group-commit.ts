@@ -1,8 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Database, Queries } from './database';
+import { setImmediate as nextTurn, setTimeout as wait } from 'node:timers/promises';
+import { countWhile } from '@risk-guardian/core/values';
+import { type Database, DatabaseUnavailable, type Queries } from './database';
 
 interface Write {
   work: (queries: Queries) => Promise<unknown>;
+  askedAtMs: number;
   result?: unknown;
   resolve: (result: unknown) => void;
   reject: (error: unknown) => void;
@@ -19,6 +21,9 @@ export interface Disk {
 
 /** Reached only when the database has stopped answering. */
 const MOST_WAITING = 100_000;
+/** How long a write waits for another process to let go of SQLite's lock. SQLite's own wait would hold the thread. */
+const LOCK_PATIENCE_MS = 2000;
+const LOCK_RETRY_MS = 2;
 
 /** Shares one commit among the writes that are waiting, and one flush among the commits. */
 export class GroupCommitDatabase implements Database {
@@ -39,12 +44,18 @@ export class GroupCommitDatabase implements Database {
     if (this.#isClosed) return Promise.reject(new Error('The database is closed'));
     if (this.disk?.failure) {
       const message = 'The database’s disk has failed. Mend it, and restart the server';
-      return Promise.reject(new Error(message, { cause: this.disk.failure }));
+      return Promise.reject(new DatabaseUnavailable(message, { cause: this.disk.failure }));
     }
     if (this.#waiting.length + this.#unflushed.length >= MOST_WAITING)
-      return Promise.reject(new Error('The database is not keeping up'));
+      return Promise.reject(new DatabaseUnavailable('The database is not keeping up'));
     return new Promise<T>((resolve, reject) => {
-      this.#waiting.push({ work, result: undefined, resolve: resolve as Write['resolve'], reject });
+      this.#waiting.push({
+        work,
+        askedAtMs: performance.now(),
+        result: undefined,
+        resolve: resolve as Write['resolve'],
+        reject,
+      });
       this.#draining ??= this.#drain();
     });
   }
@@ -86,7 +97,10 @@ export class GroupCommitDatabase implements Database {
         this.#waiting.splice(done, 1)[0]!.reject(error);
         return done || Infinity;
       }
-      for (const write of this.#waiting.splice(0, stage === 'begin' ? atMost : done)) write.reject(error);
+      const isLocked = stage === 'begin' && /^SQLITE_BUSY/.test(String((error as { code?: unknown }).code));
+      const failed = isLocked ? this.#countOverdue() : stage === 'begin' ? atMost : done;
+      for (const write of this.#waiting.splice(0, failed)) write.reject(error);
+      if (isLocked) await wait(LOCK_RETRY_MS);
       return Infinity;
     }
     const committed = this.#waiting.splice(0, done);
@@ -97,12 +111,18 @@ export class GroupCommitDatabase implements Database {
     return Infinity;
   }
 
+  #countOverdue(): number {
+    const overdueIfBeforeMs = performance.now() - LOCK_PATIENCE_MS;
+    return countWhile(this.#waiting, ({ askedAtMs }) => askedAtMs < overdueIfBeforeMs);
+  }
+
   async #flush(disk: Disk): Promise<void> {
     while (this.#unflushed.length > 0) {
       const writes = this.#unflushed.splice(0);
       await disk.flush().then(
         () => writes.forEach(acknowledge),
-        (error: unknown) => writes.forEach(({ reject }) => reject(error)),
+        (cause: Error) =>
+          writes.forEach(({ reject }) => reject(new DatabaseUnavailable(cause.message, { cause }))),
       );
     }
     this.#flushing = null;

@@ -1,5 +1,5 @@
 import type { ServerMode } from '@risk-guardian/core/wire';
-import type { Kysely } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 import type { Database, Queries } from './database';
 import { MIGRATIONS } from './migrations';
 
@@ -8,9 +8,9 @@ export const STORAGE_FORMAT = MIGRATIONS.length;
 
 type StorageTable = { storage: { format: number; mode: ServerMode | null } };
 
-/** Brings the schema up to date, all or nothing. */
-export async function migrate(db: Database): Promise<void> {
-  await db.write(async (queries) => {
+/** Brings the schema up to date, all or nothing. Answers whether it upgraded what an older release had stored. */
+export function migrate(db: Database): Promise<boolean> {
+  return db.write(async (queries) => {
     await queries.schema
       .createTable('storage')
       .ifNotExists()
@@ -19,7 +19,7 @@ export async function migrate(db: Database): Promise<void> {
       .execute();
     const stored = await storageOf(queries);
     const format = stored?.format ?? 0;
-    if (format === STORAGE_FORMAT) return;
+    if (format === STORAGE_FORMAT) return false;
     if (format > STORAGE_FORMAT) {
       throw new Error(
         `This database has storage format ${format}, and this release reads up to ${STORAGE_FORMAT}. Run a newer release, or restore a backup.`,
@@ -29,7 +29,13 @@ export async function migrate(db: Database): Promise<void> {
     const storage = queries.withTables<StorageTable>();
     if (stored) await storage.updateTable('storage').set({ format: STORAGE_FORMAT }).execute();
     else await storage.insertInto('storage').values({ format: STORAGE_FORMAT, mode: null }).execute();
+    return stored !== undefined;
   });
+}
+
+/** A write that changes nothing that matters. It rejects unless the database takes writes. */
+export async function probe(db: Database): Promise<void> {
+  await db.write((queries) => sql`update storage set probes = probes + 1`.execute(queries));
 }
 
 /** Keeps simulated accounts and free local purchases out of a live server, and real traders out of the sandbox. */

@@ -1,4 +1,4 @@
-import { Kysely } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import type { Database } from './database';
 import { GroupCommitDatabase } from './group-commit';
 import { migrate } from './migrate';
@@ -31,7 +31,9 @@ function openSqlite(path: string): Database {
 export async function openDatabase(url: string): Promise<Database> {
   const db = isPostgres(url) ? openPostgres(url) : openSqlite(url);
   try {
-    await migrate(db);
+    const isUpgraded = await migrate(db);
+    // Older releases left deleted text in SQLite's free pages.
+    if (isUpgraded && !isPostgres(url)) await sql`vacuum`.execute(db.read);
   } catch (error) {
     await db.close();
     throw error;

@@ -1,5 +1,6 @@
-import { type Dialect, PostgresDialect } from 'kysely';
+import { type Dialect, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import { DatabaseUnavailable } from './database';
 
 export function isPostgres(url: string): boolean {
   return /^postgres(ql)?:\/\//.test(url);
@@ -7,6 +8,19 @@ export function isPostgres(url: string): boolean {
 
 export function postgresSettings(url: string): pg.ClientConfig {
   return { connectionString: url, keepAlive: true, connectionTimeoutMillis: 5000, query_timeout: 30_000 };
+}
+
+/** Postgres's classes for a lost connection, a lack of resources, a shutdown and a system error, and a read-only standby. */
+const OUTAGE_CODE = /^(08|53|57|58|25006)/;
+
+function throwOutage(error: NodeJS.ErrnoException): never {
+  throw new DatabaseUnavailable(error.message || error.code, { cause: error });
+}
+
+/** The driver's errors for a lost connection have no code, so any error that Postgres did not send counts as one. */
+function throwQueryError(error: Error): never {
+  if (error instanceof pg.DatabaseError && !OUTAGE_CODE.test(error.code ?? '')) throw error;
+  return throwOutage(error);
 }
 
 export function postgresDialect(url: string): Dialect {
@@ -17,5 +31,10 @@ export function postgresDialect(url: string): Dialect {
   // A broken connection fails the query that uses it and is replaced. Unheard, its event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new PostgresDialect({ pool });
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect().catch(throwOutage);
+    const query = (text: string, values: unknown[]) => client.query(text, values).catch(throwQueryError);
+    return { query: query as PostgresPoolClient['query'], release: () => client.release() };
+  }
+  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }

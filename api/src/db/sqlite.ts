@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -23,6 +24,10 @@ export function sqliteDialect(path: string): Dialect {
   connection.pragma('foreign_keys = ON');
   // Only when writes never pause for long enough that the disk's thread can finish a checkpoint.
   connection.pragma('wal_autocheckpoint = 4000');
+  // Deleted text is overwritten. The disk's thread empties the log, which holds older copies of it.
+  connection.pragma('secure_delete = ON');
+  // `GroupCommitDatabase` waits for the write lock, without holding the thread.
+  connection.pragma('busy_timeout = 0');
   const config = { database: withStatementCache(connection) };
   return new (class extends SqliteDialect {
     override createDriver(): Driver {
@@ -60,21 +65,16 @@ const BEGIN = CompiledQuery.raw('begin immediate');
 
 /** Kysely's own lock wakes every waiter at each release, which is quadratic when a thousand accounts read at once. */
 class QueuedDriver extends SqliteDriver {
-  #lastTurn: Promise<void> = Promise.resolve();
-  #endTurn = (): void => {};
+  readonly #turn = new Mutex();
 
   override async acquireConnection(): Promise<DatabaseConnection> {
-    const previous = this.#lastTurn;
-    let endTurn!: () => void;
-    this.#lastTurn = new Promise((resolve) => (endTurn = resolve));
-    await previous;
-    this.#endTurn = endTurn;
+    await this.#turn.acquire();
     return super.acquireConnection();
   }
 
   override async releaseConnection(): Promise<void> {
     await super.releaseConnection();
-    this.#endTurn();
+    this.#turn.release();
   }
 
   /** Takes the write lock at once, so that an operator's command in another process cannot fail it halfway. */

@@ -1,5 +1,6 @@
 import { ERROR_STATUS, RequestError } from '@risk-guardian/core/wire';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseOutage } from '../db/database';
 
 const NOT_JSON = 'The body must be JSON, sent as application/json.';
 const FRAMEWORK_MESSAGES: Record<string, string> = {
@@ -29,5 +30,11 @@ function asRequestError(error: Error, request: FastifyRequest): RequestError {
     { err: error, method: request.method, route: request.routeOptions.url },
     'request failed',
   );
+  if (isDatabaseOutage(error)) {
+    return new RequestError(
+      'unavailable',
+      'The server cannot reach its records just now. Try again in a moment.',
+    );
+  }
   return new RequestError('internal', 'Something went wrong on the server. Try again in a moment.');
 }

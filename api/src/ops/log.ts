@@ -1,9 +1,13 @@
 import { type DestinationStream, type Logger, pino } from 'pino';
+import { lossyDestination } from './lossy-destination';
 
 const SECRET_FIELDS = ['password', 'investorPassword', 'token', 'authorization'];
 
 /** JSON lines. An error is cut down to its text, since libraries hang whole requests, tokens included, on theirs. */
-export function createLog(level: string, destination?: DestinationStream): Logger {
+export function createLog(
+  level: string,
+  destination: DestinationStream = lossyDestination(process.stdout),
+): Logger {
   return pino(
     {
       level,

@@ -1,5 +1,14 @@
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
+import type { Database } from '../db/database';
+import { probe } from '../db/migrate';
 import type { Guards } from '../guard/guards';
+import { systemClock, withDeadline } from '../time/clock';
+
+/** A scrape must not hang with the database. */
+const DATABASE_PATIENCE_MS = 3000;
+
+const answerOr = <T>(fallback: T, work: Promise<T>): Promise<T> =>
+  withDeadline(systemClock, DATABASE_PATIENCE_MS, work, fallback).catch(() => fallback);
 
 interface Standing {
   isLive: boolean;
@@ -7,31 +16,41 @@ interface Standing {
 }
 
 interface Measured {
-  guards: Pick<Guards, 'events'>;
+  db: Database;
+  guards: Guards;
   accounts: { standings(): Standing[] };
   outbox: { depth(): Promise<{ channel: string; count: number }[]> };
 }
 
-export function collectMetrics({ guards, accounts, outbox }: Measured): Registry {
+export function collectMetrics({ db, guards, accounts, outbox }: Measured): Registry {
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({ register: registry });
 
-  const accountGauge = (name: string, help: string, counts: (account: Standing) => boolean) =>
+  const gauge = (name: string, help: string, read: () => number | Promise<number>): Gauge =>
     new Gauge({
       name,
       help,
       registers,
-      collect() {
-        this.set(accounts.standings().filter(counts).length);
+      async collect() {
+        this.set(await read());
       },
     });
+  const accountGauge = (name: string, help: string, counts: (account: Standing) => boolean): Gauge =>
+    gauge(name, help, () => accounts.standings().filter(counts).length);
   accountGauge('trg_accounts', 'Broker accounts, whatever their state', () => true);
   accountGauge('trg_accounts_guarded', 'Accounts in sync with their broker', ({ isLive }) => isLive);
   accountGauge(
     'trg_accounts_unprotected',
     'Accounts whose link or feed has been lost for 30 s, or whose guard did not start',
     ({ isUnprotected }) => isUnprotected,
+  );
+
+  gauge('trg_database_up', '1 if the database takes a write now, and else 0', () =>
+    answerOr(
+      0,
+      probe(db).then(() => 1),
+    ),
   );
 
   const tickToClose = new Histogram({
@@ -57,7 +76,7 @@ export function collectMetrics({ guards, accounts, outbox }: Measured): Registry
       labelNames: ['channel'],
       registers: [],
       async collect() {
-        const depths = await outbox.depth().catch(() => []);
+        const depths = await answerOr([], outbox.depth());
         this.reset();
         for (const { channel, count } of depths) this.set({ channel }, count);
       },

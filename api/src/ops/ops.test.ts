@@ -1,8 +1,10 @@
+import { PassThrough } from 'node:stream';
 import { expect, it } from 'vitest';
 import { ApiClient } from '../testing/api-client';
 import { busyTrader } from '../testing/busy-trader';
 import { startTestServer } from '../testing/test-server';
 import { createLog } from './log';
+import { lossyDestination } from './lossy-destination';
 
 const TRG_METRICS_TOKEN = 'sixteen characters or more';
 
@@ -44,6 +46,13 @@ it('keeps secrets out of the log', () => {
   });
   expect(JSON.parse(lines[0])).toMatchObject({ level: 'error', err: { message: 'refused' } });
   expect(lines[0]).not.toContain('secret');
+});
+
+it('holds only so much of a log that nothing reads', () => {
+  const unread = new PassThrough();
+  const log = createLog('info', lossyDestination(unread));
+  for (let count = 0; count < 100; count++) log.info('x'.repeat(100_000));
+  expect(unread.writableLength).toBeLessThan(4_400_000);
 });
 
 it('counts an account whose guard did not start as unprotected', async () => {

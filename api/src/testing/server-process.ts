@@ -1,5 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { openSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { ApiClient, eventually } from './api-client';
 
@@ -31,18 +33,38 @@ export function runCommand(args, env = {}, [file, ...first] = COMMAND) {
   });
 }
 
+async function freePort() {
+  const holder = createServer();
+  await once(holder.listen(0, '127.0.0.1'), 'listening');
+  const { port } = holder.address();
+  await once(holder.close(), 'close');
+  return port;
+}
+
 /** `risk-guardian serve` as a process of its own, and a client of it without a token. The caller stops it. */
 export class ServerProcess extends ApiClient {
   output = '';
 
-  static async start(env, { args = [], command: [file, ...first] = COMMAND, cwd } = {}) {
+  /** With `outputFile`, standard output goes there and cannot name the port, so one is chosen beforehand. */
+  static async start(env, { args = [], command: [file, ...first] = COMMAND, cwd, outputFile } = {}) {
     const server = new ServerProcess();
-    const child = spawn(file, [...first, 'serve', ...args], { env: environmentWith(env), cwd });
+    const port = outputFile ? await freePort() : 0;
+    const child = spawn(file, [...first, 'serve', ...args], {
+      env: environmentWith({ TRG_PORT: String(port), ...env }),
+      cwd,
+      stdio: ['ignore', outputFile ? openSync(outputFile, 'w') : 'pipe', 'pipe'],
+    });
     server.child = child;
     server.exited = once(child, 'close');
-    for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (server.output += text));
+    for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text) => (server.output += text));
     const address = () => {
       if (child.exitCode !== null) throw new Error(`The server did not start:\n${server.output}`);
+      const url = `http://127.0.0.1:${port}`;
+      if (outputFile)
+        return fetch(`${url}/healthz`).then(
+          () => url,
+          () => null,
+        );
       return /(?:is at |"url":")(http:\/\/[\d.]+:\d+)["\n]/.exec(server.output)?.[1];
     };
     server.url = await eventually('the server to listen', address, START_LIMIT_MS).catch((error) => {

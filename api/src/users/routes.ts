@@ -1,12 +1,19 @@
 import { MINUTE_MS } from '@risk-guardian/core/values';
-import { deleteMe, editMe, getMe, RequestError, type UserProfile } from '@risk-guardian/core/wire';
+import {
+  deleteMe,
+  editMe,
+  getMe,
+  previewResetZone,
+  RequestError,
+  type UserProfile,
+} from '@risk-guardian/core/wire';
 import type { FastifyInstance } from 'fastify';
 import type { Selectable } from 'kysely';
 import type { Database, Queries } from '../db/database';
 import { deleteInSlices } from '../db/slices';
 import type { Tables } from '../db/tables';
 import { route } from '../http/route';
-import { moveResets, type ZonedGuard } from './reset-zone';
+import { moveResets, previewResets, type ZonedGuard } from './reset-zone';
 
 type User = Selectable<Tables['users']>;
 
@@ -43,6 +50,10 @@ export function registerUserRoutes(app: FastifyInstance, services: UserServices)
   }
 
   route(app, getMe, async ({ userId }) => profileOf(await userOf(userId)));
+
+  route(app, previewResetZone, async ({ userId, body }) =>
+    previewResets(services.guardsOf(userId), (await userOf(userId)).reset_timezone, body.resetTimezone),
+  );
 
   route(app, editMe, async ({ userId, body: { resetTimezone, notifyByPush, notifyByEmail } }) => {
     const oldZone = (await userOf(userId)).reset_timezone;

@@ -99,4 +99,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await extendGuardRecords(db);
   await extendMessages(db);
   await moveInvitationLimits(db);
+  await db.schema
+    .alterTable('storage')
+    .addColumn('probes', 'bigint', (column) => column.notNull().defaultTo(0))
+    .execute();
 }
