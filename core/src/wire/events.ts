@@ -18,7 +18,7 @@ export const eventKind = z.enum([
 export type EventKind = z.output<typeof eventKind>;
 
 /** Times are milliseconds after the reading that tripped the line. */
-const closeStep = z.object({
+export const closeStep = z.object({
   positionId: z.string(),
   symbol: z.string(),
   side,

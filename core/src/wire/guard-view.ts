@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { idea } from '../caps';
 import { baseline, limits, lockout } from '../limits';
 import { accountMode, newsEvent, pendingOrder, position } from '../market';
 import { warning } from '../orders';
+import { challenge } from '../progress';
 import { protection, protectionReason } from '../protection';
 import { ruleSet } from '../rules';
+import { blackout } from '../schedule';
 import { decimal, instant } from '../values';
 
 /** The numbers that move with prices. Money is null until the broker has been read, and where a limit is off. */
@@ -11,6 +14,7 @@ export const figures = z.object({
   serverTime: instant,
   lastTickAt: instant.nullable(),
   balance: decimal.nullable(),
+  /** The trader's own: the broker's less any credit. */
   equity: decimal.nullable(),
   equityAtStops: decimal.nullable(),
   dayStart: decimal.nullable(),
@@ -69,6 +73,15 @@ export const guardView = z.object({
   orders: z.array(pendingOrder),
   lockouts: z.array(lockout),
   nextBlackout: nextBlackout.nullable(),
+  /** The one under way, and those still to come today and tomorrow. Those that overlap are one. */
+  blackouts: z.array(blackout).default([]),
+  ideas: z.array(idea).default([]),
+  /** Null without a phase target. */
+  challenge: challenge.nullable().default(null),
+  safePayout: decimal.nullable().default(null),
+  /** How many of the firm's rules no guard can keep. */
+  rulesLeftToTrader: z.number().default(0),
+  nextPresetId: z.string().nullable().default(null),
   /** One for each position. */
   stops: z.array(stopStatus).default([]),
   nextClose: nextClose.nullable().default(null),

@@ -1,0 +1,3 @@
+export * from './fit-stops';
+export * from './outlook';
+export * from './stop-context';
