@@ -1,5 +1,5 @@
 import type { Candle, SymbolSpec, Timeframe } from '@risk-guardian/core/market';
-import type { Order, OrderContext, Verdict } from '@risk-guardian/core/orders';
+import type { Order, OrderContext, Verdict, Warning } from '@risk-guardian/core/orders';
 import { type RuleSet, isLocked } from '@risk-guardian/core/rules';
 import type { Decimal, Instant } from '@risk-guardian/core/values';
 import {
@@ -12,10 +12,12 @@ import {
 import { Account } from './account/account';
 import { type CoachState, coachState } from './orders/cool-off';
 import { type StopsChange, editOrder, moveStops } from './orders/changes';
-import { isVerdict, orderContext, quoteSymbol } from './orders/context';
-import type { Desk } from './orders/desk';
-import { isExitOrder, placeOrder, previewOrder } from './orders/entries';
-import { cancelOrder, closeAll, closePosition } from './orders/exits';
+import { closeAll } from './orders/close-all';
+import { orderContext, quoteSymbol } from './orders/context';
+import { cancelOrder, closePosition, previewClose } from './orders/exits';
+import { isVerdict } from './orders/outcomes';
+import { type Placement, isExitOrder, placeOrder, previewOrder } from './orders/place-order';
+import type { OrderDependencies } from './orders/requests';
 import type { GuardServices, GuardedAccount } from './ports';
 import type { StoredState } from './state/guard-state';
 import { RuleEditor } from './rules/rule-editor';
@@ -36,7 +38,7 @@ export class AccountGuard {
   readonly ruleEditor: RuleEditor;
   readonly #live: Account;
   readonly #reconciler: Reconciler;
-  readonly #desk: Desk;
+  readonly #orders: OrderDependencies;
 
   constructor(
     services: GuardServices,
@@ -50,7 +52,7 @@ export class AccountGuard {
       announce(this, name, ...details);
     });
     this.ruleEditor = new RuleEditor(this.#live, this.#reconciler.reconcile);
-    this.#desk = { account: this.#live, reconcile: this.#reconciler.reconcile, working: new Map() };
+    this.#orders = { account: this.#live, reconcile: this.#reconciler.reconcile, underWay: new Map() };
   }
 
   get rules(): RuleSet {
@@ -137,34 +139,38 @@ export class AccountGuard {
     return isExitOrder(this.#live, order);
   }
 
-  previewOrder(order: Order): Promise<Verdict> {
-    return previewOrder(this.#desk, order);
+  previewOrder(order: Placement): Promise<Verdict> {
+    return previewOrder(this.#live, order);
   }
 
-  async placeOrder(id: string, order: Order): Promise<Verdict> {
-    const verdict = await placeOrder(this.#desk, id, order);
+  async placeOrder(id: string, order: Placement): Promise<Verdict> {
+    const verdict = await placeOrder(this.#orders, id, order);
     this.announce(this, 'judged', verdict);
     return verdict;
   }
 
   editOrder(orderId: string, change: StopsChange & { price?: Decimal }): Promise<Verdict> {
-    return editOrder(this.#desk, orderId, change);
+    return editOrder(this.#live, orderId, change);
   }
 
   cancelOrder(orderId: string, id?: string): Promise<Verdict> {
-    return cancelOrder(this.#desk, orderId, id);
+    return cancelOrder(this.#orders, orderId, id);
   }
 
   moveStops(positionId: string, change: StopsChange): Promise<Verdict> {
-    return moveStops(this.#desk, positionId, change);
+    return moveStops(this.#live, positionId, change);
   }
 
   closePosition(positionId: string, volume: Decimal | null, id?: string): Promise<Verdict> {
-    return closePosition(this.#desk, positionId, volume, id);
+    return closePosition(this.#orders, positionId, volume, id);
   }
 
-  closeAll(id?: string): Promise<Verdict> {
-    return closeAll(this.#desk, id);
+  previewClose(positionId?: string): Warning[] {
+    return previewClose(this.#live, positionId);
+  }
+
+  closeAll(id?: string, cancelsOrders = false): Promise<Verdict> {
+    return closeAll(this.#orders, id, cancelsOrders);
   }
 
   editRules(edit: RuleEdit, options?: EditOptions): Promise<RuleSet> {

@@ -6,6 +6,7 @@ import {
   editOrder,
   moveStops,
   placeOrder,
+  previewClose,
   previewOrder,
 } from '@risk-guardian/core/wire';
 import type { FastifyInstance } from 'fastify';
@@ -26,8 +27,8 @@ export function registerOrderRoutes(app: FastifyInstance, guards: Guards): void 
       isExit: ({ userId, params, body }) => guards.owned(userId, params.accountId).isExit(body),
     },
   );
-  route(app, previewOrder, ({ userId, params, body }) =>
-    guards.owned(userId, params.accountId).previewOrder(body),
+  route(app, previewOrder, ({ userId, params, body: { id: _, ...order } }) =>
+    guards.owned(userId, params.accountId).previewOrder(order),
   );
   route(
     app,
@@ -47,6 +48,9 @@ export function registerOrderRoutes(app: FastifyInstance, guards: Guards): void 
     guards.owned(userId, params.accountId).closePosition(params.positionId, body.volume ?? null, body.id),
   );
   route(app, closeAll, ({ userId, params, body }) =>
-    guards.owned(userId, params.accountId).closeAll(body.id),
+    guards.owned(userId, params.accountId).closeAll(body.id, body.cancelOrders),
   );
+  route(app, previewClose, ({ userId, params, query }) => ({
+    warnings: guards.owned(userId, params.accountId).previewClose(query.positionId),
+  }));
 }

@@ -22,10 +22,10 @@ export const idea = z.object({
 });
 export type Idea = z.output<typeof idea>;
 
-type Held = Pick<Position, 'id' | 'symbol' | 'side' | 'volume' | 'openAt'>;
+type Held = Pick<Position, 'id' | 'symbol' | 'side' | 'openAt'>;
 export type IdeaTrade = Pick<
   TracedTrade,
-  'symbol' | 'side' | 'volume' | 'openAt' | 'closeAt' | 'commission' | 'net' | 'positionIds'
+  'symbol' | 'side' | 'openAt' | 'closeAt' | 'net' | 'closes' | 'positionIds'
 >;
 
 export interface IdeaInput {
@@ -40,11 +40,9 @@ export interface IdeaInput {
 
 interface Draft extends Omit<Idea, 'closedLoss'> {
   closedLoss: Big;
-  /** The earliest opening of the winners passed over. An earlier loser that joins brings them in with it. */
-  passedOverSince: Instant;
+  /** Trades that did not join by themselves. An earlier loser that does join brings them in with it. */
+  passedOver: IdeaTrade[];
 }
-
-const CENTS = 2;
 
 export function isInIdea(
   { symbol, side }: Pick<Idea, 'symbol' | 'side'>,
@@ -53,28 +51,33 @@ export function isInIdea(
   return symbol === holding.symbol && (side === null || side === holding.side);
 }
 
+/** What the balance has paid for the part of a trade that is still open. */
+export function commissionPaidFor({ closes, net }: Pick<IdeaTrade, 'closes' | 'net'>): Big {
+  return greatest(ZERO, sum(closes.map((close) => close.net)).minus(big(net)));
+}
+
+function join(draft: Draft, { openAt, closes }: IdeaTrade): void {
+  draft.since = Math.min(draft.since, openAt);
+  for (const { net } of closes) if (Number(net) < 0) draft.closedLoss = draft.closedLoss.minus(net);
+}
+
 function addLeg(draft: Draft, position: Held, trade: IdeaTrade | undefined): void {
-  const commission = trade ? greatest(ZERO, big(trade.commission).negated()) : ZERO;
-  const isWhole = !trade || commission.isZero() || big(position.volume).gte(trade.volume);
-  const paid = isWhole
-    ? commission
-    : commission.times(position.volume).dividedBy(trade.volume).decimalPlaces(CENTS);
-  draft.legs.push({ positionId: position.id, commissionPaid: paid.toFixed() });
-  draft.since = Math.min(draft.since, position.openAt, trade?.openAt ?? Infinity);
-  if (trade) draft.closedLoss = draft.closedLoss.plus(greatest(ZERO, sum([trade.net, paid]).negated()));
+  draft.legs.push({
+    positionId: position.id,
+    commissionPaid: trade ? commissionPaidFor(trade).toFixed() : '0',
+  });
+  draft.since = Math.min(draft.since, position.openAt);
+  if (trade) join(draft, trade);
 }
 
 /** Trades come latest close first. */
-function addClosed(draft: Draft, { openAt, net }: IdeaTrade, closeAt: Instant): void {
-  const isLoss = Number(net) < 0;
-  if (isLoss ? draft.since - closeAt > REENTRY_MS : closeAt <= draft.since) {
-    if (!isLoss) draft.passedOverSince = Math.min(draft.passedOverSince, openAt);
-    return;
-  }
-  draft.since = Math.min(draft.since, openAt, draft.passedOverSince);
-  if (!isLoss) return;
-  draft.closedLoss = draft.closedLoss.minus(net);
-  if (draft.legs.length === 0) draft.until ??= closeAt + REENTRY_MS;
+function addClosed(draft: Draft, trade: IdeaTrade, closeAt: Instant): void {
+  const lostAt = trade.closes.findLast(({ net }) => Number(net) < 0)?.at ?? -Infinity;
+  draft.passedOver.push(trade);
+  if (closeAt <= draft.since && draft.since - lostAt > REENTRY_MS) return;
+  for (const member of draft.passedOver.splice(0)) join(draft, member);
+  if (draft.legs.length === 0 && lostAt > -Infinity)
+    draft.until = Math.max(draft.until ?? -Infinity, lostAt + REENTRY_MS);
 }
 
 /** Every open position's idea, and each idea that a position opened now would continue. */
@@ -89,7 +92,7 @@ export function ideasOf({ positions, openTrades, closedTrades, scope, now }: Ide
       legs: [],
       closedLoss: ZERO,
       until: null,
-      passedOverSince: Infinity,
+      passedOver: [],
     };
     drafts.set(key, draft);
     return draft;
@@ -114,7 +117,7 @@ export function ideasOf({ positions, openTrades, closedTrades, scope, now }: Ide
   }
   return [...drafts.values()]
     .filter(({ legs, until }) => legs.length > 0 || until !== null)
-    .map(({ passedOverSince: _, closedLoss, ...rest }) => ({ closedLoss: closedLoss.toFixed(), ...rest }));
+    .map(({ passedOver: _, closedLoss, ...rest }) => ({ closedLoss: closedLoss.toFixed(), ...rest }));
 }
 
 /** By position, the commission that the balance has already paid for it. */

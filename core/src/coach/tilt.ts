@@ -57,6 +57,7 @@ export function overtradeTrigger(
     from: latest.at,
     until: oldestNeeded.at + HOUR_MS - 1,
     minVolume: '0',
+    score: tiltScore(trades, threshold),
     message,
   };
 }

@@ -2,6 +2,7 @@ export type { TimingContext } from './checks/check';
 export { COOL_OFF_MS, coolOffTriggeredBy } from './checks/cool-off';
 export { checkMarketBreak } from './checks/market-break';
 export { checkNews } from './checks/news';
+export * from './close-parts';
 export * from './distances';
 export * from './judge-edit';
 export * from './judge-order';

@@ -35,6 +35,8 @@ const coolOffTrigger = z.object({
   from: instant,
   until: instant,
   minVolume: decimal,
+  /** Given where it does not depend on the order's size. */
+  score: z.number().optional(),
   message: z.string(),
 });
 export type CoolOffTrigger = z.output<typeof coolOffTrigger>;

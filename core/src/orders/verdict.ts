@@ -98,6 +98,11 @@ export function isBlock(reason: VerdictReason | null): reason is BlockReason {
   return (blockReason.options as readonly unknown[]).includes(reason);
 }
 
+/** Whether the order got as far as the trader's rules, as one that is invalid or cannot be checked does not. */
+export function wasJudgedByRules({ reason }: Verdict): boolean {
+  return reason === null || reason === 'passed' || reason === 'margin' || isBlock(reason);
+}
+
 /** Whether a smaller size could pass. */
 export function isSizeRefusal(reason: VerdictReason | null): boolean {
   return reason === 'risk' || reason === 'drawdown' || reason === 'cap' || reason === 'margin';

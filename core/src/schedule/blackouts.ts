@@ -9,14 +9,15 @@ export type Blackout = z.output<typeof blackout>;
 /** How calendars mark a summit or the like. */
 const EVERY_CURRENCY = 'ALL';
 
-/** The events that block a symbol, by the currencies that the broker gives it. */
-export function eventsAffecting(
-  { baseCurrency, profitCurrency }: Pick<SymbolSpec, 'baseCurrency' | 'profitCurrency'>,
-  events: readonly NewsEvent[],
-): NewsEvent[] {
-  return events.filter(
-    ({ currency }) => currency === baseCurrency || currency === profitCurrency || currency === EVERY_CURRENCY,
-  );
+type Currencies = Pick<SymbolSpec, 'baseCurrency' | 'profitCurrency'>;
+
+/** Whether an event blocks a symbol, by the currencies that the broker gives it. */
+export function affects({ currency }: NewsEvent, { baseCurrency, profitCurrency }: Currencies): boolean {
+  return currency === baseCurrency || currency === profitCurrency || currency === EVERY_CURRENCY;
+}
+
+export function eventsAffecting(symbol: Currencies, events: readonly NewsEvent[]): NewsEvent[] {
+  return events.filter((event) => affects(event, symbol));
 }
 
 /** The blackouts of high-impact events, given oldest first. Those that overlap are one. */

@@ -98,6 +98,16 @@ export const closeAll = endpoint({
   response: verdict,
 });
 
+export const previewClose = endpoint({
+  method: 'GET',
+  path: '/accounts/:accountId/positions/close/preview',
+  summary: 'The warnings that a close would carry now, without closing anything',
+  access: 'user',
+  params: accountParams,
+  query: z.object({ positionId: id.optional().describe('Left out, it is for closing every position') }),
+  response: verdict.pick({ warnings: true }),
+});
+
 export const listSymbols = endpoint({
   method: 'GET',
   path: '/accounts/:accountId/symbols',

@@ -11,10 +11,9 @@ import type { Decimal } from '@risk-guardian/core/values';
 import { RequestError } from '@risk-guardian/core/wire';
 import type { TradeCommand } from '../../bridge/bridge';
 import type { Account } from '../account/account';
-import { isVerdict, orderContext, quoteSymbol } from './context';
-import { type Desk, verdictOf } from './desk';
-import { describeOrder, logIfBlocked } from './entries';
-import { linkForExit, placed } from './exits';
+import { orderContext, quoteSymbol } from './context';
+import { isVerdict, linkForExit, placed, verdictOf } from './outcomes';
+import { logIfBlocked, orderText } from './requests';
 
 /** Undefined leaves a level as it is; null removes it. */
 export type StopsChange = Partial<Stops>;
@@ -41,7 +40,8 @@ async function sendChange(
   verdict: Verdict,
 ): Promise<Verdict> {
   const link = linkForExit(account);
-  if ('result' in link) return link;
+  if (isVerdict(link)) return link;
+  account.state.conduct.approve(holding.id, levels);
   const takeBack = account.amendments.add(holding.id, holding, levels, account.now());
   const outcome = await link.send(command);
   if (outcome.status === 'refused') takeBack();
@@ -59,11 +59,7 @@ const NOT_READ_YET = guardUnavailable(
 );
 
 /** A tighter stop and any target go out even when they cannot be checked; a wider stop is judged. */
-export async function moveStops(
-  { account }: Desk,
-  positionId: string,
-  change: StopsChange,
-): Promise<Verdict> {
+export async function moveStops(account: Account, positionId: string, change: StopsChange): Promise<Verdict> {
   if (!account.broker) return NOT_READ_YET;
   const held = find(account.broker.positions, positionId, 'position');
   const position = account.amendments.applied(held, account.now());
@@ -82,7 +78,7 @@ export async function moveStops(
 }
 
 export async function editOrder(
-  { account }: Desk,
+  account: Account,
   orderId: string,
   change: StopsChange & { price?: Decimal },
 ): Promise<Verdict> {
@@ -93,6 +89,6 @@ export async function editOrder(
   const levels = { ...changed(pending, change), price: change.price ?? pending.price };
   const verdict = judgeEdit(pending, levels, orderContext(account, pending.symbol, orderId));
   if (verdict.result === 'refused')
-    return refuse(account, `Changing an order to ${describeOrder({ ...pending, ...levels })}`, verdict);
+    return refuse(account, `Changing an order to ${orderText({ ...pending, ...levels })}`, verdict);
   return sendChange(account, held, levels, { type: 'modifyOrder', orderId, ...levels }, verdict);
 }

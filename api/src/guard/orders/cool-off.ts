@@ -1,63 +1,47 @@
 import {
-  COOL_OFF_MS,
   type TiltSignal,
   hourlyThreshold,
   overtradeTrigger,
   revengeTrigger,
   tiltScore,
+  tradesInHourBefore,
 } from '@risk-guardian/core/coach';
 import { LOCKOUT_REASONS } from '@risk-guardian/core/limits';
-import type { Entry } from '@risk-guardian/core/market';
-import { type Decimal, HOUR_MS, type Instant, big } from '@risk-guardian/core/values';
+import { COOL_OFF_MS, type CoolOffTrigger } from '@risk-guardian/core/orders';
+import { type Decimal, HOUR_MS, type Instant } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import { imposeLockout } from '../limits/lockouts';
 
 export interface CoachState {
-  signals: Pick<TiltSignal, 'kind' | 'score'>[];
+  signals: TiltSignal[];
   tradesLastHour: number;
   hourlyThreshold: number;
   lossesInARow: number;
   lastLossAt: Instant | null;
 }
 
-interface Attempt {
-  symbol: string;
-  volume: Decimal;
-  at: Instant;
-}
-
-function inHourBefore(at: Instant, entries: readonly Entry[]): Entry[] {
-  return entries.filter((entry) => entry.at <= at && at - entry.at < HOUR_MS);
-}
-
-/** Scores an entry against the trader's habits and starts a cool-off if it calls for one. `earlier` leaves the entry itself out. */
-export function coachEntry(account: Account, attempt: Attempt, earlier: readonly Entry[]): boolean {
-  const { ledger, state } = account;
+/** What would start a cool-off for an entry in `symbol` at `at`. `earlier` are the entries before it, oldest first. */
+export function coolOffTriggers(
+  { ledger, state, rules }: Account,
+  symbol: string,
+  at: Instant,
+  earlier: readonly { at: Instant }[],
+): CoolOffTrigger[] {
+  if (!rules.coolOffs) return [];
   const lastCoolOff = state.lockouts.all.findLast(({ cause }) => cause === 'coolOff');
-  if (lastCoolOff && attempt.at < lastCoolOff.until) return false;
+  return [
+    revengeTrigger(symbol, at, ledger.closedTrades(), ledger.habits),
+    overtradeTrigger(at, earlier, ledger.habits, lastCoolOff?.since),
+  ].filter((trigger) => trigger !== null);
+}
 
-  const lastHour = inHourBefore(attempt.at, earlier);
-  const signal = [
-    revengeTrigger(attempt.symbol, attempt.at, ledger.closedTrades(), ledger.habits),
-    overtradeTrigger(
-      attempt.at,
-      lastHour.sort((a, b) => a.at - b.at),
-      ledger.habits,
-      lastCoolOff?.since,
-    ),
-  ].find((trigger) => trigger && big(attempt.volume).gte(trigger.minVolume));
-  if (!signal || !account.rules.coolOffs) return false;
-  const score =
-    signal.kind === 'overtrade'
-      ? tiltScore(lastHour.length, hourlyThreshold(ledger.habits))
-      : tiltScore(attempt.volume, signal.minVolume);
-
-  const until = attempt.at + COOL_OFF_MS;
-  const message = `${LOCKOUT_REASONS.coolOff} ${signal.message}`;
-  account.log('coolOff', signal.kind, message, { until, score });
-  if (imposeLockout(account, { cause: 'coolOff', since: attempt.at, until }))
-    account.alert('coolOff', 'Time to cool off', message);
-  return true;
+export function startCoolOff(account: Account, trigger: CoolOffTrigger, volume: Decimal, at: Instant): void {
+  const until = at + COOL_OFF_MS;
+  const message = `${LOCKOUT_REASONS.coolOff} ${trigger.message}`;
+  const score = trigger.score ?? tiltScore(volume, trigger.minVolume);
+  account.log('coolOff', trigger.kind, message, { until, score });
+  if (imposeLockout(account, { cause: 'coolOff', since: at, until }))
+    account.alert('coolOff', 'Time to cool off', message, 'coolOff');
 }
 
 export function coachState(account: Account): CoachState {
@@ -65,22 +49,22 @@ export function coachState(account: Account): CoachState {
   const { habits } = ledger;
   const now = account.now();
   const closed = ledger.closedTrades();
-  const tradesLastHour = inHourBefore(now, ledger.entriesSince(now - HOUR_MS)).length;
+  const tradesLastHour = tradesInHourBefore(
+    now,
+    ledger.entriesSince(now - HOUR_MS).sort((a, b) => a.at - b.at),
+  );
+  const threshold = hourlyThreshold(habits);
+  const signals: TiltSignal[] = [{ kind: 'overtrade', score: tiltScore(tradesLastHour, threshold) }];
   const latest = ledger.trades.at(-1);
-  const others = closed.filter((trade) => trade !== latest);
-  const revenge =
-    latest && now - latest.openAt < COOL_OFF_MS
-      ? revengeTrigger(latest.symbol, latest.openAt, others, habits)
-      : null;
+  if (latest && now - latest.openAt < COOL_OFF_MS) {
+    const others = closed.filter((trade) => trade !== latest);
+    const revenge = revengeTrigger(latest.symbol, latest.openAt, others, habits);
+    if (revenge) signals.push({ kind: revenge.kind, score: tiltScore(latest.volume, revenge.minVolume) });
+  }
   return {
-    signals: [
-      { kind: 'overtrade', score: tiltScore(tradesLastHour, hourlyThreshold(habits)) },
-      ...(latest && revenge
-        ? [{ kind: revenge.kind, score: tiltScore(latest.volume, revenge.minVolume) }]
-        : []),
-    ],
+    signals,
     tradesLastHour,
-    hourlyThreshold: hourlyThreshold(habits),
+    hourlyThreshold: threshold,
     lossesInARow: habits.lossesInARow,
     lastLossAt: closed.findLast(({ net }) => Number(net) < 0)?.closeAt ?? null,
   };

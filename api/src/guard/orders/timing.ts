@@ -1,28 +1,38 @@
 import type { NewsEvent } from '@risk-guardian/core/market';
-import type { TimingContext } from '@risk-guardian/core/orders';
+import { type TimingContext, type Warning, closeWarnings } from '@risk-guardian/core/orders';
 import { sessionOpensAt } from '@risk-guardian/core/rules';
+import { affects } from '@risk-guardian/core/schedule';
 import { DAY_MS, HOUR_MS, type Instant, MINUTE_MS, WEEK_MS } from '@risk-guardian/core/values';
 import type { NextBlackout } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 
 /** Far enough ahead for a ticket to see a blackout coming, and where a run of them ends. */
 const LOOK_AHEAD_MS = 6 * HOUR_MS;
-/** How calendars mark a summit or the like. */
-const EVERY_CURRENCY = 'ALL';
 
-/** High-impact events in a symbol's currencies whose blackout is on at `at`, or begins within `aheadMs`. */
+/** High-impact events in these symbols' currencies whose window may be on at `at`, or begin within `aheadMs`. */
 function newsFor(
   { rules, prices, services }: Account,
-  symbol: string,
+  symbols: readonly string[],
   at: Instant,
   aheadMs = LOOK_AHEAD_MS,
 ): NewsEvent[] {
-  const spec = prices.symbols.get(symbol);
-  if (rules.newsBlackoutMinutes === null || !spec) return [];
+  if (rules.newsBlackoutMinutes === null) return [];
   const windowMs = rules.newsBlackoutMinutes * MINUTE_MS;
-  return services.calendar
-    .highImpactBetween(at - windowMs, at + windowMs + aheadMs)
-    .filter(({ currency }) => [spec.baseCurrency, spec.profitCurrency, EVERY_CURRENCY].includes(currency));
+  const events = services.calendar.highImpactBetween(at - windowMs, at + windowMs + aheadMs);
+  const specs = symbols.flatMap((name) => prices.symbols.get(name) ?? []);
+  return events.filter((event) => specs.some((spec) => affects(event, spec)));
+}
+
+/** What closing these positions now would warn of. */
+export function warningsForClosing(account: Account, positions: readonly { symbol: string }[]): Warning[] {
+  const now = account.now();
+  const news = newsFor(
+    account,
+    positions.map(({ symbol }) => symbol),
+    now,
+    0,
+  );
+  return closeWarnings({ rules: account.rules, news, now });
 }
 
 export function nextBlackout({ rules, services }: Account, now: Instant): NextBlackout | null {
@@ -35,7 +45,7 @@ export function nextBlackout({ rules, services }: Account, now: Instant): NextBl
 /** When a blackout on the symbol next begins, looking a day ahead. */
 export function nextBlackoutStart(account: Account, symbol: string, now: Instant): Instant {
   const windowMs = (account.rules.newsBlackoutMinutes ?? 0) * MINUTE_MS;
-  const event = newsFor(account, symbol, now, DAY_MS).find(({ at }) => at - windowMs > now);
+  const event = newsFor(account, [symbol], now, DAY_MS).find(({ at }) => at - windowMs > now);
   return event ? event.at - windowMs : now + DAY_MS;
 }
 
@@ -46,7 +56,7 @@ export function timingContext(
   slotsUsed: number,
 ): TimingContext {
   const { rules, state, today } = account;
-  const news = newsFor(account, symbol, at);
+  const news = newsFor(account, [symbol], at);
   return {
     now: at,
     rules,

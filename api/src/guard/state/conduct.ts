@@ -1,31 +1,193 @@
+import { limits } from '@risk-guardian/core/limits';
+import { side } from '@risk-guardian/core/market';
+import { ruleSet } from '@risk-guardian/core/rules';
+import { DAY_MS, type Instant, decimal } from '@risk-guardian/core/values';
 import { z } from 'zod';
 import { StatePart } from './part';
 
-export const conductFields = z.object({
-  /** Entries and closings already judged. */
-  judged: z.record(z.string(), z.literal(true)).default({}),
-  /** Ids of trades made elsewhere that are being closed. */
-  closingTradeIds: z.array(z.string()).default([]),
+/** So many are stored by name, which keeps a write small however long the day. What is older counts as judged after a restart. */
+const JUDGED_STORED = 200;
+/** No rule reaches back further than the longest cooldown or trading day. */
+const JUDGED_REMEMBERED_MS = 2 * DAY_MS;
+/** Replies may be lost, so any of the last few changes may be the one that the broker shows. */
+const APPROVALS_KEPT = 20;
+
+/** A stop, with the price of the pending order that it belongs to. */
+const levels = z.object({ sl: decimal.nullable(), price: decimal.optional() });
+export type Levels = z.output<typeof levels>;
+
+/** A position, or a pending order of ours, as it was last seen. */
+const seen = z.object({
+  ...levels.shape,
+  side,
+  volume: decimal,
+  /** The causes for which it has been a rule break, each told once. */
+  brokeRules: z.array(z.string()).optional(),
+});
+export type Seen = Readonly<z.output<typeof seen>>;
+
+/** The rules that a trade made elsewhere is sized by. */
+export const sizeRules = ruleSet.pick({
+  requireSL: true,
+  riskPerTradePct: true,
+  keepBuffer: true,
+  autoProtect: true,
+  autoProtectBufferPct: true,
+  maxOpenRisk: true,
+  maxFloatingLoss: true,
+  maxIdeaLoss: true,
+  ideaScope: true,
+  maxOpenLots: true,
 });
 
-export class ConductState extends StatePart<z.output<typeof conductFields>> {
+/** Something done in MetaTrader, waiting out the time that it takes to add a stop. */
+const outsideAct = z.object({
+  kind: z.enum(['opened', 'widened']),
+  /** The trade's first ticket, which an MT4 remainder keeps. */
+  ticket: z.string(),
+  /** The order that opened or added to it; null for a wider stop. */
+  orderId: z.string().nullable(),
+  at: z.number(),
+  /** As it stood last. For an addition to a netted position, only that part. */
+  position: z.object({
+    symbol: z.string(),
+    side,
+    volume: decimal,
+    openPrice: decimal,
+    sl: decimal.nullable(),
+  }),
+  /** What a netted position held before the addition. */
+  heldBefore: z.object({ volume: decimal, openPrice: decimal }).optional(),
+  /** The stop before it was widened, and whether the position grew in the same step. */
+  widenedFrom: z.object({ sl: decimal, hasGrown: z.boolean() }).optional(),
+  /** The account just before the act, which later trades, edits and resets must not change. */
+  before: z.object({ equity: decimal, balance: decimal, limits, rules: sizeRules }),
+});
+export type OutsideAct = Readonly<z.output<typeof outsideAct>>;
+
+export const conductFields = z.object({
+  /** The latest entries and closings judged, with their times. Release 0.2.0 stored `true`. */
+  judged: z.record(z.string(), z.union([z.number(), z.literal(true)])).default({}),
+  judgedThrough: z.number().default(0),
+  /** Ids of trades made elsewhere that are being closed. */
+  closingTradeIds: z.array(z.string()).default([]),
+  /** By first ticket. */
+  positionsSeen: z.record(z.string(), seen).default({}),
+  ownOrdersSeen: z.record(z.string(), seen).default({}),
+  /** Changes that passed in the app, and so are not acts made elsewhere when the broker shows them. */
+  approvedLevels: z.array(levels.extend({ ticket: z.string() })).default([]),
+  /** Pending orders of ours whose risk was raised in MetaTrader. */
+  alteredOrderIds: z.array(z.string()).default([]),
+  outsideActs: z.array(outsideAct).default([]),
+});
+type Fields = z.output<typeof conductFields>;
+
+export const entryKey = (orderId: string): string => `in:${orderId}`;
+
+export class ConductState extends StatePart<Fields> {
+  /** All that this process knows to be judged; only the latest are stored. */
+  readonly #judged = new Map(Object.entries(this.stored.judged));
+  #judgedThrough = this.stored.judgedThrough;
+  #unsaved: [key: string, at: Instant][] = [];
+
   get closingTradeIds(): readonly string[] {
     return this.stored.closingTradeIds;
   }
 
-  isJudged(key: string): boolean {
-    return key in this.stored.judged;
+  get positionsSeen(): Readonly<Record<string, Seen>> {
+    return this.stored.positionsSeen;
   }
 
-  markJudged(key: string): void {
-    this.save({ judged: Object.assign(this.stored.judged, { [key]: true }) });
+  get ownOrdersSeen(): Readonly<Record<string, Seen>> {
+    return this.stored.ownOrdersSeen;
   }
 
-  setJudged(keys: readonly string[]): void {
-    this.save({ judged: Object.fromEntries(keys.map((key) => [key, true])) });
+  get outsideActs(): readonly OutsideAct[] {
+    return this.stored.outsideActs;
+  }
+
+  isJudged(key: string, at: Instant = Infinity): boolean {
+    return at <= this.#judgedThrough || this.#judged.has(key);
+  }
+
+  /** Whether 0.2.0 left it without a time. */
+  isUndated(key: string): boolean {
+    return this.#judged.get(key) === true;
+  }
+
+  /** It is stored by the next `saveJudged`. */
+  markJudged(key: string, at: Instant): void {
+    this.#judged.set(key, at);
+    this.#unsaved.push([key, at]);
+  }
+
+  saveJudged(now: Instant): void {
+    if (this.#unsaved.length === 0) return;
+    const dated = Object.entries(this.stored.judged).filter(
+      (entry): entry is [string, Instant] => entry[1] !== true,
+    );
+    const all = [...dated, ...this.#unsaved.splice(0)].sort((first, second) => first[1] - second[1]);
+    const judgedThrough = Math.max(this.stored.judgedThrough, all.at(-JUDGED_STORED - 1)?.[1] ?? 0);
+    this.save({ judged: Object.fromEntries(all.slice(-JUDGED_STORED)), judgedThrough });
+    if (now - this.#judgedThrough > JUDGED_REMEMBERED_MS + DAY_MS)
+      this.#forgetThrough(now - JUDGED_REMEMBERED_MS);
   }
 
   setClosingTradeIds(ids: readonly string[]): void {
     this.save({ closingTradeIds: [...new Set(ids)] });
+  }
+
+  /** What the broker shows can be seen again, so it waits for the next write. */
+  setSeen(change: Partial<Pick<Fields, 'positionsSeen' | 'ownOrdersSeen'>>): void {
+    this.saveLater(change);
+  }
+
+  noteBrokenRule(ticket: string, reason: string): void {
+    const known = this.positionsSeen[ticket];
+    if (!known) return;
+    const brokeRules = [...(known.brokeRules ?? []), reason];
+    this.save({ positionsSeen: { ...this.positionsSeen, [ticket]: { ...known, brokeRules } } });
+  }
+
+  approve(ticket: string, { sl, price }: Levels): void {
+    this.save({
+      approvedLevels: [...this.stored.approvedLevels, { ticket, sl, price }].slice(-APPROVALS_KEPT),
+    });
+  }
+
+  isApproved(ticket: string, { sl, price }: Levels): boolean {
+    return this.stored.approvedLevels.some(
+      (each) =>
+        each.ticket === ticket &&
+        Number(each.sl) === Number(sl) &&
+        Number(each.price ?? 0) === Number(price ?? 0),
+    );
+  }
+
+  /** An approval covers one change: dragging the stop there again later is a new act. */
+  spendApproval(ticket: string, { sl }: Levels): void {
+    const approvedLevels = this.stored.approvedLevels.filter(
+      (each) => each.ticket !== ticket || Number(each.sl) !== Number(sl),
+    );
+    this.saveLater({ approvedLevels });
+  }
+
+  isAltered(orderId: string): boolean {
+    return this.stored.alteredOrderIds.includes(orderId);
+  }
+
+  /** `stillPending` are the tickets whose note is still needed. */
+  noteAltered(orderId: string, stillPending: readonly string[]): void {
+    const others = this.stored.alteredOrderIds.filter((id) => id !== orderId && stillPending.includes(id));
+    this.save({ alteredOrderIds: [...others, orderId] });
+  }
+
+  setOutsideActs(outsideActs: OutsideAct[]): void {
+    this.save({ outsideActs });
+  }
+
+  #forgetThrough(through: Instant): void {
+    this.#judgedThrough = through;
+    for (const [key, at] of this.#judged) if (at === true || at <= through) this.#judged.delete(key);
   }
 }

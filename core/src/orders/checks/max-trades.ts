@@ -1,4 +1,4 @@
-import { LOCKOUT_REASONS, activeLockouts } from '../../limits';
+import { lockoutReason, activeLockouts } from '../../limits';
 import type { TimingCheck } from './check';
 
 export const checkMaxTrades: TimingCheck = ({
@@ -13,11 +13,12 @@ export const checkMaxTrades: TimingCheck = ({
   const lockout = activeLockouts(lockouts, now).find(({ cause }) => cause === 'maxTrades');
   if (most === null || slotsUsed < most)
     return lockout
-      ? { reason: 'maxTrades', message: LOCKOUT_REASONS.maxTrades, lockout, until: lockout.until }
+      ? { reason: 'maxTrades', message: lockoutReason(lockout), lockout, until: lockout.until }
       : null;
   const trades = slotsUsed - slotsPending;
   if (lockout || trades >= most) {
-    const message = `You have made ${trades} of today’s ${most} trades.`;
+    const cause = lockout?.causedBy ? ` ${lockoutReason(lockout)}` : '';
+    const message = `You have made ${trades} of today’s ${most} trades.${cause}`;
     return { reason: 'maxTrades', message, lockout, until: lockout?.until ?? resetsAt };
   }
   // No countdown: cancelling frees the slot at once, and the reset may not.

@@ -1,0 +1,108 @@
+import { type Idea, hasCap, ideasOf } from '@risk-guardian/core/caps';
+import type { Position } from '@risk-guardian/core/market';
+import { type Refusal, outsideRefusal, widensStop } from '@risk-guardian/core/orders';
+import { type Instant, SECOND_MS, countWhile, sum } from '@risk-guardian/core/values';
+import type { Account, BrokerState } from '../account/account';
+import { contextFor } from '../orders/context';
+import { type OpenBook, riskOfBook } from '../orders/open-risk';
+import type { OutsideAct } from '../state/conduct';
+import { reportRuleBreak } from './rule-breaks';
+import { type OpenPosition, cameBefore, positionsByTicket } from './tickets';
+
+/** The time it takes to add a stop. */
+const GRACE_MS = 30 * SECOND_MS;
+/** Each values the whole account, so a burst of them is spread out so as to hold up no other account. */
+const JUDGED_AT_ONCE = 2;
+
+type Open = ReadonlyMap<string, OpenPosition>;
+
+export function dueAtOf({ at }: OutsideAct): Instant {
+  return at + GRACE_MS;
+}
+
+/** What was at risk before the act and still is, without the position that is being judged. */
+function bookBefore({ prices }: Account, broker: BrokerState, open: Open, act: OutsideAct): OpenBook {
+  const positions = [...open].flatMap(([ticket, { position }]): Position[] => {
+    if (ticket !== act.ticket) return cameBefore(position.openAt, ticket, act) ? [position] : [];
+    return act.heldBefore && position.side === act.position.side ? [{ ...position, ...act.heldBefore }] : [];
+  });
+  const { balance } = act.before;
+  return {
+    isNetting: broker.isNetting,
+    balance,
+    equity: sum([balance, ...positions.map((position) => prices.mark(position).profit)]).toFixed(),
+    positions,
+    orders: broker.orders.filter(({ placedAt, id }) => cameBefore(placedAt, id, act)),
+    inFlight: [],
+  };
+}
+
+function ideasBefore({ ledger }: Account, open: Open, book: OpenBook, act: OutsideAct): Idea[] {
+  const own = act.kind === 'widened' ? open.get(act.ticket)?.position : undefined;
+  const closed = act.before.rules.maxIdeaLoss === null ? [] : ledger.closedTrades();
+  const closedBefore = closed.slice(
+    0,
+    countWhile(closed, ({ closeAt }) => (closeAt ?? Infinity) <= act.at),
+  );
+  return ideasOf({
+    positions: own ? [...book.positions, own] : book.positions,
+    openTrades: [...open.values()].flatMap(({ trade }) => trade ?? []),
+    closedTrades: closedBefore.filter(
+      ({ ticket, closeAt }) => closeAt !== act.at || cameBefore(closeAt, ticket, act),
+    ),
+    scope: act.before.rules.ideaScope,
+    now: act.at,
+  });
+}
+
+/** The stop is back where it was or, on a netting account, came with an order of ours. */
+function isExcused(
+  { state }: Account,
+  { position, widenedFrom }: OutsideAct,
+  open: OpenPosition | undefined,
+): boolean {
+  if (!widenedFrom) return false;
+  const lastOrderId = open?.trade?.entries.at(-1)?.orderId;
+  const isOurs = widenedFrom.hasGrown && lastOrderId !== undefined && state.intents.isOwnOrder(lastOrderId);
+  return isOurs || !widensStop(position.side, widenedFrom.sl, position.sl);
+}
+
+function refusalOf(account: Account, broker: BrokerState, open: Open, act: OutsideAct): Refusal | null {
+  const spec = account.prices.symbols.get(act.position.symbol);
+  if (!spec || isExcused(account, act, open.get(act.ticket))) return null;
+  const { equity, limits, rules } = act.before;
+  const book = bookBefore(account, broker, open, act);
+  const ideas = hasCap(rules) ? ideasBefore(account, open, book, act) : null;
+  const context = contextFor(account, broker, spec, { book, risk: riskOfBook(account, book), ideas });
+  return outsideRefusal(act.kind, act.position, {
+    ...context,
+    now: act.at,
+    equity,
+    limits,
+    rules: { ...context.rules, ...rules },
+  });
+}
+
+function actText({ kind, position: { side, volume, symbol, sl } }: OutsideAct): string {
+  const position = `${side} of ${volume} ${symbol}`;
+  if (kind === 'opened')
+    return `A ${position} was opened outside the app${sl === null ? ', with no stop' : ''}.`;
+  return `The stop on your ${position} was ${sl === null ? 'removed' : `moved to ${sl}`} outside the app.`;
+}
+
+/** Judges the acts whose time is up by steps 7, 9, 10 and 11, and returns when the next is due. */
+export function judgeDueActs(account: Account, broker: BrokerState, now: Instant): Instant {
+  const { conduct } = account.state;
+  const due = conduct.outsideActs.filter((act) => dueAtOf(act) <= now).slice(0, JUDGED_AT_ONCE);
+  if (due.length > 0) {
+    conduct.setOutsideActs(conduct.outsideActs.filter((act) => !due.includes(act)));
+    const open = positionsByTicket(account, broker);
+    for (const act of due) {
+      const refusal = refusalOf(account, broker, open, act);
+      if (!refusal || conduct.positionsSeen[act.ticket]?.brokeRules?.includes(refusal.reason)) continue;
+      conduct.noteBrokenRule(act.ticket, refusal.reason);
+      reportRuleBreak(account, actText(act), refusal, null);
+    }
+  }
+  return conduct.outsideActs.reduce((next, act) => Math.min(next, dueAtOf(act)), Infinity);
+}

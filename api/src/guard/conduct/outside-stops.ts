@@ -1,0 +1,133 @@
+import { commissionPaidFor } from '@risk-guardian/core/caps';
+import { type PendingOrder, favourableMove } from '@risk-guardian/core/market';
+import { widensStop } from '@risk-guardian/core/orders';
+import { type Instant, SECOND_MS, big, least } from '@risk-guardian/core/values';
+import type { Account, BrokerState } from '../account/account';
+import type { OutsideAct, Seen } from '../state/conduct';
+import { dueAtOf } from './outside-acts';
+import { accountBefore, hasSizeRule } from './rule-breaks';
+import { type OpenPosition, positionsByTicket } from './tickets';
+
+/** The guard fits stops after the same wait, by a timer that may run this much ahead. */
+const FITTING_SLACK_MS = 2 * SECOND_MS;
+
+function isSameSeen(known: Seen | undefined, { side, volume, sl, price }: Seen): known is Seen {
+  return known?.side === side && known.volume === volume && known.sl === sl && known.price === price;
+}
+
+function hasSameEntries(
+  first: Readonly<Record<string, Seen>>,
+  second: Readonly<Record<string, Seen>>,
+): boolean {
+  const keys = Object.keys(first);
+  return keys.length === Object.keys(second).length && keys.every((key) => first[key] === second[key]);
+}
+
+/** An act follows its position. A stop that the guard fitted once the time was up is not the trader's. */
+function asItStands(
+  account: Account,
+  broker: BrokerState,
+  act: OutsideAct,
+  open: OpenPosition | undefined,
+  now: Instant,
+): OutsideAct {
+  const position = open?.position;
+  if (position?.side !== act.position.side) return act;
+  const isTooLate = now >= dueAtOf(act) - FITTING_SLACK_MS && account.rules.protectiveStops;
+  const sl = isTooLate ? act.position.sl : position.sl;
+  const isPart = broker.isNetting && act.kind === 'opened';
+  const volume = isPart ? least(big(act.position.volume), big(position.volume)).toFixed() : position.volume;
+  const openPrice = isPart ? act.position.openPrice : position.openPrice;
+  const isSame =
+    sl === act.position.sl && volume === act.position.volume && openPrice === act.position.openPrice;
+  return isSame ? act : { ...act, position: { ...act.position, sl, volume, openPrice } };
+}
+
+function wideningOf(
+  account: Account,
+  broker: BrokerState,
+  ticket: string,
+  { position, trade }: OpenPosition,
+  now: Instant,
+): OutsideAct | null {
+  const { conduct } = account.state;
+  const known = conduct.positionsSeen[ticket];
+  const { id, symbol, side, volume, openPrice, sl } = position;
+  if (known?.side !== side || known.sl === null || !widensStop(side, known.sl, sl)) return null;
+  if (conduct.isApproved(id, { sl })) {
+    conduct.spendApproval(id, { sl });
+    return null;
+  }
+  // An act that is still waiting for the whole position judges the new stop too.
+  const isWaiting = conduct.outsideActs.some(
+    (act) => act.ticket === ticket && !act.heldBefore && act.position.volume === volume,
+  );
+  if (isWaiting || !account.rules.armed || !hasSizeRule(account)) return null;
+  const balance = trade ? commissionPaidFor(trade).plus(broker.balance).toFixed() : broker.balance;
+  return {
+    kind: 'widened',
+    ticket,
+    orderId: null,
+    at: now,
+    position: { symbol, side, volume, openPrice, sl },
+    widenedFrom: { sl: known.sl, hasGrown: big(volume).gt(known.volume) },
+    before: accountBefore(account, broker.equity, balance),
+  };
+}
+
+function watchPositions(account: Account, broker: BrokerState, now: Instant): void {
+  const { conduct } = account.state;
+  const open = positionsByTicket(account, broker);
+  const acts = conduct.outsideActs.map((act) => asItStands(account, broker, act, open.get(act.ticket), now));
+  const positionsSeen: Record<string, Seen> = {};
+  for (const [ticket, held] of open) {
+    const known = conduct.positionsSeen[ticket];
+    const { side, volume, sl } = held.position;
+    if (isSameSeen(known, { side, volume, sl })) {
+      positionsSeen[ticket] = known;
+      continue;
+    }
+    const widening = wideningOf(account, broker, ticket, held, now);
+    if (widening) acts.push(widening);
+    const earlier = conduct.positionsSeen[ticket];
+    positionsSeen[ticket] = {
+      side,
+      volume,
+      sl,
+      brokeRules: earlier?.side === side ? earlier.brokeRules : undefined,
+    };
+  }
+  // What was told of a position is needed until its acts are judged, and while an MT4 remainder's deals are on their way.
+  const unseen = [...acts, ...account.ledger.trades.filter(({ closeAt }) => closeAt === null)];
+  for (const { ticket } of unseen) {
+    const known = conduct.positionsSeen[ticket];
+    if (known) positionsSeen[ticket] ??= known;
+  }
+  if (!hasSameEntries(positionsSeen, conduct.positionsSeen)) conduct.setSeen({ positionsSeen });
+  if (acts.some((act, index) => act !== conduct.outsideActs[index])) conduct.setOutsideActs(acts);
+}
+
+function risksMore({ side, sl, price }: PendingOrder, known: Seen): boolean {
+  if (known.sl === null || known.price === undefined) return false;
+  return sl === null || favourableMove(side, sl, price).gt(favourableMove(side, known.sl, known.price));
+}
+
+/** A pending order that passed in the app, and was then given a wider stop in MetaTrader, is sized again when it fills. */
+function watchOwnOrders({ state }: Account, { orders }: BrokerState): void {
+  const { conduct, intents } = state;
+  const ownOrdersSeen: Record<string, Seen> = {};
+  for (const order of orders.filter(({ id }) => intents.isOwnOrder(id))) {
+    const { id, side, volume, sl, price } = order;
+    const [known, shown] = [conduct.ownOrdersSeen[id], { side, volume, sl, price }];
+    if (known && risksMore(order, known) && !conduct.isApproved(id, shown))
+      conduct.noteAltered(id, Object.keys(conduct.ownOrdersSeen));
+    ownOrdersSeen[id] = isSameSeen(known, shown) ? known : shown;
+  }
+  if (!hasSameEntries(ownOrdersSeen, conduct.ownOrdersSeen)) conduct.setSeen({ ownOrdersSeen });
+}
+
+/** Notes stops that were widened or removed in MetaTrader, and keeps the waiting acts up with their positions. */
+export function watchStops(account: Account, broker: BrokerState, now: Instant): void {
+  watchPositions(account, broker, now);
+  watchOwnOrders(account, broker);
+}

@@ -1,0 +1,39 @@
+import { hasCap } from '@risk-guardian/core/caps';
+import type { Refusal } from '@risk-guardian/core/orders';
+import { type Decimal, type Instant, SECOND_MS } from '@risk-guardian/core/values';
+import type { Account } from '../account/account';
+import { type OutsideAct, sizeRules } from '../state/conduct';
+
+/** MT4 stamps deals to the second, and no two clocks agree. */
+const CLOCK_SLACK_MS = 2 * SECOND_MS;
+
+/** Whether something done elsewhere at `at` is held to rules that have been in force since `inForceSince`. */
+export function isJudgedSince({ rules, today }: Account, at: Instant, inForceSince: Instant): boolean {
+  return rules.armed && at >= today.startsAt && at >= inForceSince - CLOCK_SLACK_MS;
+}
+
+export function hasSizeRule({ rules, limits }: Account): boolean {
+  return (
+    rules.requireSL || rules.riskPerTradePct !== null || hasCap(rules) || Object.values(limits).some(Boolean)
+  );
+}
+
+export function accountBefore(
+  { rules, limits }: Account,
+  equity: Decimal,
+  balance: Decimal,
+): OutsideAct['before'] {
+  return { equity, balance, limits, rules: sizeRules.parse(rules) };
+}
+
+export function reportRuleBreak(
+  account: Account,
+  what: string,
+  refusal: Refusal,
+  remedy: string | null,
+): void {
+  const why = refusal.message.endsWith('.') ? refusal.message : `${refusal.message}.`;
+  const message = [what, why, remedy].filter(Boolean).join(' ');
+  account.log('ruleBreak', refusal.reason, message);
+  account.alert('ruleBreak', 'A trade broke your rules', message, refusal.lockout?.cause ?? refusal.reason);
+}

@@ -1,0 +1,98 @@
+import type { PendingOrder, Position } from '@risk-guardian/core/market';
+import { type Verdict, guardUnavailable } from '@risk-guardian/core/orders';
+import { SECOND_MS, countText } from '@risk-guardian/core/values';
+import type { BrokerLink } from '../../bridge/bridge';
+import { withDeadline } from '../../time/clock';
+import type { Account, BrokerState } from '../account/account';
+import { earlierExit, exitIntentFor, isGone, sendExit } from './exits';
+import { openIntent, takeReply } from './intents';
+import { isVerdict, linkForExit, placed, verdictOf } from './outcomes';
+import { type OrderDependencies, once, recordVerdict } from './requests';
+import { warningsForClosing } from './timing';
+
+const READ_PATIENCE_MS = SECOND_MS;
+const DONE = placed('');
+
+type Open = Pick<BrokerState, 'positions' | 'orders'>;
+
+/** With the stream down, the broker is asked. What was last seen stands in, but cannot show that nothing else is open. */
+async function whatIsOpen(
+  account: Account,
+  link: BrokerLink,
+): Promise<{ open: Open | null; isCurrent: boolean }> {
+  if (account.isLive) return { open: account.broker, isCurrent: true };
+  const read = link.read(account.now()).catch(() => null);
+  const fresh = await withDeadline(account.services.clock, READ_PATIENCE_MS, read, null);
+  return { open: fresh ?? account.broker, isCurrent: fresh !== null };
+}
+
+async function close(account: Account, link: BrokerLink, position: Position): Promise<Verdict> {
+  const intent = exitIntentFor(account, position, position.volume, null);
+  openIntent(account, intent);
+  const outcome = await sendExit(account, link, position, position.volume, intent);
+  const verdict = takeReply(account, intent, outcome);
+  return isGone(outcome) ? DONE : verdict;
+}
+
+async function cancel(link: BrokerLink, { id }: PendingOrder): Promise<Verdict> {
+  const outcome = await link.send({ type: 'cancel', orderId: id });
+  return isGone(outcome) ? DONE : verdictOf(outcome, DONE);
+}
+
+const failed = (verdicts: readonly Verdict[]): Verdict[] =>
+  verdicts.filter(({ result }) => result !== 'placed');
+
+function summaryOf(closes: readonly Verdict[], cancels: readonly Verdict[], isCurrent: boolean): Verdict {
+  const [notClosed, notCancelled] = [failed(closes), failed(cancels)];
+  const [failure] = [...notClosed, ...notCancelled];
+  if (failure) {
+    const left = [
+      notClosed.length > 0 && `${notClosed.length} of ${countText(closes.length, 'position')}`,
+      notCancelled.length > 0 && `${notCancelled.length} of ${countText(cancels.length, 'pending order')}`,
+    ];
+    return {
+      ...failure,
+      message: `${left.filter(Boolean).join(' and ')} may still be open. ${failure.message}`,
+    };
+  }
+  const done = [
+    closes.length > 0 &&
+      (isCurrent ? 'Every position was closed.' : 'Every position that was last seen was closed.'),
+    cancels.length > 0 &&
+      `${countText(cancels.length, 'pending order was', 'pending orders were')} cancelled.`,
+    !isCurrent && 'The link to your broker is down, so check in MetaTrader that nothing else is open.',
+  ];
+  return placed(done.filter(Boolean).join(' ') || 'Nothing was open.');
+}
+
+/** Sends every close at once, and has the guard take in the replies once, not once for each. */
+export function closeAll(
+  dependencies: OrderDependencies,
+  id: string | undefined,
+  cancelsOrders: boolean,
+): Promise<Verdict> {
+  const { account, reconcile } = dependencies;
+  return once(dependencies, id, async () => {
+    // Asked again after it went through, it must not close what was opened since.
+    const earlier = id === undefined ? null : await earlierExit(account, id);
+    if (earlier?.result === 'placed') return earlier;
+    const link = linkForExit(account);
+    if (isVerdict(link)) return link;
+    const { open, isCurrent } = await whatIsOpen(account, link);
+    const orders = open && cancelsOrders ? open.orders : [];
+    if (!open || (!isCurrent && open.positions.length + orders.length === 0))
+      return guardUnavailable('the broker cannot be reached. Use MetaTrader.');
+
+    const warnings = warningsForClosing(account, open.positions);
+    // Some brokers take closes only oldest first.
+    const oldestFirst = open.positions.toSorted((first, second) => first.openAt - second.openAt);
+    const [closes, cancels] = await Promise.all([
+      Promise.all(oldestFirst.map((position) => close(account, link, position))),
+      Promise.all(orders.map((order) => cancel(link, order))),
+    ]);
+    const verdict = { ...summaryOf(closes, cancels, isCurrent), warnings };
+    recordVerdict(account, { id: id ?? null, sentAt: account.now(), request: { type: 'closeAll' } }, verdict);
+    reconcile();
+    return verdict;
+  });
+}
