@@ -3,6 +3,7 @@ import { registerAccountRoutes } from '../accounts/routes';
 import { registerAuthRoutes } from '../auth/routes';
 import { isPassword } from '../auth/secrets';
 import { registerBillingRoutes } from '../billing/routes';
+import { isDatabaseOutage } from '../db/database';
 import { createHttpApp } from '../http/app';
 import { registerNotificationRoutes } from '../notify/routes';
 import { collectMetrics } from '../ops/metrics';
@@ -36,6 +37,7 @@ export async function assembleHttp(
     log,
     version: VERSION,
     hasRateLimits,
+    isOutage: isDatabaseOutage,
     corsOrigins,
     trustedProxies: settings.TRG_TRUSTED_PROXIES,
     webFolder: settings.TRG_WEB_DIR,
@@ -49,7 +51,7 @@ export async function assembleHttp(
 
   registerStatusRoutes(app, { mode, version: VERSION, clock });
   if (settings.TRG_METRICS_TOKEN)
-    registerMetricsRoute(app, collectMetrics({ db, ...services }), settings.TRG_METRICS_TOKEN);
+    registerMetricsRoute(app, collectMetrics({ db, clock, ...services }), settings.TRG_METRICS_TOKEN);
   registerAuthRoutes(app, {
     db,
     clock,

@@ -97,7 +97,8 @@ export class GroupCommitDatabase implements Database {
         this.#waiting.splice(done, 1)[0]!.reject(error);
         return done || Infinity;
       }
-      const isLocked = stage === 'begin' && /^SQLITE_BUSY/.test(String((error as { code?: unknown }).code));
+      const isLocked =
+        stage === 'begin' && String((error as { code?: unknown }).code).startsWith('SQLITE_BUSY');
       const failed = isLocked ? this.#countOverdue() : stage === 'begin' ? atMost : done;
       for (const write of this.#waiting.splice(0, failed)) write.reject(error);
       if (isLocked) await wait(LOCK_RETRY_MS);

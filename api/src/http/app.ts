@@ -16,6 +16,8 @@ interface HttpOptions {
   log: FastifyBaseLogger;
   version: string;
   hasRateLimits: boolean;
+  /** Whether an error means that the database is down, which is answered 503 and not 500. */
+  isOutage(error: Error): boolean;
   /** The addresses or ranges of proxies whose X-Forwarded-For is believed. */
   trustedProxies: readonly string[];
   /** Other origins whose pages may call the API. */
@@ -37,6 +39,7 @@ export async function createHttpApp(options: HttpOptions): Promise<FastifyInstan
   });
   app.decorate('access', options.access);
   app.decorate('hasRateLimits', options.hasRateLimits);
+  app.decorate('isOutage', options.isOutage);
   app.decorate('endpoints', []);
   app.decorateRequest('caller', undefined);
   app.setSerializerCompiler(serializerCompiler);

@@ -1,6 +1,11 @@
 import { ERROR_STATUS, RequestError } from '@risk-guardian/core/wire';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDatabaseOutage } from '../db/database';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    isOutage(error: Error): boolean;
+  }
+}
 
 const NOT_JSON = 'The body must be JSON, sent as application/json.';
 const FRAMEWORK_MESSAGES: Record<string, string> = {
@@ -30,7 +35,7 @@ function asRequestError(error: Error, request: FastifyRequest): RequestError {
     { err: error, method: request.method, route: request.routeOptions.url },
     'request failed',
   );
-  if (isDatabaseOutage(error)) {
+  if (request.server.isOutage(error)) {
     return new RequestError(
       'unavailable',
       'The server cannot reach its records just now. Try again in a moment.',

@@ -42,6 +42,7 @@ async function setUp(options = {}) {
   const logged = [];
   const app = await createHttpApp({
     access: {},
+    isOutage: () => false,
     log: createLog('error', { write: (line) => logged.push(line) }),
     version: '1',
     hasRateLimits: true,

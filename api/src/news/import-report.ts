@@ -1,14 +1,26 @@
 import type { Instant } from '@risk-guardian/core/values';
-import type { CalendarFile } from './calendar-file';
+import type { CalendarFile, LeftOutRow } from './calendar-file';
 import type { ImportOutcome } from './import-news';
 
 const MOST_ROWS_NAMED = 10;
 
 const utc = (at: Instant): string => `${new Date(at).toISOString().slice(0, 16).replace('T', ' ')} UTC`;
 
+function rowNames(rows: readonly (LeftOutRow & { cause?: string })[]): string[] {
+  const highFirst = rows.toSorted(
+    (first, second) => Number(second.isHighImpact) - Number(first.isHighImpact),
+  );
+  const names = highFirst
+    .slice(0, MOST_ROWS_NAMED)
+    .map(
+      ({ place, currency, title, cause }) => `  ${place}: ${currency} ${title}${cause ? `: ${cause}` : ''}`,
+    );
+  return rows.length > MOST_ROWS_NAMED ? [...names, `  and ${rows.length - MOST_ROWS_NAMED} more`] : names;
+}
+
 /** What the operator is told after an import. */
 export function importReport(
-  { events, untimed }: CalendarFile,
+  { events, untimed, unreadable }: CalendarFile,
   outcome: ImportOutcome,
   isKnown: boolean,
 ): string {
@@ -24,11 +36,14 @@ export function importReport(
     const missed = untimed.filter(({ isHighImpact }) => isHighImpact);
     lines.push(
       `Rows left out for having no time: ${untimed.length} (${missed.length} of high impact, which will block nothing).`,
-      ...missed
-        .slice(0, MOST_ROWS_NAMED)
-        .map(({ place, currency, title }) => `  ${place}: ${currency} ${title}`),
+      ...rowNames(missed),
     );
-    if (missed.length > MOST_ROWS_NAMED) lines.push(`  and ${missed.length - MOST_ROWS_NAMED} more`);
+  }
+  if (unreadable.length > 0) {
+    lines.push(
+      `Rows left out as unreadable, which will block nothing: ${unreadable.length}.`,
+      ...rowNames(unreadable),
+    );
   }
   if (!isKnown)
     lines.push('The calendar holds no event in the next 7 days, so the news blackout is unknown.');

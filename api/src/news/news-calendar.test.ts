@@ -36,32 +36,39 @@ describe('importing', () => {
     expect(await storedNews(db, 0)).toHaveLength(450);
   });
 
-  test('moves a rescheduled event, updates an impact and keeps what the file leaves out', async () => {
+  const withId = (sourceId, ...fields) => ({ ...event(...fields), sourceId });
+
+  test('moves an event whose id has a new time, updates an impact and keeps what the file leaves out', async () => {
     const db = await openTestDatabase();
     await importNews(db, [event('Prices', 0, 'low'), event('Sales', HOUR_MS), event('Jobs', 2 * HOUR_MS)]);
+    expect(await importNews(db, [withId('a7', 'Jobs', 2 * HOUR_MS)])).toMatchObject({ unchanged: 1 });
     expect(
-      await importNews(db, [event('Jobs', DAY_MS), event('Prices', 0, 'medium'), event('Prices', 0)]),
-    ).toEqual({
-      added: 0,
-      rescheduled: 1,
-      impactChanged: 1,
-      unchanged: 0,
-    });
+      await importNews(db, [
+        withId('a7', 'Jobs', 9 * DAY_MS),
+        event('Prices', 0, 'medium'),
+        event('Prices', 0),
+      ]),
+    ).toEqual({ added: 0, rescheduled: 1, impactChanged: 1, unchanged: 0 });
     expect(await storedNews(db, 0)).toEqual([
       event('Prices', 0),
       event('Sales', HOUR_MS),
-      event('Jobs', DAY_MS),
+      event('Jobs', 9 * DAY_MS),
     ]);
   });
 
-  test('keeps last week’s release, yesterday’s speech and two speeches on one day', async () => {
+  test.each([
+    ['no ids', [undefined], [undefined]],
+    ['other ids', ['a7'], ['b8']],
+    ['row numbers for ids', ['1'], ['1']],
+    ['one id for a whole series', ['840'], ['840', '840']],
+  ])('removes no release that shares a title, given %s', async (_name, thisWeek, nextWeek) => {
     const db = await openTestDatabase();
-    await importNews(db, [event('Claims', 0), event('Governor Speaks', 5 * DAY_MS)]);
-    const speeches = [event('Governor Speaks', 6 * DAY_MS), event('Governor Speaks', 6 * DAY_MS + HOUR_MS)];
-    expect(await importNews(db, [...speeches, event('Claims', WEEK_MS)])).toMatchObject({
-      added: 3,
-      rescheduled: 0,
-    });
+    await importNews(db, [withId(thisWeek[0], 'Prices', 0)]);
+    await importNews(
+      db,
+      nextWeek.map((id, index) => withId(id, 'Prices', (4 + index) * DAY_MS)),
+    );
+    expect(await storedNews(db, 0)).toHaveLength(1 + nextWeek.length);
   });
 });
 

@@ -3,14 +3,18 @@ import type { Instant } from '@risk-guardian/core/values';
 import { sql } from 'kysely';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database } from '../db/database';
+import type { Tables } from '../db/tables';
+import type { ListedEvent } from './calendar-file';
 
 /** Small, since SQLite makes a running server's writes wait for each slice. */
 const SLICE_ROWS = 200;
 
+export type StoredEvent = Tables['news_events'];
+
 /** An event to store, and the stored one that it was rescheduled from, if any. */
 export interface NewsChange {
-  event: NewsEvent;
-  movedFrom?: NewsEvent;
+  event: ListedEvent;
+  movedFrom?: NewsEvent | undefined;
 }
 
 export function eventKey({ at, currency, title }: NewsEvent): string {
@@ -22,12 +26,12 @@ export async function newsRevision(db: Database): Promise<number> {
 }
 
 /** Oldest first, edges included. */
-export async function storedNews(
+export async function storedEvents(
   db: Database,
   from: Instant,
   until = Number.MAX_SAFE_INTEGER,
-): Promise<NewsEvent[]> {
-  const events: NewsEvent[] = [];
+): Promise<StoredEvent[]> {
+  const events: StoredEvent[] = [];
   for (;;) {
     const last = events.at(-1);
     const slice = await db.read
@@ -50,6 +54,16 @@ export async function storedNews(
   }
 }
 
+/** As the guard and the app see them. */
+export async function storedNews(db: Database, from: Instant): Promise<NewsEvent[]> {
+  return (await storedEvents(db, from)).map(({ currency, title, impact, at }) => ({
+    currency,
+    title,
+    impact,
+    at,
+  }));
+}
+
 /** No event may be in `changes` twice. A move is never half done, so a run that was cut short can be repeated. */
 export async function storeNews(db: Database, changes: readonly NewsChange[]): Promise<void> {
   for (let start = 0; start < changes.length; start += SLICE_ROWS) {
@@ -57,11 +71,14 @@ export async function storeNews(db: Database, changes: readonly NewsChange[]): P
     await db.write(async (queries) => {
       await queries
         .insertInto('news_events')
-        .values(slice.map(({ event }) => event))
+        .values(slice.map(({ event: { sourceId = null, ...event } }) => ({ ...event, source_id: sourceId })))
         .onConflict((conflict) =>
           conflict
             .columns(['at', 'currency', 'title'])
-            .doUpdateSet((row) => ({ impact: row.ref('excluded.impact') })),
+            .doUpdateSet((row) => ({
+              impact: row.ref('excluded.impact'),
+              source_id: row.fn.coalesce('excluded.source_id', 'news_events.source_id'),
+            })),
         )
         .execute();
       for (const { movedFrom } of slice) {

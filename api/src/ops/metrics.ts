@@ -2,7 +2,8 @@ import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom
 import type { Database } from '../db/database';
 import { probe } from '../db/migrate';
 import type { Guards } from '../guard/guards';
-import { systemClock, withDeadline } from '../time/clock';
+import type { Calendar } from '../guard/ports';
+import { type Clock, systemClock, withDeadline } from '../time/clock';
 
 /** A scrape must not hang with the database. */
 const DATABASE_PATIENCE_MS = 3000;
@@ -17,12 +18,14 @@ interface Standing {
 
 interface Measured {
   db: Database;
+  clock: Clock;
+  calendar: Calendar;
   guards: Guards;
   accounts: { standings(): Standing[] };
   outbox: { depth(): Promise<{ channel: string; count: number }[]> };
 }
 
-export function collectMetrics({ db, guards, accounts, outbox }: Measured): Registry {
+export function collectMetrics({ db, clock, calendar, guards, accounts, outbox }: Measured): Registry {
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({ register: registry });
@@ -51,6 +54,10 @@ export function collectMetrics({ db, guards, accounts, outbox }: Measured): Regi
       0,
       probe(db).then(() => 1),
     ),
+  );
+
+  gauge('trg_news_known', '1 if the calendar holds an event in the next 7 days, and else 0', () =>
+    Number(calendar.isKnownAt(clock.now())),
   );
 
   const tickToClose = new Histogram({

@@ -29,6 +29,7 @@ it('gives the token’s holder the figures to alert on', async () => {
   expect(metrics.match(/^trg_.*/gm)).toEqual(
     expect.arrayContaining([
       'trg_accounts_unprotected 1',
+      'trg_news_known 0',
       'trg_tick_to_close_seconds_count 1',
       'trg_verdicts_total{result="refused",reason="drawdown"} 1',
       'trg_outbox_depth{channel="mail"} 1',

@@ -99,6 +99,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await extendGuardRecords(db);
   await extendMessages(db);
   await moveInvitationLimits(db);
+  await db.schema.alterTable('news_events').addColumn('source_id', 'text').execute();
   await db.schema
     .alterTable('storage')
     .addColumn('probes', 'bigint', (column) => column.notNull().defaultTo(0))
