@@ -66,7 +66,7 @@ test('a broker that keeps refusing is asked once a second, and its like refusals
 test('a tick that comes before the reset’s timer starts the new day first', async () => {
   const { clock, guard, tick } = await guarded();
   const { resetsAt } = guard.view();
-  clock.now = () => resetsAt;
+  clock.now = clock.stopwatchMs = () => resetsAt;
   tick(1, '100010', { EURUSD: '1.0001' });
   expect(guard.view()).toMatchObject({ resetsAt: resetsAt + 86_400_000, baseline: { dayEquity: '100000' } });
 });

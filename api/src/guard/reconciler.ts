@@ -4,8 +4,12 @@ import type { ConnectionFailure } from '@risk-guardian/core/wire';
 import type { AccountReading, BrokerListener, Snapshot, Tick } from '../bridge/bridge';
 import type { Cancel } from '../time/clock';
 import type { Account } from './account/account';
-import { passReset } from './account/day';
+import { nextResetAt, passReset } from './account/day';
 import { Feed } from './account/feed';
+import { followPhase, reviewPassing } from './account/passing';
+import { PastDays } from './account/past-days';
+import { recordOpenGap } from './account/unwatched';
+import { missedDaysReader } from './limits/missed-days';
 import { checkLinkHealth } from './protect/link-health';
 import { reviewPendingOrders } from './protect/pending-orders';
 import { excuseHistory, reviewTrades } from './conduct/trade-review';
@@ -30,6 +34,7 @@ const NO_SYMBOLS: readonly string[] = [];
 export class Reconciler implements BrokerListener {
   readonly #feed: Feed;
   readonly #protector: Protector;
+  readonly #pastDays: PastDays;
   #silentSymbols = NO_SYMBOLS;
   #reconcileAt: Instant = Infinity;
   #wakeAt: Instant = Infinity;
@@ -43,6 +48,7 @@ export class Reconciler implements BrokerListener {
     private readonly announce: Announce,
   ) {
     this.#feed = new Feed(account, this.reconcile);
+    this.#pastDays = new PastDays(account, this.reconcile);
     this.#protector = new Protector(account, this.#feed, this.reconcile, (afterMs) =>
       announce('closesSent', afterMs),
     );
@@ -80,7 +86,9 @@ export class Reconciler implements BrokerListener {
       this.reconcile();
       this.announce('synced', snapshot.mode);
     };
-    this.#feed.sync(snapshot, onSynced).catch((error: unknown) => this.#fail(error));
+    this.#feed
+      .sync(snapshot, missedDaysReader(account), onSynced)
+      .catch((error: unknown) => this.#fail(error));
   }
 
   updated(reading: AccountReading): void {
@@ -145,18 +153,21 @@ export class Reconciler implements BrokerListener {
     const { broker, isLive } = account;
     if (broker && account.link) {
       const steps = [
+        isLive && (() => followPhase(account, broker, now)),
         isLive && (() => this.#protector.judge(broker, now, startedMs)),
         () => settleIntents(account, broker, this.#feed, now),
         isLive && (() => reviewTrades(account, now)),
         () => reviewPendingOrders(account, broker, now),
         () => this.#protector.sweep(broker, now),
+        isLive && (() => this.#pastDays.review(now)),
+        isLive && (() => reviewPassing(account, broker)),
         () => this.#feed.readIfDue(now),
         () => void quoteSymbol(account, null),
       ];
       for (const step of steps) if (step) moments.push(this.#attempt(step));
     }
     const lockoutEnds = account.state.lockouts.all.map(({ until }) => until).filter((until) => until > now);
-    return Math.min(account.today.resetsAt, ...moments, ...lockoutEnds);
+    return Math.min(nextResetAt(account), recordOpenGap(account, now), ...moments, ...lockoutEnds);
   }
 
   /** A step returns when it wants to run again. One that throws must keep no other, least of all a close, from running. */

@@ -1,5 +1,5 @@
 import type { RuleSet } from '../rules';
-import { type Decimal, big } from '../values';
+import { type Decimal, big, greatest } from '../values';
 import { type Baseline, type Peaks, trailedPeaksOf } from './limits';
 
 export function peaksAt(balance: Decimal): Peaks {
@@ -23,4 +23,18 @@ export function withPeak(peaks: Peaks, name: keyof Peaks, value: Decimal): Peaks
 export function withTrailingPeak(rules: RuleSet, baseline: Baseline, value: Decimal): Baseline {
   const trailed = trailedPeaksOf(rules, baseline);
   return { ...baseline, [trailed]: withPeak(baseline[trailed] ?? baseline.peaks, rules.trailOn, value) };
+}
+
+/** The baseline of a day that opens on this balance and equity. */
+export function tomorrowsBaseline(baseline: Baseline, balance: Decimal, equity = balance): Baseline {
+  const raised = (peaks: Peaks): Peaks => ({
+    ...peaks,
+    endOfDayBalance: greatest(big(peaks.endOfDayBalance), big(balance)).toFixed(),
+  });
+  return {
+    dayBalance: balance,
+    dayEquity: equity,
+    peaks: raised(baseline.peaks),
+    peaksSincePayout: baseline.peaksSincePayout && raised(baseline.peaksSincePayout),
+  };
 }

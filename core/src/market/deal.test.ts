@@ -5,6 +5,7 @@ test.each([
   ['', 'cash'],
   ['Initial deposit', 'cash'],
   ['Coffee money for the division', 'cash'],
+  ['Swap-free challenge', 'cash'],
   ['Payout less fee', 'cash'],
   ['WITHDRAWAL_FEE adjustment', 'cash'],
   ['Dividend US30', 'charge'],

@@ -66,7 +66,7 @@ export function isPnl({ kind }: Deal): boolean {
 const KINDS_BY_COMMENT = [
   ['cash', /(?<![a-z])(pay[\s_-]?out|withdr)/i],
   ['commission', /(?<![a-z])(commission|comm(?![a-z]))/i],
-  ['charge', /(?<![a-z])(dividend|swap|roll[\s_-]?over|(div|fees?)(?![a-z]))/i],
+  ['charge', /(?<![a-z])(dividend|swap(?![\s_-]?free)|roll[\s_-]?over|(div|fees?)(?![a-z]))/i],
   ['adjustment', /(?<![a-z])(adjust|correction|corrected|remov|adj(?![a-z]))/i],
 ] as const;
 

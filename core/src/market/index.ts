@@ -8,3 +8,4 @@ export * from './trade';
 export * from './trades-from-deals';
 export * from './market-hours';
 export * from './pricing';
+export * from './own-commissions';

@@ -1,2 +1,4 @@
+export * from './balance-curve';
 export * from './challenge';
+export * from './history';
 export * from './safe-payout';

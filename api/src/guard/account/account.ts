@@ -11,8 +11,10 @@ import { type Big, type Decimal, type Instant, moneyText } from '@risk-guardian/
 import type { GuardEvent } from '@risk-guardian/core/wire';
 import type { BrokerLink } from '../../bridge/bridge';
 import type { Alert, GuardServices, GuardedAccount } from '../ports';
+import type { Gap } from '../storage/queries';
 import { Recorder } from '../storage/recorder';
 import { GuardState, type StoredState } from '../state/guard-state';
+import { AccountClock } from './account-clock';
 import { Amendments } from './amendments';
 import { Ledger } from './ledger';
 import { Prices } from './prices';
@@ -25,10 +27,14 @@ export interface BrokerState {
   isNetting: boolean;
   balance: Decimal;
   credit: Decimal;
+  /** The trader's own: the broker's figure less credit. */
   equity: Decimal;
+  /** While a held symbol is quoted at zero, `equity` is our own guess, and this is the last that was not. */
+  lastReported: { equity: Decimal; at: Instant } | null;
+  usedMargin: Decimal | undefined;
   positions: readonly Position[];
   orders: readonly PendingOrder[];
-  /** How much balance and credit have moved that no known deal accounts for. */
+  /** How much the balance has moved that no known deal accounts for. */
   unexplained: Big;
 }
 
@@ -45,17 +51,20 @@ export class Account {
   readonly recorder: Recorder;
   readonly state: GuardState;
   readonly ledger: Ledger;
-  readonly prices = new Prices();
-  readonly watchlist = new Watchlist(this.prices);
+  readonly clock: AccountClock;
+  readonly prices: Prices;
+  readonly watchlist: Watchlist;
   readonly amendments = new Amendments();
   link: BrokerLink | null = null;
   /** Whether the stream is up and in sync. */
   isLive = false;
   /** When `isLive` last changed, or the link was opened. */
   linkChangedAt: Instant = 0;
+  /** The stretch of 30 s or more that was not watched before the last sync, or that is going on now. */
+  lastGap: Gap | null = null;
   broker: BrokerState | null = null;
   today: TradingDay;
-  /** Worked out again whenever what they rest on changes. Null and off while today's start is unknown. */
+  /** Worked out again whenever what they rest on changes. Null and off until the broker has been read. */
   baseline: Baseline | null = null;
   limits: Limits = NO_LIMITS;
 
@@ -66,15 +75,24 @@ export class Account {
     stored: StoredState,
     onLogged: (event: GuardEvent) => void,
   ) {
+    this.clock = new AccountClock(services.clock);
+    this.prices = new Prices(this.clock);
+    this.watchlist = new Watchlist(this.prices);
     this.recorder = new Recorder(services, identity.id, stored, onLogged);
     this.state = new GuardState(stored, this.recorder);
     this.ledger = new Ledger(this.state, this.recorder);
     this.today = tradingDayAt(this.now(), rules);
     this.adoptRules(rules);
+    if (this.state.day.opening) this.state.unwatched.resume(this.now());
   }
 
   now(): Instant {
-    return this.services.clock.now();
+    return this.clock.now();
+  }
+
+  /** What the broker's clock read at an instant of ours, for comparing it with a deal's stamp. */
+  brokerTime(at: Instant): Instant {
+    return at - this.clock.leadMs;
   }
 
   adoptRules(rules: RuleSet): void {

@@ -1,19 +1,49 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { balanceChange } from '@risk-guardian/core/limits';
-import { type Deal, dealNet } from '@risk-guardian/core/market';
-import { type Instant, SECOND_MS, ZERO, big } from '@risk-guardian/core/values';
+import { type Deal, isPayout, isPnl } from '@risk-guardian/core/market';
+import { type Decimal, type Instant, SECOND_MS, ZERO, big } from '@risk-guardian/core/values';
 import type { AccountReading, Snapshot, Tick } from '../../bridge/bridge';
 import type { Account, BrokerState } from './account';
-import { checkOpening, refreshLimits } from './day';
-import { ownEquity } from './equity';
-import { type SlicedWork, takeHistory } from './history';
+import { checkOpening, refreshLimits, takeLateTransfers } from './day';
+import { lessCredit, ownEquity } from './equity';
+import { type HistoryReader, takeHistory } from './history';
+import { notePeaks } from './peaks';
+import { setLive } from './unwatched';
 
 const READ_GAP_MS = SECOND_MS;
+
+/** Whether positions came or went without the deals that did it. */
+function hasUntracedChange(before: BrokerState, reading: AccountReading): boolean {
+  const ids = new Set(before.positions.map(({ id }) => id));
+  const opened = reading.positions.filter(({ id }) => !ids.delete(id));
+  return opened.length > reading.deals.length || ids.size > reading.deals.length;
+}
+
+function brokerStateOf(snapshot: Snapshot): BrokerState {
+  const { mode, currency, isNetting, balance, credit, usedMargin, positions, orders } = snapshot;
+  const equity = lessCredit(snapshot.equity, credit);
+  const unexplained = ZERO;
+  return {
+    equity,
+    lastReported: null,
+    positions,
+    orders,
+    balance,
+    credit,
+    usedMargin,
+    unexplained,
+    mode,
+    currency,
+    isNetting,
+  };
+}
 
 /** Turns what the bridge reports, which may come late, twice or not at all, into one current picture of the account. */
 export class Feed {
   /** When the latest fresh read that came back was asked for. */
   readAt: Instant = -Infinity;
+  /** The broker's own equity, less credit, at that read. */
+  lastRead: { askedAt: Instant; equity: Decimal } | null = null;
   /** Counts fresh reads that came back, and deposits and payouts seen. */
   reads = 0;
   cashMoves = 0;
@@ -39,40 +69,36 @@ export class Feed {
 
   lose(): void {
     this.#held = null;
-    if (this.account.isLive) this.account.linkChangedAt = this.account.now();
-    this.account.isLive = false;
+    setLive(this.account, false);
   }
 
   historyFrom(): Instant {
-    this.#historyFrom = this.account.state.archive.current.carriedFrom;
+    const { history, current } = this.account.state.archive;
+    this.#historyFrom = history ? current.carriedFrom : 0;
     return this.#historyFrom;
   }
 
   /** A short history is through before this returns; a long one pauses, so as to hold no other account up. */
-  async sync(snapshot: Snapshot, onSynced: () => void): Promise<void> {
+  async sync(snapshot: Snapshot, read: HistoryReader, onSynced: () => void): Promise<void> {
     const { account } = this;
     const held: AccountReading[] = [];
     this.#held = held;
     account.prices.describe(snapshot.symbols, snapshot.currency);
     account.prices.take(snapshot.quotes, account.now());
-    const work: SlicedWork<void> = takeHistory(account, snapshot, this.#historyFrom);
+    const work = takeHistory(account, snapshot, this.#historyFrom, read);
     while (!work.next().done) {
-      if (account.isLive) account.linkChangedAt = account.now();
-      account.isLive = false;
+      setLive(account, false);
       await Promise.all([account.recorder.flush(), nextTurn()]);
       if (this.#held !== held) return;
     }
     this.#held = null;
 
     const { mode, currency, isNetting, sequence } = snapshot;
-    const known = sequence < this.#positionsSequence ? account.broker : null;
-    const { balance, credit, equity, positions, orders } = known ?? snapshot;
-    const unexplained = known?.unexplained ?? ZERO;
-    account.broker = { equity, positions, orders, balance, credit, unexplained, mode, currency, isNetting };
+    const newer = sequence < this.#positionsSequence ? account.broker : null;
+    account.broker = newer ? Object.assign(newer, { mode, currency, isNetting }) : brokerStateOf(snapshot);
     this.#positionsSequence = this.#equitySequence = Math.max(sequence, this.#positionsSequence);
-    if (!account.isLive) account.linkChangedAt = account.now();
-    account.isLive = true;
-    if (!known) this.#checkOpening(account.broker);
+    setLive(account, true);
+    if (!newer) this.#checkOpening(account.broker);
     for (const reading of held) this.update(reading);
     refreshLimits(account);
     onSynced();
@@ -90,8 +116,12 @@ export class Feed {
     const positions = broker?.positions;
     if (!prices.take(quotes, now) || !positions || !isLive) return false;
     this.#equitySequence = sequence;
-    const isGiven = equity !== null && equity !== '0' && !prices.hasZeroFor(positions);
-    broker.equity = isGiven ? equity : ownEquity(prices, broker).equity.toFixed();
+    const hasZero = prices.hasZeroFor(positions);
+    broker.lastReported = hasZero ? (broker.lastReported ?? { equity: broker.equity, at: now }) : null;
+    broker.equity =
+      equity !== null && equity !== '0' && !hasZero
+        ? lessCredit(equity, broker.credit)
+        : ownEquity(prices, broker).equity.toFixed();
     return true;
   }
 
@@ -114,6 +144,8 @@ export class Feed {
         const current = this.account.broker;
         if (this.account.link !== link || this.#held || !current) return;
         this.#apply(current, reading, true);
+        if (now >= this.readAt)
+          this.lastRead = { askedAt: now, equity: lessCredit(reading.equity, reading.credit) };
         this.readAt = Math.max(this.readAt, now);
         this.reads += 1;
       })
@@ -129,26 +161,29 @@ export class Feed {
   #apply(broker: BrokerState, reading: AccountReading, isComplete: boolean): void {
     const { account } = this;
     const { fresh, booked } = account.ledger.absorb(reading.deals);
-    const hasCash = fresh.some(({ kind }) => kind === 'cash' || kind === 'credit');
+    const isNewest = reading.sequence >= this.#positionsSequence;
+    const hasCash = !fresh.every(isPnl) || (isNewest && reading.credit !== broker.credit);
     if (hasCash) this.cashMoves += 1;
     broker.unexplained = broker.unexplained.minus(booked);
 
-    const isNewest = reading.sequence >= this.#positionsSequence;
     if (isNewest) {
-      const moved = big(reading.balance).plus(reading.credit).minus(broker.balance).minus(broker.credit);
-      broker.unexplained = isComplete ? ZERO : broker.unexplained.plus(moved);
-      if (!isComplete && this.#hasUntracedChange(broker, reading)) this.askForRead();
-      const { balance, credit, positions, orders } = reading;
-      Object.assign(broker, { balance, credit, positions, orders });
+      const { balance, credit, usedMargin, positions, orders } = reading;
+      broker.unexplained = isComplete ? ZERO : broker.unexplained.plus(balance).minus(broker.balance);
+      if (!isComplete && hasUntracedChange(broker, reading)) this.askForRead();
+      Object.assign(broker, { balance, credit, usedMargin, positions, orders, lastReported: null });
       this.#positionsSequence = reading.sequence;
-      if (reading.sequence >= this.#equitySequence || hasCash) broker.equity = reading.equity;
+      if (reading.sequence >= this.#equitySequence || hasCash)
+        broker.equity = lessCredit(reading.equity, credit);
       this.#equitySequence = Math.max(this.#equitySequence, reading.sequence);
     }
-    this.#notePeaks(reading, fresh);
+    this.#notePeaks(reading, fresh, isNewest);
 
     // A deal from before the reset that shows up after it means that the day opened on a wrong balance.
     const day = account.state.day.opening;
-    this.#isDayInDoubt ||= day !== null && fresh.some(({ at }) => at < day.startsAt);
+    if (day && fresh.some(({ at }) => at < day.startsAt)) {
+      takeLateTransfers(account, fresh);
+      this.#isDayInDoubt = true;
+    }
     if (isComplete && isNewest) this.#checkOpening(broker);
     if (this.#isDayInDoubt || !broker.unexplained.isZero()) this.askForRead();
     refreshLimits(account);
@@ -159,24 +194,16 @@ export class Feed {
     checkOpening(this.account, broker);
   }
 
-  /** Whether positions came or went without the deals that did it. */
-  #hasUntracedChange(before: BrokerState, reading: AccountReading): boolean {
-    const ids = new Set(before.positions.map(({ id }) => id));
-    const opened = reading.positions.filter(({ id }) => !ids.delete(id));
-    return opened.length > reading.deals.length || ids.size > reading.deals.length;
-  }
-
-  /** The balance after each deal may have been a peak, even if the next deal gave it back. */
-  #notePeaks(reading: AccountReading, fresh: readonly Deal[]): void {
-    const { account } = this;
+  #notePeaks(reading: AccountReading, fresh: readonly Deal[], isNewest: boolean): void {
+    const { ledger, state } = this.account;
     const [first] = fresh;
     if (!first) return;
-    const deals = reading.deals.slice(reading.deals.indexOf(first));
-    let balance = big(reading.balance).minus(balanceChange(deals));
-    for (const deal of deals) {
-      if (deal.kind !== 'credit') balance = balance.plus(dealNet(deal));
-      account.state.peaks.raise('closedBalance', balance);
-      account.state.peaks.raise('equity', balance);
-    }
+    const told = reading.deals.slice(reading.deals.indexOf(first));
+    // A payout that came late starts its peaks again, so the deals that overtook it are followed once more.
+    const known = isNewest || !fresh.some(isPayout) ? [] : ledger.dealsSince(first.at);
+    const later = known.slice(known.findLastIndex(({ id }) => id === told.at(-1)?.id) + 1);
+    const deals = [...told, ...later];
+    const payoutAt = deals.findIndex(({ id }) => id === state.peaks.lastPayout?.dealId);
+    notePeaks(state.peaks, deals, big(reading.balance).minus(balanceChange(told)), payoutAt);
   }
 }

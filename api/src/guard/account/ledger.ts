@@ -1,16 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
-import { type Habits, withClosedTrades, withEntries } from '@risk-guardian/core/coach';
+import type { Habits } from '@risk-guardian/core/coach';
 import {
   type Deal,
-  type Entry,
   type TracedTrade,
+  type TradeDeal,
+  commissionShares,
   dealNet,
   tradeIdOf,
-  tradesFromDeals,
 } from '@risk-guardian/core/market';
-import { type Big, HOUR_MS, type Instant, ZERO } from '@risk-guardian/core/values';
-import type { Recorder } from '../storage/recorder';
+import { transfersOf } from '@risk-guardian/core/progress';
+import { type Big, HOUR_MS, type Instant, ZERO, sum } from '@risk-guardian/core/values';
 import type { GuardState } from '../state/guard-state';
+import type { Recorder } from '../storage/recorder';
+import { DealLog } from './deal-log';
+import { ticketsToKeep } from './retention';
+import { type TradeEntry, TradeIndex } from './trade-index';
+import { type Retraced, TradeTracer } from './trade-tracer';
 
 /** Longer than any trading day, so that the day can be rebuilt under any clock. */
 const KEPT_MS = 26 * HOUR_MS;
@@ -25,137 +30,193 @@ function isSameDeal(known: Deal, deal: Deal): boolean {
   );
 }
 
-/** Deals of one instant may arrive in any order; the broker's rising deal numbers tell the true one. */
-function byBooking(first: Deal, second: Deal): number {
-  const byNumber = Number.parseInt(first.id, 10) - Number.parseInt(second.id, 10);
-  // On MT4 a ticket's two deals share its number, and are told apart as "in" and "out".
-  return first.at - second.at || (byNumber === 0 ? first.id.localeCompare(second.id) : byNumber) || 0;
-}
-
-/** The recent deals and the trades they make. Older ones live on in the journal's table and in the archive. */
+/** The recent deals and the trades they make. Older ones live on in the journal's tables and in the archive. */
 export class Ledger {
-  trades: readonly TracedTrade[] = [];
-  readonly #deals = new Map<string, Deal>();
+  readonly #log = new DealLog();
+  readonly #tracer = new TradeTracer();
+  readonly #index: TradeIndex;
+  readonly #changed = new Map<string, TracedTrade>();
   #habits: Habits | null = null;
 
   constructor(
     private readonly state: GuardState,
     private readonly recorder: Recorder,
-  ) {}
+  ) {
+    this.#index = new TradeIndex(state.archive);
+    this.#tracer.addCommission(state.archive.current.carriedCommissions);
+  }
+
+  /** In order of opening. */
+  get trades(): readonly TracedTrade[] {
+    return this.#index.all.items;
+  }
+
+  get openTrades(): readonly TracedTrade[] {
+    return this.#index.open.items;
+  }
+
+  /** One for each order, oldest first. */
+  get entries(): readonly TradeEntry[] {
+    return this.#index.entries.items;
+  }
 
   get habits(): Habits {
-    return (this.#habits ??= this.#habitsThrough(Infinity));
+    return (this.#habits ??= this.#index.habits);
+  }
+
+  get latestDeal(): Deal | undefined {
+    return this.#log.latest;
+  }
+
+  /** The sum of every payout in the account's history, as a positive amount. */
+  get paidOut(): Big {
+    const transfers = [...(this.state.archive.history?.transfers ?? []), ...transfersOf(this.#log.transfers)];
+    const payouts = transfers.filter(({ kind, amount }) => kind === 'cash' && Number(amount) < 0);
+    return sum(payouts.map(({ amount }) => amount)).abs();
   }
 
   /** In order of closing. */
-  closedTrades(): TracedTrade[] {
-    return this.trades
-      .filter(({ closeAt }) => closeAt !== null)
-      .sort((a, b) => (a.closeAt ?? 0) - (b.closeAt ?? 0));
+  closedTrades(): readonly TracedTrade[] {
+    return this.#index.closed.items;
   }
 
-  entriesSince(from: Instant): Entry[] {
-    const byOrder = new Map<string, Entry>();
-    for (const { entries } of this.trades)
-      for (const entry of entries) if (!byOrder.has(entry.orderId)) byOrder.set(entry.orderId, entry);
-    return [...byOrder.values()].filter(({ at }) => at >= from);
+  closedSince(from: Instant): TracedTrade[] {
+    return this.closedTrades().slice(this.#index.countClosedBefore(from));
   }
 
-  /** In the order they arrived. */
-  dealsSince(from: Instant): Deal[] {
-    return [...this.#deals.values()].filter(({ at }) => at >= from);
+  /** Under any of the tickets that it has had. */
+  tradeOf(positionId: string): TracedTrade | undefined {
+    return this.#tracer.tradeOf(positionId);
   }
 
-  /** Returns the deals that were new or revised, and the money that they add. */
+  hasEntry(orderId: string): boolean {
+    return this.#index.hasEntry(orderId);
+  }
+
+  entriesSince(from: Instant): TradeEntry[] {
+    return this.entries.slice(this.#index.countEntriesBefore(from));
+  }
+
+  countEntries(from: Instant, until = Infinity): number {
+    return this.#index.countEntriesBefore(until) - this.#index.countEntriesBefore(from);
+  }
+
+  deal(id: string): Deal | undefined {
+    return this.#log.get(id);
+  }
+
+  dealsOf({ dealIds }: TracedTrade): TradeDeal[] {
+    return dealIds.map((id) => this.deal(id)).filter((deal) => deal?.kind === 'trade');
+  }
+
+  /** In the order they were booked. */
+  dealsSince(from: Instant, until = Infinity): Deal[] {
+    return this.#log.between(from, until);
+  }
+
+  firstDealFrom(from: Instant): Deal | undefined {
+    return this.#log.firstFrom(from);
+  }
+
+  /** Deposits, payouts and adjustments. */
+  transfersSince(from: Instant, until = Infinity): Deal[] {
+    return this.#log.transfers.filter(({ at }) => from <= at && at < until);
+  }
+
+  /** What trades, commissions, dividends and fees added to the balance. */
+  closedPnl(from: Instant, until = Infinity): Big {
+    return this.#log.pnlBetween(from, until);
+  }
+
+  balanceChange(from: Instant, until = Infinity): Big {
+    return sum([this.closedPnl(from, until), ...this.transfersSince(from, until).map(dealNet)]);
+  }
+
+  /** Whether any trade was open at the end of this instant. */
+  wasHoldingAt(at: Instant): boolean {
+    return [...this.openTrades, ...this.closedSince(at + 1)].some(({ openAt }) => openAt <= at);
+  }
+
+  /** The trades made or changed since the last call; after a start, all of them. */
+  takeChangedTrades(): TracedTrade[] {
+    const changed = [...this.#changed.values()];
+    this.#changed.clear();
+    return changed;
+  }
+
+  /** Returns the deals that were new or revised, and what they add to the balance. */
   absorb(deals: readonly Deal[]): { fresh: Deal[]; booked: Big } {
-    const { through, carriedPositionIds } = this.state.archive.current;
     const fresh: Deal[] = [];
     let booked = ZERO;
     for (const deal of deals) {
-      const isArchived =
-        deal.at < through && !(deal.kind === 'trade' && carriedPositionIds.includes(deal.positionId));
-      const known = this.#deals.get(deal.id);
-      if (isArchived || (known && isSameDeal(known, deal))) continue;
-      booked = booked.plus(dealNet(deal)).minus(known ? dealNet(known) : ZERO);
-      this.#deals.set(deal.id, deal);
+      const known = this.#log.get(deal.id);
+      if (known ? isSameDeal(known, deal) : this.state.archive.holds(deal)) continue;
+      if (deal.kind !== 'credit') booked = booked.plus(dealNet(deal)).minus(known ? dealNet(known) : ZERO);
+      this.#log.put(deal);
       fresh.push(deal);
+      if (deal.kind === 'trade') this.#tracer.addFill(deal, known?.kind === 'trade' ? known : undefined);
+      if (deal.kind === 'commission')
+        this.#tracer.addCommission(commissionShares(deal, this.#log.newestFirstBefore(deal)));
     }
-    if (fresh.some(({ kind }) => kind === 'trade')) this.#trace(fresh);
+    for (const retraced of this.#tracer.retrace()) this.#record(retraced);
     return { fresh, booked };
   }
 
   /** Moves what is old enough at `now` into the archive. */
   retire(now: Instant): void {
+    const { archive } = this.state;
     const through = Math.floor((now - KEPT_MS) / HOUR_MS) * HOUR_MS;
-    if (through <= this.state.archive.current.through) return;
-    const habits = this.#habitsThrough(through);
-    const kept = new Set(
-      this.trades
-        .filter(({ closeAt }) => (closeAt ?? Infinity) >= through)
-        .flatMap((trade) => trade.positionIds),
+    if (through <= archive.current.through) return;
+    const { commissions } = this.#tracer;
+    const isRecent = (dealId: string): boolean => (this.deal(dealId)?.at ?? 0) >= through;
+    const kept = ticketsToKeep(
+      this,
+      this.state,
+      through,
+      commissions.filter(({ dealId }) => isRecent(dealId)),
     );
-    const carried = new Set<string>();
-    let carriedFrom = through;
-    for (const deal of this.#deals.values()) {
-      if (deal.at >= through) continue;
-      if (deal.kind === 'trade' && kept.has(deal.positionId)) {
-        carried.add(deal.positionId);
-        carriedFrom = Math.min(carriedFrom, deal.at);
-      } else this.#deals.delete(deal.id);
-    }
-    this.trades = this.trades.filter(({ positionIds }) => positionIds.some((id) => kept.has(id)));
-    this.state.archive.advance({ through, habits, carriedPositionIds: [...carried], carriedFrom });
+    const isCarried = (deal: Deal): deal is TradeDeal => deal.kind === 'trade' && kept.has(deal.positionId);
+    const carried = this.dealsSince(0, through).filter(isCarried);
+    const retired = this.dealsSince(archive.current.through, through);
+    archive.advance(retired, {
+      through,
+      habits: this.#index.habitsBefore(through),
+      carriedPositionIds: [...new Set(carried.map(({ positionId }) => positionId))],
+      carriedCommissions: commissions.filter(
+        (share) => kept.has(share.positionId) && !isRecent(share.dealId),
+      ),
+      carriedFrom: carried[0]?.at ?? through,
+    });
+
+    const isKept = ({ positionIds }: TracedTrade): boolean => positionIds.some((id) => kept.has(id));
+    this.#log.keep((deal) => deal.at >= through || isCarried(deal));
+    this.#tracer.keep(kept);
+    this.#index.keep(isKept);
+    for (const [id, trade] of this.#changed) if (!isKept(trade)) this.#changed.delete(id);
   }
 
-  #habitsThrough(until: Instant): Habits {
-    const { through, habits } = this.state.archive.current;
-    const isInRange = (at: Instant | null): boolean => at !== null && at >= through && at < until;
-    const entryTimes = this.entriesSince(through).map(({ at }) => at);
-    const closed = this.closedTrades().filter(({ closeAt }) => isInRange(closeAt));
-    return withEntries(withClosedTrades(habits, closed), entryTimes.filter(isInRange));
+  #record({ before, after }: Retraced): void {
+    this.#index.replace(before, after);
+    this.#habits = null;
+    const gone = new Map(before.map((trade) => [trade.id, trade]));
+    for (const trade of after) {
+      const known = gone.get(trade.id);
+      gone.delete(trade.id);
+      const isSame = known?.dealIds.length === trade.dealIds.length && isDeepStrictEqual(known, trade);
+      if (!isSame || this.#changed.has(trade.id)) this.#changed.set(trade.id, trade);
+      if (isSame) continue;
+      if (!known) this.#dropFalseStarts(trade);
+      this.recorder.saveTrade(trade, trade.closes.length < (known?.closes.length ?? 0));
+    }
+    for (const id of gone.keys()) {
+      this.#changed.delete(id);
+      this.recorder.removeTrade(id);
+    }
   }
 
   /** While its first deal was missing, an add-on was stored as a trade of its own, perhaps before a restart. */
-  #dropFalseStarts({ id, dealIds }: TracedTrade): void {
-    for (const dealId of dealIds) {
-      const deal = this.#deals.get(dealId);
-      if (deal?.kind === 'trade' && deal.entry === 'in' && tradeIdOf(deal) !== id)
-        this.recorder.saveTrade(tradeIdOf(deal), null);
-    }
-  }
-
-  /** Works out again only the trades that the fresh deals can have changed. */
-  #trace(fresh: readonly Deal[]): void {
-    const tickets = new Set<string | null>();
-    const symbolsReduced = new Set<string>();
-    const openingTimes = new Set<Instant>();
-    for (const deal of fresh) {
-      if (deal.kind !== 'trade') continue;
-      tickets.add(deal.positionId).add(deal.previousPositionId);
-      // An MT4 remainder may come under a ticket that only its symbol or its opening time gives away.
-      if (deal.entry === 'in') openingTimes.add(deal.at);
-      else symbolsReduced.add(deal.symbol);
-    }
-    const isTouched = ({ positionIds }: TracedTrade): boolean => positionIds.some((id) => tickets.has(id));
-    for (const trade of this.trades) {
-      const mayGoOn =
-        (trade.closeAt === null && symbolsReduced.has(trade.symbol)) || openingTimes.has(trade.openAt);
-      if (mayGoOn || isTouched(trade)) for (const id of trade.positionIds) tickets.add(id);
-    }
-
-    const untouched = this.trades.filter((trade) => !isTouched(trade));
-    const settled = new Set(untouched.flatMap(({ dealIds }) => dealIds));
-    const unsettled = [...this.#deals.values()].filter(({ id }) => !settled.has(id));
-    const traced = tradesFromDeals(unsettled.sort(byBooking));
-    const before = new Map(this.trades.filter(isTouched).map((trade) => [trade.id, trade]));
-    for (const trade of traced) {
-      const known = before.get(trade.id);
-      if (!known) this.#dropFalseStarts(trade);
-      if (!isDeepStrictEqual(known, trade)) this.recorder.saveTrade(trade.id, trade);
-      before.delete(trade.id);
-    }
-    for (const id of before.keys()) this.recorder.saveTrade(id, null);
-    this.trades = [...untouched, ...traced].sort((a, b) => a.openAt - b.openAt);
-    this.#habits = null;
+  #dropFalseStarts(trade: TracedTrade): void {
+    for (const deal of this.dealsOf(trade))
+      if (deal.entry === 'in' && tradeIdOf(deal) !== trade.id) this.recorder.removeTrade(tradeIdOf(deal));
   }
 }

@@ -11,8 +11,16 @@ import {
   valuePerLot,
 } from '@risk-guardian/core/market';
 import { type Big, type Decimal, type Instant, SECOND_MS, big, sum } from '@risk-guardian/core/values';
+import { type AccountClock, CLOCK_SLACK_MS } from './account-clock';
 
 export const STALE_AFTER_MS = 30 * SECOND_MS;
+
+/** A feed that moves is live, however old its stamps look by our clock. */
+function hasMoved(quote: Quote, earlier: Quote | undefined): boolean {
+  return (
+    earlier !== undefined && (quote.at > earlier.at || (quote.at === earlier.at && quote.bid !== earlier.bid))
+  );
+}
 
 /** One account's symbols and their latest usable quotes. */
 export class Prices {
@@ -23,6 +31,8 @@ export class Prices {
   /** Symbols whose latest quote was zero. Most accounts never have one. */
   #zeroed: Set<string> | null = null;
   #conversions = new Map<string, SymbolSpec | null>();
+
+  constructor(private readonly clock: AccountClock) {}
 
   describe(symbols: ReadonlyMap<string, SymbolSpec>, currency: string): void {
     this.symbols = symbols;
@@ -36,9 +46,11 @@ export class Prices {
     let hasFresh = quotes.length === 0;
     for (const quote of quotes) {
       if (Number(quote.bid) > 0 && Number(quote.ask) > 0) {
+        const isOnTime = Math.abs(now - quote.at) <= CLOCK_SLACK_MS;
+        if (isOnTime || hasMoved(quote, this.#quotes.get(quote.symbol))) this.clock.hearBroker(quote.at);
         this.#quotes.set(quote.symbol, quote);
         this.#zeroed?.delete(quote.symbol);
-        hasFresh ||= now - quote.at < STALE_AFTER_MS;
+        hasFresh ||= isOnTime || now - this.#madeAt(quote) < STALE_AFTER_MS;
       } else {
         (this.#zeroed ??= new Set()).add(quote.symbol);
         hasZero = true;
@@ -56,9 +68,15 @@ export class Prices {
     return this.#quotes.get(symbol);
   }
 
+  /** When the symbol's latest quote was made, by our clock; 0 without one. */
+  quotedAt(symbol: string): Instant {
+    const quote = this.#quotes.get(symbol);
+    return quote ? this.#madeAt(quote) : 0;
+  }
+
   live(symbol: string, now: Instant): Quote | null {
     const quote = this.#quotes.get(symbol);
-    return quote && now - quote.at < STALE_AFTER_MS && !this.#zeroed?.has(symbol) ? quote : null;
+    return quote && now - this.#madeAt(quote) < STALE_AFTER_MS && !this.#zeroed?.has(symbol) ? quote : null;
   }
 
   conversionFor(name: string): SymbolSpec | null {
@@ -97,5 +115,9 @@ export class Prices {
     return price && gain
       ? { price, profit: sum([gain, position.costs]) }
       : { price: position.currentPrice, profit: big(position.profit) };
+  }
+
+  #madeAt({ at }: Quote): Instant {
+    return at + Math.max(0, this.clock.leadMs);
   }
 }

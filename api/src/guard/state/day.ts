@@ -2,7 +2,7 @@ import { decimal } from '@risk-guardian/core/values';
 import { z } from 'zod';
 import { StatePart } from './part';
 
-/** Balance and equity at the reset, before any deposit or payout since. */
+/** Balance and equity, less credit, at the reset, before any deposit or payout since. */
 const dayOpening = z.object({
   startsAt: z.number(),
   balance: decimal,
@@ -15,6 +15,10 @@ const dayOpening = z.object({
       lastHour: decimal,
       /** The end-of-day peak before this balance raised it; null where that peak must not be taken back. */
       peakBefore: decimal.nullable(),
+      /** The same for the peak since the last payout. */
+      payoutPeakBefore: decimal.nullable().default(null),
+      /** How far the broker's equity was from what prices explained; null where it was not witnessed. */
+      equityGap: decimal.nullable().default(null),
     })
     .optional(),
 });
@@ -35,6 +39,7 @@ export class DayState extends StatePart<z.output<typeof dayFields>> {
   /** A late deal can no longer take back the end-of-day peak. */
   confirmPeak(): void {
     const { day } = this.stored;
-    if (day?.seen) this.save({ day: { ...day, seen: { ...day.seen, peakBefore: null } } });
+    if (day?.seen)
+      this.save({ day: { ...day, seen: { ...day.seen, peakBefore: null, payoutPeakBefore: null } } });
   }
 }

@@ -9,9 +9,11 @@ import { LiquidationState, liquidationFields } from './liquidations';
 import { LockoutState, lockoutFields } from './lockouts';
 import { NoticeState, noticeFields } from './notices';
 import type { StateWriter } from './part';
+import { PassingState, passingFields } from './passing';
 import { PeakState, peakFields } from './peaks';
 import { ProtectionState, protectionFields } from './protection';
 import { RuleChangeState, ruleChangeFields } from './rule-changes';
+import { UnwatchedState, unwatchedFields } from './unwatched';
 
 /** All that a guard remembers besides its rules, stored as one JSON object. A new field needs only a default. */
 export const storedState = z.object({
@@ -24,9 +26,11 @@ export const storedState = z.object({
   ...liquidationFields.shape,
   ...lockoutFields.shape,
   ...noticeFields.shape,
+  ...passingFields.shape,
   ...peakFields.shape,
   ...protectionFields.shape,
   ...ruleChangeFields.shape,
+  ...unwatchedFields.shape,
 });
 export type StoredState = z.output<typeof storedState>;
 
@@ -41,9 +45,11 @@ export class GuardState {
   readonly liquidations: LiquidationState;
   readonly lockouts: LockoutState;
   readonly notices: NoticeState;
+  readonly passing: PassingState;
   readonly peaks: PeakState;
   readonly protection: ProtectionState;
   readonly ruleChanges: RuleChangeState;
+  readonly unwatched: UnwatchedState;
 
   constructor(stored: StoredState, writer: StateWriter) {
     this.archive = new ArchiveState(stored, writer);
@@ -55,8 +61,10 @@ export class GuardState {
     this.liquidations = new LiquidationState(stored, writer);
     this.lockouts = new LockoutState(stored, writer);
     this.notices = new NoticeState(stored, writer);
+    this.passing = new PassingState(stored, writer);
     this.peaks = new PeakState(stored, writer);
     this.protection = new ProtectionState(stored, writer);
     this.ruleChanges = new RuleChangeState(stored, writer);
+    this.unwatched = new UnwatchedState(stored, writer);
   }
 }

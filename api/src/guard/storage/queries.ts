@@ -1,6 +1,6 @@
-import type { Trade } from '@risk-guardian/core/market';
+import type { TracedTrade } from '@risk-guardian/core/market';
 import type { Verdict } from '@risk-guardian/core/orders';
-import type { RuleSet } from '@risk-guardian/core/rules';
+import { type RuleSet, storedRules } from '@risk-guardian/core/rules';
 import type { Instant } from '@risk-guardian/core/values';
 import type { GuardEvent } from '@risk-guardian/core/wire';
 import type { Database, Queries } from '../../db/database';
@@ -14,6 +14,12 @@ export interface OrderRecord {
   at: Instant;
   request: unknown;
   verdict: Verdict;
+}
+
+export interface Gap {
+  from: Instant;
+  /** Null while it lasts. */
+  until: Instant | null;
 }
 
 /** Keeps a statement under both databases' limits on parameters. */
@@ -30,7 +36,7 @@ function upsertText(table: string, key: string, rows: readonly Row[]): string {
     (_, row) => `(${columns.map((_, column) => `$${row * columns.length + column + 1}`).join(', ')})`,
   );
   const updates = columns
-    .filter((name) => name !== key && name !== 'account_id')
+    .filter((name) => !key.split(', ').includes(name) && name !== 'account_id')
     .map((name) => `${name} = excluded.${name}`);
   return `insert into ${table} (${columns.join(', ')}) values ${values.join(', ')} on conflict (account_id, ${key}) do update set ${updates.join(', ')}`;
 }
@@ -52,19 +58,22 @@ export async function loadGuard(
 ): Promise<{ rules: RuleSet; state: StoredState }> {
   const row = await db.read
     .selectFrom('guards')
-    .select(['rules', 'state'])
+    .select(['rules', 'state', 'history', (row) => row.selectFrom('heartbeat').select('at').as('beat_at')])
     .where('account_id', '=', accountId)
     .executeTakeFirst();
   if (row) {
-    return {
-      rules: JSON.parse(row.rules) as RuleSet,
-      state: storedState.parse(JSON.parse(row.state ?? '{}')),
-    };
+    const state = storedState.parse({
+      ...JSON.parse(row.state ?? '{}'),
+      history: JSON.parse(row.history ?? 'null'),
+    });
+    // A server that was killed could not note when it stopped watching.
+    if (state.day) state.unwatchedSince ??= row.beat_at;
+    return { rules: storedRules.parse(JSON.parse(row.rules)), state };
   }
   await db.write((queries) =>
     queries
       .insertInto('guards')
-      .values({ account_id: accountId, rules: JSON.stringify(defaults), state: null })
+      .values({ account_id: accountId, rules: JSON.stringify(defaults), state: null, history: null })
       .execute(),
   );
   return { rules: defaults, state: storedState.parse({}) };
@@ -119,17 +128,54 @@ export function saveOrders(
   return upsert(queries, 'orders', 'id', rows);
 }
 
-/** Null removes a trade that a later deal showed to be part of another. */
+export async function saveHistory(queries: Queries, accountId: string, historyJson: string): Promise<void> {
+  await runSql(queries, 'update guards set history = $1 where account_id = $2', [historyJson, accountId]);
+}
+
+export function saveGaps(queries: Queries, accountId: string, gaps: readonly Gap[]): Promise<void> {
+  const rows = gaps.map(({ from, until }) => ({ account_id: accountId, from_at: from, until_at: until }));
+  return upsert(queries, 'unwatched', 'from_at', rows);
+}
+
+export async function removeTrades(
+  queries: Queries,
+  accountId: string,
+  ids: Iterable<string>,
+): Promise<void> {
+  for (const id of ids) {
+    await runSql(queries, 'delete from trades where account_id = $1 and id = $2', [accountId, id]);
+    await removeCloses(queries, accountId, id);
+  }
+}
+
+export async function removeCloses(queries: Queries, accountId: string, tradeId: string): Promise<void> {
+  await runSql(queries, 'delete from trade_closes where account_id = $1 and trade_id = $2', [
+    accountId,
+    tradeId,
+  ]);
+}
+
 export async function saveTrades(
   queries: Queries,
   accountId: string,
-  trades: ReadonlyMap<string, Trade | null>,
+  trades: readonly TracedTrade[],
 ): Promise<void> {
-  const rows: Row[] = [];
-  for (const [id, trade] of trades) {
-    if (trade) rows.push(rowOfTrade(accountId, trade));
-    else
-      await queries.deleteFrom('trades').where('account_id', '=', accountId).where('id', '=', id).execute();
-  }
-  await upsert(queries, 'trades', 'id', rows);
+  await upsert(
+    queries,
+    'trades',
+    'id',
+    trades.map((trade) => rowOfTrade(accountId, trade)),
+  );
+  const parts = trades.flatMap(({ id, closes }) =>
+    closes.map(({ at, volume, price, net }, part) => ({
+      account_id: accountId,
+      trade_id: id,
+      part,
+      at,
+      volume,
+      price,
+      net,
+    })),
+  );
+  await upsert(queries, 'trade_closes', 'trade_id, part', parts);
 }

@@ -1,32 +1,19 @@
-import type { Trade } from '@risk-guardian/core/market';
+import type { TracedTrade } from '@risk-guardian/core/market';
 import type { Verdict } from '@risk-guardian/core/orders';
 import type { RuleSet } from '@risk-guardian/core/rules';
 import { SECOND_MS } from '@risk-guardian/core/values';
 import type { GuardEvent } from '@risk-guardian/core/wire';
+import { Mutex } from 'async-mutex';
 import type { Queries } from '../../db/database';
 import type { Cancel } from '../../time/clock';
 import type { Alert, GuardServices } from '../ports';
-import { type OrderRecord, saveEvents, saveOrders, saveRules, saveState, saveTrades } from './queries';
 import type { StoredState } from '../state/guard-state';
+import { Batch } from './batch';
+import { type Gap, type OrderRecord, saveEvents, saveHistory, saveRules, saveState } from './queries';
 
 const RETRY_MS = SECOND_MS;
-/** How many events, alerts and orders wait for a database that is down; the oldest give way. */
-const MOST_WAITING = 1000;
-
-class Batch {
-  events = new Map<string, GuardEvent>();
-  orders = new Map<string, OrderRecord>();
-  trades = new Map<string, Trade | null>();
-  alerts: Alert[] = [];
-
-  /** Takes back a batch that could not be written; what is newer wins. */
-  putBack(older: Batch): void {
-    this.events = new Map([...older.events, ...this.events].slice(-MOST_WAITING));
-    this.orders = new Map([...older.orders, ...this.orders].slice(-MOST_WAITING));
-    this.trades = new Map([...older.trades, ...this.trades]);
-    this.alerts = [...older.alerts, ...this.alerts].slice(-MOST_WAITING);
-  }
-}
+/** An alert waits this long for the database before it leaves without it. */
+const ALERT_WAIT_MS = 3 * SECOND_MS;
 
 /** A change of rules is stored before it takes effect, and is not tried again. */
 interface RuleChange {
@@ -34,22 +21,39 @@ interface RuleChange {
   events: GuardEvent[];
 }
 
+/** The state as it stood when a write began. */
+interface Taken {
+  stateJson: string;
+  history: StoredState['history'];
+}
+
 /** Writes a guard's state and records behind its back, in one transaction, so that no close waits for the database. */
 export class Recorder {
   #pending: Batch | null = null;
   #writing: Batch | null = null;
   #isStateDirty = false;
+  #hasFailed = false;
   #lastWrite: Promise<boolean> = Promise.resolve(true);
   #nextWrite: Promise<boolean> | null = null;
   #cancelRetry: Cancel | null = null;
+  #cancelAlertWait: Cancel | null = null;
+  #storedHistory: StoredState['history'];
   #isStopped = false;
+  readonly #turns = new Mutex();
 
   constructor(
     private readonly services: GuardServices,
     private readonly accountId: string,
     private readonly state: StoredState,
     private readonly onLogged: (event: GuardEvent) => void,
-  ) {}
+  ) {
+    this.#storedHistory = state.history;
+  }
+
+  /** Whether the last write failed. */
+  get isBehind(): boolean {
+    return this.#hasFailed;
+  }
 
   /** For a change that may wait for the next write. */
   touchState(): void {
@@ -67,14 +71,25 @@ export class Recorder {
 
   saveAlert(alert: Alert): void {
     this.#batch().alerts.push(alert);
+    this.#awaitAlerts();
   }
 
   saveOrder(order: OrderRecord): void {
     this.#batch().orders.set(order.id, order);
   }
 
-  saveTrade(id: string, trade: Trade | null): void {
-    this.#batch().trades.set(id, trade);
+  saveTrade(trade: TracedTrade, hasFewerCloses: boolean): void {
+    const batch = this.#batch();
+    if (hasFewerCloses || batch.trades.get(trade.id) === null) batch.shrunkTradeIds.push(trade.id);
+    batch.trades.set(trade.id, trade);
+  }
+
+  removeTrade(id: string): void {
+    this.#batch().trades.set(id, null);
+  }
+
+  saveUnwatched(gap: Gap): void {
+    this.#batch().gaps.push(gap);
   }
 
   unwrittenVerdict(id: string): Verdict | undefined {
@@ -96,6 +111,7 @@ export class Recorder {
   stop(): void {
     this.#isStopped = true;
     this.#cancelRetry?.();
+    this.#cancelAlertWait?.();
   }
 
   #batch(): Batch {
@@ -104,7 +120,7 @@ export class Recorder {
   }
 
   #enqueue(change: RuleChange | null): Promise<boolean> {
-    this.#lastWrite = this.#lastWrite.then(() => this.#write(change));
+    this.#lastWrite = this.#turns.runExclusive(() => this.#write(change));
     return this.#lastWrite;
   }
 
@@ -112,41 +128,67 @@ export class Recorder {
     if (this.#isStopped) return false;
     const { db, outbox, log } = this.services;
     // Taken as late as can be, so that one write carries all that happened while it waited.
-    let stateJson: string | undefined;
-    const take = (): string => {
-      if (!change) this.#nextWrite = null;
-      [this.#writing, this.#pending, this.#isStateDirty] = [this.#pending, null, false];
-      return JSON.stringify(this.state);
-    };
+    let taken: Taken | undefined;
     try {
-      await db.write((queries) => this.#store(queries, (stateJson ??= take()), change));
+      await db.write((queries) => this.#store(queries, (taken ??= this.#take(change)), change));
     } catch (error) {
-      log.error({ err: error, accountId: this.accountId }, 'the guard could not write its records');
-      if (stateJson === undefined) take();
+      if (!this.#hasFailed)
+        log.error({ err: error, accountId: this.accountId }, 'the guard could not write its records');
+      if (!taken) this.#take(change);
+      this.#hasFailed = true;
       this.#retryLater();
+      this.#sendWaitingAlerts();
       return false;
     }
     const written = this.#writing;
-    this.#writing = null;
+    [this.#writing, this.#hasFailed] = [null, false];
+    this.#storedHistory = taken?.history ?? null;
     if (written?.alerts.length) outbox.wake();
+    if (!this.#pending?.alerts.length) this.#stopAwaitingAlerts();
     for (const event of [...(written?.events.values() ?? []), ...(change?.events ?? [])])
       this.onLogged(event);
     return true;
   }
 
-  async #store(queries: Queries, stateJson: string, change: RuleChange | null): Promise<void> {
+  #take(change: RuleChange | null): Taken {
+    if (!change) this.#nextWrite = null;
+    [this.#writing, this.#pending, this.#isStateDirty] = [this.#pending, null, false];
+    return { stateJson: JSON.stringify({ ...this.state, history: undefined }), history: this.state.history };
+  }
+
+  async #store(queries: Queries, { stateJson, history }: Taken, change: RuleChange | null): Promise<void> {
     const { accountId } = this;
     const batch = this.#writing;
     await saveState(queries, accountId, stateJson);
+    if (history !== this.#storedHistory) await saveHistory(queries, accountId, JSON.stringify(history));
     if (change) {
       await saveRules(queries, accountId, change.rules);
       await saveEvents(queries, accountId, change.events);
     }
     if (!batch) return;
-    if (batch.orders.size > 0) await saveOrders(queries, accountId, [...batch.orders.values()]);
-    if (batch.events.size > 0) await saveEvents(queries, accountId, [...batch.events.values()]);
-    if (batch.trades.size > 0) await saveTrades(queries, accountId, batch.trades);
+    await batch.store(queries, accountId);
     for (const alert of batch.alerts) await this.services.outbox.addAlert(queries, alert);
+  }
+
+  /** A write may hang rather than fail. */
+  #awaitAlerts(): void {
+    if (this.#isStopped) return;
+    this.#cancelAlertWait ??= this.services.clock.after(ALERT_WAIT_MS, () => {
+      this.#cancelAlertWait = null;
+      this.#sendWaitingAlerts();
+      this.#awaitAlerts();
+    });
+  }
+
+  #stopAwaitingAlerts(): void {
+    this.#cancelAlertWait?.();
+    this.#cancelAlertWait = null;
+  }
+
+  /** The outbox knows which have left already. */
+  #sendWaitingAlerts(): void {
+    for (const batch of [this.#writing, this.#pending])
+      for (const alert of batch?.alerts ?? []) this.services.outbox.sendUnstored(alert);
   }
 
   #retryLater(): void {

@@ -90,7 +90,7 @@ export function handDrivenGuards({ clock, db, link, onAlert = () => {} }) {
       return link;
     },
   };
-  const outbox = { addAlert: async (_queries, alert) => onAlert(alert), wake() {} };
+  const outbox = { addAlert: async (_queries, alert) => onAlert(alert), sendUnstored() {}, wake() {} };
   const guards = new Guards({ clock, db, bridge, calendar: NO_NEWS, outbox, log: pino({ level: 'error' }) });
 
   async function open(id, rules) {

@@ -30,7 +30,7 @@ export async function laggingGuard(rules, terms = {}) {
       ticked: (tick) => held ?? listener.ticked(tick),
       updated: (reading) => (held ? held.push(() => listener.updated(reading)) : listener.updated(reading)),
     });
-  const outbox = { async addAlert() {}, wake() {} };
+  const outbox = { async addAlert() {}, sendUnstored() {}, wake() {} };
   const guards = new Guards({
     clock,
     db,

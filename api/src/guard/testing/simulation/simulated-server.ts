@@ -42,7 +42,11 @@ export class SimulatedServer {
         (id, listener) => new FaultyLink(world, life, this.#auditor, id, listener),
       ),
       calendar: world.timetable,
-      outbox: { addAlert: async (_queries, { kind }) => world.trace(`alert: ${kind}`), wake() {} },
+      outbox: {
+        addAlert: async (_queries, { kind }) => world.trace(`alert: ${kind}`),
+        sendUnstored() {},
+        wake() {},
+      },
       log: pino({ level: 'error' }, { write: (line) => this.#logged(line) }),
     });
     guards.events.on('logged', (_guard, { kind, message }) => world.trace(`logged ${kind}: ${message}`));
