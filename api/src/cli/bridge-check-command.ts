@@ -39,12 +39,13 @@ export async function bridgeCheckCommand(given: unknown): Promise<void> {
   const parsed = checkOptions.safeParse(given);
   if (!parsed.success) throw new Error(parsed.error.issues.map(({ message }) => message).join('\n'));
   const { symbol, seconds, trade, ...account } = parsed.data;
-  const { TRG_METAAPI_TOKEN: token, TRG_METAAPI_DOMAIN: domain, TRG_METAAPI_REGION: region } = readSettings();
+  const settings = readSettings();
+  const token = settings.TRG_METAAPI_TOKEN;
   if (!token) throw new Error('TRG_METAAPI_TOKEN is not set (the broker bridge’s API token)');
   const password = process.env.TRG_BROKER_PASSWORD || (await askPassword());
 
   const log = pino({ level: 'warn' }, { write: (line) => console.log(`      ${JSON.parse(line).msg}`) });
-  const bridge = openProviderBridge({ token, domain, region, clock, log });
+  const bridge = openProviderBridge(token, settings, clock, log);
   const request = {
     credentials: { ...account, password },
     symbol,

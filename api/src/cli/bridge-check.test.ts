@@ -34,11 +34,24 @@ test('the command passes each step, trades once, prints no secret, leaves nothin
     { ...env, TRG_BROKER_PASSWORD: PASSWORD },
     command,
   );
-  const steps = ['provision', 'deploy', 'sync', 'quotes', 'history', 'candles', 'open', 'close', 'remove'];
+  const steps = [
+    'provision',
+    'deploy',
+    'sync',
+    'quotes',
+    'history',
+    'candles',
+    'margin',
+    'quotas',
+    'open',
+    'close',
+    'remove',
+  ];
   expect(
     [...output.matchAll(/^pass +(\w+) +\d+ ms/gm)].map(([, name]) => name),
     output,
   ).toEqual(steps);
+  expect(output).toContain('perServer 2000/1s, 18000/1m');
   expect(code).toBe(0);
   for (const secret of [PASSWORD, STAND_IN_TOKEN]) expect(output).not.toContain(secret);
   expect(account.dealsFrom(0).slice(1)).toMatchObject([{ volume: '0.01' }, { entry: 'out' }]);
@@ -58,7 +71,15 @@ test('it trades on no real account, and says when candles are built from quotes'
 test('it trades only when asked, and fails a symbol that does not tick', async () => {
   const results = await checked(await tickingProvider(), { symbol: 'XAUUSD', shouldTrade: false });
   expect(results.quotes).toMatchObject({ hasPassed: false, detail: expect.stringContaining('throttled') });
-  expect(Object.keys(results)).toEqual(['provision', 'deploy', 'sync', 'quotes', 'history', 'remove']);
+  expect(Object.keys(results)).toEqual([
+    'provision',
+    'deploy',
+    'sync',
+    'quotes',
+    'history',
+    'quotas',
+    'remove',
+  ]);
 });
 
 test('it stops at an unknown server, and names similar ones', async () => {

@@ -7,6 +7,8 @@ import type { MetaApiBridge } from '../bridge/metaapi/metaapi-bridge';
 import { ProviderError } from '../bridge/metaapi/rest/answers';
 import { type Clock, sleep } from '../time/clock';
 
+/** Reading more would use up a lone terminal's credits. */
+const DEALS_COMPARED = 100;
 const SYNC_LIMIT_MS = 5 * MINUTE_MS;
 const STREAM_LIMIT_MS = 15 * SECOND_MS;
 /** Unless the request for every tick took effect, quotes come 2.5 s apart. */
@@ -41,7 +43,8 @@ export class BridgeCheck {
   #link: BrokerLink | null = null;
   #snapshot: Snapshot | null = null;
   #positions: readonly Position[] = [];
-  #ticks: { symbol: string; heardAtMs: number }[] = [];
+  readonly #margins = new Map<string, string | undefined>();
+  #ticks: { symbol: string; at: number; heardAtMs: number }[] = [];
 
   constructor(
     bridge: MetaApiBridge,
@@ -66,6 +69,8 @@ export class BridgeCheck {
     const isQuoted = await this.#step('quotes', () => this.#quotes(link, this.#symbolOf(snapshot)));
     await this.#step('history', () => this.#history(link, snapshot));
     if (isQuoted) await this.#step('candles', () => this.#candles(link, this.#symbolOf(snapshot)));
+    if (isQuoted) await this.#step('margin', () => this.#margin(snapshot));
+    await this.#step('quotas', () => this.#quotas());
     if (!this.#request.shouldTrade) return;
     const isOpen = await this.#step('open', () => this.#open(link, this.#symbolOf(snapshot)));
     if (isOpen) await this.#step('close', () => this.#close(link, this.#symbolOf(snapshot)));
@@ -98,8 +103,8 @@ export class BridgeCheck {
 
   async #until<T>(what: string, limitMs: number, read: () => T): Promise<NonNullable<T>> {
     for (
-      const endsAt = this.#clock.now() + limitMs;
-      this.#clock.now() < endsAt;
+      const endsAt = this.#clock.stopwatchMs() + limitMs;
+      this.#clock.stopwatchMs() < endsAt;
       await sleep(this.#clock, 5)
     ) {
       const found = read();
@@ -144,7 +149,12 @@ export class BridgeCheck {
       },
       updated: ({ positions }) => (this.#positions = positions),
       ticked: ({ quotes }) => {
-        for (const { symbol } of quotes) this.#ticks.push({ symbol, heardAtMs: this.#clock.stopwatchMs() });
+        for (const { symbol, at, marginPerLot } of quotes) {
+          // A quote is told again when its margin arrives, and that is no tick.
+          if (this.#ticks.at(-1)?.at !== at)
+            this.#ticks.push({ symbol, at, heardAtMs: this.#clock.stopwatchMs() });
+          this.#margins.set(symbol, marginPerLot);
+        }
       },
       lost: () => {},
     };
@@ -176,12 +186,28 @@ export class BridgeCheck {
   }
 
   async #history(link: BrokerLink, snapshot: Snapshot): Promise<string> {
-    const read = new Set((await link.read(0)).deals.map(({ id }) => id));
-    const missing = snapshot.deals.filter(({ id }) => !read.has(id)).length;
+    const latest = snapshot.deals.slice(-DEALS_COMPARED);
+    const read = new Set((await link.read(latest[0]?.at ?? 0)).deals.map(({ id }) => id));
+    const missing = latest.filter(({ id }) => !read.has(id)).length;
     if (missing > 0)
       throw new Error(`${countText(missing, 'deal')} of the stream's could not be read over REST`);
     const trades = countText(tradesFromDeals(snapshot.deals).length, 'trade');
-    return `${countText(snapshot.deals.length, 'deal')} making ${trades}; REST has them too`;
+    const cut = snapshot.isHistoryCutShort ? ', which is all that the provider keeps' : '';
+    return `${countText(snapshot.deals.length, 'deal')} making ${trades}${cut}; REST has them too`;
+  }
+
+  async #margin(snapshot: Snapshot): Promise<string> {
+    const { name } = this.#symbolOf(snapshot);
+    const perLot = await this.#until('no margin was given', STREAM_LIMIT_MS, () => this.#margins.get(name));
+    return `a lot of ${name} needs ${moneyText(perLot, snapshot.currency)}`;
+  }
+
+  async #quotas(): Promise<string> {
+    const quotas = Object.entries(await this.#bridge.terminal(this.#terminalId).quotas());
+    const lines = quotas.map(
+      ([name, all]) => `${name} ${all.map(({ total, period }) => `${total}/${period}`).join(', ')}`,
+    );
+    return lines.join('; ');
   }
 
   async #candles(link: BrokerLink, { name }: SymbolSpec): Promise<string> {

@@ -51,8 +51,7 @@ export async function startLive(settings: LiveSettings, run: Run): Promise<strin
   const { log, teardown } = run;
   const db = await openOwnDatabase('live', settings, run);
   const { openProviderBridge } = await import('./provider-bridge');
-  const { TRG_METAAPI_TOKEN: token, TRG_METAAPI_DOMAIN: domain, TRG_METAAPI_REGION: region } = settings;
-  const bridge = teardown.closes(openProviderBridge({ token, domain, region, clock, log }));
+  const bridge = teardown.closes(openProviderBridge(settings.TRG_METAAPI_TOKEN, settings, clock, log));
   const mailer = teardown.closes(smtpMailer(settings.TRG_SMTP_URL, settings.TRG_MAIL_FROM));
   const stores = await openStores(storeSettingsOf(settings), clock);
   const publicUrl = (): string => settings.TRG_PUBLIC_URL;

@@ -1,9 +1,23 @@
+import type { Logger } from 'pino';
 import { MetaApiBridge } from '../bridge/metaapi/metaapi-bridge';
-import type { ProviderOptions } from '../bridge/metaapi/options';
 import { ThreadedTransport } from '../bridge/metaapi/rest/threaded-transport';
 import { bundledFile } from '../installation';
+import type { Clock } from '../time/clock';
+import type { Settings } from './settings';
 
-export function openProviderBridge(options: Omit<ProviderOptions, 'exits'>): MetaApiBridge {
-  const exits = new ThreadedTransport(bundledFile('transport-thread.js'), options.token, options.log);
-  return new MetaApiBridge({ ...options, exits });
+export function openProviderBridge(
+  token: string,
+  settings: Settings,
+  clock: Clock,
+  log: Logger,
+): MetaApiBridge {
+  return new MetaApiBridge({
+    token,
+    domain: settings.TRG_METAAPI_DOMAIN,
+    region: settings.TRG_METAAPI_REGION,
+    maxResourceSlots: settings.TRG_METAAPI_MAX_RESOURCE_SLOTS,
+    exits: new ThreadedTransport(bundledFile('transport-thread.js'), token, log),
+    clock,
+    log,
+  });
 }

@@ -43,6 +43,8 @@ export const pendingOrder = z.object({
   /** The part not yet filled. */
   volume: decimal,
   price: decimal,
+  /** Only on a stop-limit order: when the market reaches this, it becomes a limit order at `price`. */
+  triggerPrice: decimal.optional(),
   placedAt: instant,
 });
 export type PendingOrder = z.output<typeof pendingOrder>;

@@ -32,7 +32,7 @@ export class BrokerServer {
   readonly #clock: Clock;
   readonly #charts = new Map<string, Chart>();
   #offset: { minutes: number; seenAt: Instant } | null = null;
-  #askAgainAt: Instant = -Infinity;
+  #askAgainAt = -Infinity;
   #asking: Promise<void> = Promise.resolve();
   #converted = new WeakMap<ProviderSymbol, SymbolSpec>();
   #symbolSets: Symbols[] = [];
@@ -47,7 +47,7 @@ export class BrokerServer {
 
   /** Asks now and then, since daylight saving changes at weekends, when no quote would show it. Never rejects. */
   checkOffset(ask: () => Promise<BrokerMoment>): Promise<void> {
-    const now = this.#clock.now();
+    const now = this.#clock.stopwatchMs();
     if (now < this.#askAgainAt) return this.#asking;
     this.#askAgainAt = now + OFFSET_RETRY_MS;
     const learnt = ask().then((moment) => {

@@ -28,7 +28,7 @@ export class MetaApiBridge implements Bridge {
 
   constructor(options: ProviderOptions) {
     this.#options = options;
-    this.#api = new ProviderApi(options);
+    this.#api = new ProviderApi(options, () => this.#links.size);
     this.#provisioning = new Provisioning(this.#api, options);
     this.#pool = new SdkPool(options);
     this.#cancelRound = options.clock.after(ROUND_MS, () => this.#round());
@@ -51,6 +51,7 @@ export class MetaApiBridge implements Bridge {
   }
 
   remove(terminalId: string): Promise<void> {
+    this.#api.credits.forget(terminalId);
     return this.#provisioning.remove(terminalId);
   }
 
@@ -63,7 +64,7 @@ export class MetaApiBridge implements Bridge {
       pool: this.#pool,
       api,
       serverNamed: (name) => this.#serverNamed(name),
-      opened: () => (this.#warmAt = Math.min(this.#warmAt, clock.now() + SECOND_MS)),
+      opened: () => (this.#warmAt = Math.min(this.#warmAt, clock.stopwatchMs() + SECOND_MS)),
       closed: () => this.#links.delete(link),
     });
     this.#links.set(link, api);
@@ -93,11 +94,11 @@ export class MetaApiBridge implements Bridge {
     const { clock } = this.#options;
     this.#cancelRound = clock.after(ROUND_MS, () => this.#round());
     for (const link of this.#links.keys()) link.round();
-    if (clock.now() >= this.#warmAt) this.#warm();
+    if (clock.stopwatchMs() >= this.#warmAt) this.#warm();
   }
 
   #warm(): void {
-    this.#warmAt = this.#options.clock.now() + WARM_EVERY_MS;
+    this.#warmAt = this.#options.clock.stopwatchMs() + WARM_EVERY_MS;
     const accounts = new Map<RegionHosts, number>();
     for (const { hosts } of this.#links.values())
       if (hosts) accounts.set(hosts, (accounts.get(hosts) ?? 0) + 1);

@@ -1,10 +1,11 @@
-import type { Candle, Timeframe } from '@risk-guardian/core/market';
-import { HOUR_MS, type Instant, SECOND_MS } from '@risk-guardian/core/values';
+import type { Candle, PendingOrder, Timeframe } from '@risk-guardian/core/market';
+import { HOUR_MS, type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
 import type { ConnectionFailure } from '@risk-guardian/core/wire';
 import type { Logger } from 'pino';
 import { type Cancel, type Clock, withDeadline } from '../../time/clock';
 import type { AccountReading, BrokerLink, BrokerListener, TradeCommand, TradeOutcome } from '../bridge';
 import type { BrokerServer } from './broker-server';
+import { Margins } from './margins';
 import { ProviderError } from './rest/answers';
 import type { TerminalApi } from './rest/terminal-api';
 import { AccountFeed } from './stream/account-feed';
@@ -15,6 +16,8 @@ import { refusal } from './translate/trades';
 const REOPEN_DELAYS_MS = [0, 1000, 2000, 5000, 10_000, 20_000];
 /** A stream that has been up this long starts its next failure afresh. */
 const STEADY_ROUNDS = 60;
+/** The provider names a time of day, which a wrong clock here could make a wait of hours. */
+const LONGEST_REOPEN_WAIT_MS = 2 * MINUTE_MS;
 const WATCH_WAIT_MS = 2 * SECOND_MS;
 const NO_CANDLES_STATUSES = [400, 403, 404];
 
@@ -36,31 +39,43 @@ export class MetaApiLink implements BrokerLink {
   readonly #terminalId: string;
   readonly #services: LinkServices;
   readonly #feed: AccountFeed;
+  readonly #margins: Margins;
   readonly #quoteWaits = new Set<() => void>();
   #watched: readonly string[] = [];
+  /** A fresh read may know of an order that the stream does not. */
+  #ordersRead: readonly PendingOrder[] = [];
   #session: Session | null = null;
   #server: BrokerServer | null = null;
   #failures = 0;
   #liveRounds = 0;
   #cancelReopen: Cancel | null = null;
-  #askForCandlesAt: Instant = -Infinity;
+  #askForCandlesAt = -Infinity;
   #isClosed = false;
 
   constructor(terminalId: string, listener: BrokerListener, services: LinkServices) {
     this.#terminalId = terminalId;
     this.#services = services;
-    this.#feed = new AccountFeed(listener);
+    this.#margins = new Margins(services.api, services.clock, (symbol) => {
+      this.#feed.requote(symbol);
+      this.#checkWaits();
+    });
+    this.#feed = new AccountFeed(listener, (price) => this.#margins.perLot(price));
     void this.#open();
   }
 
-  send(command: TradeCommand): Promise<TradeOutcome> {
-    if (this.#isClosed) return Promise.resolve(refusal('The broker connection is closed.', 'unreachable'));
-    return this.#services.api.send(command);
+  async send(command: TradeCommand): Promise<TradeOutcome> {
+    if (this.#isClosed) return refusal('The broker connection is closed.', 'unreachable');
+    const changed = command.type === 'modifyOrder' ? this.#order(command.orderId) : undefined;
+    const outcome = await this.#services.api.send(command, changed?.triggerPrice);
+    const isRejected = outcome.status === 'refused' && outcome.cause === 'other';
+    if (command.type === 'open' && isRejected) this.#margins.expire(command.symbol);
+    return outcome;
   }
 
   async read(dealsFrom: Instant): Promise<AccountReading> {
     const sequence = this.#feed.nextSequence();
     const reading = await this.#services.api.read(dealsFrom);
+    this.#ordersRead = reading.orders;
     return { ...reading, ...this.#feed.withoutGone(reading), sequence };
   }
 
@@ -68,7 +83,10 @@ export class MetaApiLink implements BrokerLink {
     const feed = this.#feed;
     this.#watched = symbols;
     this.#session?.subscribe();
-    const areQuoted = (): boolean => symbols.every((name) => feed.hasQuote(name) || !feed.symbols.has(name));
+    this.#refreshMargins();
+    const isQuoted = (name: string): boolean =>
+      feed.priceOf(name) !== undefined && !this.#margins.isAwaited(name);
+    const areQuoted = (): boolean => symbols.every((name) => isQuoted(name) || !feed.symbols.has(name));
     if (!feed.leader || areQuoted()) return;
     let check = (): void => {};
     const quoted = new Promise<void>((resolve) => {
@@ -86,12 +104,13 @@ export class MetaApiLink implements BrokerLink {
     // Asking an MT5 terminal about a symbol that has no prices can hang it, and the guard with it.
     const isSafe =
       this.#feed.symbols.has(symbol) && (server.hasBeenQuoted(symbol) || (await this.#hasPrice(symbol)));
-    if (isSafe && clock.now() >= this.#askForCandlesAt) {
+    if (isSafe && clock.stopwatchMs() >= this.#askForCandlesAt) {
       try {
         return await api.candles(symbol, timeframe, before, limit);
       } catch (error) {
         if (!(error instanceof ProviderError)) throw error;
-        if (NO_CANDLES_STATUSES.includes(error.status ?? 0)) this.#askForCandlesAt = clock.now() + HOUR_MS;
+        if (NO_CANDLES_STATUSES.includes(error.status ?? 0))
+          this.#askForCandlesAt = clock.stopwatchMs() + HOUR_MS;
       }
     }
     return server.builtCandles(symbol, timeframe, before, limit);
@@ -112,6 +131,7 @@ export class MetaApiLink implements BrokerLink {
     if (!session) return;
     this.#liveRounds = this.#feed.leader ? this.#liveRounds + 1 : 0;
     if (this.#liveRounds === STEADY_ROUNDS) this.#failures = 0;
+    this.#refreshMargins();
     try {
       if (session.round()) return;
     } catch (error) {
@@ -119,6 +139,25 @@ export class MetaApiLink implements BrokerLink {
     }
     if (session.watchdog.isClientInDoubt) this.#services.pool.retire(session.stream.lease.client);
     this.#reopen('its stream stopped');
+  }
+
+  #order(orderId: string): PendingOrder | undefined {
+    return [...this.#feed.holdings.orders, ...this.#ordersRead].find(({ id }) => id === orderId);
+  }
+
+  #refreshMargins(): void {
+    const feed = this.#feed;
+    if (!feed.leader) return;
+    for (const name of this.#watched) {
+      const [symbol, price] = [feed.symbols.get(name), feed.priceOf(name)];
+      if (symbol && price) this.#margins.refreshIfDue(symbol, price);
+    }
+  }
+
+  #checkWaits(): void {
+    if (this.#quoteWaits.size === 0) return;
+    this.#refreshMargins();
+    for (const check of this.#quoteWaits) check();
   }
 
   #hasPrice(symbol: string): Promise<boolean> {
@@ -147,9 +186,7 @@ export class MetaApiLink implements BrokerLink {
         api,
         feed: this.#feed,
         watched: () => this.#watched,
-        quotesArrived: () => {
-          for (const check of this.#quoteWaits) check();
-        },
+        quotesArrived: () => this.#checkWaits(),
         failed: (error) => this.#fail(error),
       });
       lease = null;
@@ -168,7 +205,7 @@ export class MetaApiLink implements BrokerLink {
     this.#reopen(
       `${name}: ${message}`,
       name === 'NotFoundError' ? { code: 'deployFailed' } : null,
-      waitMs || 0,
+      Math.min(waitMs || 0, LONGEST_REOPEN_WAIT_MS),
     );
   }
 

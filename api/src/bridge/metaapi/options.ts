@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import type { Clock } from '../../time/clock';
-import type { Sender } from './rest/transport';
+import type { ExitSender } from './rest/exit-queue';
 
 export interface ProviderOptions {
   token: string;
@@ -8,8 +8,10 @@ export interface ProviderOptions {
   domain: string;
   /** Where new terminals run; left out, the provider chooses. */
   region?: string;
+  /** The most that may be bought for one terminal; left out, 1. */
+  maxResourceSlots?: number;
   /** Carries closes and cancels. The bridge closes it. */
-  exits: Sender;
+  exits: ExitSender;
   clock: Clock;
   log: Logger;
 }

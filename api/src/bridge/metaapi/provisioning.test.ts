@@ -33,10 +33,34 @@ test('a terminal is asked for every tick, and a 202 is polled under one id after
   });
 });
 
+test('our trades are marked as a program’s, also after a change of password', async () => {
+  const { bridge, provision, calls } = await provisioning();
+  await bridge.changePassword((await provision()).terminalId, PASSWORD);
+  const settings = calls.filter(({ body }) => body.password).map(({ body }) => body);
+  const marked = { manualTrades: false, magic: expect.toSatisfy((magic) => magic > 0) };
+  expect(settings).toMatchObject([marked, marked]);
+});
+
+test('more resource slots are bought only up to the operator’s limit, and are kept', async () => {
+  const { standIn, provision, creations, newBridge, logLines } = await provisioning();
+  standIn.neededSlots = 3;
+  const allowing = (maxResourceSlots) => newBridge(STAND_IN_TOKEN, { maxResourceSlots });
+  expect(await provision(allowing(2))).toEqual({ failure: { code: 'needsMoreResources', resourceSlots: 3 } });
+  expect(creations()).toHaveLength(1);
+  expect(logLines.join()).toContain('needs 3 resource slots. Set TRG_METAAPI_MAX_RESOURCE_SLOTS');
+
+  const bridge = allowing(4);
+  const { terminalId } = await provision(bridge);
+  const [, refused, taken] = creations().map(({ headers }) => headers['transaction-id']);
+  expect(taken).not.toBe(refused);
+  expect(await provision(bridge)).toEqual({ terminalId });
+  await bridge.changePassword(terminalId, PASSWORD);
+  expect(standIn.terminals.get(terminalId).record().resourceSlots).toBe(3);
+});
+
 test.each([
   ['E_AUTH', 'badCredentials'],
   ['E_SERVER_TIMEZONE', 'brokerSettings'],
-  [{ code: 'E_RESOURCE_SLOTS', recommendedResourceSlots: 3 }, 'needsMoreResources'],
   ['ERR_OTP_REQUIRED', 'oneTimePassword'],
   [{ code: 'E_PASSWORD_CHANGE_REQUIRED' }, 'passwordChangeRequired'],
   ['E_TRADING_ACCOUNT_DISABLED', 'accountDisabled'],

@@ -37,7 +37,8 @@ test('a subscription that the provider drops or refuses is asked for again', asy
 
 test('where a tick has no equity, ours counts credit and does not wait for every held symbol', async () => {
   const { account, terminal, listener, connect, price, replica } = (await providerWorld()).prepared();
-  Object.assign(terminal, { sendsEquity: false, credit: 500 });
+  terminal.sendsEquity = false;
+  account.grantCredit('500');
   account.execute(OUTSIDE_BUY);
   await connect();
   for (const index of [0, 1]) replica(index).symbols.add = () => replica(index).symbols;

@@ -30,14 +30,14 @@ test.each(['a', 'b'])('a silent cut of zone %s alone loses nothing', async (zone
 
 test('a quiet market is not a dead stream, nor is a probe that the provider answers with an error', async () => {
   const world = await providerWorld();
-  const { listener, link } = await world.holding();
+  const { listener, terminal } = await world.holding();
   world.standIn.sockets.errors.set('waitSynchronized', [
     { error: 'TimeoutError' },
     { error: 'InternalError' },
   ]);
   for (let seconds = 0; seconds < 30; seconds += 0.5) {
     await world.clock.advanceBy(500);
-    await link.read(Date.now());
+    await world.bridge.deploy(terminal.id);
   }
   expect(world.standIn.sockets.requests.waitSynchronized).toBeGreaterThan(3);
   expect(listener.losses).toEqual([]);

@@ -102,7 +102,7 @@ describe('syncing', () => {
     expect(listener.snapshots[0]?.deals.map(({ kind }) => kind)).toEqual(['cash', 'trade']);
   });
 
-  test('a history of 5,000 deals arrives whole by stream and by pages, and no file is written', async () => {
+  test('a history that the provider cuts at 5,000 deals says so, by stream and by pages alike, and no file is written', async () => {
     const world = await providerWorld();
     const history = Array.from({ length: 2500 }, (_, index) => {
       const openAt = Date.now() - 20 * DAY_MS + index * 10 * MINUTE_MS;
@@ -120,9 +120,10 @@ describe('syncing', () => {
     const [snapshot] = listener.snapshots;
     expect(snapshot?.balance).toBe('100250');
     expect(tradesFromDeals(snapshot?.deals ?? [])).toHaveLength(2500);
-    expect((await link.read(0)).deals).toEqual(snapshot?.deals);
-    const offsets = world.calls.flatMap(({ query }) => query.get('offset') ?? []);
-    expect(offsets).toEqual(['0', '1000', '2000', '3000', '4000', '5000', '5001']);
+    expect(snapshot?.isHistoryCutShort).toBe(true);
+    expect(snapshot?.deals.filter(({ kind }) => kind === 'cash')).toEqual([]);
+    const latest = snapshot!.deals.slice(-1200);
+    expect((await world.awaited(link.read(latest[0]!.at))).deals).toEqual(latest);
     expect(listener.newDeals).toEqual([]);
     link.close();
     expect(existsSync('.metaapi')).toBe(false);
@@ -131,7 +132,7 @@ describe('syncing', () => {
   test('a new mode or changed symbols bring a snapshot, and a change that we ignore does not', async () => {
     const { terminal, listener, price } = await (await providerWorld()).holding();
     const [euro] = terminal.symbols().filter(({ symbol }) => symbol === 'EURUSD');
-    terminal.push({ type: 'specifications', specifications: [{ ...euro, swapLong: -3 }] });
+    terminal.push({ type: 'specifications', specifications: [{ ...euro, initialMargin: 3 }] });
     price('1.101');
     await until(() => expect(listener.equity).toBe('100095'));
     expect(listener.snapshots).toHaveLength(1);

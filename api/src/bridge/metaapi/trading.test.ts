@@ -1,19 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { tradesFromDeals } from '@risk-guardian/core/market';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { TRADE_DEADLINE_MS } from '../bridge';
 import { BUY, OUTSIDE_BUY, providerWorld, until } from './testing/provider-world';
 import { ok, trade } from './testing/stand-in-routes';
 
 const TRADE = /POST .*trade$/;
-const tooMany =
-  (seconds, type = 'LIMIT_REQUEST_RATE_PER_ACCOUNT') =>
-  () => ({
-    status: 429,
-    headers: { 'retry-after': String(seconds) },
-    body: { error: 'TooManyRequestsError', metadata: { type } },
-  });
 
 test('an order filled in parts, and not in full, is done and is one entry', async () => {
   const world = await providerWorld();
@@ -80,10 +73,13 @@ test('a close goes out before the stream has ever been up', async () => {
 test('closes find their connections already open', async () => {
   const world = await providerWorld();
   const { link, closeAll } = await world.holding();
-  const warmings = () => world.calls.filter(({ path }) => path === '/hashing-ignored-field-lists').length;
+  const warmings = () => world.calls.filter(({ method }) => method === 'OPTIONS').length;
   const before = warmings();
   await world.clock.advanceBy(1000);
   await until(() => expect(warmings() - before).toBe(5));
+  expect(world.calls.filter(({ method, headers }) => method === 'OPTIONS' && headers['auth-token'])).toEqual(
+    [],
+  );
   await link.read(0);
   const { connections } = world.standIn;
   await Promise.all([link.send(closeAll), link.send({ type: 'cancel', orderId: '1' })]);
@@ -105,50 +101,65 @@ test('a read that a trade lands in the middle of is read again', async () => {
   const { link, account, closeAll, replica } = await world.holding();
   for (const index of [0, 1]) replica(index).held = [];
   world.standIn.intercept(/positions$/, (_call, usual) => [usual(), account.execute(closeAll)][0]);
-  const reading = await link.read(0);
+  const reading = await world.awaited(link.read(0));
   expect(reading.positions).toEqual([]);
   expect(reading.deals).toHaveLength(3);
 });
 
-describe('after a 429', () => {
-  test('a close waits as told and goes first, and an entry is refused without being sent', async () => {
-    const world = await providerWorld();
-    const { link, closeAll } = await world.holding();
-    world.standIn.intercept(TRADE, tooMany(2));
-    const closed = link.send(closeAll);
-    await until(() => expect(world.trades()).toHaveLength(1));
-    await world.bridge.deploy([...world.standIn.terminals.keys()][0]);
-    expect(await link.send(BUY)).toMatchObject({ status: 'refused', cause: 'other' });
-    const read = link.read(0);
-    await world.clock.advanceBy(1999);
-    expect(world.trades()).toHaveLength(1);
-    await world.clock.advanceBy(1);
-    expect(await closed).toMatchObject({ status: 'done' });
-    expect(world.calls.some(({ path }) => path.includes('history-deals'))).toBe(false);
-    expect((await world.awaited(read)).positions).toEqual([]);
-    expect(world.trades()).toEqual(['POSITION_CLOSE_ID', 'POSITION_CLOSE_ID']);
-  });
+test('a read notices a new deal although the provider’s history stays 5,000 long', async () => {
+  const world = await providerWorld();
+  const history = Array.from({ length: 5000 }, (_, index) => ({
+    amount: '1',
+    at: Date.now() - 5001 + index,
+  }));
+  const { link, account, closeAll, listener } = await world.holding({ history });
+  const from = listener.snapshots[0].deals.at(-3).at;
+  world.standIn.intercept(/positions$/, (_call, usual) => [usual(), account.execute(closeAll)][0]);
+  const reading = await world.awaited(link.read(from));
+  expect(reading).toMatchObject({ positions: [], deals: [{}, {}, { entry: 'in' }, { entry: 'out' }] });
+});
 
-  test('an entry is refused and never repeated, and a close is still tried at once', async () => {
-    const world = await providerWorld();
-    const [{ link, closeAll }, other] = [await world.holding(), await world.holding()];
-    world.standIn.intercept(TRADE, tooMany(1));
-    expect(await link.send(BUY)).toMatchObject({ status: 'refused' });
-    expect(await link.send(closeAll)).toMatchObject({ status: 'done' });
-    expect(await other.link.send(BUY)).toMatchObject({ status: 'done' });
-    await world.clock.advanceBy(2000);
-    expect(world.trades()).toEqual(['ORDER_TYPE_BUY', 'POSITION_CLOSE_ID', 'ORDER_TYPE_BUY']);
+test('MT4’s code 1 is unknown for an order and a close, and done for a change', async () => {
+  const world = await providerWorld();
+  const { link, closeAll, positionId } = await world.holding({ platform: 'MT4' });
+  world.standIn.intercept(TRADE, () => ok({ numericCode: 1, stringCode: 'ERR_NO_RESULT' }), 3);
+  for (const command of [BUY, closeAll]) expect(await link.send(command)).toEqual({ status: 'unknown' });
+  expect(await link.send({ type: 'modifyPosition', positionId, sl: null, tp: null })).toMatchObject({
+    status: 'done',
   });
+});
 
-  test("a long wait on the operator's whole quota refuses at once for every account, until it ends", async () => {
-    const world = await providerWorld();
-    const [first, second] = [await world.holding(), await world.holding()];
-    world.standIn.intercept(TRADE, tooMany(30, 'LIMIT_REQUEST_RATE_PER_USER'));
-    for (const { link, closeAll } of [first, second]) {
-      expect(await link.send(closeAll)).toMatchObject({ status: 'refused', cause: 'other' });
-    }
-    expect(world.trades()).toHaveLength(1);
-    await world.clock.advanceBy(30_000);
-    expect(await second.link.send(second.closeAll)).toMatchObject({ status: 'done' });
-  });
+test.each(['MT4', 'MT5'] as const)('an %s broker that bars programs is told apart', async (platform) => {
+  const { link, closeAll, terminal } = await (await providerWorld()).holding({ platform });
+  terminal.refusesAutomation = true;
+  expect(await link.send(closeAll)).toMatchObject({ status: 'refused', cause: 'automationRefused' });
+});
+
+test('margin is asked for once, rises with the price, and is asked for again after a rejection', async () => {
+  const world = await providerWorld();
+  const { link, listener, price } = await world.holding();
+  const asked = () => world.calls.filter(({ path }) => path.endsWith('calculate-margin')).length;
+  const margin = () => listener.quotes.get('EURUSD')?.marginPerLot;
+  expect(margin()).toBeUndefined();
+  await link.watch(['EURUSD']);
+  expect(margin()).toBe('1100');
+  price('1.375');
+  await until(() => expect(margin()).toBe('1375'));
+  await world.clock.advanceBy(2000);
+  await link.watch(['EURUSD']);
+  expect(asked()).toBe(2);
+
+  world.standIn.intercept(/calculate-margin/, () => ok({ margin: 4000 }), 2);
+  world.standIn.intercept(TRADE, () => ok({ numericCode: 10019 }));
+  await link.send(BUY);
+  await world.eventually(() => expect(margin()).toBe('4000'));
+});
+
+test('a symbol is quoted although its margin cannot be had, which is then tried again', async () => {
+  const world = await providerWorld();
+  const { link, listener } = await world.holding();
+  world.standIn.intercept(/calculate-margin/, () => ({ status: 500 }), 2);
+  await link.watch(['XAUUSD']);
+  expect(listener.quotes.get('XAUUSD')).toMatchObject({ bid: '2400', marginPerLot: undefined });
+  await world.eventually(() => expect(listener.quotes.get('XAUUSD')?.marginPerLot).toBe('4800.4'), 1000);
 });

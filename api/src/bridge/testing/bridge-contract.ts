@@ -188,6 +188,63 @@ export function describeBridgeContract(name: string, world: () => BridgeWorld | 
       expect(starts).toEqual([...new Set(starts)].sort((first, second) => first - second));
     });
 
+    test('a watched quote carries its margin, a reading the margin in use, and a symbol its swap', async () => {
+      const { link, listener, held } = await connected();
+      await link.watch(['EURUSD']);
+      await until(() => expect(listener.quotes.get('EURUSD')?.marginPerLot).toEqual(decimal(1100)));
+      await link.send({ ...BUY, volume: '2' });
+      await held(1);
+      expect(listener.latest?.usedMargin).toEqual(decimal(2200));
+      expect(listener.snapshots[0]?.symbols.get('EURUSD')?.swap).toEqual({
+        unit: 'accountCurrency',
+        buy: '-6.5',
+        sell: '2.1',
+        mondayEndsAt: 22 * 60,
+        nights: [1, 1, 3, 1, 1, 0, 0],
+      });
+    });
+
+    test('credit, a dividend, a commission and a stop’s fill are each told for what they are', async () => {
+      const { link, listener, account, held, price } = await connected();
+      await link.send({ ...BUY, sl: '1.099' });
+      const positionId = await held(1);
+      account.grantCredit('2000');
+      account.transfer('-120', 'Dividend US30');
+      account.chargeCommission('-7', positionId);
+      price('1.099');
+      await held(0);
+      expect(listener.newDeals.slice(1)).toMatchObject([
+        { kind: 'credit' },
+        { kind: 'charge', profit: decimal(-120) },
+        { kind: 'commission', positionId },
+        { entry: 'out', closedBy: 'stop' },
+      ]);
+      expect(listener.latest).toMatchObject({
+        balance: decimal(99_768),
+        credit: decimal(2000),
+        equity: decimal(101_768),
+      });
+    });
+
+    test('a change to a stop-limit order keeps its trigger', async () => {
+      const { link, listener, account } = await connected();
+      account.execute({ ...BUY, clientId: null, orderType: 'stop', triggerPrice: '1.105', price: '1.104' });
+      const { id: orderId, price } = await until(() => listener.latest!.orders[0] ?? expect.unreachable());
+      expect(await link.send({ type: 'modifyOrder', orderId, price, sl: '1.1', tp: null })).toMatchObject({
+        status: 'done',
+      });
+      expect(account.orders()).toMatchObject([{ triggerPrice: '1.105', price: '1.104', sl: '1.1' }]);
+    });
+
+    test('a netted position above the largest order can be closed only in parts', async () => {
+      const { link, held } = await connected({ isNetting: true, deposit: '1000000' });
+      for (const volume of ['100', '20']) await link.send({ ...BUY, volume });
+      const positionId = await held(1);
+      const close = (volume: string | null) => link.send({ type: 'close', positionId, volume });
+      expect(await close(null)).toMatchObject({ status: 'refused', cause: 'other' });
+      for (const volume of ['100', null]) expect(await close(volume)).toMatchObject({ status: 'done' });
+    });
+
     test('a cut line is reported, sends nothing later, and syncs what was missed', async () => {
       const { link, listener, account, held, setLine } = await connected();
       await link.send(BUY);

@@ -1,11 +1,12 @@
-import { type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
 import type { Answer, NoAnswer } from './transport';
 
 interface ErrorBody {
   error?: string;
   message?: string;
-  details?: string | { code?: string; serversByBrokers?: Record<string, string[]> };
-  metadata?: { type?: string; recommendedRetryTime?: string };
+  details?:
+    | string
+    | { code?: string; serversByBrokers?: Record<string, string[]>; recommendedResourceSlots?: number };
+  metadata?: { exceededConfig?: string; type?: string };
 }
 
 export function errorBodyOf(result: Answer | NoAnswer): ErrorBody {
@@ -37,12 +38,17 @@ export function bodyOf<Body>(doing: string, result: Answer | NoAnswer): Body {
   return result.body as Body;
 }
 
-const SHORTEST_WAIT_MS = 250;
-const LONGEST_WAIT_MS = 60 * MINUTE_MS;
+export type QuotaScope = 'account' | 'server' | 'user';
 
-/** How long a 202 or 429 asks us to wait. Retry-After holds seconds or a date. */
-export function requestedWaitMs(answer: Answer, now: Instant): number {
-  const when = answer.retryAfter ?? errorBodyOf(answer).metadata?.recommendedRetryTime ?? '1';
-  const waitMs = Number.isNaN(Number(when)) ? Date.parse(when) - now : Number(when) * SECOND_MS;
-  return Number.isNaN(waitMs) ? SECOND_MS : Math.min(Math.max(waitMs, SHORTEST_WAIT_MS), LONGEST_WAIT_MS);
+/** Which quota a 429 ran into. REST names it in `exceededConfig`, and the limits on subscriptions in `type`. */
+export function quotaScopeOf(answer: Answer): QuotaScope {
+  const { exceededConfig, type = '' } = errorBodyOf(answer).metadata ?? {};
+  const named = exceededConfig ?? type;
+  if (/per_?server/i.test(named)) return 'server';
+  return /per_?user/i.test(named) ? 'user' : 'account';
+}
+
+/** For a call that we held back ourselves. */
+export function heldBack(waitMs: number): Answer {
+  return { status: 429, waitMs, body: null };
 }

@@ -1,17 +1,12 @@
 import { SECOND_MS } from '@risk-guardian/core/values';
 import { type Clock, sleep } from '../../../time/clock';
 import type { ProviderOptions } from '../options';
-import { bodyOf } from './answers';
+import { bodyOf, heldBack } from './answers';
+import { clientIdOf } from './client-ids';
+import { COSTS, type Charge, Credits } from './credits';
+import type { Exit, ExitSender } from './exit-queue';
 import { RateLimits } from './rate-limits';
-import {
-  type Answer,
-  type Call,
-  type NoAnswer,
-  type Origin,
-  type Sender,
-  Transport,
-  originOf,
-} from './transport';
+import { type Answer, type Call, type NoAnswer, type Origin, Transport, originOf } from './transport';
 
 export interface TerminalRecord {
   _id: string;
@@ -20,6 +15,7 @@ export interface TerminalRecord {
   region: string;
   state: string;
   connectionStatus: string;
+  resourceSlots?: number;
 }
 
 export interface RegionHosts {
@@ -36,23 +32,27 @@ export function terminalPath(terminalId: string): string {
   return `${ACCOUNTS_PATH}/${encodeURIComponent(terminalId)}`;
 }
 
-/** The provider's REST hosts, and the waits that they have asked for. */
+/** The provider's REST hosts, and their quotas. */
 export class ProviderApi {
   readonly clock: Clock;
+  readonly credits: Credits;
   readonly #transport: Transport;
-  readonly #exits: Sender;
+  readonly #exits: ExitSender;
   readonly #provisioningHost: Origin;
   readonly #tradingLimits: RateLimits;
+  readonly #marketDataLimits: RateLimits;
   readonly #provisioningLimits: RateLimits;
   readonly #regions = new Map<string, RegionHosts>();
   #regionDomain: Promise<string> | null = null;
 
-  constructor({ token, domain, exits, clock }: ProviderOptions) {
+  constructor({ token, domain, exits, clock }: ProviderOptions, terminalCount: () => number) {
     this.clock = clock;
+    this.credits = new Credits(clock, terminalCount);
     this.#transport = new Transport(token, clock);
     this.#exits = exits;
     this.#provisioningHost = originOf(`mt-provisioning-api-v1.${domain}`);
     this.#tradingLimits = new RateLimits(clock);
+    this.#marketDataLimits = new RateLimits(clock);
     this.#provisioningLimits = new RateLimits(clock);
   }
 
@@ -65,8 +65,32 @@ export class ProviderApi {
     return this.#withinLimits(this.#provisioningLimits, PROVISIONING_QUOTA, whole);
   }
 
-  terminal(terminalId: string, call: Call): Promise<Answer | NoAnswer> {
-    return this.#withinLimits(this.#tradingLimits, terminalId, call);
+  terminal(terminalId: string, call: Call, charge: Charge): Promise<Answer | NoAnswer> {
+    const headers = { 'client-id': clientIdOf(terminalId) };
+    return this.#withinLimits(this.#tradingLimits, terminalId, { headers, ...call }, charge);
+  }
+
+  /** Candles have a quota apart from the rest. */
+  marketData(terminalId: string, call: Call): Promise<Answer | NoAnswer> {
+    return this.#withinLimits(this.#marketDataLimits, terminalId, call);
+  }
+
+  /** No count of ours holds a close back. */
+  async exit(exit: Exit): Promise<Answer | NoAnswer> {
+    const { terminalId } = exit;
+    const result = await this.#exits.send(exit, (answer) => this.#tradingLimits.note(terminalId, answer));
+    const isCharged = result.status === null ? result.mayHaveArrived : result.status !== 429;
+    if (isCharged) this.credits.spend(terminalId, COSTS.trade);
+    return result;
+  }
+
+  /** Pays for a probe of the stream if the quota can spare it, and says whether it did. */
+  payForProbe(terminalId: string): boolean {
+    const charge = { purpose: 'probe', credits: COSTS.probe } as const;
+    if (this.#tradingLimits.waitMs(terminalId) > 0 || this.credits.waitMs(terminalId, charge) > 0)
+      return false;
+    this.credits.spend(terminalId, charge.credits);
+    return true;
   }
 
   async record(terminalId: string): Promise<TerminalRecord> {
@@ -86,10 +110,9 @@ export class ProviderApi {
 
   /** Opens connections, or keeps them open, so that a close does not start with a TLS handshake. */
   warm(origin: Origin, exitConnections: number): void {
-    const call: Call = { origin, method: 'GET', path: '/hashing-ignored-field-lists', deadlineMs: 5000 };
-    if (this.#tradingLimits.waitMs('', false) > 0) return;
+    const call: Call = { origin, method: 'OPTIONS', path: ACCOUNTS_PATH, deadlineMs: 5000 };
     void this.#transport.send({ ...call, lane: 'order' });
-    for (let count = 0; count < exitConnections; count++) void this.#exits.send({ ...call, lane: 'exit' });
+    this.#exits.warm(call, exitConnections);
   }
 
   close(): void {
@@ -108,24 +131,29 @@ export class ProviderApi {
   }
 
   /**
-   * Sits out a 429 where the call's deadline allows, and otherwise answers 429 at once. A call that must start in
+   * Sits out a wait where the call's deadline allows, and otherwise answers 429 at once. A call that must start in
    * time never waits. With no wait in force, the call is made before this returns.
    */
-  async #withinLimits(limits: RateLimits, key: string, call: Call): Promise<Answer | NoAnswer> {
-    const isExit = call.lane === 'exit';
-    const endsAt = this.clock.now() + call.deadlineMs;
+  async #withinLimits(
+    limits: RateLimits,
+    key: string,
+    call: Call,
+    charge?: Charge,
+  ): Promise<Answer | NoAnswer> {
+    const endsAtMs = this.clock.stopwatchMs() + call.deadlineMs;
     for (;;) {
-      const waitMs = limits.waitMs(key, isExit);
-      const leftMs = endsAt - this.clock.now();
+      const waitMs = Math.max(limits.waitMs(key), charge ? this.credits.waitMs(key, charge) : 0);
+      const leftMs = endsAtMs - this.clock.stopwatchMs();
       if (waitMs > 0) {
         const canWait = call.startWithinMs === undefined && waitMs + SECOND_MS <= leftMs;
-        if (!canWait) return { status: 429, retryAfter: String(waitMs / SECOND_MS), body: null };
+        if (!canWait) return heldBack(waitMs);
         await sleep(this.clock, waitMs);
         continue;
       }
-      const result = await (isExit ? this.#exits : this.#transport).send({ ...call, deadlineMs: leftMs });
+      if (charge) this.credits.spend(key, charge.credits);
+      const result = await this.#transport.send({ ...call, deadlineMs: leftMs });
       if (result.status !== 429) return result;
-      limits.note(key, isExit, result);
+      limits.note(key, result);
     }
   }
 }

@@ -1,9 +1,10 @@
+import { createHash } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
 import type { ConnectionFailure } from '@risk-guardian/core/wire';
 import { sleep } from '../../../time/clock';
 import type { Credentials, Provisioned } from '../../bridge';
 import type { ProviderOptions } from '../options';
-import { ProviderError, bodyOf, describe, errorBodyOf, isSuccess, requestedWaitMs } from './answers';
+import { ProviderError, bodyOf, describe, errorBodyOf, isSuccess } from './answers';
 import { ACCOUNTS_PATH, type ProviderApi, type TerminalRecord, terminalPath } from './provider-api';
 import type { Answer, Call, NoAnswer } from './transport';
 
@@ -18,8 +19,14 @@ const FAILURE_CODES: Record<string, ConnectionFailure['code']> = {
   ERR_OTP_REQUIRED: 'oneTimePassword',
 };
 
-/** The provider's default is one quote in 2.5 s. An update that left this out might restore that. */
-const EVERY_TICK = { magic: 0, quoteStreamingIntervalInSeconds: 0 };
+/** Sent with every update too, since one that left them out might restore the provider's defaults. */
+const TERMINAL_SETTINGS = {
+  // The default is one quote in 2.5 s.
+  quoteStreamingIntervalInSeconds: 0,
+  // Our trades are a program's, and say so: MetaTrader shows a magic number of 0 as placed by hand.
+  manualTrades: false,
+  magic: 7_474_001,
+};
 
 const LONGEST_POLL_MS = 10 * MINUTE_MS;
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000];
@@ -54,10 +61,40 @@ export class Provisioning {
    * the transaction, and looked for whenever an earlier request may have made it.
    */
   async provision(transactionId: string, credentials: Credentials): Promise<Provisioned> {
+    const { log, maxResourceSlots = 1 } = this.#options;
     const name = terminalName(transactionId);
+    const first = await this.#create(name, transactionId, credentials);
+    const slots = 'failure' in first ? first.failure.resourceSlots : undefined;
+    if (slots === undefined) return first;
+    if (slots > maxResourceSlots) {
+      log.warn(
+        { server: credentials.server, resourceSlots: slots },
+        `An account needs ${slots} resource slots. Set TRG_METAAPI_MAX_RESOURCE_SLOTS to allow them`,
+      );
+      return first;
+    }
+    // Another request needs another transaction, and the same one after a restart.
+    const secondId = createHash('sha256').update(`${transactionId} ${slots}`).digest('hex').slice(0, 32);
+    return this.#create(name, secondId, credentials, slots);
+  }
+
+  async #create(
+    name: string,
+    transactionId: string,
+    credentials: Credentials,
+    resourceSlots?: number,
+  ): Promise<Provisioned> {
     const { platform, server, login, password } = credentials;
-    const kind = { type: 'cloud-g2', reliability: 'high', region: this.#options.region };
-    const body = { ...EVERY_TICK, ...kind, name, server, login, password, platform: platform.toLowerCase() };
+    const kind = { type: 'cloud-g2', reliability: 'high', region: this.#options.region, resourceSlots };
+    const body = {
+      ...TERMINAL_SETTINGS,
+      ...kind,
+      name,
+      server,
+      login,
+      password,
+      platform: platform.toLowerCase(),
+    };
     const headers = { 'transaction-id': transactionId };
     const result = await this.#repeat(async (last) => {
       const found = last?.status === 202 ? null : await this.#findMade(name);
@@ -70,10 +107,10 @@ export class Provisioning {
   async deploy(terminalId: string): Promise<ConnectionFailure | null> {
     const { clock } = this.#options;
     const path = terminalPath(terminalId);
-    const endsAt = clock.now() + LONGEST_DEPLOY_MS;
+    const endsAt = clock.stopwatchMs() + LONGEST_DEPLOY_MS;
     let hasAsked = false;
     let keptOutSince = Infinity;
-    while (clock.now() < endsAt) {
+    while (clock.stopwatchMs() < endsAt) {
       const result = await this.#persist({ method: 'GET', path });
       if (!isSuccess(result) || !result.body) return this.#failureOf(result);
       const { state, connectionStatus } = result.body as TerminalRecord;
@@ -81,8 +118,8 @@ export class Provisioning {
       if (hasAsked && state.endsWith('_FAILED')) return { code: 'deployFailed' };
 
       const isKeptOut = state === 'DEPLOYED' && connectionStatus === 'DISCONNECTED_FROM_BROKER';
-      keptOutSince = isKeptOut ? Math.min(keptOutSince, clock.now()) : Infinity;
-      if (clock.now() - keptOutSince >= LONGEST_LOGIN_MS) return { code: 'badCredentials' };
+      keptOutSince = isKeptOut ? Math.min(keptOutSince, clock.stopwatchMs()) : Infinity;
+      if (clock.stopwatchMs() - keptOutSince >= LONGEST_LOGIN_MS) return { code: 'badCredentials' };
 
       if (hasAsked || state === 'DEPLOYED' || state.endsWith('ING')) {
         await sleep(clock, DEPLOY_POLL_MS);
@@ -99,11 +136,11 @@ export class Provisioning {
     const path = terminalPath(terminalId);
     const found = await this.#persist({ method: 'GET', path });
     if (!isSuccess(found) || !found.body) return this.#failureOf(found);
-    const { name, server } = found.body as TerminalRecord;
+    const { name, server, resourceSlots } = found.body as TerminalRecord;
     const saved = await this.#persist({
       method: 'PUT',
       path,
-      body: { ...EVERY_TICK, name, server, password },
+      body: { ...TERMINAL_SETTINGS, name, server, resourceSlots, password },
     });
     if (!isSuccess(saved)) return this.#failureOf(saved);
     // A running terminal keeps its old password until it is restarted.
@@ -151,7 +188,7 @@ export class Provisioning {
     attempt: (last?: Answer | NoAnswer) => Promise<Answer | NoAnswer>,
   ): Promise<Answer | NoAnswer> {
     const { clock } = this.#options;
-    const endsAt = clock.now() + LONGEST_POLL_MS;
+    const endsAt = clock.stopwatchMs() + LONGEST_POLL_MS;
     const retryDelaysMs = [...RETRY_DELAYS_MS];
     let result: Answer | NoAnswer | undefined;
     for (;;) {
@@ -160,8 +197,8 @@ export class Provisioning {
       if (this.#api.isClosed && !isSuccess(result)) throw new Error('The bridge was closed');
       let waitMs: number | undefined;
       if (result.status === null || result.status >= 500) waitMs = retryDelaysMs.shift();
-      else if ([202, 429].includes(result.status)) waitMs = requestedWaitMs(result, clock.now());
-      if (waitMs === undefined || clock.now() + waitMs > endsAt) return result;
+      else if ([202, 429].includes(result.status)) waitMs = result.waitMs;
+      if (waitMs === undefined || clock.stopwatchMs() + waitMs > endsAt) return result;
       await sleep(clock, waitMs);
     }
   }
@@ -174,6 +211,7 @@ export class Provisioning {
       const suggestions = Object.values(detail?.serversByBrokers ?? {}).flat();
       return { code, suggestions: suggestions.slice(0, MOST_SUGGESTIONS) };
     }
+    if (code === 'needsMoreResources') return { code, resourceSlots: detail?.recommendedResourceSlots };
     if (code) return { code };
     this.#options.log.error(`The bridge provider failed while setting up a terminal: ${describe(result)}`);
     return { code: result.status === 404 ? 'deployFailed' : 'providerUnavailable' };

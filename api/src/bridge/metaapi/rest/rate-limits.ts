@@ -1,43 +1,47 @@
-import type { Instant } from '@risk-guardian/core/values';
 import type { Clock } from '../../../time/clock';
-import { errorBodyOf, requestedWaitMs } from './answers';
+import { quotaScopeOf } from './answers';
 import type { Answer } from './transport';
 
 const EVERY_TERMINAL = '';
 /** What closes have to themselves when a wait ends. */
 const HEAD_START_MS = 250;
 
-/**
- * The waits that 429s have asked for. A close is held back only after a close was itself turned away: a quota that
- * reads used up is no reason not to try one.
- */
-export class RateLimits {
-  readonly #exits = new Map<string, Instant>();
-  readonly #others = new Map<string, Instant>();
+/** Waits by key, timed by the stopwatch. */
+export class Holds {
+  readonly #endsAt = new Map<string, number>();
   readonly #clock: Clock;
 
   constructor(clock: Clock) {
     this.#clock = clock;
   }
 
-  note(terminalId: string, isExit: boolean, answer: Answer): void {
-    const now = this.#clock.now();
-    const until = now + requestedWaitMs(answer, now);
-    const isShared = /PER_(USER|SERVER)/.test(errorBodyOf(answer).metadata?.type ?? '');
-    const key = isShared ? EVERY_TERMINAL : terminalId;
-    if (isExit) this.#exits.set(key, Math.max(until, this.#exits.get(key) ?? 0));
-    this.#others.set(key, Math.max(until + HEAD_START_MS, this.#others.get(key) ?? 0));
+  /** A hold is never shortened. */
+  add(key: string, waitMs: number): void {
+    if (waitMs > this.leftMs(key)) this.#endsAt.set(key, this.#clock.stopwatchMs() + waitMs);
   }
 
-  waitMs(terminalId: string, isExit: boolean): number {
-    const holds = isExit ? this.#exits : this.#others;
-    if (holds.size === 0) return 0;
-    return Math.max(this.#leftMs(holds, terminalId), this.#leftMs(holds, EVERY_TERMINAL));
+  leftMs(key: string): number {
+    const endsAt = this.#endsAt.get(key);
+    return endsAt === undefined ? 0 : Math.max(0, endsAt - this.#clock.stopwatchMs());
+  }
+}
+
+/** The waits that 429s have asked for. They hold for every call but a close, which `ExitQueue` sees to. */
+export class RateLimits {
+  readonly #holds: Holds;
+
+  constructor(clock: Clock) {
+    this.#holds = new Holds(clock);
   }
 
-  #leftMs(holds: Map<string, Instant>, key: string): number {
-    const leftMs = (holds.get(key) ?? 0) - this.#clock.now();
-    if (leftMs <= 0) holds.delete(key);
-    return Math.max(0, leftMs);
+  note(terminalId: string, answer: Answer): void {
+    this.#holds.add(
+      quotaScopeOf(answer) === 'account' ? terminalId : EVERY_TERMINAL,
+      answer.waitMs + HEAD_START_MS,
+    );
+  }
+
+  waitMs(terminalId: string): number {
+    return Math.max(this.#holds.leftMs(terminalId), this.#holds.leftMs(EVERY_TERMINAL));
   }
 }

@@ -1,5 +1,5 @@
-import type { Candle, Deal, Timeframe } from '@risk-guardian/core/market';
-import { DAY_MS, type Instant, SECOND_MS } from '@risk-guardian/core/values';
+import type { Candle, Deal, Side, Timeframe } from '@risk-guardian/core/market';
+import { DAY_MS, type Decimal, type Instant, SECOND_MS } from '@risk-guardian/core/values';
 import type { MetatraderTradeResponse } from 'metaapi.cloud-sdk';
 import { withDeadline } from '../../../time/clock';
 import { type AccountReading, TRADE_DEADLINE_MS, type TradeCommand, type TradeOutcome } from '../../bridge';
@@ -16,14 +16,21 @@ import type { BrokerMoment } from '../translate/symbols';
 import { refusal, toProviderTrade, toTradeOutcome } from '../translate/trades';
 import { decimalOf, instantOf } from '../translate/values';
 import { bodyOf, describe, isSuccess } from './answers';
+import { COSTS, type Charge } from './credits';
+import { DealPages } from './deal-pages';
+import type { Exit } from './exit-queue';
 import { type ProviderApi, type RegionHosts, terminalPath } from './provider-api';
-import type { Answer, NoAnswer } from './transport';
+import type { Answer, Call, NoAnswer } from './transport';
 
 /** Anything but a close that has not left within this is dropped: it was judged at prices that no longer hold. */
 const START_WITHIN_MS = SECOND_MS;
 const READ_DEADLINE_MS = 10 * SECOND_MS;
-const PAGE_SIZE = 1000;
+const CANDLES_A_PAGE = 1000;
 const READ_ATTEMPTS = 3;
+
+const ORDER: Charge = { purpose: 'order', credits: COSTS.trade };
+const READ: Charge = { purpose: 'read', credits: COSTS.state };
+const LOOK_UP: Charge = { purpose: 'lookUp', credits: COSTS.state };
 
 const UNREACHABLE = refusal('The broker could not be reached, so nothing was sent.', 'unreachable');
 const TOO_BUSY = refusal(
@@ -31,12 +38,22 @@ const TOO_BUSY = refusal(
   'rateLimited',
 );
 
-function outcomeOf(result: Answer | NoAnswer): TradeOutcome {
+function exitTerms(
+  command: Extract<TradeCommand, { type: 'close' | 'cancel' }>,
+): Pick<Exit, 'urgency' | 'isRepeatable'> {
+  if (command.type === 'cancel') return { urgency: 0, isRepeatable: true };
+  return { urgency: command.urgency ?? 0, isRepeatable: command.volume === null };
+}
+
+function outcomeOf(result: Answer | NoAnswer, { type }: TradeCommand): TradeOutcome {
   if (result.status === null) return result.mayHaveArrived ? { status: 'unknown' } : UNREACHABLE;
-  if (isSuccess(result)) return toTradeOutcome((result.body ?? {}) as Partial<MetatraderTradeResponse>);
+  if (isSuccess(result)) return toTradeOutcome((result.body ?? {}) as Partial<MetatraderTradeResponse>, type);
   if (result.status === 429) return TOO_BUSY;
   if (![400, 401, 403, 404].includes(result.status)) return { status: 'unknown' };
-  return refusal(`The broker connection did not accept it (${describe(result)}).`);
+  return refusal(
+    `The broker connection did not accept it (${describe(result)}).`,
+    result.status === 400 ? 'other' : 'unreachable',
+  );
 }
 
 /** One terminal over REST, which works whatever state the stream is in. */
@@ -44,7 +61,6 @@ export class TerminalApi {
   readonly #api: ProviderApi;
   readonly #terminalId: string;
   readonly #path: string;
-  readonly #waitingExits = new Map<string, Promise<TradeOutcome>>();
   #hosts: RegionHosts | null = null;
   #locating: Promise<RegionHosts> | null = null;
 
@@ -70,57 +86,48 @@ export class TerminalApi {
     return this.#locating;
   }
 
-  /** A close repeated while the first still waits to leave joins it, so that retries cannot lengthen the queue. */
-  send(command: TradeCommand): Promise<TradeOutcome> {
-    const isRepeatable = command.type === 'cancel' || (command.type === 'close' && command.volume === null);
-    if (!isRepeatable) return this.#send(command);
-    const key = JSON.stringify(toProviderTrade(command));
-    const forget = (): void => {
-      if (this.#waitingExits.get(key) === outcome) this.#waitingExits.delete(key);
-    };
-    const outcome: Promise<TradeOutcome> =
-      this.#waitingExits.get(key) ?? this.#send(command, forget).finally(forget);
-    this.#waitingExits.set(key, outcome);
-    return outcome;
-  }
-
-  async #send(command: TradeCommand, onLeft?: () => void): Promise<TradeOutcome> {
+  /** `triggerPrice` is that of the order being changed, if it is a stop-limit order. */
+  async send(command: TradeCommand, triggerPrice?: Decimal): Promise<TradeOutcome> {
     const { clock } = this.#api;
     const isExit = command.type === 'close' || command.type === 'cancel';
     let hosts = this.#hosts;
     let spentMs = 0;
     if (!hosts) {
-      const askedAt = clock.now();
+      const askedAtMs = clock.stopwatchMs();
       const limitMs = isExit ? TRADE_DEADLINE_MS / 2 : START_WITHIN_MS / 2;
       hosts = await withDeadline(clock, limitMs, this.locate(), null).catch(() => null);
       if (!hosts) return UNREACHABLE;
-      spentMs = clock.now() - askedAt;
+      spentMs = clock.stopwatchMs() - askedAtMs;
     }
-    const result = await this.#api.terminal(this.#terminalId, {
+    const terminalId = this.#terminalId;
+    const call = {
       origin: hosts.client,
       method: 'POST',
       path: `${this.#path}/trade`,
-      body: toProviderTrade(command),
-      lane: isExit ? 'exit' : 'order',
-      onLeft,
+      body: toProviderTrade(command, triggerPrice),
       deadlineMs: TRADE_DEADLINE_MS - spentMs,
-      startWithinMs: isExit ? undefined : START_WITHIN_MS - spentMs,
-    });
-    return outcomeOf(result);
+    } as const;
+    const result = isExit
+      ? this.#api.exit({ terminalId, ...exitTerms(command), ...call })
+      : this.#api.terminal(
+          terminalId,
+          { lane: 'order', startWithinMs: START_WITHIN_MS - spentMs, ...call },
+          ORDER,
+        );
+    return outcomeOf(await result, command);
   }
 
   /** The parts come from separate calls. They agree if no deal was made while they were read. */
   async read(dealsFrom: Instant): Promise<Omit<AccountReading, 'sequence'>> {
-    const deals = await this.#dealPages(dealsFrom, 0);
+    const deals = new DealPages(dealsFrom, (...page) => this.#dealPage(...page));
+    await deals.catchUp();
     for (let attempt = 0; attempt < READ_ATTEMPTS; attempt++) {
       const [account, positions, orders] = await Promise.all([
-        this.#get<ProviderAccount>('read the account', 'account-information'),
-        this.#get<ProviderPosition[]>('read the positions', 'positions'),
-        this.#get<ProviderOrder[]>('read the orders', 'orders'),
+        this.account(),
+        this.#get<ProviderPosition[]>('read the positions', 'positions', READ),
+        this.#get<ProviderOrder[]>('read the orders', 'orders', READ),
       ]);
-      const later = await this.#dealPages(dealsFrom, deals.length);
-      for (const deal of later) deals.push(deal);
-      if (later.length > 0) continue;
+      if ((await deals.catchUp()) > 0) continue;
       const { balance, credit, equity, usedMargin, isMt4 } = toAccountState(account);
       return {
         balance,
@@ -129,27 +136,46 @@ export class TerminalApi {
         usedMargin,
         positions: positions.map((position) => toPosition(position, isMt4)),
         orders: orders.flatMap((order) => toPendingOrder(order) ?? []),
-        deals: oldestFirst(deals.map((deal) => toDeal(deal, isMt4))),
+        deals: oldestFirst(deals.all().map((deal) => toDeal(deal, isMt4))),
       };
     }
     throw new Error('The account kept changing while it was being read');
   }
 
   async deals(from: Instant, isMt4: boolean): Promise<Deal[]> {
-    return (await this.#dealPages(from, 0)).map((deal) => toDeal(deal, isMt4));
+    const deals = new DealPages(from, (...page) => this.#dealPage(...page));
+    await deals.catchUp();
+    return deals.all().map((deal) => toDeal(deal, isMt4));
   }
 
   account(): Promise<ProviderAccount> {
-    return this.#get('read the account', 'account-information');
+    return this.#get('read the account', 'account-information', READ);
+  }
+
+  /** Undefined where the broker cannot work it out. */
+  async margin(symbol: string, side: Side, volume: number, openPrice: number): Promise<number | undefined> {
+    const body = { symbol, type: `ORDER_TYPE_${side.toUpperCase()}`, volume, openPrice };
+    const call: Call = { ...(await this.#call('client', 'calculate-margin')), method: 'POST', body };
+    const result = await this.#api.terminal(this.#terminalId, call, LOOK_UP);
+    return bodyOf<{ margin?: number }>('work out a margin', result).margin;
+  }
+
+  /** The provider's own account of its quotas. */
+  quotas(): Promise<Record<string, { period: string; total: number }[]>> {
+    return this.#get('read the quotas', 'credits', LOOK_UP);
+  }
+
+  payForProbe(): boolean {
+    return this.#api.payForProbe(this.#terminalId);
   }
 
   async hasPrice(symbol: string): Promise<boolean> {
     const path = `symbols/${encodeURIComponent(symbol)}/current-price`;
-    return (await this.#get<{ bid: number }>('read a price', path)).bid > 0;
+    return (await this.#get<{ bid: number }>('read a price', path, LOOK_UP)).bid > 0;
   }
 
   serverTime(): Promise<BrokerMoment> {
-    return this.#get("read the broker's time", 'server-time');
+    return this.#get("read the broker's time", 'server-time', LOOK_UP);
   }
 
   async candles(symbol: string, timeframe: Timeframe, before: Instant, limit: number): Promise<Candle[]> {
@@ -157,9 +183,13 @@ export class TerminalApi {
     let candles: Candle[] = [];
     while (candles.length < limit) {
       const until = candles[0]?.at ?? before;
-      const size = Math.min(PAGE_SIZE, limit - candles.length);
+      const size = Math.min(CANDLES_A_PAGE, limit - candles.length);
       const query = `startTime=${new Date(until - 1).toISOString()}&limit=${size}`;
-      const page = await this.#get<ProviderCandle[]>('read candles', `${path}?${query}`, 'marketData');
+      const call = await this.#call('marketData', `${path}?${query}`);
+      const page = bodyOf<ProviderCandle[]>(
+        'read candles',
+        await this.#api.marketData(this.#terminalId, call),
+      );
       const earlier = page.map(toCandle).filter(({ at }) => at < until);
       candles = [...earlier.sort((first, second) => first.at - second.at), ...candles];
       if (earlier.length < size) break;
@@ -167,26 +197,28 @@ export class TerminalApi {
     return candles.slice(-limit);
   }
 
-  async #dealPages(from: Instant, skipped: number): Promise<ProviderDeal[]> {
+  async #dealPage(from: Instant, offset: number, limit: number): Promise<ProviderDeal[]> {
     // The end is exclusive, and the broker's clock may be ahead of ours.
     const range = [from, this.#api.clock.now() + DAY_MS].map((at) => new Date(at).toISOString()).join('/');
-    const deals: ProviderDeal[] = [];
-    for (;;) {
-      const path = `history-deals/time/${range}?offset=${skipped + deals.length}&limit=${PAGE_SIZE}`;
-      const page = await this.#get<ProviderDeal[]>('read the history', path);
-      deals.push(...page);
-      if (page.length < PAGE_SIZE) return deals;
-    }
+    const path = `history-deals/time/${range}?offset=${offset}&limit=${limit}`;
+    const page = await this.#get<ProviderDeal[]>('read the history', path, {
+      ...READ,
+      credits: COSTS.dealPage,
+    });
+    this.#api.credits.spend(this.#terminalId, page.length * COSTS.eachDeal);
+    return page;
   }
 
-  async #get<Body>(doing: string, path: string, host: keyof RegionHosts = 'client'): Promise<Body> {
-    const result = await this.#api.terminal(this.#terminalId, {
-      origin: (await this.locate())[host],
-      method: 'GET',
-      path: `${this.#path}/${path}`,
-      deadlineMs: READ_DEADLINE_MS,
-    });
-    return bodyOf(doing, result);
+  async #get<Body>(doing: string, path: string, charge: Charge): Promise<Body> {
+    return bodyOf(
+      doing,
+      await this.#api.terminal(this.#terminalId, await this.#call('client', path), charge),
+    );
+  }
+
+  async #call(host: keyof RegionHosts, path: string): Promise<Call> {
+    const origin = (await this.locate())[host];
+    return { origin, method: 'GET', path: `${this.#path}/${path}`, deadlineMs: READ_DEADLINE_MS };
   }
 }
 

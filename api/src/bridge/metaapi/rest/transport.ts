@@ -3,6 +3,7 @@ import { Agent, request } from 'node:https';
 import tls, { type TLSSocket } from 'node:tls';
 import { MINUTE_MS } from '@risk-guardian/core/values';
 import type { Clock } from '../../../time/clock';
+import { requestedWaitMs } from './requested-wait';
 
 export interface Origin {
   hostname: string;
@@ -14,7 +15,8 @@ type Lane = 'exit' | 'order' | 'other';
 
 export interface Call {
   origin: Origin;
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  /** `OPTIONS` only keeps a connection open. It carries no token, so it is charged to no quota. */
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE' | 'OPTIONS';
   path: string;
   headers?: Record<string, string>;
   body?: object;
@@ -28,7 +30,8 @@ export interface Call {
 
 export interface Answer {
   status: number;
-  retryAfter: string | undefined;
+  /** How long a 202 or 429 asks us to wait. */
+  waitMs: number;
   /** Null unless it is JSON. */
   body: unknown;
 }
@@ -46,13 +49,14 @@ export interface Sender {
   close(): void;
 }
 
+export const EXIT_CONNECTIONS = 256;
 const LATE_ANSWER_MS = 20_000;
 
 /** The limits are for each host. Without them a rush of calls turns into a rush of handshakes, which stalls them all. */
 function openLanes(): Record<Lane, Agent> {
   const shared = { keepAlive: true, timeout: MINUTE_MS, secureContext: tls.createSecureContext() };
   return {
-    exit: new Agent({ ...shared, maxSockets: 256 }),
+    exit: new Agent({ ...shared, maxSockets: EXIT_CONNECTIONS }),
     order: new Agent({ ...shared, maxSockets: 64 }),
     other: new Agent({ ...shared, maxSockets: 32 }),
   };
@@ -129,8 +133,8 @@ export class Transport implements Sender {
         incoming.on('data', (chunk: string) => (text += chunk));
         incoming.on('error', fail);
         incoming.on('end', () => {
-          const retryAfter = incoming.headers['retry-after'];
-          finish({ status: incoming.statusCode ?? 0, retryAfter, body: parsed(text) });
+          const body = parsed(text);
+          finish({ status: incoming.statusCode ?? 0, waitMs: requestedWaitMs(incoming.headers, body), body });
         });
       });
       outgoing.end(call.body && JSON.stringify(call.body));
@@ -149,7 +153,11 @@ export class Transport implements Sender {
       method,
       path,
       agent: this.#lanes[lane],
-      headers: { 'auth-token': this.#token, ...(body && { 'content-type': 'application/json' }), ...headers },
+      headers: {
+        ...(method !== 'OPTIONS' && { 'auth-token': this.#token }),
+        ...(body && { 'content-type': 'application/json' }),
+        ...headers,
+      },
     });
   }
 }

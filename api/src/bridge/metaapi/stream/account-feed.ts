@@ -1,9 +1,9 @@
 import type { Deal, Quote, SymbolSpec } from '@risk-guardian/core/market';
-import type { Instant } from '@risk-guardian/core/values';
+import type { Decimal, Instant } from '@risk-guardian/core/values';
 import type { ConnectionFailure } from '@risk-guardian/core/wire';
 import type { AccountReading, BrokerListener } from '../../bridge';
 import { type AccountState, isPriced, toQuote } from '../translate/account';
-import { oldestFirst } from '../translate/deals';
+import { isCutShort, oldestFirst } from '../translate/deals';
 import type { ProviderPrice } from '../translate/provider-types';
 import type { Replica } from './replica';
 import { GoneIds, RecentDeals } from './reported';
@@ -11,9 +11,11 @@ import { GoneIds, RecentDeals } from './reported';
 interface Quoted {
   at: Instant;
   source: Replica;
+  price: ProviderPrice;
   quote: Quote | null;
 }
 
+type MarginPerLot = (price: ProviderPrice) => Decimal | undefined;
 type Holdings = Pick<AccountReading, 'positions' | 'orders'>;
 
 /** Everything about the holdings that a price cannot change. */
@@ -26,7 +28,14 @@ function termsOf({ positions, orders }: Holdings): string {
     tp,
     costs,
   ]);
-  const pending = orders.map(({ id, volume, price, sl, tp }) => [id, volume, price, sl, tp]);
+  const pending = orders.map(({ id, volume, price, triggerPrice, sl, tp }) => [
+    id,
+    volume,
+    price,
+    triggerPrice,
+    sl,
+    tp,
+  ]);
   return `${held.sort().join(';')} ${pending.sort().join(';')}`;
 }
 
@@ -42,6 +51,7 @@ export class AccountFeed {
   announced: Pick<AccountState, 'mode'> & { symbols: unknown } = { mode: 'monitor', symbols: null };
 
   readonly #listener: BrokerListener;
+  readonly #marginPerLot: MarginPerLot;
   readonly #quoted = new Map<string, Quoted>();
   readonly #recent = new RecentDeals();
   readonly #closedPositions = new GoneIds();
@@ -54,8 +64,9 @@ export class AccountFeed {
   /** What the listener was last told about being lost; null while it takes the link to be up or starting. */
   #lostAs: string | null = null;
 
-  constructor(listener: BrokerListener) {
+  constructor(listener: BrokerListener, marginPerLot: MarginPerLot) {
     this.#listener = listener;
+    this.#marginPerLot = marginPerLot;
   }
 
   /** Each replica asks before its sync, and the listener takes a snapshot to start at its latest answer. */
@@ -67,8 +78,17 @@ export class AccountFeed {
     return (this.#sequence += 1);
   }
 
-  hasQuote(symbol: string): boolean {
-    return this.#quoted.has(symbol);
+  priceOf(symbol: string): ProviderPrice | undefined {
+    return this.#quoted.get(symbol)?.price;
+  }
+
+  /** Reports a symbol's last quote again if its margin has changed since. */
+  requote(symbol: string): void {
+    const quoted = this.#quoted.get(symbol);
+    const quote = quoted && toQuote(quoted.price, this.#marginPerLot(quoted.price));
+    if (!this.leader || !quoted || !quote || quote.marginPerLot === quoted.quote?.marginPerLot) return;
+    quoted.quote = quote;
+    this.#listener.ticked({ sequence: this.nextSequence(), quotes: [quote], equity: this.#equity });
   }
 
   forgetQuote(symbol: string): void {
@@ -147,7 +167,7 @@ export class AccountFeed {
       if (at < last.at || (last.source !== source && this.#isInStep(last.source))) return null;
     }
     if (!isPriced(price)) return null;
-    const quoted = { at, source, quote: toQuote(price) };
+    const quoted = { at, source, price, quote: toQuote(price, this.#marginPerLot(price)) };
     this.#quoted.set(price.symbol, quoted);
     return quoted;
   }
@@ -176,13 +196,14 @@ export class AccountFeed {
 
   #announce(replica: Replica, deals: readonly Deal[]): void {
     if (!replica.account) return;
-    const { mode, currency, isNetting } = replica.account;
+    const { mode, currency, isNetting, isMt4 } = replica.account;
     const { symbols } = this;
     const quotes = [...this.#quoted.values()].flatMap(({ quote }) => quote ?? []);
     this.announced = { mode, symbols };
     const asked = deals.filter(({ at }) => at >= this.#historyFrom);
     const reading = { ...this.#read(replica, asked), sequence: this.nextSequence() };
-    this.#listener.synced({ ...reading, mode, currency, isNetting, symbols, quotes });
+    const isHistoryCutShort = isCutShort(deals.length, isMt4);
+    this.#listener.synced({ ...reading, mode, currency, isNetting, isHistoryCutShort, symbols, quotes });
   }
 
   #follow(replica: Replica): void {

@@ -46,7 +46,7 @@ export class Session {
     this.#owner = owner;
     this.#server = server;
     this.stream = new Stream(sdk, lease, account, this.#events());
-    this.watchdog = new Watchdog(this.stream, owner.feed);
+    this.watchdog = new Watchdog(this.stream, owner.feed, () => owner.api.payForProbe());
   }
 
   /** Returns false when the stream should be replaced. */

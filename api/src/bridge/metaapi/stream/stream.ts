@@ -6,7 +6,7 @@ import type { SdkModule } from './sdk';
 import type { Lease } from './sdk-pool';
 import { Subscriptions } from './subscriptions';
 
-const RAISED_BY_SDK =
+export const RAISED_BY_SDK =
   /^(MetaApi (websocket client|connection)|Timed out waiting for MetaApi|This connection)/;
 
 interface SdkInternals {

@@ -20,12 +20,15 @@ const ROUNDS = {
 export class Watchdog {
   readonly #stream: Stream;
   readonly #feed: AccountFeed;
+  readonly #payForProbe: () => boolean;
   #quietRounds = 0;
   #roundsSinceAnswer = 0;
   #probe: { replica: Replica; rounds: number; hasFailed: boolean } | null = null;
   #clientEventsThen: number;
 
-  constructor(stream: Stream, feed: AccountFeed) {
+  /** A probe that is not paid for is not sent, and the stream's own status is then all there is to go by. */
+  constructor(stream: Stream, feed: AccountFeed, payForProbe: () => boolean) {
+    this.#payForProbe = payForProbe;
     this.#stream = stream;
     this.#feed = feed;
     this.#clientEventsThen = stream.lease.client.eventsHeard;
@@ -69,7 +72,7 @@ export class Watchdog {
     const quietRounds = Math.min(leader.quietRounds, (this.#roundsSinceAnswer += 1));
     const isDue =
       quietRounds >= ROUNDS.probeWhileIdle || (quietRounds >= ROUNDS.probeWhileTrading && expectsTicks());
-    if (isDue && !this.#probe) this.#ask(leader);
+    if (isDue && !this.#probe && this.#payForProbe()) this.#ask(leader);
     for (const other of replicas) {
       const isAhead = other.roundsSinceUpdate === ROUNDS.leaderLag && leader.quietRounds >= ROUNDS.leaderLag;
       if (other !== leader && isAhead) this.#feed.preferIfNewer(other);

@@ -8,7 +8,16 @@ import type { RefusalReason } from '../../simulated/dealing-rules';
 const DAY = 24 * 60;
 const WEEKDAYS = ['MONDAY', 'TUESDAY', 'WEDNESDAY', 'THURSDAY', 'FRIDAY', 'SATURDAY', 'SUNDAY'];
 const ENTRY_TYPES = { in: 'IN', out: 'OUT', reverse: 'INOUT' };
-const MONEY_TYPES = { cash: 'BALANCE', credit: 'CREDIT', charge: 'CHARGE' };
+const MONEY_TYPES = {
+  cash: 'BALANCE',
+  adjustment: 'CORRECTION',
+  credit: 'CREDIT',
+  charge: 'CHARGE',
+  commission: 'COMMISSION',
+};
+const EXIT_REASONS = { stop: 'SL', target: 'TP', stopOut: 'SO', other: 'EXPERT' };
+
+export const AUTOMATION_CODES = { mt4: 4112, mt5: 10026 };
 
 export const REFUSAL_CODES: Record<RefusalReason, number> = {
   unknownSymbol: 10013,
@@ -63,15 +72,16 @@ export function orderShape(order: PendingOrder, offsetMinutes: number) {
   return {
     ...holding(order),
     ...moment(order.placedAt, offsetMinutes),
-    type: `ORDER_TYPE_${order.side}_${order.type}`.toUpperCase(),
+    type: `ORDER_TYPE_${order.side}_${order.triggerPrice ? 'stop_limit' : order.type}`.toUpperCase(),
     state: 'ORDER_STATE_PLACED',
-    openPrice: Number(order.price),
+    openPrice: Number(order.triggerPrice ?? order.price),
+    stopLimitPrice: order.triggerPrice ? Number(order.price) : undefined,
     volume: Number(order.volume),
     currentVolume: Number(order.volume),
   };
 }
 
-export function dealShape(deal: Deal, platform: string, offsetMinutes: number) {
+export function dealShape(deal: Deal & { comment?: string }, platform: string, offsetMinutes: number) {
   const booking = {
     id: deal.id,
     platform,
@@ -80,12 +90,17 @@ export function dealShape(deal: Deal, platform: string, offsetMinutes: number) {
     commission: Number(deal.commission),
     swap: Number(deal.swap),
   };
-  if (deal.kind !== 'trade') return { ...booking, type: `DEAL_TYPE_${MONEY_TYPES[deal.kind]}` };
+  if (deal.kind !== 'trade') {
+    // Whatever was booked with a comment is a balance deal, and only the comment says more.
+    const type = `DEAL_TYPE_${deal.comment ? 'BALANCE' : MONEY_TYPES[deal.kind]}`;
+    return { ...booking, type, brokerComment: deal.comment, positionId: deal.positionId };
+  }
   return {
     ...booking,
     id: platform === 'mt4' ? deal.positionId : deal.id,
     type: `DEAL_TYPE_${deal.side.toUpperCase()}`,
     entryType: `DEAL_ENTRY_${ENTRY_TYPES[deal.entry]}`,
+    reason: `DEAL_REASON_${EXIT_REASONS[deal.closedBy ?? 'other']}`,
     positionId: deal.positionId,
     orderId: deal.orderId,
     brokerComment: deal.previousPositionId ? `from #${deal.previousPositionId}` : undefined,
@@ -141,6 +156,10 @@ export function symbolShape(spec: SymbolSpec, offsetMinutes: number) {
     freezeLevel: 0,
     tradeSessions: sessions,
     quoteSessions: sessions,
+    swapMode: `SYMBOL_SWAP_MODE_${spec.swap ? 'CURRENCY_DEPOSIT' : 'DISABLED'}`,
+    swapLong: Number(spec.swap?.buy ?? 0),
+    swapShort: Number(spec.swap?.sell ?? 0),
+    swapRollover3Days: 'WEDNESDAY',
   };
 }
 
@@ -151,6 +170,7 @@ export interface TradeShape {
   orderId: string;
   volume?: number;
   openPrice?: number;
+  stopLimitPrice?: number;
   stopLoss?: number;
   takeProfit?: number;
   clientId?: string;
@@ -165,6 +185,14 @@ export function commandOf(trade: TradeShape): BrokerCommand | null {
   if (actionType === 'POSITION_CLOSE_ID') return { type: 'close', positionId, volume: null };
   if (actionType === 'POSITION_PARTIAL' && volume) return { type: 'close', positionId, volume };
   if (actionType === 'POSITION_MODIFY') return { type: 'modifyPosition', positionId, ...stops };
+  if (actionType === 'ORDER_MODIFY' && price && trade.stopLimitPrice)
+    return {
+      type: 'modifyOrder',
+      orderId,
+      triggerPrice: price,
+      price: String(trade.stopLimitPrice),
+      ...stops,
+    };
   if (actionType === 'ORDER_MODIFY' && price) return { type: 'modifyOrder', orderId, price, ...stops };
   if (actionType === 'ORDER_CANCEL') return { type: 'cancel', orderId };
   const [, side, orderType = 'market'] =

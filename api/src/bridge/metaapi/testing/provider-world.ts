@@ -11,6 +11,7 @@ import { Market } from '../../simulated/market';
 import { marketBuy } from '../../testing/market-buy';
 import { RecordingListener } from '../../testing/recording-listener';
 import { MetaApiBridge } from '../metaapi-bridge';
+import { ExitQueue } from '../rest/exit-queue';
 import { Transport } from '../rest/transport';
 import { type Certificate, confineToLoopback, makeCertificate } from './loopback';
 import { STAND_IN_TOKEN, StandIn } from './stand-in';
@@ -28,7 +29,7 @@ export const until = <T>(check: () => T): Promise<T> => vi.waitFor(check, { time
 
 export async function openProvider<C extends Clock>(clock: C, brokerClock: Clock = clock) {
   const broker = new Broker(brokerClock);
-  const standIn = await new StandIn(broker, brokerClock, certificate).listen();
+  const standIn = await new StandIn(broker, brokerClock, certificate, clock).listen();
   const calls: RestCall[] = [];
   standIn.onCall = (call) => calls.push(call);
   const logLines: string[] = [];
@@ -36,10 +37,10 @@ export async function openProvider<C extends Clock>(clock: C, brokerClock: Clock
   const bridges: MetaApiBridge[] = [];
   let logins = 700_000;
 
-  function newBridge(token = STAND_IN_TOKEN) {
+  function newBridge(token = STAND_IN_TOKEN, options = {}) {
     // In this thread, so that the test's clock sets its deadlines.
-    const exits = new Transport(token, clock);
-    bridges.push(new MetaApiBridge({ token, domain: standIn.domain, exits, clock, log }));
+    const exits = new ExitQueue(new Transport(token, clock), clock);
+    bridges.push(new MetaApiBridge({ token, domain: standIn.domain, exits, clock, log, ...options }));
     return bridges.at(-1)!;
   }
 

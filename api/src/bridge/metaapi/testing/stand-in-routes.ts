@@ -1,6 +1,14 @@
 import type { Timeframe } from '@risk-guardian/core/market';
 import { hashOf } from '../../simulated/broker-account';
-import { REFUSAL_CODES, type TradeShape, commandOf, moment, priceShape } from './provider-shapes';
+import { marginPerLot } from '../../simulated/market';
+import {
+  AUTOMATION_CODES,
+  REFUSAL_CODES,
+  type TradeShape,
+  commandOf,
+  moment,
+  priceShape,
+} from './provider-shapes';
 import type { StandInTerminal } from './stand-in-terminal';
 
 export interface RestCall {
@@ -31,7 +39,12 @@ export function manageTerminal(terminal: StandInTerminal, action: string, { meth
   if (method === 'PUT' && action === '') {
     if (!body.name || !body.server || body.magic === undefined) return invalid([{ parameter: 'name' }]);
     const { password, ...rest } = body;
-    terminal.settings = { ...terminal.settings, ...rest, passwordHash: hashOf(String(password)) };
+    terminal.settings = {
+      ...terminal.settings,
+      resourceSlots: 1,
+      ...rest,
+      passwordHash: hashOf(String(password)),
+    };
     return { status: 204 };
   }
   if (method !== 'POST' || !['deploy', 'redeploy', 'undeploy'].includes(action)) return NOT_FOUND;
@@ -50,6 +63,15 @@ export function useTerminal(terminal: StandInTerminal, action: string, call: Res
   switch (`${call.method} ${first}`) {
     case 'POST trade':
       return trade(terminal, call.body as unknown as TradeShape);
+    case 'POST calculate-margin': {
+      const { symbol, type, volume, openPrice } = call.body;
+      if (!/^ORDER_TYPE_(BUY|SELL)$/.test(type) || !(volume > 0 && openPrice > 0))
+        return invalid([{ parameter: 'type' }]);
+      const { instrument, mark } = market.listing(symbol);
+      return ok({
+        margin: marginPerLot(instrument, mark.unitValue, String(openPrice))?.times(volume).toNumber(),
+      });
+    }
     case 'GET account-information':
       return ok(terminal.information());
     case 'GET positions':
@@ -90,6 +112,12 @@ export function trade(terminal: StandInTerminal, shape: TradeShape, parts?: stri
   const command = commandOf(shape);
   if (!command) return invalid([{ parameter: 'actionType' }]);
   if (terminal.mode === 'monitor') return ok({ numericCode: -8, stringCode: 'ERR_INVESTOR' });
+  if (terminal.refusesAutomation) return ok({ numericCode: AUTOMATION_CODES[terminal.platform] });
+  // The provider's typings say that `stopLimitPrice` is required for a stop-limit order.
+  const changed =
+    command.type === 'modifyOrder' && terminal.account.orders().find(({ id }) => id === command.orderId);
+  if (changed && !changed.triggerPrice !== !command.triggerPrice)
+    return ok({ numericCode: REFUSAL_CODES.invalidPrice });
   const execution = terminal.account.execute(command, parts);
   if (execution.status === 'refused') return ok({ numericCode: REFUSAL_CODES[execution.reason] });
   return ok({ numericCode: parts ? 10010 : 10009, orderId: execution.orderId ?? undefined });

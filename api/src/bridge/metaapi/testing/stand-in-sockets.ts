@@ -1,5 +1,6 @@
 import type { Server as HttpsServer } from 'node:https';
 import { Server, type Socket } from 'socket.io';
+import type { StandInQuota } from './stand-in-quota';
 import { Instance, type Session, type StandInTerminal, type SyncRequest } from './stand-in-terminal';
 
 interface SocketRequest extends SyncRequest {
@@ -17,11 +18,18 @@ export class StandInSockets {
   readonly #dead = new WeakSet<Socket>();
   readonly #io: Server;
   readonly #terminals: ReadonlyMap<string, StandInTerminal>;
+  readonly #quota: StandInQuota;
   /** Errors to give in place of the next answers to a type of request. */
   readonly errors = new Map<string, object[]>();
   readonly requests: Record<string, number> = {};
 
-  constructor(server: HttpsServer, token: string, terminals: ReadonlyMap<string, StandInTerminal>) {
+  constructor(
+    server: HttpsServer,
+    token: string,
+    terminals: ReadonlyMap<string, StandInTerminal>,
+    quota: StandInQuota,
+  ) {
+    this.#quota = quota;
     this.#terminals = terminals;
     this.#io = new Server(server, {
       path: '/ws',
@@ -65,7 +73,13 @@ export class StandInSockets {
       const { requestId, accountId, type } = request;
       this.requests[type] = (this.requests[type] ?? 0) + 1;
       const terminal = this.#terminals.get(accountId);
-      const error = terminal ? this.errors.get(type)?.shift() : { error: 'NotFoundError' };
+      // What a probe costs is not published. Here it costs as much as a trade.
+      const overQuota =
+        type === 'waitSynchronized' &&
+        this.#quota.charge(accountId, String(socket.handshake.query.clientId), 10);
+      const error = terminal
+        ? (overQuota && overQuota.body) || this.errors.get(type)?.shift()
+        : { error: 'NotFoundError' };
       if (error || !terminal) return emit('processingError', { requestId, message: 'Refused', ...error });
       emit('response', { type: 'response', requestId, accountId });
       this.#act(terminal, request, { id: request.sessionId, emit });

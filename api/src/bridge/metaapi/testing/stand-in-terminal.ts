@@ -5,6 +5,8 @@ import { REGION } from './loopback';
 import { dealShape, orderShape, positionShape, priceShape, symbolShape } from './provider-shapes';
 
 const DEALS_A_PACKET = 1000;
+/** On MT5, over the stream and REST alike, as the provider confirmed in its SDK's issue tracker. */
+const KEPT_DEALS = 5000;
 let lastSequenceTimestamp = 0;
 
 type Packet = { type: string } & Record<string, unknown>;
@@ -69,7 +71,8 @@ export class StandInTerminal {
   sendsEquity = true;
   /** Whether a hash that the SDK offers is taken to match, so that its data is not sent. */
   acceptsHashes = false;
-  credit = 0;
+  /** Whether the broker refuses every trade from a program. */
+  refusesAutomation = false;
   /** Runs after a sync has read the account and before it sends what it read. */
   duringSync: (() => void) | null = null;
   syncs = 0;
@@ -98,11 +101,11 @@ export class StandInTerminal {
   }
 
   record() {
-    const { name, server } = this.settings;
+    const { name, server, resourceSlots = 1 } = this.settings;
     const away = this.state === 'DEPLOYED' ? 'DISCONNECTED_FROM_BROKER' : 'DISCONNECTED';
     const connectionStatus = this.mode ? 'CONNECTED' : away;
     const kind = { type: 'cloud-g2', reliability: 'high', region: REGION };
-    return { _id: this.id, name, server, state: this.state, connectionStatus, ...kind };
+    return { _id: this.id, name, server, resourceSlots, state: this.state, connectionStatus, ...kind };
   }
 
   setState(state: string): void {
@@ -174,7 +177,7 @@ export class StandInTerminal {
 
   tick(quotes: readonly Quote[], instances: Iterable<Instance> = this.instances.values()): void {
     if (!this.mode) return;
-    const equity = this.sendsEquity ? Number(this.account.equity()) + this.credit : undefined;
+    const equity = this.sendsEquity ? Number(this.account.equity()) : undefined;
     const all = quotes.map((quote) => priceShape(quote, this.offsetMinutes));
     for (const instance of instances) {
       const prices = all.filter(({ symbol }) => instance.symbols.has(symbol));
@@ -183,14 +186,16 @@ export class StandInTerminal {
   }
 
   information() {
-    const { balance, currency, isNetting } = this.account.record;
+    const { balance, credit, currency, isNetting } = this.account.record;
     return {
       platform: this.platform,
       currency,
       currencyDigits: 2,
       balance: Number(balance),
-      credit: this.credit,
-      equity: Number(this.account.equity()) + this.credit,
+      credit: Number(credit),
+      equity: Number(this.account.equity()),
+      margin: Number(this.account.margin()),
+      freeMargin: Number(this.account.equity()) - Number(this.account.margin()),
       tradeAllowed: this.mode === 'trade',
       investorMode: this.mode === 'monitor',
       marginMode: `ACCOUNT_MARGIN_MODE_RETAIL_${isNetting ? 'NETTING' : 'HEDGING'}`,
@@ -211,7 +216,10 @@ export class StandInTerminal {
   }
 
   deals(from: number) {
-    return this.account.dealsFrom(from).map((deal) => dealShape(deal, this.platform, this.offsetMinutes));
+    const all = this.account.dealsFrom(from);
+    return (this.platform === 'mt5' ? all.slice(-KEPT_DEALS) : all).map((deal) =>
+      dealShape(deal, this.platform, this.offsetMinutes),
+    );
   }
 
   #update(deals: readonly Deal[]): void {

@@ -17,6 +17,7 @@ import {
   ok,
   useTerminal,
 } from './stand-in-routes';
+import { StandInQuota } from './stand-in-quota';
 import { StandInSockets } from './stand-in-sockets';
 import { StandInTerminal } from './stand-in-terminal';
 
@@ -35,6 +36,9 @@ type Interception = (call: RestCall, usual: () => Reply) => Reply | null | Promi
 export class StandIn {
   readonly terminals = new Map<string, StandInTerminal>();
   readonly sockets: StandInSockets;
+  readonly quota: StandInQuota;
+  /** The resource slots that it asks for any new terminal. */
+  neededSlots = 1;
   onCall: (call: RestCall) => void = () => {};
   connections = 0;
   readonly #broker: Broker;
@@ -43,14 +47,15 @@ export class StandIn {
   readonly #status: NodeJS.Timeout;
   #interceptions: { pattern: RegExp; times: number; answer: Interception }[] = [];
 
-  constructor(broker: Broker, clock: Clock, certificate: Certificate) {
+  constructor(broker: Broker, clock: Clock, certificate: Certificate, quotaClock = clock) {
+    this.quota = new StandInQuota(quotaClock, () => this.terminals.size);
     this.#broker = broker;
     this.#clock = clock;
     this.#server = createServer({ ...certificate, keepAliveTimeout: 75_000 }, (request, response) => {
       void this.#respond(request, response);
     });
     this.#server.on('secureConnection', () => (this.connections += 1));
-    this.sockets = new StandInSockets(this.#server, STAND_IN_TOKEN, this.terminals);
+    this.sockets = new StandInSockets(this.#server, STAND_IN_TOKEN, this.terminals, this.quota);
     this.#status = setInterval(
       () => this.terminals.forEach((terminal) => terminal.sendStatus()),
       STATUS_EVERY_MS,
@@ -118,6 +123,8 @@ export class StandIn {
 
   #answer(call: RestCall): Reply {
     const { method, host, path } = call;
+    // Its SDK runs in browsers, so it must answer their preflights, which carry no token.
+    if (method === 'OPTIONS') return { status: 204 };
     if (call.headers['auth-token'] !== STAND_IN_TOKEN) {
       return { status: 401, body: { error: 'UnauthorizedError', message: 'Invalid auth-token header' } };
     }
@@ -133,7 +140,8 @@ export class StandIn {
     const [, id = '', action = ''] = /^\/users\/current\/accounts\/([^/]+)\/?(.*)$/.exec(path) ?? [];
     const terminal = this.terminals.get(id);
     if (!terminal) return NOT_FOUND;
-    if (!isProvisioning) return useTerminal(terminal, action, call, this.#clock.now());
+    if (!isProvisioning)
+      return this.quota.meter(id, action, call, () => useTerminal(terminal, action, call, this.#clock.now()));
     if (method !== 'DELETE') return manageTerminal(terminal, action, call);
     terminal.setState('DELETING');
     this.terminals.delete(id);
@@ -151,6 +159,8 @@ export class StandIn {
     const isRight =
       account?.record.platform.toLowerCase() === body.platform && account?.modeFor(hashOf(String(password)));
     if (!account || !isRight) return invalid('E_AUTH');
+    if (Number(body.resourceSlots ?? 1) < this.neededSlots)
+      return invalid({ code: 'E_RESOURCE_SLOTS', recommendedResourceSlots: this.neededSlots });
     return {
       status: 201,
       body: { id: this.addTerminal(account, String(password), settings).id, state: 'DEPLOYED' },

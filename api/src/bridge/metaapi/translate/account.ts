@@ -68,6 +68,7 @@ export function toPosition(position: ProviderPosition, isMt4: boolean): Position
 /** Null for a market order, which the provider lists for the moment it takes to fill. */
 export function toPendingOrder(order: ProviderOrder): PendingOrder | null {
   if (!/_(LIMIT|STOP)$/.test(order.type)) return null;
+  const limitPrice = order.type.endsWith('_STOP_LIMIT') && order.stopLimitPrice;
   return {
     id: String(order.id),
     symbol: order.symbol,
@@ -77,8 +78,8 @@ export function toPendingOrder(order: ProviderOrder): PendingOrder | null {
     clientId: ourClientId(order.clientId),
     type: order.type.includes('_STOP') ? 'stop' : 'limit',
     volume: decimalOf(order.currentVolume || order.volume),
-    // A stop-limit order is triggered at `openPrice` and filled at this.
-    price: decimalOf(order.stopLimitPrice || order.openPrice),
+    price: decimalOf(limitPrice || order.openPrice),
+    ...(limitPrice && { triggerPrice: decimalOf(order.openPrice) }),
     placedAt: instantOf(order.time),
   };
 }
@@ -88,7 +89,7 @@ export function isPriced({ bid, ask }: ProviderPrice): boolean {
 }
 
 /** Null where an order sized from it would be wrong: without a tick value every stop looks free. */
-export function toQuote(price: ProviderPrice): Quote | null {
+export function toQuote(price: ProviderPrice, marginPerLot?: Decimal): Quote | null {
   const tickValue = price.lossTickValue || price.profitTickValue;
   if (!isPriced(price) || !tickValue) return null;
   return {
@@ -96,6 +97,7 @@ export function toQuote(price: ProviderPrice): Quote | null {
     bid: decimalOf(price.bid),
     ask: decimalOf(price.ask),
     tickValue: decimalOf(tickValue),
+    marginPerLot,
     at: price.time.getTime(),
   };
 }

@@ -2,10 +2,9 @@ import type { SymbolSpec, WeeklySpan } from '@risk-guardian/core/market';
 import { MINUTE_MS, big } from '@risk-guardian/core/values';
 import type { MetatraderSessions } from 'metaapi.cloud-sdk';
 import type { ProviderSymbol, ProviderTime } from './provider-types';
-import { decimalOf, instantOf } from './values';
+import { toSwapTerms } from './swap';
+import { DAY_MINUTES, WEEKDAYS, decimalOf, instantOf } from './values';
 
-const WEEKDAYS = ['MONDAY', 'TUESDAY', 'WEDNESDAY', 'THURSDAY', 'FRIDAY', 'SATURDAY', 'SUNDAY'] as const;
-const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 const ZONE_STEP_MINUTES = 15;
 
@@ -52,7 +51,7 @@ export function tradingHours(sessions: MetatraderSessions, offsetMinutes: number
   return !first || first.to - first.from === WEEK_MINUTES ? null : spans;
 }
 
-/** Without the broker's offset the hours are left out: its wall time is never taken for UTC. */
+/** Without the broker's offset the hours and swap are left out: its wall time is never taken for UTC. */
 export function toSymbolSpec(symbol: ProviderSymbol, offsetMinutes: number | null): SymbolSpec {
   const point = decimalOf(symbol.point ?? 10 ** -symbol.digits);
   const { tradeSessions } = symbol;
@@ -72,6 +71,7 @@ export function toSymbolSpec(symbol: ProviderSymbol, offsetMinutes: number | nul
       .times(point)
       .toFixed(),
     tradingHours: tradeSessions && offsetMinutes !== null ? tradingHours(tradeSessions, offsetMinutes) : null,
+    swap: offsetMinutes === null ? undefined : toSwapTerms(symbol, point, offsetMinutes),
   };
 }
 

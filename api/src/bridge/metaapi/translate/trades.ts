@@ -1,10 +1,12 @@
+import type { Decimal } from '@risk-guardian/core/values';
 import type { MetatraderTrade, MetatraderTradeResponse } from 'metaapi.cloud-sdk';
 import type { TradeCommand, TradeOutcome } from '../../bridge';
 import { providerClientId } from './values';
 
 type Refusal = Extract<TradeOutcome, { status: 'refused' }>;
 
-export function toProviderTrade(command: TradeCommand): MetatraderTrade {
+/** `triggerPrice` is that of the order being changed, if it is a stop-limit order. */
+export function toProviderTrade(command: TradeCommand, triggerPrice?: Decimal): MetatraderTrade {
   if (command.type === 'close') {
     const { positionId, volume } = command;
     return volume === null
@@ -22,7 +24,8 @@ export function toProviderTrade(command: TradeCommand): MetatraderTrade {
     return {
       actionType: 'ORDER_MODIFY',
       orderId: command.orderId,
-      openPrice: Number(command.price),
+      openPrice: Number(triggerPrice ?? command.price),
+      stopLimitPrice: triggerPrice === undefined ? undefined : Number(command.price),
       ...stops,
     };
   }
@@ -42,10 +45,12 @@ export function refusal(message: string, cause: Refusal['cause'] = 'other'): Ref
   return { status: 'refused', cause, message };
 }
 
-/** No error, MT4's "nothing to change", placed, done, partly done, no change. */
-const DONE = new Set([0, 1, 10008, 10009, 10010, 10025]);
+/** No error, placed, done, partly done. */
+const DONE = new Set([0, 10008, 10009, 10010]);
+/** To a change these say that the stops are already as asked. To anything else, MT4's 1 means "result unknown". */
+const UNCHANGED = new Set([1, 10025]);
 
-/** MT5's codes start at 10004, MT4's are below 200, and the provider's own are negative. */
+/** MT5's codes start at 10004, MT4's are below 200 or from 4000, and the provider's own are negative. */
 const REFUSALS: [codes: number[], refusal: Refusal][] = [
   [[10018, 132], refusal('The market is closed.', 'marketClosed')],
   [[10036, 4753, 4754, 4108], refusal('The broker no longer has this position or order.', 'gone')],
@@ -66,7 +71,10 @@ const REFUSALS: [codes: number[], refusal: Refusal][] = [
   [[10024, 8, 141], refusal('The broker is getting too many requests. Try again in a moment.')],
   [[10029, 145], refusal('The price is too close for the broker to allow a change.')],
   [[10033, 10034, 10040, 148], refusal("The account has reached the broker's limit on orders or volume.")],
-  [[10042, 10043, 10044, 10046, 140, 149], refusal('The broker does not allow this direction now.')],
+  [
+    [10042, 10043, 10044, 10046, 140, 149, 4110, 4111],
+    refusal('The broker does not allow this direction now.'),
+  ],
   [[-8], refusal('An investor password cannot trade.')],
   [[-4, -6, -9], refusal('The broker connection did not accept it.')],
 ];
@@ -74,8 +82,13 @@ const REFUSALS: [codes: number[], refusal: Refusal][] = [
 const REFUSAL_BY_CODE = new Map(REFUSALS.flatMap(([codes, outcome]) => codes.map((code) => [code, outcome])));
 
 /** A code that is not known to mean "nothing happened" is unknown, and is settled from the account's state. */
-export function toTradeOutcome({ numericCode, orderId }: Partial<MetatraderTradeResponse>): TradeOutcome {
+export function toTradeOutcome(
+  { numericCode, orderId }: Partial<MetatraderTradeResponse>,
+  type: TradeCommand['type'],
+): TradeOutcome {
   if (numericCode === undefined) return { status: 'unknown' };
-  if (DONE.has(numericCode)) return { status: 'done', orderId: orderId ? String(orderId) : null };
+  const isChange = type === 'modifyPosition' || type === 'modifyOrder';
+  if (DONE.has(numericCode) || (isChange && UNCHANGED.has(numericCode)))
+    return { status: 'done', orderId: orderId ? String(orderId) : null };
   return REFUSAL_BY_CODE.get(numericCode) ?? { status: 'unknown' };
 }

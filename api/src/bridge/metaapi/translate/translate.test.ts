@@ -151,7 +151,7 @@ describe('deals', () => {
   test.each([
     ['DEAL_TYPE_BALANCE', 'cash'],
     ['DEAL_TYPE_CREDIT', 'credit'],
-    ['DEAL_TYPE_COMMISSION_DAILY', 'charge'],
+    ['DEAL_TYPE_COMMISSION_DAILY', 'commission'],
     ['DEAL_TYPE_BUY_CANCELED', 'charge'],
   ])('%s is %s', (type, kind) => {
     expect(toDeal({ ...deal, type, entryType: 'DEAL_ENTRY_IN' }, false)).toMatchObject({
@@ -165,6 +165,26 @@ describe('deals', () => {
       (entry) => toDeal({ ...deal, entryType: `DEAL_ENTRY_${entry}` }, false).entry,
     );
     expect(entries).toEqual(['out', 'reverse']);
+  });
+
+  test.each([
+    ['BALANCE', 'Dividend US30', 'charge'],
+    ['BALANCE', 'Payout', 'cash'],
+    ['BONUS', '', 'credit'],
+    ['CORRECTION', '', 'adjustment'],
+    ['INTEREST', '', 'charge'],
+  ])('a %s deal that says "%s" is of the kind %s', (type, comment, kind) => {
+    expect(toDeal({ ...deal, type: `DEAL_TYPE_${type}`, comment }, false).kind).toBe(kind);
+  });
+
+  test.each([
+    [{ reason: 'DEAL_REASON_SL' }, 'stop'],
+    [{ reason: 'DEAL_REASON_MOBILE' }, 'other'],
+    [{ reason: 'DEAL_REASON_UNKNOWN' }, undefined],
+    [{ reason: 'DEAL_REASON_CLIENT', brokerComment: 'RG_a_0[tp]' }, 'target'],
+    [{ comment: 'so: 19.9%/99.1/497.2' }, 'stopOut'],
+  ])('an exit with %j was closed by %s', (fields, closedBy) => {
+    expect(toDeal({ ...deal, entryType: 'DEAL_ENTRY_OUT', ...fields }, true).closedBy).toBe(closedBy);
   });
 
   test("MT4's entry and exit get their own ids, and only its comments name an earlier ticket", () => {
@@ -189,7 +209,7 @@ describe('trades', () => {
   });
 
   test.each([
-    ['done', [0, 10008, 10009, 10010, 10025]],
+    ['done', [0, 10008, 10009, 10010]],
     [
       'refused',
       [
@@ -197,8 +217,8 @@ describe('trades', () => {
         10036,
       ],
     ],
-    ['unknown', [-1, -7, 10011, 10012, 10028, 10031, 128, 99_999, undefined]],
+    ['unknown', [1, 10025, -1, -7, 10011, 10012, 10028, 10031, 128, 99_999, undefined]],
   ])('codes that mean %s', (status, codes) => {
-    for (const numericCode of codes) expect(toTradeOutcome({ numericCode }).status).toBe(status);
+    for (const numericCode of codes) expect(toTradeOutcome({ numericCode }, 'close').status).toBe(status);
   });
 });

@@ -1,6 +1,17 @@
 import { type Decimal, type Instant, big } from '@risk-guardian/core/values';
 import type { ProviderTime } from './provider-types';
 
+export const WEEKDAYS = [
+  'MONDAY',
+  'TUESDAY',
+  'WEDNESDAY',
+  'THURSDAY',
+  'FRIDAY',
+  'SATURDAY',
+  'SUNDAY',
+] as const;
+export const DAY_MINUTES = 24 * 60;
+
 const TRUSTED_DIGITS = 15;
 const PLACES = 10;
 

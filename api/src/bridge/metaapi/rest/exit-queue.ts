@@ -1,0 +1,192 @@
+import { SECOND_MS } from '@risk-guardian/core/values';
+import type { Cancel, Clock } from '../../../time/clock';
+import { heldBack, quotaScopeOf } from './answers';
+import { CLIENT_IDS, clientIdOf } from './client-ids';
+import { Holds } from './rate-limits';
+import { type Answer, type Call, EXIT_CONNECTIONS, type NoAnswer, type Sender } from './transport';
+
+/** A longer wait holds no close back, since the quota may have been raised or miscounted. */
+const LONGEST_HOLD_MS = 2 * SECOND_MS;
+/** A close is not sent with less time than this for its answer. */
+const LEAST_ANSWER_MS = SECOND_MS;
+/** A close that waits for a handshake is overtaken by less urgent ones, which matters once the quota is short. */
+const CONNECTING_WHILE_THROTTLED = 16;
+const EVERY_TERMINAL = '';
+
+export interface Exit extends Omit<Call, 'onLeft' | 'headers' | 'lane' | 'startWithinMs'> {
+  terminalId: string;
+  /** The highest goes first. */
+  urgency: number;
+  /** Whether sending it twice does no more than sending it once. */
+  isRepeatable: boolean;
+}
+
+/** Carries closes and cancels. Each settles within its deadline, and never rejects. */
+export interface ExitSender {
+  /** `onThrottled` hears of each 429, also of one that is waited out. */
+  send(exit: Exit, onThrottled: (answer: Answer) => void): Promise<Answer | NoAnswer>;
+  /** Opens connections, or keeps them open. */
+  warm(call: Call, connections: number): void;
+  close(): void;
+}
+
+interface Queued {
+  exit: Exit;
+  /** Null for one that must not be joined. */
+  key: string | null;
+  /** By the stopwatch. */
+  endsAtMs: number;
+  result: Promise<Answer | NoAnswer>;
+  settle(result: Answer | NoAnswer): void;
+  onThrottled(answer: Answer): void;
+  cancelExpiry: Cancel | null;
+}
+
+/** Sends closes at once while it can. When connections or the provider's quota run short, the most urgent go first. */
+export class ExitQueue implements ExitSender {
+  readonly #transport: Sender;
+  readonly #clock: Clock;
+  /** The next to go is last. */
+  readonly #waiting: Queued[] = [];
+  /** The repeatable ones that have not left yet. */
+  readonly #unsent = new Map<string, Queued>();
+  /** By terminal or client id: short waits, which are sat out. */
+  readonly #holds: Holds;
+  /** By client id: front servers whose quota is used up for longer. */
+  readonly #spent: Holds;
+  /** Those in flight that have no connection yet. */
+  readonly #connecting = new Set<Queued>();
+  #inFlight = 0;
+  #throttledUntilMs = -Infinity;
+  #cancelWake: Cancel | null = null;
+
+  constructor(transport: Sender, clock: Clock) {
+    this.#transport = transport;
+    this.#clock = clock;
+    this.#holds = new Holds(clock);
+    this.#spent = new Holds(clock);
+  }
+
+  /** One repeated while the first has yet to leave joins it, so that retries cannot lengthen the queue. */
+  send(exit: Exit, onThrottled: (answer: Answer) => void): Promise<Answer | NoAnswer> {
+    const key = exit.isRepeatable ? exit.path + JSON.stringify(exit.body) : null;
+    const same = key !== null && this.#unsent.get(key);
+    if (same) return same.result;
+    let settle!: Queued['settle'];
+    const result = new Promise<Answer | NoAnswer>((resolve) => (settle = resolve));
+    const endsAtMs = this.#clock.stopwatchMs() + exit.deadlineMs;
+    this.#enqueue({ exit, key, endsAtMs, result, settle, onThrottled, cancelExpiry: null });
+    this.#pump();
+    return result;
+  }
+
+  warm(call: Call, connections: number): void {
+    // Closes under way keep the connections open, and must not wait for these.
+    if (this.#inFlight > 0 || this.#waiting.length > 0) return;
+    for (let count = 0; count < connections; count++) void this.#transport.send({ ...call, lane: 'exit' });
+  }
+
+  close(): void {
+    this.#cancelWake?.();
+    this.#transport.close();
+    for (const queued of this.#waiting.splice(0)) this.#finish(queued, heldBack(0));
+  }
+
+  #enqueue(queued: Queued): void {
+    const { exit, key, endsAtMs } = queued;
+    if (key !== null) this.#unsent.set(key, queued);
+    const place = this.#waiting.findIndex((other) => other.exit.urgency >= exit.urgency);
+    this.#waiting.splice(place < 0 ? this.#waiting.length : place, 0, queued);
+    queued.cancelExpiry = this.#clock.after(endsAtMs - LEAST_ANSWER_MS - this.#clock.stopwatchMs(), () => {
+      this.#waiting.splice(this.#waiting.indexOf(queued), 1);
+      this.#finish(queued, heldBack(0));
+    });
+  }
+
+  #pump(): void {
+    let wakeInMs = Infinity;
+    for (let index = this.#waiting.length - 1; index >= 0 && this.#hasRoom(); index--) {
+      const queued = this.#waiting[index]!;
+      const clientId = this.#bestClientId(queued.exit);
+      const sharedMs = Math.max(this.#holds.leftMs(EVERY_TERMINAL), this.#holds.leftMs(clientId));
+      const heldMs = Math.max(sharedMs, this.#holds.leftMs(queued.exit.terminalId));
+      if (heldMs > 0) wakeInMs = Math.min(wakeInMs, heldMs);
+      if (sharedMs > 0) break;
+      if (heldMs > 0) continue;
+      this.#waiting.splice(index, 1);
+      void this.#attempt(queued, clientId);
+    }
+    this.#cancelWake?.();
+    this.#cancelWake = wakeInMs === Infinity ? null : this.#clock.after(wakeInMs, () => this.#pump());
+  }
+
+  #hasRoom(): boolean {
+    const isThrottled = this.#clock.stopwatchMs() < this.#throttledUntilMs;
+    return (
+      this.#inFlight < EXIT_CONNECTIONS &&
+      !(isThrottled && this.#connecting.size >= CONNECTING_WHILE_THROTTLED)
+    );
+  }
+
+  /** The terminal's own if it is free, or else the one that will be soonest. */
+  #bestClientId({ terminalId }: Exit): string {
+    const waitMs = (id: string): number => Math.max(this.#holds.leftMs(id), this.#spent.leftMs(id));
+    const own = clientIdOf(terminalId);
+    return waitMs(own) === 0
+      ? own
+      : CLIENT_IDS.reduce((best, id) => (waitMs(id) < waitMs(best) ? id : best), own);
+  }
+
+  async #attempt(queued: Queued, clientId: string): Promise<void> {
+    const { origin, method, path, body } = queued.exit;
+    queued.cancelExpiry?.();
+    this.#inFlight += 1;
+    this.#connecting.add(queued);
+    const result = await this.#transport.send({
+      origin,
+      method,
+      path,
+      body,
+      lane: 'exit',
+      headers: { 'client-id': clientId },
+      deadlineMs: queued.endsAtMs - this.#clock.stopwatchMs(),
+      onLeft: () => {
+        this.#connecting.delete(queued);
+        this.#markSent(queued);
+        this.#pump();
+      },
+    });
+    this.#inFlight -= 1;
+    this.#connecting.delete(queued);
+    if (result.status === 429) this.#throttled(queued, clientId, result);
+    else this.#finish(queued, result);
+    this.#pump();
+  }
+
+  #throttled(queued: Queued, clientId: string, answer: Answer): void {
+    const { exit, key, endsAtMs } = queued;
+    const scope = quotaScopeOf(answer);
+    const isShort = answer.waitMs <= LONGEST_HOLD_MS;
+    const held = { account: exit.terminalId, server: clientId, user: EVERY_TERMINAL }[scope];
+    if (isShort) this.#holds.add(held, answer.waitMs);
+    else if (scope === 'server') this.#spent.add(clientId, answer.waitMs);
+    this.#throttledUntilMs = this.#clock.stopwatchMs() + 2 * LONGEST_HOLD_MS;
+    queued.onThrottled(answer);
+
+    const hasOtherServer = scope === 'server' && CLIENT_IDS.some((id) => this.#spent.leftMs(id) === 0);
+    const hasTime = endsAtMs - this.#clock.stopwatchMs() > LEAST_ANSWER_MS;
+    const isRepeated = key !== null && this.#unsent.has(key);
+    if ((isShort || hasOtherServer) && hasTime && !isRepeated) this.#enqueue(queued);
+    else this.#finish(queued, answer);
+  }
+
+  #markSent(queued: Queued): void {
+    if (queued.key !== null && this.#unsent.get(queued.key) === queued) this.#unsent.delete(queued.key);
+  }
+
+  #finish(queued: Queued, result: Answer | NoAnswer): void {
+    queued.cancelExpiry?.();
+    this.#markSent(queued);
+    queued.settle(result);
+  }
+}
