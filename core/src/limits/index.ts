@@ -5,3 +5,4 @@ export * from './balance-history';
 export * from './loosening';
 export * from './day-finder';
 export * from './peaks';
+export * from './day-start';

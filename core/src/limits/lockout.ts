@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { type Instant, instant } from '../values';
+import type { RuleSet } from '../rules';
+import { type Decimal, type Instant, big, instant } from '../values';
+import type { Limit, Limits } from './limits';
 
 const lockoutCause = z.enum(['cooldown', 'dailyLoss', 'drawdown', 'coolOff', 'maxTrades', 'green']);
 export type LockoutCause = z.output<typeof lockoutCause>;
@@ -45,4 +47,26 @@ export function blockingLockout(lockouts: readonly Lockout[], now: Instant): Loc
   return activeLockouts(lockouts, now)
     .filter(({ cause }) => cause !== 'maxTrades' && cause !== 'green')
     .sort((first, second) => second.until - first.until)[0];
+}
+
+interface DayFigures {
+  equity: Decimal;
+  tradesToday: number;
+  closedToday: Decimal;
+  /** False with an investor password, where a line only warns. */
+  canClose: boolean;
+}
+
+/** The lockouts until the reset that these figures call for under these rules. */
+export function lockoutsMet(rules: RuleSet, limits: Limits, day: DayFigures): LockoutCause[] {
+  const { autoProtect, maxTradesPerDay, profitTargetDaily } = rules;
+  const isAt = (limit: Limit | null): boolean =>
+    autoProtect && day.canClose && limit !== null && big(day.equity).lte(limit.line);
+  const isMet: [LockoutCause, boolean][] = [
+    ['dailyLoss', isAt(limits.dailyLoss) || isAt(limits.ownDaily)],
+    ['drawdown', isAt(limits.drawdown)],
+    ['maxTrades', maxTradesPerDay !== null && day.tradesToday >= maxTradesPerDay],
+    ['green', profitTargetDaily !== null && big(day.closedToday).gte(profitTargetDaily)],
+  ];
+  return isMet.flatMap(([cause, met]) => (met ? [cause] : []));
 }

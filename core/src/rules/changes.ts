@@ -1,10 +1,6 @@
 import { type Decimal, type Instant, big } from '../values';
 import type { RuleField, RulePatch, RuleSet } from './rule-set';
-import { RULES, RULE_FIELDS, isNumberField } from './rule-table';
-
-export const RULE_LABELS = Object.fromEntries(
-  RULE_FIELDS.map((field) => [field, RULES[field].label]),
-) as Record<RuleField, string>;
+import { RULE_FIELDS, isNumberField } from './rule-table';
 
 /** A daily lock holds whatever `lockedUntil` says, so that a missed reset leaves no gap. */
 export function isLocked({ lockDaily, lockedUntil }: RuleSet, now: Instant): boolean {

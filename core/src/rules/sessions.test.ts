@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { sampleRules } from '../orders/testing/sample-context';
-import { applyPatch, keepingSessionHours, ruleValueText, sessionOpensAt } from '.';
+import { applyPatch, keepingSessionHours, ruleValueText, sessionEndsAt, sessionOpensAt } from '.';
 
 const rules = sampleRules({
   sessionTimezone: 'Asia/Tokyo',
@@ -54,4 +54,29 @@ test.each([
 ])('sessions are given no zone when %s', (_, changes, patch) => {
   const before = { ...rules, sessionTimezone: null, resetTimezone: 'UTC', ...changes };
   expect(keepingSessionHours(before, patch)).toEqual(patch);
+});
+
+const everyDay = [1, 2, 3, 4, 5, 6, 7];
+
+test.each([
+  ['outside a session', '2027-02-03T11:00:00Z', rules.sessions, '2027-02-03T11:00:00Z'],
+  ['past midnight', '2027-02-03T12:00:30Z', rules.sessions, '2027-02-03T18:00:00Z'],
+  ['past the end of the week', '2027-02-07T12:00:00Z', rules.sessions, '2027-02-07T18:00:00Z'],
+  [
+    'back to back',
+    '2027-02-03T12:00:00Z',
+    [...rules.sessions, { days: [4], start: '03:00', end: '05:00' }],
+    '2027-02-03T20:00:00Z',
+  ],
+  ['round the clock', '2027-02-03T12:00:00Z', [{ days: everyDay, start: '09:00', end: '09:00' }], null],
+])('a session %s, at %s', (_, now, sessions, endsAt) => {
+  expect(sessionEndsAt(Date.parse(now), { ...rules, sessions })).toBe(endsAt ? Date.parse(endsAt) : Infinity);
+});
+
+test('a session that ends in the repeated hour ends in the future', () => {
+  const sessions = [{ days: everyDay, start: '20:00', end: '02:30' }];
+  const inPrague = { ...rules, sessions, sessionTimezone: 'Europe/Prague' };
+  expect(sessionEndsAt(Date.parse('2027-10-31T01:10:00Z'), inPrague)).toBe(
+    Date.parse('2027-10-31T01:30:00Z'),
+  );
 });

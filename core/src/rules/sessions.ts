@@ -72,3 +72,30 @@ export function sessionOpensAt(now: Instant, rules: RuleSet): Instant | null {
     if (start) return Math.max(now, wallTimeInstant(day, start, zone));
   }
 }
+
+/** When trading is next not allowed: now, outside a session. Sessions that touch or overlap are one. */
+export function sessionEndsAt(now: Instant, rules: RuleSet): Instant {
+  const { sessions } = rules;
+  if (sessions.length === 0) return Infinity;
+  const zone = sessionZoneOf(rules);
+  const wall = wallClock(now, zone);
+  const today = Math.floor(wall / DAY_MS);
+  const minute = Math.floor((wall % DAY_MS) / MINUTE_MS);
+  const minuteOfWeek = (isoWeekday(today) - 1) * DAY_MINUTES + minute;
+  if (!allows(sessions, minuteOfWeek)) return now;
+
+  const ends = sessions.flatMap((session) =>
+    session.days.map((day) => {
+      const end =
+        ((day - 1) * DAY_MINUTES + minutesOfDay(session.start) + lengthMinutes(session)) % WEEK_MINUTES;
+      return { end, time: session.end, minutesAway: (end - minuteOfWeek + WEEK_MINUTES) % WEEK_MINUTES };
+    }),
+  );
+  const [next] = ends
+    .filter(({ end }) => !allows(sessions, end))
+    .sort((one, other) => one.minutesAway - other.minutesAway);
+  if (!next) return Infinity;
+  const at = wallTimeInstant(today + Math.floor((minute + next.minutesAway) / DAY_MINUTES), next.time, zone);
+  // In the hour that daylight saving repeats, the first occurrence of that time is already past.
+  return at > now ? at : now - (wall % MINUTE_MS) + next.minutesAway * MINUTE_MS;
+}

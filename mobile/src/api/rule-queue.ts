@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { sessionZoneOf, type RulePatch } from '@risk-guardian/core/rules';
+import { applyPatch, sessionZoneOf, type RulePatch, type RuleSet } from '@risk-guardian/core/rules';
 import { editRules, getAccount } from '@risk-guardian/core/wire';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
@@ -51,6 +51,13 @@ export function supersedeEdits(accountId: string, patch: RulePatch): void {
 export function queueEdit(edit: QueuedEdit): void {
   supersedeEdits(edit.accountId, edit.patch);
   useQueuedEdits.setState(({ waiting }) => ({ waiting: [...waiting, edit] }));
+}
+
+/** The rules as they will be once what waits has been sent. */
+export function useDraftRules(accountId: string, rules: RuleSet): RuleSet {
+  return useQueuedEdits(({ waiting }) => waiting)
+    .filter((edit) => edit.accountId === accountId)
+    .reduce((draft, { patch }) => applyPatch(draft, patch), rules);
 }
 
 export function discardWaitingEdits(accountId: string): void {

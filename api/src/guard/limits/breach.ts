@@ -3,10 +3,21 @@ import type { Big } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import { LIMIT_WORDS } from './lines';
 
-export const breachTopic = (name: LimitName): string => `breach ${name}`;
+export type LossCap = 'ideaLoss' | 'floatingLoss';
 
-export function logBreach(account: Account, name: LimitName, floor: Big, equity: Big): void {
-  const message = `Equity of ${account.money(equity)} touched the ${LIMIT_WORDS[name]} floor of ${account.money(floor)}.`;
+export const breachTopic = (name: LimitName | LossCap): string => `breach ${name}`;
+
+function logBreach(account: Account, name: LimitName | LossCap, message: string): void {
   account.log('breach', name, message);
   account.alert('breach', 'A limit was breached', message);
+}
+
+export function logFloorBreach(account: Account, name: LimitName, floor: Big, equity: Big): void {
+  const message = `Equity of ${account.money(equity)} touched the ${LIMIT_WORDS[name]} floor of ${account.money(floor)}.`;
+  logBreach(account, name, message);
+}
+
+export function logCapBreach(account: Account, name: LossCap, cap: Big, loss: Big): void {
+  const what = name === 'ideaLoss' ? 'One idea’s loss' : 'A floating loss';
+  logBreach(account, name, `${what} of ${account.money(loss)} touched its cap of ${account.money(cap)}.`);
 }

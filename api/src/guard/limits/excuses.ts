@@ -106,13 +106,3 @@ export function settleExcuse(account: Account, name: Threshold, value: Big): voi
   );
   if (lockout && !isHeldByAnother) lockouts.end(lockout, now);
 }
-
-/** The cap that this loss has breached, if any. One that an edit set under the loss is not breached. */
-export function breachedCap(
-  account: Account,
-  name: 'maxIdeaLoss' | 'maxFloatingLoss',
-  loss: Big,
-): Big | null {
-  settleExcuse(account, name, loss);
-  return levelMetByTrading(account, name, loss);
-}

@@ -1,7 +1,7 @@
 import { LIMIT_NAMES, balanceChange } from '@risk-guardian/core/limits';
 import { type Instant, sum } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
-import { breachTopic, logBreach } from './breach';
+import { breachTopic, logFloorBreach } from './breach';
 import { closedSince, lockOutAtTarget } from './day-lockouts';
 import { levelMetByTrading } from './excuses';
 
@@ -23,7 +23,7 @@ function noteFloors(account: Account, { balance, credit }: BrokerState, at: Inst
     const floor = levelMetByTrading(account, `${name}Floor`, equity);
     if (!floor || account.wasToldToday(breachTopic(name))) continue;
     account.markToldToday(breachTopic(name));
-    logBreach(account, name, floor, equity);
+    logFloorBreach(account, name, floor, equity);
   }
 }
 

@@ -2,7 +2,7 @@ import { LIMIT_NAMES, type Lockout } from '@risk-guardian/core/limits';
 import { dealNet, isPayout } from '@risk-guardian/core/market';
 import { type Big, sum } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
-import { breachTopic, logBreach } from './breach';
+import { type LossCap, breachTopic, logCapBreach, logFloorBreach } from './breach';
 import { causeOfMeeting, excusePayout, levelMetByTrading, settleExcuse, tradingLevel } from './excuses';
 import { limitUsedLevels, tellOfLimitUsed, tellOfLinesReached, tellOnceADay } from './limit-alerts';
 import { type NamedLimit, linesReached, lockoutCauseOf, namedLimits } from './lines';
@@ -48,16 +48,13 @@ export function lockOutAtLine(account: Account, limit: NamedLimit, equity: Big):
   if (equity.lte(limit.line)) lockOut(account, limit, equity);
 }
 
-/** The lines that call for a lockout. Equity that merely stays inside the drawdown buffer starts no new one each day. */
-export function linesThatLockOut({ state }: Account, reached: readonly NamedLimit[]): NamedLimit[] {
-  return reached.filter(({ name }) => name !== 'drawdown' || !state.lockouts.isInsideDrawdownBuffer);
-}
-
 function reviewLines(account: Account, broker: BrokerState, equity: Big): void {
   const { state, rules, limits } = account;
   const reached = rules.autoProtect ? linesReached(limits, equity) : [];
-  // While an edit's lockout runs, trading can still reach the earlier line.
-  const due = hasLockout(account, 'drawdown') ? reached : linesThatLockOut(account, reached);
+  // Equity that merely stays inside the drawdown buffer starts no new lockout each day. While an edit's lockout runs,
+  // though, trading can still reach the earlier line.
+  const isLeftInBuffer = state.lockouts.isInsideDrawdownBuffer && !hasLockout(account, 'drawdown');
+  const due = reached.filter(({ name }) => name !== 'drawdown' || !isLeftInBuffer);
   if (broker.mode === 'trade') for (const limit of due) lockOut(account, limit, equity);
   state.lockouts.setInsideDrawdownBuffer(reached.some(({ name }) => name === 'drawdown'));
 }
@@ -69,7 +66,7 @@ function reviewFloors(account: Account, broker: BrokerState, equity: Big): void 
       account,
       broker,
       breachTopic(name),
-      floor && (() => logBreach(account, name, floor, equity)),
+      floor && (() => logFloorBreach(account, name, floor, equity)),
     );
   }
 }
@@ -81,6 +78,19 @@ export function reviewLimits(account: Account, broker: BrokerState, equity: Big)
   tellOfLinesReached(account, broker, equity);
   reviewFloors(account, broker, equity);
   tellOfLimitUsed(account, broker, equity);
+}
+
+const CAP_RULES = { ideaLoss: 'maxIdeaLoss', floatingLoss: 'maxFloatingLoss' } as const;
+
+/** Logs a breach, once a day, of each loss cap that trading has touched. */
+export function reviewCaps(account: Account, losses: Record<LossCap, Big>): void {
+  for (const name of ['ideaLoss', 'floatingLoss'] as const) {
+    settleExcuse(account, CAP_RULES[name], losses[name]);
+    const cap = levelMetByTrading(account, CAP_RULES[name], losses[name]);
+    if (!cap || account.wasToldToday(breachTopic(name))) continue;
+    account.markToldToday(breachTopic(name));
+    logCapBreach(account, name, cap, losses[name]);
+  }
 }
 
 /** Every level of equity at which `reviewLimits` has something to do. A tick that falls to one wakes the guard. */

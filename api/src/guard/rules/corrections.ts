@@ -3,10 +3,11 @@ import {
   dayStartOf,
   limitsOf,
   trailingPeakOf,
+  withDayStart,
   withTrailingPeak,
 } from '@risk-guardian/core/limits';
-import { type RuleSet, isLocked } from '@risk-guardian/core/rules';
-import { type Decimal, big, least } from '@risk-guardian/core/values';
+import { isLocked } from '@risk-guardian/core/rules';
+import { type Decimal, big } from '@risk-guardian/core/values';
 import { type BaselineCorrection, RequestError } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 import { refreshLimits } from '../account/day';
@@ -23,15 +24,6 @@ interface CorrectionProposal extends Proposal {
   /** Null where today's start stays. */
   opening: DayOpening | null;
   lowersPeak: boolean;
-}
-
-function withDayStart(baseline: Baseline, { dayStartBasis }: RuleSet, dayStart: Decimal): Baseline {
-  if (dayStartBasis === 'balance') return { ...baseline, dayBalance: dayStart };
-  const dayBalance =
-    dayStartBasis === 'higher'
-      ? least(big(baseline.dayBalance), big(dayStart)).toFixed()
-      : baseline.dayBalance;
-  return { ...baseline, dayBalance, dayEquity: dayStart };
 }
 
 /** The opening is stored without the day's deposits and payouts, so it moves by as much as the baseline does. */
@@ -70,7 +62,7 @@ export function proposeCorrection(
     );
   }
 
-  let next = dayStart ? withDayStart(baseline, rules, dayStart) : baseline;
+  let next = dayStart ? withDayStart(rules, baseline, dayStart) : baseline;
   if (peak) next = withTrailingPeak(rules, next, peak);
   return {
     rules,

@@ -1,12 +1,10 @@
-import { type Lockout, type LockoutCause, dayStartOf } from '@risk-guardian/core/limits';
+import { type Lockout, type LockoutCause, dayStartOf, lockoutsMet } from '@risk-guardian/core/limits';
 import { type Big, ZERO, big, greatest } from '@risk-guardian/core/values';
 import { type DayStanding, type EditEffects, RequestError } from '@risk-guardian/core/wire';
 import type { Account, BrokerState } from '../account/account';
 import { closedSince } from '../limits/day-lockouts';
 import { thresholdsMoved } from '../limits/excuses';
-import { linesThatLockOut } from '../limits/limit-review';
-import { linesReached, lockoutCauseOf } from '../limits/lines';
-import { THRESHOLDS, levelOf, meets } from '../limits/thresholds';
+import { THRESHOLDS } from '../limits/thresholds';
 import type { Terms } from '../protect/lines';
 import { type Proposal, lastKnownTerms } from './proposal';
 import { termsUnder } from './terms';
@@ -25,25 +23,17 @@ function standingUnder(
   };
 }
 
-/** The causes of a lockout that would hold under these terms, and those of them that would start one. */
-function lockoutCauses(
+function lockoutsMetUnder(
   account: Account,
   broker: BrokerState,
-  terms: Terms,
-): Record<'met' | 'due', LockoutCause[]> {
-  const { rules, limits, today } = terms;
-  const reached =
-    rules.autoProtect && broker.mode === 'trade' ? linesReached(limits, big(broker.equity)) : [];
-  const due = broker.positions.length > 0 ? reached : linesThatLockOut(account, reached);
-  const trades = big(account.ledger.entriesSince(today.startsAt).length);
-  const forTheDay: LockoutCause[] = [];
-  if (meets('maxTradesPerDay', trades, levelOf('maxTradesPerDay', terms))) forTheDay.push('maxTrades');
-  if (meets('profitTargetDaily', closedSince(account, today.startsAt), levelOf('profitTargetDaily', terms)))
-    forTheDay.push('green');
-  const causes = (lines: typeof reached): LockoutCause[] => [
-    ...new Set([...lines.map(({ name }) => lockoutCauseOf(name)), ...forTheDay]),
-  ];
-  return { met: causes(reached), due: causes(due) };
+  { rules, limits, today }: Terms,
+): LockoutCause[] {
+  return lockoutsMet(rules, limits, {
+    equity: broker.equity,
+    tradesToday: account.ledger.entriesSince(today.startsAt).length,
+    closedToday: closedSince(account, today.startsAt).toFixed(),
+    canClose: broker.mode === 'trade',
+  });
 }
 
 /** Those of the running lockouts that an edit or payout caused, and whose threshold this edit moves. */
@@ -69,7 +59,9 @@ export function effectsOf(account: Account, proposal: Proposal): EditEffects {
   }
 
   const equity = big(broker.equity);
-  const { met, due } = lockoutCauses(account, broker, terms);
+  const met = lockoutsMetUnder(account, broker, terms);
+  const isLeftInBuffer = state.lockouts.isInsideDrawdownBuffer && broker.positions.length === 0;
+  const due = met.filter((cause) => cause !== 'drawdown' || !isLeftInBuffer);
   const ended = addressed.filter(({ cause }) => !met.includes(cause));
   const startsLockouts = due.filter((cause) => !running.some((lockout) => lockout.cause === cause));
   const lockouts = [

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { Firm } from '@risk-guardian/core/wire';
+import { getCatalogue, type Firm } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -42,7 +42,7 @@ export function FirmsScreen(): ReactElement {
     .sort((one, other) => one.name.localeCompare(other.name));
 
   return (
-    <Screen back title={t`Pick your firm`}>
+    <Screen back title={t`Pick your firm`} reads={[getCatalogue]}>
       {!catalogue &&
         (error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={6} height={60} />)}
       {catalogue && (

@@ -15,7 +15,7 @@ import { formatDate } from '@/lib/format';
 export function PresetNotes(choice: Omit<PresetChoice, 'size'>): ReactElement {
   const { firm, programme } = choice;
   const { confidence, source, readOn } = programme;
-  const { readings, notEnforced } = presetNotes(choice);
+  const { readings } = presetNotes(choice);
   const access = {
     banned: { label: t`Banned`, tone: 'danger' },
     restricted: { label: t`Restricted`, tone: 'warning' },
@@ -29,11 +29,6 @@ export function PresetNotes(choice: Omit<PresetChoice, 'size'>): ReactElement {
           {needsAcknowledgement(firm) && (
             <Text variant="caption">{t`The guard logs in to your account from a server. Ask your firm before you rely on it.`}</Text>
           )}
-        </Card>
-      )}
-      {notEnforced.length > 0 && (
-        <Card label={t`Not enforced by the guard`}>
-          <Bullets points={notEnforced} />
         </Card>
       )}
       <Card label={t`Where this comes from`}>

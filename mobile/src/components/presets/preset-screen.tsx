@@ -1,24 +1,12 @@
 import { t } from '@lingui/core/macro';
-import { RULE_LABELS } from '@risk-guardian/core/rules';
-import {
-  accountSize,
-  offeredSizes,
-  presetFor,
-  type Firm,
-  type PresetChoice,
-  type Programme,
-} from '@risk-guardian/core/wire';
-import { useMutation } from '@tanstack/react-query';
+import { accountSize, offeredSizes, type Firm, type Programme } from '@risk-guardian/core/wire';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { failureMessage, useOnline } from '@/api';
 import type { KnownAccount } from '@/components/accounts';
 import { AccountScreen } from '@/components/rules/account-screen';
-import { useRuleEditing } from '@/components/rules/use-rule-editing';
 import {
-  Banner,
   Button,
   Card,
   Chip,
@@ -31,14 +19,12 @@ import {
   Text,
 } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
-import { presetDoubts, suggestedSize } from '@/lib/rules/preset-fit';
+import { suggestedSize } from '@/lib/rules/preset-fit';
 import { parseTyped } from '@/lib/typed-decimal';
 
-import { applyPreset } from './apply-preset';
-import { PresetChanges } from './preset-changes';
-import { PresetNotes } from './preset-notes';
-import { UnknownReset } from './unknown-reset';
-import { useCatalogue, usePresetInForce } from './use-catalogue';
+import { useCarriedPreset } from './open-presets';
+import { PresetReview } from './preset-review';
+import { useCatalogue, usePreset, usePresetInForce } from './use-catalogue';
 
 export function PresetScreen(): ReactElement {
   const { firmId } = useLocalSearchParams<{ firmId: string }>();
@@ -75,13 +61,11 @@ interface PresetFormProps {
 
 function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
   const { rules, currency } = account;
-  const inForce = usePresetInForce(rules);
-  const [programmeId, setProgrammeId] = useState(inForce?.programme.id);
-  const [phaseId, setPhaseId] = useState(inForce?.phase.id);
+  const carried = usePreset(useCarriedPreset(({ presetId }) => (rules.presetId === null ? presetId : null)));
+  const first = [usePresetInForce(rules), carried].find((known) => known?.firm.id === firm.id);
+  const [programmeId, setProgrammeId] = useState(first?.programme.id);
+  const [phaseId, setPhaseId] = useState(first?.phase.id);
   const [sizeText, setSizeText] = useState<string | null>(null);
-  const isOnline = useOnline();
-  const { restriction, loosened } = useRuleEditing(account);
-  const apply = useMutation({ mutationFn: (chosen: PresetChoice) => applyPreset(account, chosen) });
 
   const programme = firm.programmes.find(({ id }) => id === programmeId) ?? firm.programmes[0];
   const phase = programme?.phases.find(({ id }) => id === phaseId) ?? programme?.phases[0];
@@ -92,13 +76,11 @@ function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
   const size = accountSize.safeParse(typed.value).data;
   const choice = size ? { firm, programme, phase, size } : null;
   const balance = formatMoney(account.balance ?? '0', currency);
-  const looser = (choice ? loosened(presetFor(choice).values) : [])
-    .map((field) => RULE_LABELS[field])
-    .join(', ');
-  const lockRefusal =
-    restriction && looser ? `${restriction} ${t`This preset would loosen: ${looser}.`}` : null;
-  const refusal = isOnline ? lockRefusal : t`Applying a preset needs a connection.`;
-  const problem = refusal ?? (apply.error && failureMessage(apply.error));
+
+  const onApplied = (): void => {
+    if (carried) useCarriedPreset.setState({ presetId: null });
+    router.replace('/rules/floors');
+  };
 
   return (
     <Screen
@@ -111,17 +93,6 @@ function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
           label={t`Other firms`}
           onPress={() => router.dismissTo('/rules/presets')}
         />
-      }
-      footer={
-        <>
-          {problem && <Banner tone={refusal ? 'warning' : 'danger'} message={problem} />}
-          <Button
-            label={t`Apply preset`}
-            loading={apply.isPending}
-            disabled={!choice || refusal !== null}
-            onPress={() => choice && apply.mutate(choice)}
-          />
-        </>
       }
     >
       <Card>
@@ -169,15 +140,11 @@ function PresetForm({ account, firm }: PresetFormProps): ReactElement | null {
           ))}
         </View>
       </Card>
-      {choice &&
-        presetDoubts(choice, account).map((doubt) => <Banner key={doubt} tone="warning" message={doubt} />)}
-      <UnknownReset firm={firm} rules={rules} />
       {choice ? (
-        <PresetChanges choice={choice} account={account} />
+        <PresetReview account={account} choice={choice} applyLabel={t`Apply preset`} onApplied={onApplied} />
       ) : (
-        <Text tone="muted" className="px-1">{t`Choose a size to see what will change.`}</Text>
+        <Text tone="muted" className="px-1">{t`Choose a size to see what the preset will do.`}</Text>
       )}
-      <PresetNotes firm={firm} programme={programme} phase={phase} />
     </Screen>
   );
 }

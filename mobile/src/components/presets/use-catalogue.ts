@@ -16,8 +16,12 @@ export function useCatalogue(): UseQueryResult<Catalogue> {
   );
 }
 
-/** The preset that these rules came from. */
-export function usePresetInForce({ presetId }: RuleSet): PresetChoice | undefined {
+export function usePreset(presetId: string | null): PresetChoice | undefined {
   const catalogue = useCatalogue().data;
   return catalogue && presetId ? presetChoiceOf(catalogue, presetId) : undefined;
+}
+
+/** The preset that these rules came from. */
+export function usePresetInForce({ presetId }: RuleSet): PresetChoice | undefined {
+  return usePreset(presetId);
 }

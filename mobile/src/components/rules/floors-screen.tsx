@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import type { LimitName } from '@risk-guardian/core/limits';
-import { big, type Decimal } from '@risk-guardian/core/values';
+import { trailingPeakOf, type Limit, type LimitName } from '@risk-guardian/core/limits';
+import { big, greatest, type Decimal } from '@risk-guardian/core/values';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,13 +9,13 @@ import { useOnline } from '@/api';
 import type { KnownAccount } from '@/components/accounts';
 import { UnknownReset } from '@/components/presets/unknown-reset';
 import { usePresetInForce } from '@/components/presets/use-catalogue';
-import { Banner, Button, Card, Detail, Money, Screen, Sheet, Text, toast } from '@/components/ui';
+import { Banner, Button, Card, Detail, Money, Screen, Sheet, Text } from '@/components/ui';
 import { formatDay, formatMoney, formatTime, zoneLabel } from '@/lib/format';
 
 import { AccountScreen } from './account-screen';
 import { FloorCorrection } from './floor-correction';
-import { RuleList } from './rule-list';
-import { useRuleEditing } from './use-rule-editing';
+import { toastUnlessSaved, useRuleEditing } from './use-rule-editing';
+import { useRuleRows } from './use-rule-rows';
 
 const toRules = (): void => router.dismissTo('/rules');
 
@@ -25,10 +25,33 @@ export function FloorsScreen(): ReactElement {
   );
 }
 
+/** How the overall floor comes about. */
+function OverallFloorSum({ account, drawdown }: { account: KnownAccount; drawdown: Limit }): ReactElement {
+  const { rules, baseline, currency } = account;
+  const top = big(drawdown.floor).plus(drawdown.amount);
+  const start = rules.startBalance ? big(rules.startBalance) : top;
+  const isTrailing = rules.drawdownType === 'trailing';
+  const peak = baseline ? greatest(start, big(trailingPeakOf(rules, baseline))) : top;
+  const from = isTrailing ? peak : start;
+  return (
+    <View className="gap-1">
+      <Detail label={isTrailing ? t`Peak that it trails` : t`Start balance`}>
+        {formatMoney(from, currency)}
+      </Detail>
+      <Detail label={t`Maximum drawdown`}>{formatMoney(drawdown.amount, currency)}</Detail>
+      {from.gt(top) && <Text variant="caption">{t`The floor has stopped at the start balance.`}</Text>}
+      {from.lt(top) && (
+        <Text variant="caption">{t`A payout has lifted the floor to the start balance.`}</Text>
+      )}
+    </View>
+  );
+}
+
 function Floors({ account }: { account: KnownAccount }): ReactElement {
-  const { rules, limits, currency, dayStart, resetsAt, warnings } = account;
+  const { rules, limits, baseline, currency, dayStart, resetsAt, warnings } = account;
   const { dailyLoss, drawdown } = limits;
   const { isSaving, save } = useRuleEditing(account);
+  const { group, sheet } = useRuleRows(account);
   const isOnline = useOnline();
   const [corrected, setCorrected] = useState<LimitName>('dailyLoss');
   const [isOpen, setOpen] = useState(false);
@@ -38,12 +61,15 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
   const limit = limits[corrected];
   const firm = usePresetInForce(rules)?.firm;
 
+  const unknown = t`Not known until the link to your broker is back. The limit itself still stands.`;
+  const isUnknown = baseline === null;
+
   const correctButton = (name: LimitName, label: string): ReactNode => (
     <Button
       small
       variant="secondary"
       label={label}
-      disabled={!isOnline}
+      disabled={!isOnline || isUnknown}
       onPress={() => {
         setCorrected(name);
         setOpen(true);
@@ -53,7 +79,7 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
   const arm = async (): Promise<void> => {
     const outcome = await save({ armed: true });
     if (outcome.isSaved) toRules();
-    else if (outcome.problem) toast({ tone: 'danger', title: t`Not armed`, message: outcome.problem });
+    else toastUnlessSaved(outcome);
   };
 
   return (
@@ -63,16 +89,19 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
       subtitle={t`Equity must stay above these. They should match your firm’s dashboard to the cent.`}
       footer={
         rules.armed ? (
-          <Button label={t`They match`} onPress={toRules} />
+          <Button label={isUnknown ? t`Back to the rules` : t`They match`} onPress={toRules} />
         ) : (
-          <Button label={t`They match: arm the guard`} loading={isSaving} onPress={() => void arm()} />
+          <Button
+            label={isUnknown ? t`Arm the guard` : t`They match: arm the guard`}
+            loading={isSaving}
+            onPress={arm}
+          />
         )
       }
     >
       {firm && <UnknownReset firm={firm} rules={rules} />}
-      {firm?.reset === null && (
-        <RuleList account={account} groups={[{ fields: ['resetTime', 'resetTimezone'] }]} />
-      )}
+      {firm?.reset === null && group({ fields: ['resetTime', 'resetTimezone'] })}
+      {sheet}
       {estimate && <Banner tone="warning" message={estimate.message} />}
       <Card label={t`Today’s floor`}>
         {dailyLoss && dayStart ? (
@@ -80,28 +109,25 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
             <Money variant="hero" amount={dailyLoss.floor} currency={currency} />
             <View className="gap-1">
               <Detail label={t`Today’s start`}>{money(dayStart)}</Detail>
-              <Detail label={t`Less the daily limit`}>{money(dailyLoss.amount)}</Detail>
+              <Detail label={t`Daily loss limit`}>{money(dailyLoss.amount)}</Detail>
             </View>
             {correctButton('dailyLoss', t`Correct today’s floor`)}
           </>
         ) : (
-          <Text tone="muted">{t`There is no daily loss limit.`}</Text>
+          <Text tone="muted">
+            {rules.dailyLossLimit === null ? t`There is no daily loss limit.` : unknown}
+          </Text>
         )}
       </Card>
       <Card label={t`Overall floor`}>
         {drawdown ? (
           <>
             <Money variant="hero" amount={drawdown.floor} currency={currency} />
-            <View className="gap-1">
-              <Detail label={isTrailing ? t`Peak that it trails` : t`Start balance`}>
-                {money(big(drawdown.floor).plus(drawdown.amount).toFixed())}
-              </Detail>
-              <Detail label={t`Less the maximum drawdown`}>{money(drawdown.amount)}</Detail>
-            </View>
+            <OverallFloorSum account={account} drawdown={drawdown} />
             {isTrailing && correctButton('drawdown', t`Correct the overall floor`)}
           </>
         ) : (
-          <Text tone="muted">{t`There is no maximum drawdown.`}</Text>
+          <Text tone="muted">{rules.maxDrawdown === null ? t`There is no maximum drawdown.` : unknown}</Text>
         )}
       </Card>
       <Card label={t`Next reset, your time`}>

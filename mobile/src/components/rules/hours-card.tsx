@@ -3,9 +3,9 @@ import type { Session } from '@risk-guardian/core/rules';
 import { DAY_MS } from '@risk-guardian/core/values';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Card, DecimalField, IconButton, Text } from '@/components/ui';
+import { Card, DecimalField, IconButton, TapTarget, Text } from '@/components/ui';
 import { formatInstant } from '@/lib/format';
 import { parseTime } from '@/lib/typed-time';
 
@@ -63,7 +63,7 @@ export function HoursCard({ number, session, onChange, onRemove }: HoursCardProp
         {WEEKDAYS.map(({ day, name }) => {
           const isOn = days.includes(day);
           return (
-            <Pressable
+            <TapTarget
               key={day}
               role="checkbox"
               aria-checked={isOn}
@@ -82,7 +82,7 @@ export function HoursCard({ number, session, onChange, onRemove }: HoursCardProp
                   {name}
                 </Text>
               </View>
-            </Pressable>
+            </TapTarget>
           );
         })}
       </View>

@@ -4,17 +4,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, Switch, Text, type Tone } from '@/components/ui';
+import { Icon, Switch, TapTarget, Text, type Tone } from '@/components/ui';
 
 interface RuleRowProps {
   title: string;
-  explanation: string;
+  explanation?: string;
   /** The value that waits in the offline queue. */
-  queued: string | undefined;
+  queued?: string;
   /** Why the row cannot be used. */
-  barred: string | null;
+  barred?: string | null;
 }
 
 function Note({ icon, tone, text }: { icon: LucideIcon; tone: Tone; text: string }): ReactElement {
@@ -31,7 +31,7 @@ function Note({ icon, tone, text }: { icon: LucideIcon; tone: Tone; text: string
 function Notes({ explanation, queued, barred }: Omit<RuleRowProps, 'title'>): ReactElement {
   return (
     <>
-      <Text variant="caption">{explanation}</Text>
+      {explanation !== undefined && <Text variant="caption">{explanation}</Text>}
       {barred && <Note icon={Lock} tone="accent" text={barred} />}
       {queued && <Note icon={Clock} tone="warning" text={t`Not yet in force: ${queued}`} />}
     </>
@@ -50,11 +50,11 @@ export function RuleRow({
   barred,
 }: ValueRowProps): ReactElement {
   return (
-    <Pressable
+    <TapTarget
       role="button"
-      disabled={barred !== null}
+      disabled={Boolean(barred)}
       onPress={onPress}
-      className="gap-0.5 py-3 pr-3 pl-4 active:bg-well"
+      className="min-h-12 justify-center gap-0.5 py-2.5 pr-3 pl-4 active:bg-well"
     >
       <View className="flex-row items-center gap-1">
         <Text className="flex-1">{title}</Text>
@@ -70,11 +70,11 @@ export function RuleRow({
       <View className="pr-5">
         <Notes explanation={explanation} queued={queued} barred={barred} />
       </View>
-    </Pressable>
+    </TapTarget>
   );
 }
 
-type SwitchRowProps = RuleRowProps & { value: boolean; onChange: (value: boolean) => void };
+type SwitchRowProps = RuleRowProps & { value: boolean; onChange: (value: boolean) => unknown };
 
 export function SwitchRow({
   title,
@@ -85,12 +85,12 @@ export function SwitchRow({
   barred,
 }: SwitchRowProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3 px-4 py-3">
+    <View className="flex-row items-center gap-3 px-4 py-2">
       <View className="flex-1 gap-0.5">
         <Text>{title}</Text>
         <Notes explanation={explanation} queued={queued} barred={barred} />
       </View>
-      <Switch label={title} value={value} disabled={barred !== null} onChange={onChange} />
+      <Switch label={title} value={value} disabled={Boolean(barred)} onChange={onChange} />
     </View>
   );
 }

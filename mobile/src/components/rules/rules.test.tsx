@@ -1,6 +1,13 @@
 import { CATALOGUE } from '@risk-guardian/core/presets';
-import { applyPatch } from '@risk-guardian/core/rules';
-import { editRules, getAccount, getCatalogue, RequestError } from '@risk-guardian/core/wire';
+import { RULE_FIELDS, RULES } from '@risk-guardian/core/rules';
+import {
+  editRules,
+  getAccount,
+  getCatalogue,
+  lockRules,
+  previewRules,
+  RequestError,
+} from '@risk-guardian/core/wire';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/cache';
@@ -10,6 +17,7 @@ import { fakeServer } from '@/testing/fake-server';
 import { fakeSocket } from '@/testing/fake-socket';
 import { anAccount } from '@/testing/fixtures';
 import { renderApp, settle } from '@/testing/render-app';
+import { acceptRuleEdits } from '@/testing/rule-fixtures';
 
 const { rules, resetsAt } = anAccount();
 const LOCKED = anAccount({ rules: { ...rules, lockedUntil: resetsAt } });
@@ -17,9 +25,9 @@ const button = (name) => screen.getByRole('button', { name });
 const press = (name) => fireEvent.press(button(name));
 const edits = () => fakeServer.received(editRules).map(({ query, body }) => ({ ...query, ...body }));
 
-async function open(url, account = anAccount()) {
+async function open(url, account = anAccount(), effects = {}) {
   fakeServer.on(getCatalogue, () => CATALOGUE);
-  fakeServer.on(editRules, ({ body }) => ({ rules: applyPatch(account.rules, body) }));
+  acceptRuleEdits(account, effects);
   await renderApp(url, { accounts: [account] });
 }
 
@@ -142,13 +150,117 @@ describe('with a catalogue cached by an earlier release, which assumed a reset',
 
   test('a preset opens before the server answers', async () => {
     fakeServer.on(getCatalogue, () => new Promise(() => {}));
-    await renderApp('/rules/presets/fintokei');
+    await renderApp('/rules/presets/city-traders-imperium');
     expect(screen.getByText('What will change')).toBeOnTheScreen();
   });
 
   test('it is read again, and asks for the reset in place of changing it', async () => {
-    await open('/rules/presets/fintokei');
+    await open('/rules/presets/city-traders-imperium');
     expect(screen.getByText(/Yours starts at 00:00 UTC/)).toBeOnTheScreen();
     expect(screen.queryByText('Reset time')).toBeNull();
   });
+});
+
+describe.each(['unlocked', 'locked', 'offline'])('%s', (state) => {
+  const everyRule = {
+    ...rules,
+    ...{ dailyLossLimit: '5', dailyLossBasis: 'percent', drawdownType: 'trailing', maxIdeaLoss: '200' },
+    ...{ newsBlackoutMinutes: 1, phaseTarget: '800', minTradingDays: 3 },
+    lockedUntil: state === 'locked' ? resetsAt : null,
+  };
+
+  test('every rule has a row, and its editor opens', async () => {
+    const unseen = new Set(RULE_FIELDS.filter((field) => !RULES[field].partOf && field !== 'sessions'));
+    await open('/rules', anAccount({ rules: everyRule }));
+    if (state === 'offline') act(() => fakeSocket().disconnect());
+    const tapEach = () => {
+      for (const field of unseen) {
+        const [row] = screen.queryAllByText(RULES[field].label);
+        if (!row) continue;
+        unseen.delete(field);
+        if (RULES[field].unit === 'switch') continue;
+        fireEvent.press(row);
+        const isBarred = state !== 'unlocked' && RULES[field].looserWhen === 'changed';
+        expect([field, screen.queryAllByRole('heading', { name: RULES[field].label }).length]).toEqual([
+          field,
+          isBarred ? 0 : 1,
+        ]);
+        expect(screen.queryByText('Go back')).toBeNull();
+      }
+    };
+    tapEach();
+    fireEvent.press(screen.getByText('All firm rules'));
+    await settle();
+    tapEach();
+    expect([...unseen]).toEqual([]);
+  });
+});
+
+test('offline, going back to the value in force takes the waiting edit back', async () => {
+  await open('/rules');
+  act(() => fakeSocket().disconnect());
+  await queueDailyLimit('400');
+  await queueDailyLimit('500');
+  for (const _ of ['on', 'off']) {
+    fireEvent.press(screen.getByRole('switch', { name: 'Protective stops' }));
+    await settle();
+  }
+  act(() => fakeSocket().connect());
+  await settle();
+  expect(edits()).toEqual([]);
+});
+
+test('a lock whose reply is lost is asked for again, and never called "Not locked"', async () => {
+  await open('/rules');
+  fakeServer.isReachable = false;
+  fakeServer.on(lockRules, () => ({ rules: LOCKED.rules }));
+  press('Lock until reset');
+  await settle();
+  press('Lock');
+  await settle(3000);
+  expect(screen.getByText('Lock not confirmed')).toBeOnTheScreen();
+});
+
+test('what prices add while the trader reads is asked about again', async () => {
+  const held = { id: '7', symbol: 'EURUSD', side: 'buy', volume: '1', sl: null };
+  await open('/rules', anAccount(), { stops: [{ ...held, newSl: '1.0955' }] });
+  fireEvent.press(screen.getByRole('switch', { name: 'Protective stops' }));
+  await settle();
+  expect(screen.getByText('Buy 1 EURUSD: no stop → 1.0955')).toBeOnTheScreen();
+  acceptRuleEdits(anAccount(), { closes: [held] });
+  press('Save and set them');
+  await settle();
+  expect(edits()).toEqual([]);
+  press('Save and close them');
+  await settle();
+  expect(edits()).toEqual([{ protectiveStops: true, confirmClose: true }]);
+  expect(fakeServer.received(previewRules)).toHaveLength(3);
+});
+
+test('arming hand-set rules offers the three safeguards', async () => {
+  await open('/rules', anAccount({ rules: { ...rules, armed: false } }));
+  fireEvent.press(screen.getByRole('switch', { name: 'Order guard' }));
+  await settle();
+  fireEvent.press(screen.getAllByRole('switch', { name: 'Keep the buffer whole' }).at(-1));
+  press('Arm the guard');
+  await settle();
+  expect(edits()).toEqual([{ armed: true, requireSL: true, protectiveStops: true }]);
+});
+
+test('the floors name the true peak once the floor has stopped', async () => {
+  const trailing = { ...rules, drawdownType: 'trailing', trailStopsAtStart: true };
+  const { baseline, limits } = anAccount();
+  const drawdown = { amount: '1000', floor: '10000', line: '10100' };
+  const peaks = { ...baseline.peaks, closedBalance: '11400' };
+  await open(
+    '/rules/floors',
+    anAccount({ rules: trailing, baseline: { ...baseline, peaks }, limits: { ...limits, drawdown } }),
+  );
+  expect(screen.getByText('$11,400.00')).toBeOnTheScreen();
+});
+
+test('with the link down over a reset, the floors are unknown, not off', async () => {
+  const limits = { dailyLoss: null, drawdown: null, ownDaily: null };
+  await open('/rules/floors', anAccount({ baseline: null, dayStart: null, isLive: false, limits }));
+  expect(screen.getAllByText(/^Not known until the link/)).toHaveLength(2);
 });

@@ -28,8 +28,7 @@ export function SessionsScreen(): ReactElement {
 }
 
 function SessionsEditor({ account }: { account: KnownAccount }): ReactElement {
-  const { rules } = account;
-  const { isSaving, restriction, whyNot, save } = useRuleEditing(account);
+  const { draft: rules, isSaving, restriction, whyNot, save } = useRuleEditing(account);
   const savedZone = sessionZoneOf(rules);
   const [typed, setTyped] = useState(rules.sessions);
   const [zone, setZone] = useState(savedZone);

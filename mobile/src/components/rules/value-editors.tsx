@@ -1,61 +1,48 @@
 import { t } from '@lingui/core/macro';
-import { applyPatch, changedFields, RULE_LABELS, type RulePatch } from '@risk-guardian/core/rules';
+import { applyPatch, RULES, unitOf, type NumberField, type NumberUnit } from '@risk-guardian/core/rules';
 import { useState, type ReactElement } from 'react';
 
-import type { KnownAccount } from '@/components/accounts';
-import { Button, DecimalField, ChoiceBar, Text } from '@/components/ui';
+import { Button, ChoiceBar, DecimalField, Text } from '@/components/ui';
 import { zoneLabel } from '@/lib/format';
-import { explainRule } from '@/lib/rules/describe';
-import { canBeOff, NUMBER_UNITS, readRuleNumber, type NumberField, type Unit } from '@/lib/rules/fields';
+import { ruleValue } from '@/lib/rules/describe';
+import { estimateEffects } from '@/lib/rules/effects';
+import { explainRule } from '@/lib/rules/explain';
+import { canBeOff, choicesFor, readRuleNumber, unitSuffix } from '@/lib/rules/fields';
 import { parseTime } from '@/lib/typed-time';
 
-import { useRuleEditing } from './use-rule-editing';
+import { EffectsView } from './effects-view';
+import { useEditor, type EditorProps } from './use-editor';
 
-interface EditorProps {
-  account: KnownAccount;
-  onDone: () => void;
-}
-
-/** Saves an edit and closes the sheet, or keeps the server's reason for the field to show. */
-function useEditor({ account, onDone }: EditorProps) {
-  const { isSaving, whyNot, save } = useRuleEditing(account);
-  const [failure, setFailure] = useState<string | null>(null);
-  const submit = async (patch: RulePatch | null): Promise<void> => {
-    if (!patch || isSaving || whyNot(patch)) return;
-    if (changedFields(account.rules, applyPatch(account.rules, patch)).length === 0) return onDone();
-    const outcome = await save(patch);
-    if (outcome.isSaved) onDone();
-    else setFailure(outcome.problem);
-  };
-  return { isSaving, whyNot, failure, clearFailure: () => setFailure(null), submit };
-}
+const UNIT_OF_BASIS = { amount: 'money', percent: 'percent' } as const;
 
 export function NumberEditor({ field, ...props }: EditorProps & { field: NumberField }): ReactElement {
   const { account } = props;
   const { rules, currency } = account;
-  const { isSaving, whyNot, failure, clearFailure, submit } = useEditor(props);
-  const isDaily = field === 'dailyLossLimit';
-  const savedUnit = isDaily && rules.dailyLossBasis === 'percent' ? 'percent' : NUMBER_UNITS[field];
-  const savedText = String(rules[field] ?? '');
-  const [unit, setUnit] = useState<Unit>(savedUnit);
+  const { draft, isSaving, whyNot, failure, clearFailure, submit } = useEditor(props);
+  const [savedUnit, savedText] = [unitOf(field, draft), String(draft[field] ?? '')];
+  const [chosenUnit, setUnit] = useState<NumberUnit>(savedUnit);
   const [text, setText] = useState(savedText);
 
-  const { patch, problem } = readRuleNumber(field, unit, text, rules);
+  const { patch, problem } = readRuleNumber(field, chosenUnit, text, account);
+  const off = canBeOff(field) ? { [field]: null } : null;
+  const next = applyPatch(rules, patch ?? off ?? {});
+  // A sign typed into the daily limit changes its unit.
+  const unit = patch ? unitOf(field, next) : chosenUnit;
   const refusal = patch && whyNot(patch);
-  const off = { [field]: null };
-  const offRefusal = whyNot(off);
-  const suffixes = { money: currency, percent: '%', ratio: ': 1', trades: t`trades`, minutes: t`minutes` };
+  const offRefusal = off && draft[field] !== null ? whyNot(off) : null;
+  const amount = patch && unit === 'money' && text.includes('%') && ruleValue(field, next, currency);
+  const explanation = explainRule(field, next, account);
 
   return (
     <>
-      {isDaily && (
-        <ChoiceBar<Unit>
-          label={RULE_LABELS.dailyLossBasis}
+      {field === 'dailyLossLimit' && (
+        <ChoiceBar<NumberUnit>
+          label={RULES.dailyLossBasis.label}
           value={unit}
-          options={[
-            { value: 'money', label: t`Amount` },
-            { value: 'percent', label: t`Percent` },
-          ]}
+          options={choicesFor('dailyLossBasis').map(({ value, label }) => ({
+            value: UNIT_OF_BASIS[value],
+            label,
+          }))}
           onChange={(chosen) => {
             setUnit(chosen);
             clearFailure();
@@ -66,28 +53,29 @@ export function NumberEditor({ field, ...props }: EditorProps & { field: NumberF
       )}
       <DecimalField
         label={t`New value`}
-        suffix={suffixes[unit]}
+        suffix={amount ? `= ${amount}` : unitSuffix(unit, currency)}
         value={text}
         onChangeText={(typed) => {
           setText(typed);
           clearFailure();
         }}
-        onSubmitEditing={() => void submit(patch)}
+        onSubmitEditing={() => void submit(patch, true)}
         error={problem ?? failure ?? refusal}
-        hint={explainRule(field, applyPatch(rules, patch ?? (canBeOff(field) ? off : {})), account)}
+        hint={amount ? `${t`That share of the start balance.`} ${explanation}` : explanation}
       />
+      {patch && !refusal && <EffectsView account={account} effects={estimateEffects(account, next)} />}
       <Button
         label={t`Save`}
         loading={isSaving}
         disabled={!patch || refusal !== null}
-        onPress={() => void submit(patch)}
+        onPress={() => submit(patch, true)}
       />
-      {canBeOff(field) && rules[field] !== null && (
+      {off && draft[field] !== null && (
         <Button
           label={t`Turn this rule off`}
           variant="secondary"
           disabled={isSaving || offRefusal !== null}
-          onPress={() => void submit(off)}
+          onPress={() => submit(off)}
         />
       )}
       {offRefusal && !refusal && (
@@ -125,7 +113,7 @@ export function ResetTimeEditor(props: EditorProps): ReactElement {
         label={t`Save`}
         loading={isSaving}
         disabled={!patch || refusal !== null}
-        onPress={() => void submit(patch)}
+        onPress={() => submit(patch)}
       />
     </>
   );

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { leaveSession, useProfile } from '@/api';
 import { useLiveUpdates } from '@/api/live';
-import { useRuleQueue } from '@/components/rules/use-rule-queue';
+import { RuleEditHost } from '@/components/rules/rule-edit-host';
 import { AlertHost } from '@/components/alerts/alert-host';
 import { Button, LoadFailure, Screen, Skeleton, useColor } from '@/components/ui';
 
@@ -17,7 +17,6 @@ export function MemberLayout(): ReactElement {
   const me = useProfile();
   const backgroundColor = useColor('background');
   useLiveUpdates();
-  useRuleQueue();
   useFirstStop();
 
   if (!me.data) {
@@ -36,6 +35,7 @@ export function MemberLayout(): ReactElement {
       >
         <Stack.Screen name="(tabs)" />
       </Stack>
+      <RuleEditHost />
       <AlertHost />
     </>
   );

@@ -3,148 +3,144 @@ import {
   applyPatch,
   ruleConflict,
   rulePatch,
-  type RuleField,
+  type ChoiceField,
+  type NumberField,
+  type NumberUnit,
   type RulePatch,
   type RuleSet,
 } from '@risk-guardian/core/rules';
+import { percentOf, type Decimal } from '@risk-guardian/core/values';
 
 import { parseTyped } from '../typed-decimal';
 
-export const NUMBER_UNITS = {
-  dailyLossLimit: 'money',
-  maxDrawdown: 'money',
-  startBalance: 'money',
-  profitTargetDaily: 'money',
-  autoProtectBufferPct: 'percent',
-  riskPerTradePct: 'percent',
-  minRR: 'ratio',
-  maxTradesPerDay: 'trades',
-  cooldownMinutes: 'minutes',
-  newsBlackoutMinutes: 'minutes',
-} as const;
-export type NumberField = keyof typeof NUMBER_UNITS;
-export type Unit = (typeof NUMBER_UNITS)[NumberField];
+type Words = { label: string; description: string };
 
-const CHOICE_FIELDS = ['dailyPercentOf', 'dayStartBasis', 'drawdownType', 'trailOn'] as const;
-type ChoiceField = (typeof CHOICE_FIELDS)[number];
-
-export function isChoiceField(field: RuleField): field is ChoiceField {
-  return CHOICE_FIELDS.some((choice) => choice === field);
+/** In the order in which they are offered. */
+function choiceWords(): { [Field in ChoiceField]: Record<RuleSet[Field], Words> } {
+  return {
+    dailyLossBasis: {
+      amount: { label: t`Amount`, description: t`A sum of money.` },
+      percent: { label: t`Percent`, description: t`A share of the account.` },
+    },
+    dailyPercentOf: {
+      startBalance: { label: t`Start balance`, description: t`The same amount every day.` },
+      dayStart: { label: t`Day’s start`, description: t`Worked out again at each reset.` },
+    },
+    dayStartBasis: {
+      balance: { label: t`Balance`, description: t`Trades open at the reset are left out.` },
+      equity: { label: t`Equity`, description: t`Trades open at the reset are counted in.` },
+      higher: { label: t`The higher of the two`, description: t`The strictest.` },
+    },
+    drawdownType: {
+      static: { label: t`Static`, description: t`A fixed floor below the start balance.` },
+      trailing: { label: t`Trailing`, description: t`A floor that rises with the account.` },
+    },
+    trailOn: {
+      endOfDayBalance: { label: t`End of day`, description: t`Rises only at the reset, with the balance.` },
+      closedBalance: { label: t`Balance`, description: t`Rises as trades close.` },
+      equity: { label: t`Equity`, description: t`Rises with open profit too. The strictest.` },
+    },
+    afterPayout: {
+      floorStays: { label: t`The floor stays`, description: t`A payout leaves you that much nearer to it.` },
+      floorToStart: {
+        label: t`The floor rises to the start balance`,
+        description: t`Only the profit left in can be lost.`,
+      },
+      trailRestarts: {
+        label: t`Trailing restarts`,
+        description: t`The peak starts again from the balance left.`,
+      },
+    },
+    ideaScope: {
+      side: { label: t`A symbol and side`, description: t`Buys and sells are separate ideas.` },
+      symbol: { label: t`A symbol`, description: t`Buys and sells count together. The stricter.` },
+    },
+  };
 }
 
-export function isNumberField(field: RuleField): field is NumberField {
-  return field in NUMBER_UNITS;
-}
-
-export function choicesFor(field: ChoiceField): { value: string; label: string; description: string }[] {
-  switch (field) {
-    case 'dailyPercentOf':
-      return [
-        { value: 'startBalance', label: t`Start balance`, description: t`The same amount every day.` },
-        { value: 'dayStart', label: t`Day’s start`, description: t`Worked out again at each reset.` },
-      ];
-    case 'dayStartBasis':
-      return [
-        { value: 'balance', label: t`Balance`, description: t`Trades open at the reset are left out.` },
-        { value: 'equity', label: t`Equity`, description: t`Trades open at the reset are counted in.` },
-        { value: 'higher', label: t`The higher of the two`, description: t`The strictest.` },
-      ];
-    case 'drawdownType':
-      return [
-        { value: 'static', label: t`Static`, description: t`A fixed floor below the start balance.` },
-        { value: 'trailing', label: t`Trailing`, description: t`A floor that rises with the account.` },
-      ];
-    case 'trailOn':
-      return [
-        { value: 'endOfDayBalance', label: t`End-of-day balance`, description: t`Rises only at the reset.` },
-        { value: 'closedBalance', label: t`Closed balance`, description: t`Rises as trades close.` },
-        { value: 'equity', label: t`Equity`, description: t`Rises with open profit too. The strictest.` },
-      ];
-  }
+export function choicesFor<Field extends ChoiceField>(field: Field): (Words & { value: RuleSet[Field] })[] {
+  return Object.entries<Words>(choiceWords()[field]).map(([value, words]) => ({
+    ...words,
+    value: value as RuleSet[Field],
+  }));
 }
 
 export function canBeOff(field: NumberField): boolean {
   return rulePatch.safeParse({ [field]: null }).success;
 }
 
-/** What was typed for a rule as an edit, held to the server's own schema. Empty text has neither edit nor problem. */
-export function readRuleNumber(
-  field: NumberField,
-  unit: Unit,
-  text: string,
-  rules: RuleSet,
-): { patch: RulePatch | null; problem: string | null } {
-  const { value, problem } = parseTyped(text, {
-    isMoney: unit === 'money',
-    allowZero: field === 'autoProtectBufferPct',
-  });
-  if (value === null) return { patch: null, problem };
+export function unitSuffix(unit: NumberUnit, currency: string): string {
+  const suffixes: Record<NumberUnit, string> = {
+    money: currency,
+    percent: '%',
+    ratio: ': 1',
+    lots: t`lots`,
+    trades: t`a day`,
+    days: t`days`,
+    minutes: t`min`,
+  };
+  return suffixes[unit];
+}
 
-  const isCount = unit === 'trades' || unit === 'minutes';
-  const basis = field === 'dailyLossLimit' && { dailyLossBasis: unit === 'money' ? 'amount' : 'percent' };
-  const { data: patch, error } = rulePatch.safeParse({ [field]: isCount ? Number(value) : value, ...basis });
+const PERCENT_SIGN = /\s*[%％٪]\s*$/;
+const CURRENCY_SIGN = /[$€£¥]/;
+
+interface TypedRule {
+  patch: RulePatch | null;
+  problem: string | null;
+}
+
+const refused = (problem: string | null): TypedRule => ({ patch: null, problem });
+
+function checked(given: object, rules: RuleSet, balance: Decimal | null): TypedRule {
+  const { data: patch, error } = rulePatch.safeParse(given);
   if (patch) {
-    const conflict = ruleConflict(rules, applyPatch(rules, patch), null);
-    return conflict ? { patch: null, problem: conflict.message } : { patch, problem: null };
+    const conflict = ruleConflict(rules, applyPatch(rules, patch), balance);
+    return conflict ? refused(conflict.message) : { patch, problem: null };
   }
   const [issue] = error.issues;
   if (issue?.code === 'too_big') {
     const most = String(issue.maximum);
-    return { patch: null, problem: t`The most you can set is ${most}.` };
+    return refused(t`The most you can set is ${most}.`);
   }
   const fault = issue?.message ?? '';
-  return {
-    patch: null,
-    problem: issue?.code === 'invalid_type' ? t`Enter a whole number.` : t`It ${fault}.`,
-  };
+  return refused(issue?.code === 'invalid_type' ? t`Enter a whole number.` : t`It ${fault}.`);
 }
 
-export interface RuleGroup {
-  label?: string;
-  footnote?: string;
-  fields: RuleField[];
-}
+/**
+ * What was typed for a rule as an edit, held to the server's own checks. Empty text has neither edit nor problem. A sign
+ * that was typed outranks the field's unit: "3%" in a money field is never 3 dollars.
+ */
+export function readRuleNumber(
+  field: NumberField,
+  unit: NumberUnit,
+  text: string,
+  { rules, balance }: { rules: RuleSet; balance: Decimal | null },
+): TypedRule {
+  const [saysPercent, saysMoney] = [PERCENT_SIGN.test(text), CURRENCY_SIGN.test(text)];
+  const isDaily = field === 'dailyLossLimit';
+  const isShare = saysPercent && unit === 'money';
+  if (saysMoney && (saysPercent || (unit !== 'money' && !isDaily)))
+    return refused(t`This rule is not an amount of money.`);
+  if (saysPercent && unit !== 'percent' && (!isShare || field === 'startBalance'))
+    return refused(t`This rule is not a percentage.`);
 
-/** The rows of the Rules screen. A field that has no effect under the other rules is left out. */
-export function ruleGroups(rules: RuleSet): RuleGroup[] {
-  const when = (applies: boolean, ...fields: RuleField[]): RuleField[] => (applies ? fields : []);
-  const hasDailyLimit = rules.dailyLossLimit !== null;
-  const hasDrawdown = rules.maxDrawdown !== null;
-  return [
-    { fields: ['armed'] },
-    {
-      label: t`The day`,
-      fields: [
-        'dailyLossLimit',
-        ...when(hasDailyLimit && rules.dailyLossBasis === 'percent', 'dailyPercentOf'),
-        ...when(hasDailyLimit, 'dayStartBasis'),
-        'resetTime',
-        'resetTimezone',
-      ],
-    },
-    {
-      label: t`The account`,
-      fields: [
-        'maxDrawdown',
-        ...when(hasDrawdown, 'drawdownType'),
-        ...when(hasDrawdown && rules.drawdownType === 'trailing', 'trailOn', 'trailStopsAtStart'),
-        'startBalance',
-      ],
-    },
-    {
-      label: t`Before a breach`,
-      footnote: t`In a fast market or a gap, a close can fill beyond the buffer.`,
-      fields: ['autoProtect', 'autoProtectBufferPct'],
-    },
-    { label: t`Each order`, fields: ['riskPerTradePct', 'minRR', 'requireSL'] },
-    {
-      label: t`When you trade`,
-      fields: ['sessions', 'maxTradesPerDay', 'cooldownMinutes', 'newsBlackoutMinutes', 'profitTargetDaily'],
-    },
-    {
-      label: t`Trades made in MetaTrader`,
-      footnote: t`The guard cannot refuse an order placed in MetaTrader. It counts that trade, logs it if it breaks a rule, and covers it with auto-protect.`,
-      fields: ['closeOutsideTrades'],
-    },
-  ];
+  const isMoney = saysMoney || (unit === 'money' && !saysPercent);
+  const { value, problem } = parseTyped(text.replace(PERCENT_SIGN, ''), {
+    isMoney,
+    allowZero: field === 'autoProtectBufferPct',
+  });
+  if (value === null) return refused(problem);
+  if (isDaily)
+    return checked({ dailyLossLimit: value, dailyLossBasis: isMoney ? 'amount' : 'percent' }, rules, balance);
+  if (isShare) {
+    if (rules.startBalance === null) return refused(t`Enter an amount: the start balance is not known yet.`);
+    return checked(
+      { [field]: percentOf(value, rules.startBalance).decimalPlaces(2).toFixed() },
+      rules,
+      balance,
+    );
+  }
+  const isCount = unit === 'trades' || unit === 'minutes' || unit === 'days';
+  return checked({ [field]: isCount ? Number(value) : value }, rules, balance);
 }

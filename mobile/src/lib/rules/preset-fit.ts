@@ -1,18 +1,24 @@
 import { t } from '@lingui/core/macro';
-import { applyPatch, changedFields, type RuleField } from '@risk-guardian/core/rules';
+import {
+  applyPatch,
+  changedFields,
+  keepingSessionHours,
+  RULES,
+  type RulePatch,
+  type RuleSet,
+} from '@risk-guardian/core/rules';
 import { big, type Decimal } from '@risk-guardian/core/values';
 import {
+  fieldsBehindPreset,
   isSizeInRange,
   offeredSizes,
   presetFor,
   type AccountView,
-  type Preset,
   type PresetChoice,
   type Programme,
 } from '@risk-guardian/core/wire';
 
 import { formatMoney } from '../format';
-import { ruleValue } from './describe';
 
 /** Firms sell their sizes in this currency. */
 const LIST_CURRENCY = 'USD';
@@ -45,7 +51,8 @@ export function presetDoubts(choice: PresetChoice, { balance, currency }: FitAcc
 
   if (balance !== null) {
     const balanceText = formatMoney(balance, currency);
-    const floor = big(size).minus(presetFor(choice).values.maxDrawdown ?? size);
+    const { maxDrawdown, phaseTarget } = presetFor(choice).values;
+    const floor = big(size).minus(maxDrawdown ?? size);
     const floorText = formatMoney(floor.toFixed(), currency);
     if (floor.gte(balance)) {
       doubts.push(
@@ -54,6 +61,10 @@ export function presetDoubts(choice: PresetChoice, { balance, currency }: FitAcc
     } else if (big(size).times(HIGHEST_SHARE).lt(balance)) {
       doubts.push(
         t`Your balance, ${balanceText}, is far above ${sizeText}. With the wrong size, the floors will not be your firm’s.`,
+      );
+    } else if (phaseTarget && big(size).plus(phaseTarget).lte(balance)) {
+      doubts.push(
+        t`Your balance, ${balanceText}, already meets this phase’s target. If that is an earlier phase’s profit, wait until your firm has reset the account.`,
       );
     }
   }
@@ -69,23 +80,23 @@ export function presetDoubts(choice: PresetChoice, { balance, currency }: FitAcc
   return doubts;
 }
 
-interface RuleChange {
-  field: RuleField;
-  from: string;
-  to: string;
+/** The rules as a preset would leave them. */
+export function rulesWithPreset(rules: RuleSet, choice: PresetChoice, kept: RulePatch = {}): RuleSet {
+  return applyPatch(rules, keepingSessionHours(rules, { ...presetFor(choice).values, ...kept }));
 }
 
-export function presetChanges({ values }: Preset, { rules, currency }: FitAccount): RuleChange[] {
-  const after = applyPatch(rules, values);
-  // A change of unit shows in the limit's own line.
-  const fields = changedFields(rules, after).map((field) =>
-    field === 'dailyLossBasis' ? 'dailyLossLimit' : field,
+/**
+ * What to keep of the trader's own values when a preset is brought up to date: all but those that keep less than the
+ * preset does, and those still off.
+ */
+export function ownValuesToKeep(choice: PresetChoice, rules: RuleSet): RulePatch {
+  const behind = fieldsBehindPreset(choice, rules);
+  const moveTogether = behind.some((field) => RULES[field].looserWhen === 'dailyLimitGrows');
+  const kept = changedFields(rules, applyPatch(rules, presetFor(choice).values)).filter(
+    (field) =>
+      !behind.includes(field) &&
+      rules[field] !== null &&
+      !(moveTogether && RULES[field].looserWhen === 'dailyLimitGrows'),
   );
-  return [...new Set(fields)]
-    .map((field) => ({
-      field,
-      from: ruleValue(field, rules, currency),
-      to: ruleValue(field, after, currency),
-    }))
-    .filter(({ from, to }) => from !== to);
+  return Object.fromEntries(kept.map((field) => [field, rules[field]]));
 }

@@ -1,0 +1,1 @@
+export { FirmRulesScreen as default } from '@/components/rules/firm-rules-screen';

@@ -1,0 +1,1 @@
+export { NextPhaseScreen as default } from '@/components/presets/next-phase-screen';

@@ -1,0 +1,1 @@
+export { PresetUpdateScreen as default } from '@/components/presets/preset-update-screen';
