@@ -15,28 +15,29 @@ const DAYS = 91;
 const EMAIL = 'demo@example.com';
 const PASSWORD = 'three months of trading';
 
-const RULES = {
-  presetId: 'ftmo:2-step:phase-1:100000',
-  armed: true,
-  requireSL: true,
-  riskPerTradePct: '1',
-  minRR: '1.5',
-};
+const CHALLENGE_DAYS = 21;
+
+const FUNDED_PRESET = 'ftmo:2-step:funded:100000';
+const CHALLENGE_PRESET = 'ftmo:2-step:phase-1:100000';
+const OWN_RULES = { armed: true, riskPerTradePct: '1', minRR: '1.5' };
 const PLANS = [
   { trigger: 'coolOff', action: 'Close the platform and walk for 30 minutes.' },
   { trigger: 'risk', action: 'Take the largest size offered, or skip the trade.' },
 ] as const;
 
-async function setUp(sandbox: PastSandbox): Promise<string> {
+async function signUp(sandbox: PastSandbox): Promise<void> {
   await sandbox.call(wire.signUp, { body: { email: EMAIL, password: PASSWORD } });
   const code = /\d{6}/.exec(sandbox.lastMailTo(EMAIL))?.[0] ?? '';
   await sandbox.call(wire.verifyCode, { body: { email: EMAIL, code } });
   await sandbox.call(wire.recordPurchase, { body: { planId: 'yearly' } });
+  for (const body of PLANS) await sandbox.call(wire.createIfThenPlan, { body });
+}
+
+async function openAccount(sandbox: PastSandbox, presetId: string): Promise<string> {
   const { platform, server, login, password } = await sandbox.call(wire.createSimulatedAccount, {});
   const { id } = await sandbox.call(wire.connectAccount, { body: { platform, server, login, password } });
   await sandbox.moveTo(sandbox.now());
-  await sandbox.call(wire.editRules, { params: { accountId: id }, body: RULES });
-  for (const body of PLANS) await sandbox.call(wire.createIfThenPlan, { body });
+  await sandbox.call(wire.editRules, { params: { accountId: id }, body: { presetId, ...OWN_RULES } });
   return id;
 }
 
@@ -59,20 +60,29 @@ async function seed(teardown: Teardown): Promise<void> {
 
   const today = Math.floor(Date.now() / DAY_MS);
   const sandbox = await openPastSandbox(settings, (today - DAYS) * DAY_MS, teardown);
-  const accountId = await setUp(sandbox);
-  const trader = new DemoTrader(sandbox, accountId);
+  await signUp(sandbox);
+  const fundedId = await openAccount(sandbox, FUNDED_PRESET);
+  const funded = new DemoTrader(sandbox, fundedId);
+  let challenge: DemoTrader | undefined;
   console.log(`Trading through the last ${DAYS} days…`);
   for (let day = today - DAYS; day < today; day += 1) {
-    if (isoWeekday(day) <= 5) await trader.tradeDay(day * DAY_MS);
+    if (isoWeekday(day) > 5) continue;
+    if (day >= today - CHALLENGE_DAYS)
+      challenge ??= new DemoTrader(sandbox, await openAccount(sandbox, CHALLENGE_PRESET));
+    await challenge?.tradeEarly(day * DAY_MS);
+    await funded.tradeDay(day * DAY_MS);
   }
-  await noteLatestLoss(sandbox, accountId);
+  await noteLatestLoss(sandbox, fundedId);
   const [newest] = (await sandbox.call(wire.listNotifications, {})).notifications;
   if (newest) await sandbox.call(wire.markNotificationsSeen, { body: { upToId: newest.id } });
 
-  const { days, reports } = await sandbox.call(wire.getDiscipline, { params: { accountId } });
-  const trades = days.reduce((total, day) => total + day.trades, 0);
-  console.log(`${trades} trades on ${days.length} days. Weekly grades, newest first: ${reports.map(({ grade }) => grade).join(' ')}
-
+  for (const { id, name } of (await sandbox.call(wire.listAccounts, {})).accounts) {
+    const { days, reports } = await sandbox.call(wire.getDiscipline, { params: { accountId: id } });
+    const trades = days.reduce((total, day) => total + day.trades, 0);
+    const grades = reports.map(({ grade }) => grade).join(' ');
+    console.log(`${name}: ${trades} trades on ${days.length} days. Weekly grades, newest first: ${grades}`);
+  }
+  console.log(`
 Start the sandbox on it:  TRG_DATA_DIR=${folder} make up
 Sign in as:               ${EMAIL}
 With the password:        ${PASSWORD}

@@ -44,6 +44,13 @@ export class DemoTrader {
     if (isTilted) await this.#chaseLosses();
   }
 
+  /** One trade, over before `tradeDay` begins, since both accounts share the clock. */
+  async tradeEarly(midnight: Instant): Promise<void> {
+    await this.#sandbox.moveTo(midnight + 5 * HOUR_MS + this.#minutes(0, 45));
+    const setup = this.#setup();
+    await this.#trade({ ...setup, lots: setup.lots * 2 }, this.#random() < WIN_CHANCE);
+  }
+
   async #chaseLosses(): Promise<void> {
     const setup = this.#setup();
     for (let losses = 0; losses < 3; losses += 1) {

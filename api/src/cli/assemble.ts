@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { keepHeartbeat } from '../guard/storage/heartbeat';
 import { startPruning } from '../ops/pruning';
 import { startWeeklyJob } from '../partner/weekly-job';
 import type { Repeating } from '../time/repeat';
@@ -22,6 +23,8 @@ export async function assembleServer(
   const app = await assembleHttp(dependencies, services, teardown);
   const partners = assembleRecords(app, dependencies, services);
   await startServices(services);
+  // A scripted clock jumps by days, which would be thousands of beats.
+  if (dependencies.mode !== 'scripted') teardown.closes(keepHeartbeat(dependencies));
   const weeklyJob = teardown.closes(startWeeklyJob(partners));
   teardown.closes(startPruning(dependencies));
   return { ...services, app, weeklyJob };

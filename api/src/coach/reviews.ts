@@ -2,7 +2,7 @@ import { reviewSession } from '@risk-guardian/core/coach';
 import { conductOf } from '@risk-guardian/core/discipline';
 import { type AnswerOf, RequestError, type SessionReview, type listReviews } from '@risk-guardian/core/wire';
 import type { Database } from '../db/database';
-import { closedByDay, conductEventsByDate } from '../db/history';
+import { resultsByDay, conductEventsByDate } from '../db/history';
 import type { AccountGuard } from '../guard/account-guard';
 
 const REVIEWS_A_PAGE = 7;
@@ -19,11 +19,17 @@ export async function reviewsPage(
   const { rules, currency, serverTime } = guard.view();
   const reviews: SessionReview[] = [];
   const span = cursor === undefined ? {} : { until: Number(cursor) };
-  for await (const { day, trades } of closedByDay(db, id, rules, span)) {
+  for await (const { day, results } of resultsByDay(db, id, rules, span)) {
     if (reviews.length === limit) return { reviews, nextCursor: String(day.resetsAt) };
     const events = await conductEventsByDate(db, id, rules, { from: day.startsAt, until: day.resetsAt });
     const conduct = conductOf(events.get(day.date) ?? []);
-    const session = { date: day.date, isOngoing: serverTime < day.resetsAt, trades, conduct };
+    const session = {
+      date: day.date,
+      isOngoing: serverTime < day.resetsAt,
+      startsAt: day.startsAt,
+      results,
+      conduct,
+    };
     reviews.push(reviewSession(session, rules, currency ?? ''));
   }
   return { reviews, nextCursor: null };

@@ -1,7 +1,8 @@
-import type { ClosedTrade } from '@risk-guardian/core/coach';
-import { CONDUCT_KINDS, type ConductKind } from '@risk-guardian/core/discipline';
+import type { ClosedTrade, DayResult } from '@risk-guardian/core/coach';
+import { CONDUCT_KINDS, type ConductEvent, type ConductKind } from '@risk-guardian/core/discipline';
 import { type ResetClock, type TradingDay, tradingDayAt, tradingDayFinder } from '@risk-guardian/core/limits';
-import type { Instant } from '@risk-guardian/core/values';
+import type { Trade } from '@risk-guardian/core/market';
+import { type Decimal, type Instant, big } from '@risk-guardian/core/values';
 import { type RawBuilder, sql } from 'kysely';
 import { pacer } from '../time/pacer';
 import type { Database } from './database';
@@ -34,19 +35,14 @@ export function closedBefore(closeAt: Instant, id: string): RawBuilder<boolean> 
   return sql`(trades.close_at, trades.id) < (${closeAt}, ${id})`;
 }
 
-/** Newest first. */
-export function closedTrades(
-  db: Database,
-  accountId: string,
-  { from = 0, until = Number.MAX_SAFE_INTEGER }: Span = {},
-): AsyncGenerator<ClosedTrade> {
+/** Whole trades, newest first. */
+export function closedTrades(db: Database, accountId: string): AsyncGenerator<ClosedTrade> {
   return inSlices<ClosedTrade & { id: string }>((last) =>
     db.read
       .selectFrom('trades')
       .select(['id', 'symbol', 'sl', 'net', 'open_at as openAt', 'close_at as closeAt'])
       .where('account_id', '=', accountId)
-      .where('close_at', '>=', from)
-      .where(last ? closedBefore(last.closeAt, last.id) : closedBefore(until, ''))
+      .where(closedBefore(last?.closeAt ?? Number.MAX_SAFE_INTEGER, last?.id ?? ''))
       .orderBy('close_at', 'desc')
       .orderBy('id', 'desc')
       .limit(SLICE_ROWS)
@@ -55,24 +51,72 @@ export function closedTrades(
   );
 }
 
-/** The days on which a trade closed, newest first, each with its trades in order of closing. */
-export async function* closedByDay(
+/** A place in the order of the `trade_closes_by_time` index. */
+export interface ClosePlace {
+  at: Instant;
+  tradeId: string;
+  part: number;
+}
+
+export interface StoredClose
+  extends ClosePlace, Pick<Trade, 'symbol' | 'side' | 'sl' | 'openAt' | 'closeAt'> {
+  volume: Decimal;
+  price: Decimal;
+  net: Decimal;
+}
+
+/** Closing deals before a place, newest first, each with its trade's particulars. */
+export function closesBefore(
+  db: Database,
+  accountId: string,
+  start: ClosePlace,
+  from = 0,
+): AsyncGenerator<StoredClose> {
+  return inSlices<StoredClose>((last) => {
+    const { at, tradeId, part } = last ?? start;
+    return db.read
+      .selectFrom('trade_closes as closes')
+      .innerJoin('trades', (join) =>
+        join.onRef('trades.account_id', '=', 'closes.account_id').onRef('trades.id', '=', 'trade_id'),
+      )
+      .select(['at', 'trade_id as tradeId', 'part', 'closes.volume', 'price', 'closes.net'])
+      .select(['symbol', 'side', 'sl', 'open_at as openAt', 'close_at as closeAt'])
+      .where('closes.account_id', '=', accountId)
+      .where('at', '>=', from)
+      .where(sql<boolean>`(at, trade_id, part) < (${at}, ${tradeId}, ${part})`)
+      .orderBy('at', 'desc')
+      .orderBy('trade_id', 'desc')
+      .orderBy('part', 'desc')
+      .limit(SLICE_ROWS)
+      .execute();
+  });
+}
+
+/** The days on which anything closed, newest first, each with one result a trade in order of closing. */
+export async function* resultsByDay(
   db: Database,
   accountId: string,
   clock: ResetClock,
-  span?: Span,
-): AsyncGenerator<{ day: TradingDay; trades: ClosedTrade[] }> {
+  { from = 0, until = Number.MAX_SAFE_INTEGER }: Span = {},
+): AsyncGenerator<{ day: TradingDay; results: DayResult[] }> {
   let day: TradingDay | undefined;
-  let trades: ClosedTrade[] = [];
-  for await (const trade of closedTrades(db, accountId, span)) {
-    if (!day || trade.closeAt < day.startsAt) {
-      if (day) yield { day, trades: trades.reverse() };
-      day = tradingDayAt(trade.closeAt, clock);
-      trades = [];
+  let byTrade = new Map<string, DayResult>();
+  for await (const close of closesBefore(db, accountId, { at: until, tradeId: '', part: 0 }, from)) {
+    if (!day || close.at < day.startsAt) {
+      if (day) yield { day, results: [...byTrade.values()].reverse() };
+      day = tradingDayAt(close.at, clock);
+      byTrade = new Map();
     }
-    trades.push(trade);
+    const { tradeId, symbol, sl, openAt, at, net } = close;
+    const later = byTrade.get(tradeId);
+    if (later) later.net = big(later.net).plus(net).toFixed();
+    else byTrade.set(tradeId, { symbol, sl, openAt, closeAt: at, net, isPartial: isOpenAfter(close, day) });
   }
-  if (day) yield { day, trades: trades.reverse() };
+  if (day) yield { day, results: [...byTrade.values()].reverse() };
+}
+
+export function isOpenAfter({ closeAt }: Pick<Trade, 'closeAt'>, day: TradingDay): boolean {
+  return closeAt === null || closeAt >= day.resetsAt;
 }
 
 /** The events that bear on discipline, by trading date. */
@@ -81,11 +125,11 @@ export async function conductEventsByDate(
   accountId: string,
   clock: ResetClock,
   { from = 0, until = Number.MAX_SAFE_INTEGER }: Span,
-): Promise<Map<string, { kind: ConductKind }[]>> {
-  const events = inSlices<{ kind: ConductKind; at: Instant; serial: number }>((last) =>
+): Promise<Map<string, ConductEvent[]>> {
+  const events = inSlices<ConductEvent & { at: Instant; serial: number }>((last) =>
     db.read
       .selectFrom('guard_events')
-      .select(['kind', 'at', 'serial'])
+      .select(['kind', 'reason', 'at', 'serial'])
       .where('account_id', '=', accountId)
       .where('at', '>=', last?.at ?? from)
       .where('at', '<', until)
@@ -98,7 +142,7 @@ export async function conductEventsByDate(
       .execute(),
   );
   const dayAt = tradingDayFinder(clock);
-  const byDate = new Map<string, { kind: ConductKind }[]>();
+  const byDate = new Map<string, ConductEvent[]>();
   for await (const event of events) {
     const { date } = dayAt(event.at);
     if (!byDate.get(date)?.push(event)) byDate.set(date, [event]);

@@ -1,16 +1,21 @@
 import { copyFileSync, existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { expect, it } from 'vitest';
-import { ApiClient, PASSWORD } from '../testing/api-client';
+import { expect, it, onTestFinished } from 'vitest';
+import { ApiClient, eventually, PASSWORD } from '../testing/api-client';
 import { busyTrader } from '../testing/busy-trader';
 import { scratchFolder } from '../testing/scratch-folder';
+import { ServerProcess } from '../testing/server-process';
 import { startTestServer } from '../testing/test-server';
 import { backUp } from './backup';
 import { STORAGE_FORMAT } from './migrate';
+import { copyOfFixture } from './testing/stored-copy';
+import { postgresUrl } from './testing/test-database';
 
 /** One database of each format that was ever released. None is ever changed or removed. */
 const FIXTURES = fileURLToPath(new URL('testing/formats', import.meta.url));
+/** A sandbox's files as release 0.2.0 left them, with a partial close on one day and a position still open. */
+const OLD_FOLDER = fileURLToPath(new URL('testing/data-0.2.0', import.meta.url));
 const email = 'trader@example.com';
 
 it('has a fixture of the current format, and writes one to commit if not', async () => {
@@ -25,9 +30,7 @@ it('has a fixture of the current format, and writes one to commit if not', async
 });
 
 it.each(readdirSync(FIXTURES))('opens %s with everything in it', async (name) => {
-  const databaseUrl = join(scratchFolder(), 'guardian.sqlite');
-  copyFileSync(join(FIXTURES, name), databaseUrl);
-  const server = await startTestServer({ databaseUrl });
+  const server = await startTestServer({ databaseUrl: await copyOfFixture(join(FIXTURES, name)) });
   await server.ok('POST', '/auth/login', { email, password: PASSWORD });
   const { token } = await server.ok('POST', '/auth/verify', { email, code: await server.lastCode(email) });
   const get = (path) => new ApiClient(server.url, token).ok('GET', path);
@@ -46,5 +49,50 @@ it.each(readdirSync(FIXTURES))('opens %s with everything in it', async (name) =>
   );
   expect((await get('/notifications')).notifications.map(({ kind }) => kind)).toContain('autoClose');
   expect((await get('/plans')).plans).toMatchObject([{ action: 'Go for a walk' }]);
+  expect((await get('/partner')).partner).toMatchObject({ status: 'invited' });
   expect(server.logLines.filter(({ level }) => level === 'error')).toEqual([]);
 });
+
+it(
+  'serves a data folder of release 0.2.0, and splits its partial close by day',
+  { timeout: 120_000 },
+  async () => {
+    const folder = scratchFolder();
+    copyFileSync(join(OLD_FOLDER, 'simulated-broker.db'), join(folder, 'simulated-broker.db'));
+    const url = await copyOfFixture(join(OLD_FOLDER, 'guardian.sqlite'), folder);
+    const server = await ServerProcess.start({
+      TRG_DATA_DIR: folder,
+      TRG_DATABASE_URL: postgresUrl ? url : '',
+    });
+    onTestFinished(() => server.stop('SIGKILL'));
+    await server.ok('POST', '/auth/login', { email, password: PASSWORD });
+    const code = await eventually('the code', () => /code is (\d{6})/.exec(server.output)?.[1]);
+    const trader = new ApiClient(
+      server.url,
+      (await server.ok('POST', '/auth/verify', { email, code })).token,
+    );
+
+    const account = await eventually('the account', async () =>
+      (await trader.ok('GET', '/accounts')).accounts.find(({ status }) => status === 'connected'),
+    );
+    expect(account).toMatchObject({
+      positions: [{ symbol: 'EURUSD', volume: '0.01' }],
+      rules: {
+        presetId: 'ftmo:2-step:phase-1:100000',
+        armed: true,
+        maxTradesPerDay: 5,
+        protectiveStops: false,
+      },
+    });
+    const get = (path) => trader.ok('GET', `/accounts/${account.id}/${path}`);
+    expect(await get('trades')).toMatchObject({
+      trades: [{ net: '-208.9', note: 'Held too long', tags: ['late'] }],
+      partialCloses: [{ date: '2026-01-06', volume: '0.4' }],
+    });
+    expect((await get('discipline')).days[0]).toMatchObject({ date: '2026-01-06', blocks: 1 });
+    expect((await trader.ok('GET', '/plans')).plans).toMatchObject([{ action: 'Go for a walk' }]);
+    expect((await trader.ok('GET', '/partner')).partner).toMatchObject({ email: 'friend@example.com' });
+    expect(await server.stop()).toBe(0);
+    expect(server.output).not.toMatch(/"level":"(error|fatal)"/);
+  },
+);

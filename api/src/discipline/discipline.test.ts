@@ -12,6 +12,7 @@ test('days, streak and grade follow what the guard saw since the account was con
   expect(await discipline()).toMatchObject({ days: [], reports: [], streak: 0, certificate: null });
 
   expect(await account.order()).toMatchObject({ reason: 'stopLoss' });
+  await account.setRules({ requireSL: false });
 
   await server.moveTo('2027-01-13T10:00Z');
   await account.act('open', { symbol: 'EURUSD', side: 'buy', volume: '1' });
@@ -49,4 +50,37 @@ test('every one of a long run of events at one instant is counted', async () => 
   expect((await trader.call(getDiscipline, { params: account.params })).days).toMatchObject([
     { blocks: 205 },
   ]);
+});
+
+test('a day that was not watched is broken if history shows a break, and otherwise counts for nothing', async () => {
+  const server = await startTestServer();
+  const trader = await server.signUp();
+  const account = await trader.connect({ rules: { dailyLossLimit: '500' } });
+  await tradeElsewhere(account);
+  await account.act('link', { up: false });
+
+  await server.moveTo('2027-01-13T10:00Z');
+  const position = await account.act('open', { symbol: 'EURUSD', side: 'buy', volume: '1' });
+  await account.quote('1.092');
+  await account.act('close', position);
+  await server.moveTo('2027-01-14T10:00Z');
+  await tradeElsewhere(account);
+  await server.moveTo('2027-01-15T10:00Z');
+  await account.act('link', { up: true });
+  await server.advance(60_000);
+  await tradeElsewhere(account);
+
+  const discipline = await trader.call(getDiscipline, { params: account.params });
+  expect(discipline).toMatchObject({
+    days: [
+      { date: '2027-01-12', clean: true },
+      { date: '2027-01-13', clean: false, netPnl: '-800' },
+      { date: '2027-01-15', clean: true },
+    ],
+    unwatchedDays: ['2027-01-14'],
+    streak: 0,
+  });
+  expect(discipline.reports[0].summary).toBe(
+    '2 of 3 trading days clean. 1 breach. Not counted: 1 day of trading that the guard did not watch.',
+  );
 });

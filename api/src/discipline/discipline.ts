@@ -1,13 +1,15 @@
+import type { DayResult } from '@risk-guardian/core/coach';
 import { conductOf, dayRecordOf, disciplineOf } from '@risk-guardian/core/discipline';
 import { type ResetClock, tradingDayAt, tradingDayFinder } from '@risk-guardian/core/limits';
-import type { Decimal, Instant } from '@risk-guardian/core/values';
+import type { Instant } from '@risk-guardian/core/values';
 import type { DayRecord, Discipline } from '@risk-guardian/core/wire';
 import type { Database } from '../db/database';
-import { closedByDay, conductEventsByDate } from '../db/history';
+import { conductEventsByDate, resultsByDay } from '../db/history';
 import type { AccountGuard } from '../guard/account-guard';
 import type { Guards } from '../guard/guards';
 import type { Clock } from '../time/clock';
 import { pacer } from '../time/pacer';
+import { UnwatchedDays } from './unwatched-days';
 
 export interface DisciplineServices {
   db: Database;
@@ -15,24 +17,23 @@ export interface DisciplineServices {
   guards: Guards;
 }
 
-/** Each date on which a trade opened or closed, with the nets of those that closed. */
-async function netsByDate(
+/** Each date on which a trade opened or closed, with the results of its closes; and which dates were not watched. */
+async function tradingSince(
   db: Database,
   accountId: string,
   clock: ResetClock,
-  from: Instant,
-): Promise<Map<string, Decimal[]>> {
-  const nets = new Map<string, Decimal[]>();
+  { from, now }: { from: Instant; now: Instant },
+): Promise<{ byDate: Map<string, DayResult[]>; unwatched: Set<string> }> {
+  const byDate = new Map<string, DayResult[]>();
+  const unwatched = await UnwatchedDays.read(db, accountId, clock, now);
   const dayAt = tradingDayFinder(clock);
-  const countEntry = ({ openAt }: { openAt: Instant }): void => {
-    if (openAt >= from && !nets.has(dayAt(openAt).date)) nets.set(dayAt(openAt).date, []);
-  };
-  for await (const { day, trades } of closedByDay(db, accountId, clock, { from })) {
-    nets.set(
-      day.date,
-      trades.map(({ net }) => net),
-    );
-    trades.forEach(countEntry);
+  function countHeld(openAt: Instant, until: Instant): void {
+    unwatched.addHeld(openAt, until);
+    if (openAt >= from && !byDate.has(dayAt(openAt).date)) byDate.set(dayAt(openAt).date, []);
+  }
+  for await (const { day, results } of resultsByDay(db, accountId, clock, { from })) {
+    byDate.set(day.date, results);
+    for (const { openAt, closeAt } of results) countHeld(openAt, closeAt);
   }
   const stillOpen = await db.read
     .selectFrom('trades')
@@ -40,8 +41,8 @@ async function netsByDate(
     .where('account_id', '=', accountId)
     .where('close_at', 'is', null)
     .execute();
-  stillOpen.forEach(countEntry);
-  return nets;
+  for (const { openAt } of stillOpen) countHeld(openAt, now);
+  return { byDate, unwatched: unwatched.dates };
 }
 
 /** Worked out from trades and events at each reading, so history that syncs late is never missing from it. */
@@ -60,15 +61,15 @@ export async function readDiscipline(
   if (row?.connected_at == null) return disciplineOf([], today);
 
   const from = tradingDayAt(row.connected_at, rules).startsAt;
-  const nets = await netsByDate(db, account.id, rules, from);
+  const { byDate, unwatched } = await tradingSince(db, account.id, rules, { from, now: clock.now() });
   const events = await conductEventsByDate(db, account.id, rules, { from });
   const pause = pacer();
   const days: DayRecord[] = [];
-  for (const date of [...new Set([...nets.keys(), ...events.keys()])].sort()) {
-    days.push(dayRecordOf(date, today, nets.get(date) ?? [], conductOf(events.get(date) ?? [])));
+  for (const date of [...new Set([...byDate.keys(), ...events.keys()])].sort()) {
+    days.push(dayRecordOf(date, today, byDate.get(date) ?? [], conductOf(events.get(date) ?? [])));
     await pause();
   }
-  return disciplineOf(days, today);
+  return disciplineOf(days, today, unwatched);
 }
 
 /** One for each of a trader's accounts that has ever connected, oldest first. */

@@ -1,123 +1,134 @@
-import { type ResetClock, type TradingDay, tradingDayAt, tradingDayFinder } from '@risk-guardian/core/limits';
+import { type ResetClock, tradingDayAt, tradingDayFinder } from '@risk-guardian/core/limits';
 import { type Instant, sum } from '@risk-guardian/core/values';
 import {
   type AnswerOf,
   type JournalDay,
-  type JournalTrade,
-  MAX_TAGS,
   PAGE_SIZE,
+  type PartialClose,
   RequestError,
-  type TradeNotes,
   type listTrades,
 } from '@risk-guardian/core/wire';
-import type { Database, Queries } from '../db/database';
-import { closedBefore, closedByDay } from '../db/history';
-import type { Tables } from '../db/tables';
-import { tradeFromRow } from '../guard/stored-trades';
+import type { Database } from '../db/database';
+import {
+  type ClosePlace,
+  SLICE_ROWS,
+  closedBefore,
+  closesBefore,
+  inSlices,
+  isOpenAfter,
+  resultsByDay,
+} from '../db/history';
+import { journalTrades, notedTrades, tagsOf } from './journal-trades';
 
-type NotedRow = Tables['trades'] & { note: string | null; tags: string | null };
+type JournalPage = AnswerOf<typeof listTrades>;
 
-function notedTrades(queries: Queries, accountId: string) {
-  return queries
-    .selectFrom('trades')
-    .leftJoin('trade_notes', (join) =>
-      join.onRef('trade_notes.account_id', '=', 'trades.account_id').onRef('trade_id', '=', 'trades.id'),
-    )
-    .selectAll('trades')
-    .select(['note', 'tags'])
-    .where('trades.account_id', '=', accountId);
+interface PageQuery {
+  cursor?: string | undefined;
+  limit?: number | undefined;
 }
 
-function journalTradeOf(row: NotedRow, dayAt: (at: Instant) => TradingDay): JournalTrade {
-  return {
-    ...tradeFromRow(row),
-    date: dayAt(row.close_at ?? row.open_at).date,
-    closes: [],
-    note: row.note ?? '',
-    tags: row.tags === null ? [] : (JSON.parse(row.tags) as string[]),
-  };
+function placeOf(cursor: string | undefined): ClosePlace {
+  if (cursor === undefined) return { at: Number.MAX_SAFE_INTEGER, tradeId: '', part: 0 };
+  const [, at, tradeId, part = 0] = /^(\d{1,15})_([\w~-]+)(?:\.(\d{1,9}))?$/.exec(cursor) ?? [];
+  if (!tradeId)
+    throw new RequestError('invalid', 'cursor must be the nextCursor of an earlier page', ['cursor']);
+  return { at: Number(at), tradeId, part: Number(part) };
 }
 
-function placeOf(cursor: string | undefined): [closeAt: Instant, id: string] {
-  if (cursor === undefined) return [Number.MAX_SAFE_INTEGER, ''];
-  const [, closeAt, id] = /^(\d{1,15})_(.+)$/.exec(cursor) ?? [];
-  if (!id) throw new RequestError('invalid', 'cursor must be the nextCursor of an earlier page', ['cursor']);
-  return [Number(closeAt), id];
+const cursorOf = ({ at, tradeId, part }: ClosePlace): string => `${at}_${tradeId}.${part}`;
+
+async function dayTotals(
+  db: Database,
+  accountId: string,
+  clock: ResetClock,
+  oldest: Instant,
+  newest: Instant,
+): Promise<JournalDay[]> {
+  const span = { from: tradingDayAt(oldest, clock).startsAt, until: tradingDayAt(newest, clock).resetsAt };
+  const days: JournalDay[] = [];
+  for await (const { day, results } of resultsByDay(db, accountId, clock, span)) {
+    const trades = results.filter(({ isPartial }) => !isPartial).length;
+    days.push({ date: day.date, net: sum(results.map(({ net }) => net)).toFixed(), trades });
+  }
+  return days;
 }
 
-/** The first spelling of each tag, whatever its case. */
-function distinctTags(tags: readonly string[]): string[] {
-  return tags.filter(
-    (tag, index) => tags.findIndex((other) => other.toLowerCase() === tag.toLowerCase()) === index,
-  );
-}
-
+/** A trade is listed at its last close, which stands for all its closes of that day. Earlier days list theirs apart. */
 export async function journalPage(
   db: Database,
   accountId: string,
   clock: ResetClock,
-  { cursor, limit = PAGE_SIZE }: { cursor?: string | undefined; limit?: number | undefined },
-): Promise<AnswerOf<typeof listTrades>> {
-  const rows = await notedTrades(db.read, accountId)
-    .where(closedBefore(...placeOf(cursor)))
-    .orderBy('close_at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .$narrowType<{ close_at: Instant }>()
-    .execute();
-  const page = rows.slice(0, limit);
-  const [newest, oldest] = [page[0], page.at(-1)];
-  if (!newest || !oldest) return { trades: [], partialCloses: [], days: [], nextCursor: null };
-
-  const span = {
-    from: tradingDayAt(oldest.close_at, clock).startsAt,
-    until: tradingDayAt(newest.close_at, clock).resetsAt,
-  };
-  const days: JournalDay[] = [];
-  for await (const { day, trades } of closedByDay(db, accountId, clock, span)) {
-    days.push({ date: day.date, net: sum(trades.map(({ net }) => net)).toFixed(), trades: trades.length });
-  }
+  { cursor, limit = PAGE_SIZE }: PageQuery,
+): Promise<JournalPage> {
   const dayAt = tradingDayFinder(clock);
+  const tradeIds: string[] = [];
+  const partialCloses: PartialClose[] = [];
+  const listed: ClosePlace[] = [];
+  let hasMore = false;
+  for await (const close of closesBefore(db, accountId, placeOf(cursor))) {
+    const { tradeId, symbol, side, at, volume, price, net } = close;
+    const isPartial = isOpenAfter(close, dayAt(at));
+    if (!isPartial && (at !== close.closeAt || tradeIds.at(-1) === tradeId)) continue;
+    hasMore = listed.length === limit;
+    if (hasMore) break;
+    if (isPartial)
+      partialCloses.push({ tradeId, symbol, side, at, date: dayAt(at).date, volume, price, net });
+    else tradeIds.push(tradeId);
+    // The next page starts past every close that a trade's row stands for at this instant.
+    listed.push({ at, tradeId, part: isPartial ? close.part : 0 });
+  }
+  const [newest, oldest] = [listed[0], listed.at(-1)];
+  if (!newest || !oldest) return { trades: [], partialCloses: [], days: [], nextCursor: null };
   return {
-    trades: page.map((row) => journalTradeOf(row, dayAt)),
-    partialCloses: [],
-    days,
-    nextCursor: rows.length > limit ? `${oldest.close_at}_${oldest.id}` : null,
+    trades: await journalTrades(db.read, accountId, clock, tradeIds),
+    partialCloses,
+    days: await dayTotals(db, accountId, clock, oldest.at, newest.at),
+    nextCursor: hasMore ? cursorOf(oldest) : null,
   };
 }
 
-export async function journalEntry(
-  queries: Queries,
-  accountId: string,
-  clock: ResetClock,
-  tradeId: string,
-): Promise<JournalTrade> {
-  const row = await notedTrades(queries, accountId).where('trades.id', '=', tradeId).executeTakeFirst();
-  if (!row) throw new RequestError('notFound', 'There is no such trade.');
-  return journalTradeOf(row, tradingDayFinder(clock));
-}
-
-export function saveNotes(
+/** Matched here and not in SQL, where the two databases fold case differently and a long scan would hold up ticks. */
+export async function searchPage(
   db: Database,
   accountId: string,
   clock: ResetClock,
-  tradeId: string,
-  edit: TradeNotes,
-): Promise<JournalTrade> {
-  return db.write(async (queries) => {
-    const trade = await journalEntry(queries, accountId, clock, tradeId);
-    const note = edit.note ?? trade.note;
-    const removed = new Set(edit.removeTags?.map((tag) => tag.toLowerCase()));
-    const kept = (edit.tags ?? trade.tags).filter((tag) => !removed.has(tag.toLowerCase()));
-    const tags = distinctTags([...kept, ...(edit.addTags ?? [])]);
-    if (tags.length > MAX_TAGS)
-      throw new RequestError('invalid', `A trade can have ${MAX_TAGS} tags at most.`, ['addTags']);
-    const columns = { note, tags: JSON.stringify(tags) };
-    await queries
-      .insertInto('trade_notes')
-      .values({ account_id: accountId, trade_id: tradeId, ...columns })
-      .onConflict((conflict) => conflict.columns(['account_id', 'trade_id']).doUpdateSet(columns))
-      .execute();
-    return { ...trade, note, tags };
-  });
+  search: string,
+  { cursor, limit = PAGE_SIZE }: PageQuery,
+): Promise<JournalPage> {
+  const fold = (text: string): string => text.normalize('NFKC').toLowerCase();
+  const words = fold(search).split(/\s+/);
+  const start = placeOf(cursor);
+  const rows = inSlices<{
+    at: Instant;
+    tradeId: string;
+    symbol: string;
+    note: string | null;
+    tags: string | null;
+  }>((last) =>
+    notedTrades(db.read, accountId)
+      .select(['close_at as at', 'id as tradeId', 'symbol', 'note', 'tags'])
+      .where(closedBefore((last ?? start).at, (last ?? start).tradeId))
+      .orderBy('close_at', 'desc')
+      .orderBy('id', 'desc')
+      .limit(SLICE_ROWS)
+      .$narrowType<{ at: Instant }>()
+      .execute(),
+  );
+  const found: ClosePlace[] = [];
+  for await (const { at, tradeId, symbol, note, tags } of rows) {
+    const text = fold([symbol, note ?? '', ...tagsOf(tags)].join(' '));
+    if (words.every((word) => text.includes(word)) && found.push({ at, tradeId, part: 0 }) > limit) break;
+  }
+  const page = found.slice(0, limit);
+  return {
+    trades: await journalTrades(
+      db.read,
+      accountId,
+      clock,
+      page.map(({ tradeId }) => tradeId),
+    ),
+    partialCloses: [],
+    days: [],
+    nextCursor: found.length > limit ? cursorOf(page.at(-1)!) : null,
+  };
 }

@@ -3,7 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
 import type { Guards } from '../guard/guards';
 import { route } from '../http/route';
-import { journalEntry, journalPage, saveNotes } from './journal';
+import { journalPage, searchPage } from './journal';
+import { journalTrade } from './journal-trades';
+import { saveNotes } from './notes';
 
 export function registerJournalRoutes(
   app: FastifyInstance,
@@ -12,11 +14,13 @@ export function registerJournalRoutes(
   route(app, listTrades, async ({ userId, params: { accountId }, query }) => {
     const guard = guards.owned(userId, accountId);
     await guard.flush();
-    return journalPage(db, accountId, guard.rules, query);
+    return query.search
+      ? searchPage(db, accountId, guard.rules, query.search, query)
+      : journalPage(db, accountId, guard.rules, query);
   });
 
   route(app, getTrade, async ({ userId, params: { accountId, tradeId } }) => ({
-    trade: await journalEntry(db.read, accountId, guards.owned(userId, accountId).rules, tradeId),
+    trade: await journalTrade(db.read, accountId, guards.owned(userId, accountId).rules, tradeId),
   }));
 
   route(app, editTradeNotes, async ({ userId, params: { accountId, tradeId }, body }) => ({

@@ -7,6 +7,12 @@ export interface ClosedTrade extends Pick<Trade, 'symbol' | 'openAt' | 'sl' | 'n
   closeAt: Instant;
 }
 
+/** What one day's closes of a trade came to. `closeAt` is the last of them. */
+export interface DayResult extends ClosedTrade {
+  /** Some of the trade was still open after them. */
+  isPartial: boolean;
+}
+
 export function isLoss({ net }: ClosedTrade): boolean {
   return Number(net) < 0;
 }

@@ -18,7 +18,13 @@ const hourly = (...nets) => nets.map((net, index) => trade(MORNING + index * HOU
 describe('a session review', () => {
   const review = (trades, rules = {}, kinds = []) =>
     reviewSession(
-      { date: '2027-01-04', isOngoing: false, trades, conduct: conductOf(kinds.map((kind) => ({ kind }))) },
+      {
+        date: '2027-01-04',
+        isOngoing: false,
+        startsAt: MORNING - 8 * HOUR_MS,
+        results: trades,
+        conduct: conductOf(kinds.map((kind) => ({ kind }))),
+      },
       { ...defaultRules('UTC'), ...rules },
       'USD',
     );
@@ -41,6 +47,13 @@ describe('a session review', () => {
     });
     expect(review(hourly(-5, -5, 9, 9, -1)).suggestion.rule).toEqual({ maxTradesPerDay: 4 });
     expect(review(hourly(-5, -5, -5, -5)).suggestion.rule).toEqual({ maxTradesPerDay: 3 });
+  });
+
+  test('caps only trades that were opened that day', () => {
+    const closedTogether = [1, 1, 1, -9].map((net, index) =>
+      trade(MORNING - (3 - index) * DAY_MS, net, { closeAt: MORNING + HOUR_MS }),
+    );
+    expect(review(closedTogether).suggestion).toBeNull();
   });
 
   test('never offers a rule that is no tighter than the trader’s own', () => {

@@ -11,6 +11,7 @@ export const sessionReview = z.object({
   date: z.iso.date(),
   /** Today's review covers the day so far. */
   isOngoing: z.boolean(),
+  /** Closed in full. `net` counts the day's partial closes too. */
   trades: z.number(),
   net: decimal,
   highlights: z.array(z.string()),

@@ -1,7 +1,7 @@
 import type { Conduct } from '../discipline';
 import { type RuleSet, ruleValues } from '../rules';
-import { type Big, MINUTE_MS, ZERO, countText, moneyText, sum } from '../values';
-import { type ClosedTrade, isLoss, openedSoonAfterLoss } from './closed-trades';
+import { type Big, type Instant, MINUTE_MS, ZERO, countText, moneyText, sum } from '../values';
+import { type ClosedTrade, type DayResult, isLoss, openedSoonAfterLoss } from './closed-trades';
 import type { SessionReview } from './findings';
 import { REVENGE_WINDOW_MS } from './tilt';
 
@@ -13,8 +13,9 @@ const SOON = `within ${REVENGE_WINDOW_MS / MINUTE_MS} minutes of a loss`;
 interface TradingSession {
   date: string;
   isOngoing: boolean;
-  /** Closed that day, in order of closing. */
-  trades: readonly ClosedTrade[];
+  startsAt: Instant;
+  /** In order of closing. */
+  results: readonly DayResult[];
   conduct: Conduct;
 }
 
@@ -70,13 +71,19 @@ function stopRequired(trades: readonly ClosedTrade[], rules: RuleSet, money: Mon
   };
 }
 
-function tradeHighlights(trades: readonly ClosedTrade[], rushed: number, money: Money): (string | false)[] {
+function closedText(results: readonly DayResult[]): string {
+  const partly = results.filter(({ isPartial }) => isPartial).length;
+  if (partly === results.length) return `${countText(partly, 'trade')} partly closed`;
+  return `${countText(results.length - partly, 'trade')} closed${partly > 0 ? ` and ${partly} partly closed` : ''}`;
+}
+
+function tradeHighlights(trades: readonly DayResult[], rushed: number, money: Money): (string | false)[] {
   const net = netOf(trades);
   const losses = trades.filter(isLoss).sort((first, second) => Number(first.net) - Number(second.net));
   const [worst] = losses;
   const peak = highPoint(trades, 0);
   return [
-    `${countText(trades.length, 'trade')} closed, ${losses.length === 0 ? 'none' : losses.length} at a loss, for ${money(net)} after costs.`,
+    `${closedText(trades)}, ${losses.length === 0 ? 'none' : losses.length} at a loss, for ${money(net)} after costs.`,
     peak.net.gt(0) &&
       peak.net.gt(net) &&
       `You were up ${money(peak.net)} after trade ${peak.count}, then lost ${money(peak.net.minus(net))}.`,
@@ -103,18 +110,20 @@ function conductHighlights(conduct: Conduct): (string | false)[] {
  * so it stays the same once it has been added.
  */
 export function reviewSession(session: TradingSession, rules: RuleSet, currency: string): SessionReview {
-  const { date, isOngoing, trades, conduct } = session;
+  const { date, isOngoing, startsAt, results: trades, conduct } = session;
   const money: Money = (amount) => moneyText(amount, currency).trim();
-  const rushed = trades.filter(openedSoonAfterLoss(trades));
+  // A rule on entries would have stopped only the trades that were opened that day.
+  const opened = trades.filter(({ openAt }) => openAt >= startsAt);
+  const rushed = opened.filter(openedSoonAfterLoss(trades));
   return {
     date,
     isOngoing,
-    trades: trades.length,
+    trades: trades.filter(({ isPartial }) => !isPartial).length,
     net: netOf(trades).toFixed(),
     highlights: [...tradeHighlights(trades, rushed.length, money), ...conductHighlights(conduct)].filter(
       (line) => line !== false,
     ),
     suggestion:
-      tradeCap(trades, rules, money) ?? cooldown(rushed, rules, money) ?? stopRequired(trades, rules, money),
+      tradeCap(opened, rules, money) ?? cooldown(rushed, rules, money) ?? stopRequired(trades, rules, money),
   };
 }

@@ -18,9 +18,19 @@ const COUNTED_AS = {
 export type ConductKind = keyof typeof COUNTED_AS;
 export const CONDUCT_KINDS = Object.keys(COUNTED_AS) as ConductKind[];
 
-export function conductOf(events: readonly { kind: ConductKind }[]): Conduct {
+export interface ConductEvent {
+  kind: ConductKind;
+  reason: string;
+}
+
+/** Being flat in time is a rule kept, not one broken. */
+const SCHEDULED_CLOSES = new Set(['news', 'marketBreak']);
+
+export function conductOf(events: readonly ConductEvent[]): Conduct {
   const conduct = { blocks: 0, ruleBreaks: 0, coolOffs: 0, autoCloses: 0, limitsBreached: 0 };
-  for (const { kind } of events) conduct[COUNTED_AS[kind]] += 1;
+  for (const { kind, reason } of events) {
+    if (kind !== 'autoClose' || !SCHEDULED_CLOSES.has(reason)) conduct[COUNTED_AS[kind]] += 1;
+  }
   return conduct;
 }
 

@@ -6,7 +6,7 @@ import type { DayRecord } from './records';
 export function dayRecordOf(
   date: string,
   today: string,
-  nets: readonly Decimal[],
+  results: readonly { net: Decimal; isPartial: boolean }[],
   conduct: Conduct,
 ): DayRecord {
   const { blocks, coolOffs } = conduct;
@@ -15,8 +15,8 @@ export function dayRecordOf(
     date,
     clean: blocks + breaches === 0,
     isOngoing: date >= today,
-    trades: nets.length,
-    netPnl: sum(nets).toFixed(),
+    trades: results.filter(({ isPartial }) => !isPartial).length,
+    netPnl: sum(results.map(({ net }) => net)).toFixed(),
     blocks,
     breaches,
     coolOffs,

@@ -3,7 +3,7 @@ import { conductOf, dayRecordOf, disciplineOf, mondayOf } from '.';
 
 const TODAY = '2027-01-20';
 const day = (date, ...kinds) =>
-  dayRecordOf(date, TODAY, ['10.1', '-0.2'], conductOf(kinds.map((kind) => ({ kind }))));
+  dayRecordOf(date, TODAY, [{ net: '10.1' }, { net: '-0.2' }], conductOf(kinds.map((kind) => ({ kind }))));
 const times = (count, kind) => Array(count).fill(kind);
 
 test.each([
@@ -29,6 +29,20 @@ test.each([
   [times(11, 'blocked'), 0, 'F'],
 ])('a week with %j scores %i, grade %s', (kinds, score, grade) => {
   expect(disciplineOf([day('2027-01-11', ...kinds)], TODAY).reports).toMatchObject([{ score, grade }]);
+});
+
+test.each([
+  ['news', true],
+  ['marketBreak', true],
+  ['dailyLoss', false],
+])('a day with an auto-close for %s: clean is %s', (reason, clean) => {
+  expect(dayRecordOf(TODAY, TODAY, [], conductOf([{ kind: 'autoClose', reason }]))).toMatchObject({ clean });
+});
+
+test('an unwatched day neither adds to a streak nor ends it, and a week of them is not graded', () => {
+  const days = [day('2027-01-08'), day('2027-01-11'), day('2027-01-18')];
+  const { streak, reports } = disciplineOf(days, TODAY, new Set(['2027-01-11']));
+  expect([streak, reports.map(({ weekStart }) => weekStart)]).toEqual([2, ['2027-01-18', '2027-01-04']]);
 });
 
 test('each day with an auto-close is a breach, and a week without trading has no report', () => {

@@ -73,7 +73,8 @@ export const deleteIfThenPlan = endpoint({
 export const listReviews = endpoint({
   method: 'GET',
   path: '/accounts/:accountId/reviews',
-  summary: 'A review of each day on which a trade closed, newest first, 7 a page unless told',
+  summary:
+    'A review of each day on which a trade closed in full or in part, newest first, 7 a page unless told',
   access: 'entitled',
   params: accountParams,
   query: pageQuery,
