@@ -56,8 +56,7 @@ test('a new trader signs up, connects, arms, is refused, trades the largest size
       await button(ticket, 'Buy 2.00 BTCUSD').tap();
       await expect(ticket.getByText('Order refused')).toBeVisible();
       await expect(ticket.getByRole('alert')).toContainText(/The largest size allowed is 0\.\d+ lots/);
-      await button(ticket, /^Use 0\.\d+ lots$/).tap();
-      await button(ticket, /^Buy 0\.\d+ BTCUSD$/).tap();
+      await button(ticket, /^Buy 0\.\d+ lots instead$/).tap();
       await expect(position).toBeVisible();
       await expect(profit).not.toHaveText(await profit.innerText());
     });

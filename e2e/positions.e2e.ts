@@ -1,9 +1,10 @@
-import { expect, test } from './support';
+import { doubleTap, EURUSD, expect, test, testEachLaunch } from './support';
 import { button, field, fillTicket } from './support/ticket';
 
 const RULES = { armed: true, dailyLossLimit: '500', riskPerTradePct: '3' };
+const PENDING = { type: 'pend', orderType: 'limit', symbol: 'EURUSD', side: 'buy', volume: '0.1' };
 
-test('a stop is tightened freely and widened only within the rules', async ({ page, world }) => {
+testEachLaunch('a stop is tightened freely and widened only within the rules', async ({ page, world }) => {
   await world.trader({ rules: RULES });
   await world.order({ sl: '1.09800' });
   await world.open('/trade');
@@ -16,13 +17,15 @@ test('a stop is tightened freely and widened only within the rules', async ({ pa
   await field(sheet, 'Stop-loss').fill('1.0950');
   await expect(sheet.getByText('Would be refused · Risk per trade')).toBeVisible();
   await button(sheet, 'Save').tap();
-  await expect(sheet.getByText('Risk per trade', { exact: true })).toBeVisible();
+  await expect(sheet.getByText('Not changed · Risk per trade')).toBeVisible();
   expect(Number((await world.brokerView()).positions[0].sl)).toBe(1.098);
 
   await button(sheet, 'Stop to entry price').tap();
   await field(sheet, 'Take-profit').fill('1,105');
   await button(sheet, 'Save').tap();
-  await expect(page.getByRole('group', { name: 'Buy 1.00 EURUSD' })).toContainText('SL 1.10000TP 1.10500');
+  await expect(page.getByRole('group', { name: 'Buy 1.00 EURUSD' })).toContainText(
+    'SL 1.10000 · set by youTP 1.10500',
+  );
   await expect(page.getByText('$10,000.00')).toBeVisible();
 });
 
@@ -35,20 +38,21 @@ test('part of a position is closed, then everything, a desktop trade included', 
   await field(page, 'Volume to close').fill('2');
   await expect(page.getByText('Only 1.00 lots are open.')).toBeVisible();
   await page.getByRole('checkbox', { name: '25%' }).tap();
-  await button(page, 'Close 0.25 lots').dblclick({ delay: 60 });
+  await doubleTap(button(page, 'Close 0.25 lots'));
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('group', { name: 'Buy 0.75 EURUSD' })).toBeVisible();
 
   await world.atBroker({ type: 'open', symbol: 'EURUSD', side: 'sell', volume: '0.1' });
   await expect(page.getByRole('group', { name: 'Sell 0.10 EURUSD' })).toContainText('No stop-loss');
-  await button(page, 'Close all').tap();
-  await button(page.getByRole('dialog'), 'Cancel').tap();
+  await world.atBroker({ ...PENDING, price: '1.09000' });
+  await doubleTap(button(page, 'Close all'));
+  await button(page.getByRole('dialog'), 'Dismiss').tap();
   expect((await world.brokerView()).positions).toHaveLength(2);
 
   await button(page, 'Close all').tap();
-  await button(page.getByRole('dialog'), 'Close all').tap();
+  await button(page, 'Close 2 positions, cancel 1 order').tap();
   await expect(page.getByText('Nothing is open')).toBeVisible();
-  expect((await world.brokerView()).positions).toEqual([]);
+  expect(await world.brokerView()).toMatchObject({ positions: [], orders: [] });
 });
 
 test('a partial close whose answer is lost is not made twice', async ({ page, world }) => {
@@ -98,7 +102,7 @@ test('a pending order is placed, judged again when edited, and cancelled', async
   await field(sheet, 'Entry price').fill('1.0990');
   await expect(sheet.getByText('Would be refused · Risk per trade')).toBeVisible();
   await button(sheet, 'Save').tap();
-  await expect(sheet.getByText('Risk per trade', { exact: true })).toBeVisible();
+  await expect(sheet.getByText('Not changed · Risk per trade')).toBeVisible();
   await field(sheet, 'Entry price').fill('1.0940');
   await button(sheet, 'Save').tap();
   await expect(page.getByRole('group', { name: 'Buy limit 1.00 EURUSD' })).toContainText('1.09400');
@@ -106,4 +110,64 @@ test('a pending order is placed, judged again when edited, and cancelled', async
   await button(page, 'Cancel order').tap();
   await expect(page.getByText('Nothing is open')).toBeVisible();
   expect((await world.brokerView()).orders).toEqual([]);
+});
+
+test('a double tap cancels one pending order, not the one that takes its place', async ({ page, world }) => {
+  await world.trader();
+  for (const price of ['1.09000', '1.08000', '1.07000']) await world.atBroker({ ...PENDING, price });
+  await world.open('/trade');
+  await doubleTap(button(page, 'Cancel order').first(), 250);
+  await expect(button(page, 'Cancel order')).toHaveCount(2);
+  await button(page, 'Edit').first().tap();
+  expect((await world.brokerView()).orders).toHaveLength(2);
+});
+
+test('a missing stop counts down, and one tap sets the stop that the guard would', async ({
+  page,
+  world,
+}) => {
+  await world.trader({ rules: { dailyLossLimit: '500', autoProtectBufferPct: '10', protectiveStops: true } });
+  const open = { type: 'open', symbol: 'EURUSD', side: 'buy', volume: '1' };
+  const { id } = await world.atBroker(open);
+  await world.open('/trade');
+  const position = page.getByRole('group', { name: 'Buy 1.00 EURUSD' });
+  await expect(position).toContainText(/The guard sets a stop in 00:[23]\d/);
+  await button(position, 'Set the stop at 1.09550').tap();
+  await expect(position).toContainText('SL 1.09550 · set by you');
+
+  await world.atBroker({ type: 'modify', id, sl: null });
+  await expect(position).toContainText('No stop-loss');
+  await world.setClock('2026-03-04T10:00:20.000Z');
+  await world.quote('1.10000');
+  await world.setClock('2026-03-04T10:00:31.000Z');
+  await expect(position).toContainText('SL 1.09550 · set by the guard');
+});
+
+test('a tap on a position shows its own chart, and its sheet says when it closes', async ({
+  page,
+  world,
+}) => {
+  const gbp = { ...EURUSD, name: 'GBPUSD', baseCurrency: 'GBP', bid: '1.27000', ask: '1.27000' };
+  await world.trader({ broker: { symbols: [EURUSD, gbp] } });
+  await world.order({ symbol: 'GBPUSD', sl: '1.26800' });
+  await world.quote('1.27010', 'GBPUSD');
+  await world.open('/trade');
+  await page.getByRole('group', { name: 'Buy 1.00 GBPUSD' }).getByText('GBPUSD').tap();
+  const sheet = page.getByRole('dialog', { name: 'Position' });
+  await expect(sheet.getByRole('img')).toHaveAccessibleName('GBPUSD chart, Buy 1.00 @ 1.27000, SL 1.26800');
+  await world.quote('1.26800', 'GBPUSD');
+  await expect(sheet.getByText('This position has closed')).toBeVisible();
+});
+
+test('a close inside a news blackout is warned of first, and passes', async ({ page, world }) => {
+  await world.trader({ rules: { armed: true, newsBlackoutMinutes: 15 } });
+  await world.order();
+  await world.request('POST', '/sandbox/news', {
+    events: [{ currency: 'USD', title: 'CPI', impact: 'high', at: '2026-03-04T10:05:00.000Z' }],
+  });
+  await world.open('/trade');
+  await button(page, 'Close').tap();
+  await expect(page.getByRole('dialog').getByText(/inside the news blackout for CPI/)).toBeVisible();
+  await button(page, 'Close 1.00 lots').tap();
+  await expect(page.getByText('Nothing is open. Trades')).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { EURUSD, expect, INVESTOR_PASSWORD, START, test } from './support';
-import { button, field, fillTicket } from './support/ticket';
+import { doubleTap, EURUSD, expect, INVESTOR_PASSWORD, START, test, testEachLaunch } from './support';
+import { button, chooseUnit, field, fillTicket } from './support/ticket';
 
 const blocks = async (world) => {
   const { events } = await world.request('GET', `/accounts/${world.accountId}/events?kind=blocked`);
@@ -8,33 +8,32 @@ const blocks = async (world) => {
 const volumes = async (world) => (await world.brokerView()).positions.map(({ volume }) => Number(volume));
 const ORDERS = '**/accounts/*/orders';
 
-test('check 2: an order too large for the room left is refused, with the largest size', async ({
-  page,
-  world,
-}) => {
-  await world.trader({ rules: { armed: true, dailyLossLimit: '500' } });
-  const { id } = await world.atBroker({ type: 'open', symbol: 'EURUSD', side: 'buy', volume: '1' });
-  await world.quote('1.09550');
-  await world.atBroker({ type: 'close', id });
-  await world.setClock('2026-03-04T11:00:00.000Z');
-  await world.open('/trade');
+testEachLaunch(
+  'check 2: an order too large for the room left is refused, with the largest size',
+  async ({ page, world }) => {
+    await world.trader({ rules: { armed: true, dailyLossLimit: '500' } });
+    const { id } = await world.atBroker({ type: 'open', symbol: 'EURUSD', side: 'buy', volume: '1' });
+    await world.quote('1.09550');
+    await world.atBroker({ type: 'close', id });
+    await world.setClock('2026-03-04T11:00:00.000Z');
+    await world.open('/trade');
 
-  const ticket = await fillTicket(page, { 'Stop-loss': '1.09350', Volume: '0.5' });
-  await expect(ticket.getByText('Would be refused · Remaining drawdown')).toBeVisible();
-  expect(await blocks(world)).toEqual([]);
+    const ticket = await fillTicket(page, { 'Stop-loss': '1.09350', Volume: '0.5' });
+    await expect(ticket.getByText('Would be refused · Remaining drawdown')).toBeVisible();
+    expect(await blocks(world)).toEqual([]);
 
-  await button(ticket, 'Buy 0.50 EURUSD').tap();
-  await expect(ticket.getByText('Order refused')).toBeVisible();
-  await expect(ticket.getByRole('alert')).toContainText('The largest size allowed is 0.25 lots');
-  expect(await blocks(world)).toEqual(['drawdown']);
-  expect(await volumes(world)).toEqual([]);
+    await doubleTap(button(ticket, 'Buy 0.50 EURUSD'));
+    await expect(ticket.getByText('Order refused')).toBeVisible();
+    await expect(ticket.getByRole('alert')).toContainText('The largest size allowed is 0.25 lots');
+    expect(await blocks(world)).toEqual(['drawdown']);
+    expect(await volumes(world)).toEqual([]);
 
-  await button(ticket, 'Use 0.25 lots').tap();
-  await expect(ticket.getByRole('group', { name: 'Order figures' })).toContainText('$50.00');
-  await button(ticket, 'Buy 0.25 EURUSD').tap();
-  await expect(page.getByRole('group', { name: 'Buy 0.25 EURUSD' })).toBeVisible();
-  expect(await volumes(world)).toEqual([0.25]);
-});
+    await expect(ticket.getByText('Follows the price, and risks $50.00.')).toBeVisible();
+    await doubleTap(button(ticket, 'Buy 0.25 lots instead'));
+    await expect(page.getByRole('group', { name: 'Buy 0.25 EURUSD' })).toBeVisible();
+    expect(await volumes(world)).toEqual([0.25]);
+  },
+);
 
 test('check 3: a market order without a stop-loss is refused, and the plan for that is shown', async ({
   page,
@@ -113,7 +112,7 @@ test('a decimal comma is a decimal point, and a double tap is one order', async 
   await expect(button(ticket, 'Buy EURUSD')).toBeDisabled();
 
   await field(ticket, 'Volume').fill('1,5');
-  await button(ticket, 'Buy 1.50 EURUSD').dblclick({ delay: 60 });
+  await doubleTap(button(ticket, 'Buy 1.50 EURUSD'));
   await expect(ticket).toBeHidden();
   expect(await volumes(world)).toEqual([1.5]);
 });
@@ -167,6 +166,49 @@ test('an answer that is lost is asked for again, and the order is not doubled', 
   expect(ids.length).toBeGreaterThan(1);
   expect(new Set(ids).size).toBe(1);
   expect(await volumes(world)).toEqual([0.3]);
+});
+
+test('a price that moves while the order travels costs no block', async ({ page, world }) => {
+  await world.trader({ rules: { armed: true, riskPerTradePct: '1', minRR: '2' } });
+  await world.open('/trade');
+  const moves = ['1.10050', '1.10090'];
+  await page.route(ORDERS, (route) => world.quote(moves.shift()).then(() => route.continue()));
+
+  const ticket = await fillTicket(page, { 'Stop-loss': '1.0980', 'Take-profit': '1.11' });
+  await ticket.getByRole('checkbox', { name: 'Largest' }).tap();
+  await button(ticket, 'Buy 0.50 EURUSD').tap();
+  await expect(page.getByText('Cut from 0.50 lots, as the price had moved.')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Buy 0.40 EURUSD' })).toBeVisible();
+
+  await fillTicket(page, { Volume: '0.5' });
+  await chooseUnit(page, 'Stop-loss', 'Pips');
+  await chooseUnit(page, 'Take-profit', 'Money');
+  await field(ticket, 'Stop-loss').fill('20');
+  await field(ticket, 'Take-profit').fill('200');
+  await expect(ticket.getByText('1.09850 · -$100.00')).toBeVisible();
+  await button(ticket, 'Buy 0.50 EURUSD').tap();
+  await expect(page.getByRole('group', { name: 'Buy 0.50 EURUSD' })).toContainText(/SL 1.09890.*TP 1.10490/);
+  expect(await blocks(world)).toEqual([]);
+});
+
+test('an order that never arrived is not sent two days later', async ({ page, world }) => {
+  await world.trader({ rules: { armed: true } });
+  await world.open('/trade');
+  await page.route(ORDERS, (route) => route.abort());
+  const ticket = await fillTicket(page, { Volume: '0.3' });
+  await button(ticket, 'Buy 0.30 EURUSD').tap();
+  await expect(ticket.getByText('No answer yet')).toBeVisible();
+
+  await world.relaunch(async () => {
+    await page.unroute(ORDERS);
+    await world.setClock('2026-03-06T10:00:00.000Z');
+    await world.quote('1.10000');
+  });
+  await button(page, 'Find out what happened').tap();
+  await expect(ticket.getByText(/too old to be sent now/)).toBeVisible();
+  await button(ticket, 'Ask again').tap();
+  await expect(ticket.getByText('Too late to send')).toBeVisible();
+  expect(await volumes(world)).toEqual([]);
 });
 
 test('the ticket is disabled in monitor mode', async ({ page, world }) => {

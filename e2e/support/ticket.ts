@@ -15,3 +15,14 @@ export async function fillTicket(page: Page, values: Record<string, string> = {}
   for (const [name, value] of Object.entries(values)) await field(ticket, name).fill(value);
   return ticket;
 }
+
+export async function chooseUnit(
+  page: Page,
+  level: 'Stop-loss' | 'Take-profit',
+  unit: string,
+): Promise<void> {
+  await button(page, new RegExp(`^${level} unit`)).tap();
+  const choices = page.getByRole('dialog', { name: `${level} unit` });
+  await button(choices, new RegExp(`^${unit}`)).tap();
+  await choices.waitFor({ state: 'hidden' });
+}

@@ -14,7 +14,7 @@ import { useQuote } from './quotes';
 const CONTEXT_INTERVAL_MS = 4000;
 const CANDLES_KEPT = 500;
 
-interface Reading<Data> {
+export interface Reading<Data> {
   data: Data | undefined;
   error: Error | null;
   refetch: () => void;

@@ -47,7 +47,7 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
     () => ({ width: width - axisWidth, height: height - TIME_STRIP }),
     [width, axisWidth, height],
   );
-  const { viewport, gesture, showLatest } = useViewport(candles.length, plot.width);
+  const { viewport, gesture, showLatest } = useViewport(candles, plot.width);
   const spoken = lines.map(({ label, price }) => `${label} ${formatPrice(price, digits)}`);
 
   return (

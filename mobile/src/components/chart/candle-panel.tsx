@@ -7,19 +7,30 @@ import { ActivityIndicator, View } from 'react-native';
 import { failureMessage } from '@/api';
 import { Button, Card, ChoiceBar, Text, useColor } from '@/components/ui';
 import { formatPrice } from '@/lib/trade/levels';
-import { chooseTimeframe } from '@/storage/chart-choices';
+import { chooseTimeframe, useChartChoices } from '@/storage/chart-choices';
 
 const TIMEFRAMES: Timeframe[] = ['1m', '5m', '15m', '1h', '4h', '1d'];
 const TIMEFRAME_OPTIONS = TIMEFRAMES.map((value) => ({ value, label: value }));
 
+export function TimeframeBar(): ReactElement {
+  const timeframe = useChartChoices((choices) => choices.timeframe);
+  return (
+    <ChoiceBar
+      label={t`Timeframe`}
+      options={TIMEFRAME_OPTIONS}
+      value={timeframe}
+      onChange={chooseTimeframe}
+    />
+  );
+}
+
 interface CandlePanelProps {
   picker: ReactNode;
   context: OrderContext | undefined;
-  timeframe: Timeframe;
   children: ReactNode;
 }
 
-export function CandlePanel({ picker, context, timeframe, children }: CandlePanelProps): ReactElement {
+export function CandlePanel({ picker, context, children }: CandlePanelProps): ReactElement {
   return (
     <Card className="pt-3">
       <View className="flex-row items-center gap-3">
@@ -36,17 +47,12 @@ export function CandlePanel({ picker, context, timeframe, children }: CandlePane
         )}
       </View>
       {children}
-      <ChoiceBar
-        label={t`Timeframe`}
-        options={TIMEFRAME_OPTIONS}
-        value={timeframe}
-        onChange={chooseTimeframe}
-      />
+      <TimeframeBar />
     </Card>
   );
 }
 
-interface ChartStandInProps {
+interface ChartPlaceholderProps {
   height: number;
   isLoading: boolean;
   error: Error | null;
@@ -54,7 +60,7 @@ interface ChartStandInProps {
 }
 
 /** Holds the chart's place while it loads, when it has failed, and when there is nothing to draw. */
-export function ChartStandIn({ height, isLoading, error, onRetry }: ChartStandInProps): ReactElement {
+export function ChartPlaceholder({ height, isLoading, error, onRetry }: ChartPlaceholderProps): ReactElement {
   const muted = useColor('muted');
   return (
     <View className="items-center justify-center gap-3 px-4" style={{ minHeight: height }}>

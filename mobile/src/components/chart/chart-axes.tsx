@@ -1,9 +1,9 @@
 import { TIMEFRAME_MS, type Timeframe } from '@risk-guardian/core/market';
-import { HOUR_MS } from '@risk-guardian/core/values';
 import type { ReactElement } from 'react';
 import { G, Line, Path, Text as SvgText } from 'react-native-svg';
 
 import { useColor } from '@/components/ui';
+import { candleLabel } from '@/lib/chart/candle-label';
 import {
   clamp,
   gridPrices,
@@ -13,7 +13,6 @@ import {
   type Plot,
   type PriceRange,
 } from '@/lib/chart/geometry';
-import { formatInstant } from '@/lib/format';
 
 import { FONT_SIZE, PriceTag, TAG_HEIGHT } from './price-tag';
 
@@ -73,21 +72,18 @@ export function LastPrice({ range, plot, digits, last }: AxisProps): ReactElemen
   );
 }
 
-function TimeLabel({
-  at,
-  pattern,
-  x,
-  y,
-}: {
+interface TimeLabelProps {
   at: number;
-  pattern: string;
+  timeframe: Timeframe;
   x: number;
   y: number;
-}): ReactElement {
+}
+
+function TimeLabel({ at, timeframe, x, y }: TimeLabelProps): ReactElement {
   const muted = useColor('muted');
   return (
     <SvgText x={x} y={y} textAnchor="middle" fontSize={FONT_SIZE} fill={muted}>
-      {formatInstant(at, pattern)}
+      {candleLabel(at, timeframe)}
     </SvgText>
   );
 }
@@ -101,13 +97,12 @@ interface TimeAxisProps {
 
 export function TimeAxis({ inView, timeframe, pitch, plot }: TimeAxisProps): ReactElement {
   const lengthMs = TIMEFRAME_MS[timeframe];
-  const pattern = lengthMs > HOUR_MS ? 'd MMM' : lengthMs === HOUR_MS ? 'EEE HH:mm' : 'HH:mm';
   return (
     <G>
       {timeMarks(inView, lengthMs, pitch, TIME_GAP)
         .filter(({ x }) => x > HALF_TIME_LABEL)
         .map(({ candle, x }) => (
-          <TimeLabel key={candle.at} at={candle.at} pattern={pattern} x={x} y={plot.height + 15} />
+          <TimeLabel key={candle.at} at={candle.at} timeframe={timeframe} x={x} y={plot.height + 15} />
         ))}
     </G>
   );

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { G, Line } from 'react-native-svg';
 
 import { useColor } from '@/components/ui';
-import { clamp, spreadTags, yOf, type Plot, type PriceRange } from '@/lib/chart/geometry';
+import { placeTags, yOf, type Plot, type PriceRange } from '@/lib/chart/geometry';
 import type { PriceLine } from '@/lib/chart/lines';
 import { formatPrice } from '@/lib/trade/levels';
 
-import { PriceTag, TAG_HEIGHT } from './price-tag';
+import { PriceTag, TAG_HEIGHT, tagWidth } from './price-tag';
 
-/** Tags may cover this much of the plot's height. With more lines, the nearest ones get them. */
-const TAG_SHARE = 0.7;
+/** Where tags compete for room, these get it first. */
+const PRECEDENCE: PriceLine['kind'][] = ['autoProtect', 'sl', 'entry', 'tp'];
 
 interface ChartLinesProps {
   lines: readonly PriceLine[];
@@ -34,18 +34,16 @@ export function ChartLines({ lines, range, plot, digits }: ChartLinesProps): Rea
   };
   const surface = useColor('surface');
 
-  const placed = lines.map((line) => ({ ...line, y: yOf(Number(line.price), range, plot.height) }));
-  const remoteness = ({ kind, y }: (typeof placed)[number]): number =>
-    kind === 'autoProtect' ? 0 : Math.abs(y - plot.height / 2);
-  const tagged = [...placed]
-    .sort((one, other) => remoteness(one) - remoteness(other))
-    .slice(0, Math.floor((plot.height * TAG_SHARE) / TAG_HEIGHT))
-    .sort((one, other) => one.y - other.y);
-  const centres = spreadTags(
-    tagged.map(({ y }) => clamp(y, 0, plot.height)),
-    TAG_HEIGHT,
-    plot.height,
-  );
+  const rank = ({ kind, stage }: PriceLine): number => (stage === 'typed' ? -1 : PRECEDENCE.indexOf(kind));
+  const placed = [...lines]
+    .sort((one, other) => rank(one) - rank(other))
+    .map((line) => {
+      const y = yOf(Number(line.price), range, plot.height);
+      const name = `${y < 0 ? '↑ ' : y > plot.height ? '↓ ' : ''}${line.label}`;
+      const wordings = [`${name} ${formatPrice(line.price, digits)}`, name.replace(/ @$/, '')];
+      return { ...line, y, wordings, widths: wordings.map(tagWidth) };
+    });
+  const places = placeTags(placed, TAG_HEIGHT, plot);
 
   return (
     <G>
@@ -62,16 +60,21 @@ export function ChartLines({ lines, range, plot, digits }: ChartLinesProps): Rea
             strokeDasharray={stage === 'held' ? undefined : '5 4'}
           />
         ))}
-      {tagged.map(({ id, kind, stage, label, price, y }, index) => (
-        <PriceTag
-          key={id}
-          text={`${y < 0 ? '↑ ' : y > plot.height ? '↓ ' : ''}${label} ${formatPrice(price, digits)}`}
-          x={0}
-          centreY={centres[index] ?? y}
-          ground={stage === 'typed' ? colors[kind] : washes[kind]}
-          ink={stage === 'typed' ? surface : colors[kind]}
-        />
-      ))}
+      {placed.map(({ id, kind, stage, wordings }, index) => {
+        const place = places[index];
+        return (
+          place && (
+            <PriceTag
+              key={id}
+              text={wordings[place.wording] ?? ''}
+              x={place.x}
+              centreY={place.centreY}
+              ground={stage === 'typed' ? colors[kind] : washes[kind]}
+              ink={stage === 'typed' ? surface : colors[kind]}
+            />
+          )
+        );
+      })}
     </G>
   );
 }

@@ -3,9 +3,9 @@ import type { SymbolSpec } from '@risk-guardian/core/market';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Chip, Field, Icon, Row, Sheet, Text } from '@/components/ui';
+import { Chip, Field, Icon, Row, Sheet, TapTarget, Text } from '@/components/ui';
 import { matchesSearch } from '@/lib/search';
 
 const MOST_SHOWN = 40;
@@ -25,7 +25,7 @@ export function SymbolPicker({ onChange, ...choice }: SymbolPickerProps): ReactE
   const description = symbols.find(({ name }) => name === value)?.description;
   return (
     <>
-      <Pressable
+      <TapTarget
         role="button"
         aria-label={t`Symbol: ${value}`}
         onPress={() => setOpen(true)}
@@ -42,7 +42,7 @@ export function SymbolPicker({ onChange, ...choice }: SymbolPickerProps): ReactE
             {description}
           </Text>
         )}
-      </Pressable>
+      </TapTarget>
       <Sheet tall title={t`Symbols`} open={open} onClose={() => setOpen(false)}>
         <SymbolList
           {...choice}

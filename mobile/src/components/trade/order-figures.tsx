@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { Verdict, VerdictReason } from '@risk-guardian/core/orders';
+import { isSizeRefusal, type Verdict, type VerdictReason } from '@risk-guardian/core/orders';
 import { big } from '@risk-guardian/core/values';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -53,13 +53,13 @@ interface OrderFiguresProps {
 export function OrderFigures({ word, reason, offer }: OrderFiguresProps): ReactElement {
   return (
     <View role="group" aria-label={t`Order figures`} className="min-h-11 flex-row items-center gap-2">
-      <Figure isWide label={word(riskLabel)} isAtFault={reason === 'risk' || reason === 'drawdown'}>
+      <Figure isWide label={word(riskLabel)} isAtFault={reason !== 'margin' && isSizeRefusal(reason ?? null)}>
         {word(risk)}
       </Figure>
       <Figure label={t`Reward:risk`} isAtFault={reason === 'rr'}>
         {word(ratio)}
       </Figure>
-      {offer ?? <Figure label={t`Largest size`}>{word(largest)}</Figure>}
+      {offer || <Figure label={t`Largest size`}>{word(largest)}</Figure>}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { Banner } from '@/components/ui';
 import { useServerNow } from '@/lib/server-clock';
 import { orderLabel } from '@/lib/trade/labels';
 
-import { openTicket } from './ticket-state';
+import { openTicket } from './ticket/ticket-state';
 import { EndsIn } from './verdict-notice';
 
 /** What stands between the trader and a new order, said before they type one. */

@@ -1,26 +1,26 @@
 import { t } from '@lingui/core/macro';
 import { HOUR_MS } from '@risk-guardian/core/values';
-import { listSymbols } from '@risk-guardian/core/wire';
+import { listAccounts, listCandles, listSymbols } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 
 import { useRead, useSocketEvent } from '@/api';
 import { AccountSwitcher, WithAccount, type KnownAccount } from '@/components/accounts';
-import { ChartStandIn } from '@/components/chart/candle-panel';
+import { ChartPlaceholder } from '@/components/chart/candle-panel';
 import { SymbolPicker } from '@/components/chart/symbol-picker';
 import { Card, Screen } from '@/components/ui';
 import { chooseSymbol, useChartChoices } from '@/storage/chart-choices';
 
-import { Desk } from './desk';
-import { OpenPositions } from './open-positions';
+import { OpenPositions } from './positions/open-positions';
+import { SymbolPanel } from './symbol-panel';
 import { TradeNotices } from './trade-notices';
-import { UnderTicket } from './under-ticket';
+import { UnderTicket } from './ticket/under-ticket';
 
 const FIRST_SYMBOL = 'EURUSD';
 
 export function TradeScreen(): ReactElement {
   return (
-    <Screen title={t`Trade`} actions={<AccountSwitcher />}>
-      <WithAccount>{(account) => <Trading account={account} />}</WithAccount>
+    <Screen title={t`Trade`} actions={<AccountSwitcher />} reads={[listAccounts, listCandles]}>
+      <WithAccount>{(account) => <Trading key={account.id} account={account} />}</WithAccount>
     </Screen>
   );
 }
@@ -51,10 +51,10 @@ function Trading({ account }: { account: KnownAccount }): ReactElement {
       </UnderTicket>
       {symbol === undefined ? (
         <Card>
-          <ChartStandIn height={200} isLoading={!data} error={error} onRetry={() => void refetch()} />
+          <ChartPlaceholder height={200} isLoading={!data} error={error} onRetry={() => void refetch()} />
         </Card>
       ) : (
-        <Desk
+        <SymbolPanel
           key={symbol}
           account={account}
           symbol={symbol}

@@ -1,8 +1,9 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { isBlock, type Verdict } from '@risk-guardian/core/orders';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import ShieldX from 'lucide-react-native/icons/shield-x';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,47 +19,47 @@ export function EndsIn({ until }: { until: number }): ReactElement {
   );
 }
 
-/** A banner that is one line high when its text is. */
-export function Remark(props: ComponentProps<typeof Banner>): ReactElement {
-  return <Banner className="py-2" {...props} />;
-}
+export type NoticeProps = Pick<ComponentProps<typeof Banner>, 'tone' | 'icon' | 'title' | 'message'> & {
+  until?: number;
+};
 
-interface VerdictNoticeProps {
-  verdict: Verdict;
-  isArmed: boolean;
-  /** Names the rule without explaining it, where room is short. */
-  isBrief?: boolean;
-}
-
-/** What the guard would say to the order as it stands. */
-export function VerdictNotice({ verdict, isArmed, isBrief }: VerdictNoticeProps): ReactElement {
-  const { reason, message, until, warnings } = verdict;
-
-  if (reason === null) {
-    return (
-      <>
-        <Remark
-          tone={isArmed ? 'success' : 'warning'}
-          icon={isArmed ? ShieldCheck : ShieldOff}
-          message={message}
-        />
-        {!isBrief &&
-          warnings.map((warning) => <Remark key={warning.code} tone="warning" message={warning.message} />)}
-      </>
-    );
-  }
-  // A ticket opens without a stop, and should not open in red.
-  if (reason === 'stopLoss') return <Remark tone="muted" message={t`Your rules need a stop-loss.`} />;
-  if (!isBlock(reason)) return <Remark tone="warning" message={message} />;
-  const rule = reasonLabel(verdict);
+/** A banner that is one line high when its text is. `isBrief` keeps only the title, where room is short. */
+export function Notice({
+  until,
+  isBrief,
+  message,
+  ...banner
+}: NoticeProps & { isBrief?: boolean }): ReactElement {
+  const isCut = isBrief && banner.title !== undefined;
   return (
-    <Remark
-      tone="danger"
-      icon={ShieldX}
-      title={t`Would be refused · ${rule}`}
-      message={isBrief ? undefined : message}
-    >
-      {until !== undefined && !isBrief && <EndsIn until={until} />}
-    </Remark>
+    <Banner className="py-2" {...banner} message={isCut ? undefined : message}>
+      {until !== undefined && !isCut && <EndsIn until={until} />}
+    </Banner>
   );
+}
+
+function noticeOfPass({ isWithinRules, message, warnings }: Verdict, isArmed: boolean): NoticeProps {
+  if (isWithinRules) return { tone: 'success', icon: ShieldCheck, message };
+  const warned = warnings.map((warning) => warning.message).join('\n') || undefined;
+  if (!isArmed)
+    return {
+      tone: 'warning',
+      icon: ShieldOff,
+      title: t`Disarmed: your rules are not checked`,
+      message: warned,
+    };
+  if (!warned) return { tone: 'muted', message };
+  const title = plural(warnings.length, { one: 'Passes, with a warning', other: 'Passes, with # warnings' });
+  return { tone: 'warning', title, message: warned };
+}
+
+/** What the guard would say to an order as it stands. Only one that met every rule, with no warning, is green. */
+export function noticeOf(verdict: Verdict, isArmed: boolean): NoticeProps {
+  const { reason, message, until, startsCoolOff } = verdict;
+  if (reason === null) return noticeOfPass(verdict, isArmed);
+  const rule = startsCoolOff ? t`Coach` : reasonLabel(verdict);
+  if (reason === 'passed') return { tone: 'accent', icon: Trophy, title: rule, message };
+  const title = t`Would be refused · ${rule}`;
+  if (isBlock(reason)) return { tone: 'danger', icon: ShieldX, title, message, until };
+  return { tone: 'warning', title: reason === 'margin' ? title : undefined, message };
 }

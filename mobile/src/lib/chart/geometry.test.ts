@@ -1,12 +1,14 @@
 import { aContext, aPosition } from '@/testing/market-fixtures';
 
+import { candleLabel } from './candle-label';
 import {
   candlePaths,
   candlesInView,
+  candlesSince,
   furthestBack,
   gridPrices,
   priceRange,
-  spreadTags,
+  placeTags,
   yOf,
 } from './geometry';
 import { priceLines } from './lines';
@@ -44,9 +46,29 @@ test('a candle is a wick and a body in the path of its direction', () => {
   expect(paths).toEqual({ rising: '', falling: 'M49.5 20h1v60h-1zM46.6 40h6.8v20h-6.8z' });
 });
 
-test('tags cover neither each other nor the edges', () => {
-  expect(spreadTags([0, 2, 50, 99, 100], 10, 100)).toEqual([5, 15, 50, 85, 95]);
+test('a tag stays on its line: it moves aside, then shortens, then gives way', () => {
+  const tags = [50, 52, 55, 51, 80, -30].map((y) => ({ y, widths: [80, 20] }));
+  expect(placeTags(tags, 10, { width: 200, height: 100 })).toEqual([
+    { x: 0, centreY: 50, wording: 0 },
+    { x: 82, centreY: 52, wording: 0 },
+    { x: 164, centreY: 55, wording: 1 },
+    null,
+    { x: 0, centreY: 80, wording: 0 },
+    { x: 0, centreY: 5, wording: 0 },
+  ]);
 });
+
+test('candles that begin are counted even while the oldest drop out', () => {
+  expect(candlesSince([...history.slice(3), candle(500), candle(501), candle(502)], 499)).toBe(3);
+});
+
+test.each(['2026-03-03T22:00Z', '2026-03-04T00:00Z', '2026-03-04T05:00Z'])(
+  'a daily candle from %s is the broker’s 4 March, in any zone',
+  (start) => {
+    for (const zone of ['America/New_York', 'Asia/Tokyo'])
+      expect(candleLabel(Date.parse(start), '1d', zone)).toBe('4 Mar');
+  },
+);
 
 test('lines are drawn for this symbol’s positions and for where auto-protect would fire', () => {
   const positions = [aPosition(), aPosition({ id: 'other', symbol: 'GBPUSD' })];

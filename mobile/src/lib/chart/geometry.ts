@@ -27,6 +27,7 @@ export interface PlacedCandle {
 }
 
 const RIGHT_MARGIN = 10;
+const TAG_GAP = 2;
 const BODY_SHARE = 0.68;
 const PADDING_SHARE = 0.1;
 /** A line further off than this many times the candles' own range would flatten them, so it is tagged at the edge. */
@@ -111,13 +112,39 @@ export function candlePaths(
   return paths;
 }
 
-/** Moves the centres of tags, given from the top down, until none covers another or leaves the plot. */
-export function spreadTags(centres: readonly number[], tagHeight: number, height: number): number[] {
-  let above = -tagHeight / 2;
-  const pushedDown = centres.map((centre) => (above = Math.max(centre, above + tagHeight)));
-  return pushedDown.map((centre, index) =>
-    Math.min(centre, height - (centres.length - index - 0.5) * tagHeight),
-  );
+export interface TagRequest {
+  /** Where its line crosses the plot, or would. */
+  y: number;
+  /** The widths of its wordings, the fullest first. */
+  widths: readonly number[];
+}
+
+export interface TagPlace {
+  x: number;
+  centreY: number;
+  wording: number;
+}
+
+/**
+ * Each tag stays on its line. Where an earlier one is in the way it moves right, then takes a shorter wording, and is
+ * left out (null) if neither fits.
+ */
+export function placeTags(tags: readonly TagRequest[], tagHeight: number, plot: Plot): (TagPlace | null)[] {
+  const taken: { centreY: number; right: number }[] = [];
+  return tags.map(({ y, widths }) => {
+    const centreY = clamp(y, tagHeight / 2, plot.height - tagHeight / 2);
+    const inTheWay = taken.filter((other) => Math.abs(other.centreY - centreY) < tagHeight);
+    const x = Math.max(0, ...inTheWay.map(({ right }) => right + TAG_GAP));
+    const width = widths.find((wanted) => x + wanted <= plot.width);
+    if (width === undefined) return null;
+    taken.push({ centreY, right: x + width });
+    return { x, centreY, wording: widths.indexOf(width) };
+  });
+}
+
+/** How many candles have begun since the one at `at`. */
+export function candlesSince(candles: readonly Candle[], at: number): number {
+  return candles.length - 1 - candles.findLastIndex((candle) => candle.at <= at);
 }
 
 /** The candles that get a time under them: the same ones while panning, about `gap` apart. */

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { PendingOrder, Position } from '@risk-guardian/core/market';
-import { autoProtectPrice, entryPrice, type OrderContext } from '@risk-guardian/core/orders';
+import { autoProtectPrice, type OrderContext } from '@risk-guardian/core/orders';
 import type { Decimal } from '@risk-guardian/core/values';
 
 import type { DraftReading } from '../trade/draft';
@@ -56,9 +56,8 @@ export function priceLines(
       ),
   ];
   if (draft) {
-    const { order, price, sl, tp } = draft;
-    const entry = order && context.quote ? entryPrice(order, context.quote) : price.value;
-    lines.push(...linesOf('draft', t`Entry`, { entry, sl: sl.value, tp: tp.value }, 'typed'));
+    const { basis, sl, tp } = draft;
+    lines.push(...linesOf('draft', t`Entry`, { entry: basis.entry, sl: sl.value, tp: tp.value }, 'typed'));
   }
   const firesAt = autoProtectPrice(positions, draft?.order ?? null, context);
   if (firesAt) {
@@ -70,5 +69,6 @@ export function priceLines(
       stage: 'waiting',
     });
   }
-  return lines;
+  // Positions that share a stop or a target share its line.
+  return [...new Map(lines.map((line) => [`${line.stage} ${line.label} ${line.price}`, line])).values()];
 }

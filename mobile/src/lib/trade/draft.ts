@@ -1,34 +1,39 @@
 import { t } from '@lingui/core/macro';
-import type { OrderType, Side } from '@risk-guardian/core/market';
-import {
-  judgeOrder,
-  volumeForRisk,
-  type Order,
-  type OrderContext,
-  type Verdict,
-} from '@risk-guardian/core/orders';
-import { big, type Decimal } from '@risk-guardian/core/values';
+import { openingPrice, type OrderType, type Side } from '@risk-guardian/core/market';
+import { judgeOrder, type Order, type OrderContext, type Verdict } from '@risk-guardian/core/orders';
 
 import { parseTyped, type Typed } from '../typed-decimal';
+import { formatLots } from './levels';
+import { readSize, type Size, type SizeReading } from './size';
+import { readLevel, writeLevel, type Level, type LevelBasis, type LevelInput, type LevelUnit } from './units';
 
 /** The ticket as typed. */
 export interface Draft {
   side: Side;
   type: OrderType;
   price: string;
-  sl: string;
-  tp: string;
-  /** Whichever of the two size fields was typed in last; the other is worked out. Null is the smallest size. */
-  size: { by: 'lots' | 'risk'; text: string } | null;
+  sl: LevelInput;
+  tp: LevelInput;
+  /** Null is the smallest size. */
+  size: Size | null;
 }
 
-export const EMPTY_DRAFT: Draft = { side: 'buy', type: 'market', price: '', sl: '', tp: '', size: null };
+export const EMPTY_DRAFT: Draft = {
+  side: 'buy',
+  type: 'market',
+  price: '',
+  sl: { unit: 'price', text: '' },
+  tp: { unit: 'price', text: '' },
+  size: null,
+};
 
 export interface DraftReading {
   price: Typed;
+  /** As prices, whatever they were typed in. */
   sl: Typed;
   tp: Typed;
-  volume: Typed;
+  volume: SizeReading;
+  basis: LevelBasis;
   /** Null while something is missing or unreadable. */
   order: Order | null;
   verdict: Verdict | null;
@@ -36,50 +41,62 @@ export interface DraftReading {
 
 const NOTHING: Typed = { value: null, problem: null };
 
-function sizedByRisk(text: string, levels: Omit<Order, 'volume'>, context: OrderContext): Typed {
-  const percent = parseTyped(text);
-  if (!percent.value) return percent;
-  const problem = (message: string): Typed => ({ value: null, problem: message });
-  if (big(percent.value).gt(100)) return problem(t`Risk cannot be over 100%.`);
-  if (!levels.sl) return problem(t`Set a stop-loss to size by risk.`);
-  const lots = volumeForRisk(levels, percent.value, context);
-  if (lots === null) return problem(t`Sizing by risk needs a live price and a stop on the losing side.`);
-  const { minVolume } = context.symbol;
-  return lots === '0'
-    ? problem(t`Even ${minVolume} lots would risk more than that.`)
-    : { value: lots, problem: null };
-}
+const isBlank = ({ text }: LevelInput): boolean => text.trim() === '';
 
+/** A size that is worked out needs the stop, and a stop in money needs the size, so only one of them can be. */
 export function readDraft(draft: Draft, context: OrderContext): DraftReading {
   const { side, type, size } = draft;
-  const near = context.quote?.bid;
-  const price = type === 'market' ? NOTHING : parseTyped(draft.price, { near });
-  const sl = parseTyped(draft.sl, { near });
-  const tp = parseTyped(draft.tp, { near });
-  const levels = { symbol: context.symbol.name, side, type, price: price.value, sl: sl.value, tp: tp.value };
-  const volume =
-    size?.by === 'risk'
-      ? sizedByRisk(size.text, levels, context)
-      : parseTyped(size?.text ?? context.symbol.minVolume);
+  const { quote, symbol } = context;
+  const price = type === 'market' ? NOTHING : parseTyped(draft.price, { near: quote?.bid });
+  const entry = type === 'market' ? quote && openingPrice(side, quote) : price.value;
+  const read = (level: Level, volume: LevelBasis['volume']): Typed =>
+    readLevel(level, draft[level], { side, entry, volume }, context, quote?.bid);
 
-  const isReadable = !price.problem && !sl.problem && !tp.problem && (type === 'market' || price.value);
-  const order = isReadable && volume.value ? { ...levels, volume: volume.value } : null;
-  return { price, sl, tp, volume, order, verdict: order && judgeOrder(order, context) };
+  const sl = read(
+    'sl',
+    size === null ? symbol.minVolume : size.by === 'lots' ? parseTyped(size.text).value : null,
+  );
+  const unsized = { symbol: symbol.name, side, type, price: price.value, sl: sl.value };
+  const volume = readSize(size, unsized, context);
+  const tp = read('tp', volume.value);
+
+  // A level that was typed and has no price yet must never be left off the order.
+  const hasPrices =
+    (type === 'market' || price.value) && (sl.value || isBlank(draft.sl)) && (tp.value || isBlank(draft.tp));
+  const order = hasPrices && volume.value ? { ...unsized, tp: tp.value, volume: volume.value } : null;
+  const basis = { side, entry, volume: volume.value };
+  return { price, sl, tp, volume, basis, order, verdict: order && judgeOrder(order, context) };
 }
 
 /** Why a draft is not an order yet. */
-export function whatIsMissing({ type }: Draft, { price, sl, tp, volume }: DraftReading): string {
+export function whatIsMissing(draft: Draft, { price, sl, tp, volume, basis }: DraftReading): string {
   if ([price, sl, tp, volume].some(({ problem }) => problem)) return t`Correct the marked field.`;
-  return type !== 'market' && !price.value ? t`Enter the entry price.` : t`Enter a volume, or a risk.`;
+  if (draft.type !== 'market' && !price.value) return t`Enter the entry price.`;
+  if (!basis.entry) return t`There is no live price. This market may be closed.`;
+  if (draft.sl.unit === 'money' && !isBlank(draft.sl) && !volume.value)
+    return t`A stop in money needs a volume in lots.`;
+  if (!volume.value) return volume.lack ?? t`Enter a volume, or a risk.`;
+  return t`Enter the stop and the target as numbers, or leave them empty.`;
 }
 
-/** The size to offer in place of a refused one, where size is what is wrong. */
-export function sizeOnOffer({ reason, maxAllowedVolume }: Verdict): Decimal | null {
-  const isTooLarge = reason === 'risk' || reason === 'drawdown';
-  return isTooLarge && maxAllowedVolume !== null && big(maxAllowedVolume).gt(0) ? maxAllowedVolume : null;
+/** The same stop or target in another unit. */
+export function withUnit(draft: Draft, level: Level, unit: LevelUnit, context: OrderContext): Draft {
+  const reading = readDraft(draft, context);
+  const text = writeLevel(level, reading[level].value, unit, reading.basis, context);
+  const lots = reading.volume.value;
+  const fixesSize = level === 'sl' && unit === 'money' && draft.size !== null && draft.size.by !== 'lots';
+  const size: Size | null = fixesSize ? { by: 'lots', text: lots ? formatLots(lots) : '' } : draft.size;
+  return { ...draft, [level]: { unit, text }, size };
+}
+
+/** Levels in money keep their prices, or a smaller size would only push them further away. */
+export function withLargestSize(draft: Draft, context: OrderContext): Draft {
+  const keepPrice = (kept: Draft, level: Level): Draft =>
+    kept[level].unit === 'money' ? withUnit(kept, level, 'price', context) : kept;
+  return { ...keepPrice(keepPrice(draft, 'tp'), 'sl'), size: { by: 'largest' } };
 }
 
 /** Whether any price has been typed, which is what makes a draft worth drawing and keeping. */
 export function hasLevels({ type, price, sl, tp }: Draft): boolean {
-  return sl !== '' || tp !== '' || (type !== 'market' && price !== '');
+  return !isBlank(sl) || !isBlank(tp) || (type !== 'market' && price !== '');
 }

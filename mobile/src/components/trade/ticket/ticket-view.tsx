@@ -1,8 +1,10 @@
 import type { OrderContext } from '@risk-guardian/core/orders';
 import type { ReactNode } from 'react';
 
+import { useAmountHiding } from '@/components/ui';
 import { readDraft, type Draft, type DraftReading } from '@/lib/trade/draft';
-import { levelNote, marketPrice, type Level, type LevelNote } from '@/lib/trade/levels';
+import { levelNote, type LevelNote } from '@/lib/trade/level-note';
+import type { Level } from '@/lib/trade/units';
 
 import { useTicket } from './ticket-state';
 
@@ -20,9 +22,8 @@ export function viewOf(draft: Draft, context: OrderContext): TicketView {
   const known = views.get(draft);
   if (known?.context === context) return known;
   const reading = readDraft(draft, context);
-  const entry = draft.type === 'market' ? marketPrice(draft.side, context) : reading.price.value;
-  const basis = entry ? { side: draft.side, entry, volume: reading.volume.value } : null;
-  const noteOn = (level: Level): LevelNote => levelNote(level, reading[level], basis, context);
+  const noteOn = (level: Level): LevelNote =>
+    levelNote(level, draft[level].unit, reading[level], reading.basis, context);
   const view = { ...reading, draft, context, notes: { sl: noteOn('sl'), tp: noteOn('tp') } };
   views.set(draft, view);
   return view;
@@ -40,5 +41,5 @@ export function useTicketView<Part>(
 
 /** Words that follow keystrokes and prices without the views around them being drawn again. */
 export function LiveWords({ of }: { of: (view: TicketView) => string | undefined }): ReactNode {
-  return useTicketView(of);
+  return useAmountHiding()(useTicketView(of) ?? '');
 }

@@ -8,7 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useRead } from '@/api';
 import { useCandles, useLiveContext } from '@/api/market';
 import type { KnownAccount } from '@/components/accounts';
-import { CandlePanel, ChartStandIn } from '@/components/chart/candle-panel';
+import { CandlePanel } from '@/components/chart/candle-panel';
 import { Button, IconButton, Text } from '@/components/ui';
 import { clamp } from '@/lib/chart/geometry';
 import { hasLevels } from '@/lib/trade/draft';
@@ -16,10 +16,10 @@ import { marketPrice } from '@/lib/trade/levels';
 import { useChartChoices } from '@/storage/chart-choices';
 
 import { GuardLine } from './guard-line';
-import { TicketSheet } from './ticket-sheet';
-import { clearLevels, closeTicket, openTicket, resetTicket, useTicket } from './ticket-state';
-import { DeskChart } from './desk-chart';
-import { UnderTicket } from './under-ticket';
+import { TicketSheet } from './ticket/ticket-sheet';
+import { clearLevels, closeTicket, openTicket, resetTicket, useTicket } from './ticket/ticket-state';
+import { UnderTicket } from './ticket/under-ticket';
+import { ChartOrPlaceholder } from './trade-chart';
 
 function DraftStrip(): ReactElement | null {
   if (!useTicket(({ isOpen, draft }) => !isOpen && hasLevels(draft))) return null;
@@ -38,23 +38,27 @@ function DraftStrip(): ReactElement | null {
   );
 }
 
-interface DeskProps {
+interface SymbolPanelProps {
   account: KnownAccount;
   symbol: string;
   picker: ReactNode;
 }
 
 /** One symbol's chart, its two buttons and its ticket. Give it a `key` per symbol: a draft's prices fit no other. */
-export function Desk({ account, symbol, picker }: DeskProps): ReactElement {
+export function SymbolPanel({ account, symbol, picker }: SymbolPanelProps): ReactElement {
   const isFocused = useIsFocused();
   const timeframe = useChartChoices((choices) => choices.timeframe);
   const draft = useTicket((ticket) => (ticket.isOpen ? null : ticket.draft));
-  const { data: context, error, refetch } = useLiveContext(account, symbol, isFocused);
+  const reading = useLiveContext(account, symbol, isFocused);
+  const { data: context, error } = reading;
   const candles = useCandles(account.id, symbol, timeframe, isFocused);
   const height = clamp(Math.round(useWindowDimensions().height * 0.3), 180, 320);
   // Read now, so that a refusal shows its plan at once.
   useRead(listIfThenPlans, {});
-  useEffect(() => resetTicket, []);
+  useEffect(() => {
+    resetTicket(symbol);
+    return closeTicket;
+  }, [symbol]);
   useEffect(() => {
     useTicket.setState({ market: { account, context, candles: candles.data, error } });
   }, [account, context, candles.data, error]);
@@ -66,27 +70,15 @@ export function Desk({ account, symbol, picker }: DeskProps): ReactElement {
   return (
     <>
       <UnderTicket>
-        <CandlePanel picker={picker} context={context} timeframe={timeframe}>
-          {context && candles.data?.length ? (
-            <DeskChart
-              account={account}
-              context={context}
-              draft={draft}
-              candles={candles.data}
-              timeframe={timeframe}
-              height={height}
-            />
-          ) : (
-            <ChartStandIn
-              height={height}
-              isLoading={!context || !candles.data}
-              error={candles.error ?? error}
-              onRetry={() => {
-                refetch();
-                candles.refetch();
-              }}
-            />
-          )}
+        <CandlePanel picker={picker} context={context}>
+          <ChartOrPlaceholder
+            account={account}
+            context={reading}
+            candles={candles}
+            draft={draft}
+            timeframe={timeframe}
+            height={height}
+          />
         </CandlePanel>
         <View className="flex-row gap-3">
           <Button
@@ -103,7 +95,7 @@ export function Desk({ account, symbol, picker }: DeskProps): ReactElement {
           />
         </View>
         <DraftStrip />
-        <GuardLine isArmed={account.rules.armed} left={account.remainingDD} currency={account.currency} />
+        <GuardLine account={account} />
       </UnderTicket>
       <TicketSheet accountId={account.id} symbol={symbol} />
     </>

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { Position } from '@risk-guardian/core/market';
-import { big, type Decimal } from '@risk-guardian/core/values';
+import { big } from '@risk-guardian/core/values';
 import { closePosition } from '@risk-guardian/core/wire';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,52 +10,52 @@ import { call, useEntitled } from '@/api';
 import { useLiveContext } from '@/api/market';
 import type { KnownAccount } from '@/components/accounts';
 import { Banner, Button, Chip, DecimalField, Detail, Money } from '@/components/ui';
-import { formatLots, partOf } from '@/lib/trade/levels';
+import { orderLabel } from '@/lib/trade/labels';
+import { formatLots, partOf, partProblem } from '@/lib/trade/levels';
 import { parseTyped } from '@/lib/typed-decimal';
 
-import { useTradeAction, type Failure } from './use-trade-action';
+import { useIsUnderWay, useTradeAction, type FormHost } from './actions';
+import { CloseWarnings } from './close-warnings';
 
 const SHARES = ['0.25', '0.5', '0.75'];
 
 interface CloseFormProps {
   account: KnownAccount;
   position: Position;
-  onDone: () => void;
+  host: FormHost;
 }
 
-export function CloseForm({ account, position, onDone }: CloseFormProps): ReactElement {
+export function CloseForm({ account, position, host }: CloseFormProps): ReactElement {
   // Null stands for all of it, however much that is when the request arrives.
   const [text, setText] = useState<string | null>(null);
-  const [failure, setFailure] = useState<Failure | null>(null);
-  // A partial close without an answer is asked about under its id, and is never sent as a second one.
-  const [unsettled, setUnsettled] = useState<{ id: string; volume: Decimal } | null>(null);
-  const { isBusy, run } = useTradeAction();
+  const accountId = account.id;
+  const subject = { accountId, kind: 'close', holdingId: position.id } as const;
+  const { isBusy, failure, run, clearFailure } = useTradeAction(subject, host);
+  const isUnderWay = useIsUnderWay(subject);
+  const unsettled = failure?.partial;
   const symbol = useLiveContext(account, position.symbol, useEntitled()).data?.symbol;
 
   const whole = formatLots(position.volume);
   const typed = parseTyped(text ?? position.volume);
-  const volume = typed.value && big(typed.value).lte(position.volume) ? typed.value : null;
-  const problem = typed.problem ?? (typed.value && !volume ? t`Only ${whole} lots are open.` : null);
+  const problem = typed.problem ?? (typed.value && partProblem(typed.value, position.volume, symbol));
+  const volume = problem ? null : typed.value;
   const part = volume && big(volume).lt(position.volume) ? volume : null;
   const lots = formatLots(volume ?? position.volume);
 
   const choose = (chosen: string | null): void => {
     setText(chosen);
-    setUnsettled(null);
-    setFailure(null);
+    clearFailure();
   };
 
-  const close = async (): Promise<void> => {
-    const partial = unsettled ?? (part ? { id: uuid.v4(), volume: part } : null);
-    const params = { accountId: account.id, positionId: position.id };
-    const outcome = await run(
-      () => call(closePosition, { params, body: partial ?? {} }),
-      partial ? t`Part of the position closed` : t`Position closed`,
-    );
-    if (outcome === null) onDone();
-    if (!outcome) return;
-    setFailure(outcome);
-    setUnsettled(outcome.isUnknown ? partial : null);
+  const close = (): Promise<void> => {
+    const partial = unsettled ?? (part ? { id: uuid.v4(), volume: part } : undefined);
+    return run({
+      send: () =>
+        call(closePosition, { params: { accountId, positionId: position.id }, body: partial ?? {} }),
+      done: partial ? t`Part of the position closed` : t`Position closed`,
+      about: orderLabel(position),
+      partial,
+    });
   };
 
   return (
@@ -63,9 +63,10 @@ export function CloseForm({ account, position, onDone }: CloseFormProps): ReactE
       <DecimalField
         label={t`Volume to close`}
         suffix={t`of ${whole} lots`}
-        value={text ?? whole}
+        value={unsettled ? formatLots(unsettled.volume) : (text ?? whole)}
         onChangeText={choose}
         error={unsettled ? null : problem}
+        disabled={isBusy}
       />
       <View className="-my-1 flex-row flex-wrap gap-x-2">
         {SHARES.map((share) => {
@@ -91,12 +92,14 @@ export function CloseForm({ account, position, onDone }: CloseFormProps): ReactE
           amount={volume && big(position.profit).times(volume).dividedBy(position.volume).toFixed()}
         />
       </Detail>
+      <CloseWarnings account={account} positionId={position.id} />
       {failure && <Banner tone="danger" title={failure.title} message={failure.message} />}
       <Button
-        label={unsettled ? t`Ask again` : t`Close ${lots} lots`}
+        label={unsettled ? t`Ask again` : volume ? t`Close ${lots} lots` : t`Close`}
         loading={isBusy}
-        disabled={!volume && !unsettled}
-        onPress={() => void close()}
+        // Closing all of it twice does no harm, but a part must wait for the answer to the last.
+        disabled={(!volume && !unsettled) || (isUnderWay && part !== null)}
+        onPress={close}
       />
     </>
   );

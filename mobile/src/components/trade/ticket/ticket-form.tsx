@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DecimalField, ChoiceBar } from '@/components/ui';
-import { isRequired, marketPrice, type Level } from '@/lib/trade/levels';
+import { isRequired, marketPrice } from '@/lib/trade/levels';
+import type { Level } from '@/lib/trade/units';
 
-import { LevelField } from './level-field';
+import { LevelField } from '../level-field';
 import { SizeFields } from './size-fields';
-import { editDraft, typeInDraft, useTicket } from './ticket-state';
+import { chooseUnit, editDraft, typeInDraft, useTicket } from './ticket-state';
 import { LiveWords, useTicketView, type TicketView } from './ticket-view';
 
 interface FieldsProps {
@@ -82,15 +83,21 @@ function EntryField({ disabled }: FieldsProps): ReactElement {
 }
 
 function DraftLevel({ level, disabled }: FieldsProps & { level: Level }): ReactElement {
-  const text = useTicket(({ draft }) => draft[level]);
+  const { unit, text } = useTicket(({ draft }) => draft[level]);
+  const symbol = useTicketView(({ context }) => context.symbol);
+  const currency = useTicketView(({ context }) => context.currency);
   const error = useTicketView(({ notes }) => notes[level].error);
   const isNeeded = useTicketView(({ context }) => isRequired(level, context.rules));
   return (
     <LevelField
       level={level}
       isRequired={isNeeded}
+      unit={unit}
+      symbol={symbol}
+      currency={currency}
+      onChangeUnit={(chosen) => chooseUnit(level, chosen)}
       value={text}
-      onChangeText={(typed) => typeInDraft({ [level]: typed })}
+      onChangeText={(typed) => typeInDraft({ [level]: { unit, text: typed } })}
       error={error}
       hint={<LiveWords of={({ notes }) => notes[level].hint} />}
       disabled={disabled}

@@ -7,17 +7,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { failureMessage, useOnline } from '@/api';
 import { useIsSending, useOrderInDoubt } from '@/api/orders';
+import { LockoutPlans } from '@/components/coach/lockout-plans';
 import { Banner, Button, Sheet, Skeleton } from '@/components/ui';
+import { useServerNow } from '@/lib/server-clock';
 import { useChartChoices } from '@/storage/chart-choices';
 
+import { TradeChart } from '../trade-chart';
 import { TicketFooter } from './ticket-footer';
 import { TicketForm } from './ticket-form';
 import { Refusal, RefusalFooter, Unsettled, UnsettledFooter } from './ticket-outcome';
 import { closeTicket, useTicket } from './ticket-state';
-import { DeskChart } from './desk-chart';
 
 /** What the fields and the verdict need of the window's height. Where enough is left, the chart is shown too. */
-const TICKET_HEIGHT = 720;
+const TICKET_HEIGHT = 770;
 const CHART_ROOM = { least: 120, most: 240 };
 
 interface TicketProps {
@@ -71,6 +73,9 @@ function useStanding(accountId: string) {
 function Body({ accountId }: { accountId: string }): ReactElement {
   const { obstacle, canJudge, refused, unsettled, isSending } = useStanding(accountId);
   const error = useTicket(({ market }) => market?.error);
+  const isLockedOut = useTicket(
+    ({ market }) => market?.account.rules.armed && market.account.lockouts.length > 0,
+  );
   const { top, bottom } = useSafeAreaInsets();
   const chartHeight = Math.min(useWindowDimensions().height - top - bottom - TICKET_HEIGHT, CHART_ROOM.most);
   const notice = obstacle && <Banner tone="warning" {...obstacle} />;
@@ -84,10 +89,17 @@ function Body({ accountId }: { accountId: string }): ReactElement {
   }
   return (
     <>
-      {notice ?? (chartHeight >= CHART_ROOM.least && <DraftChart height={chartHeight} />)}
+      {notice ??
+        (isLockedOut ? <Plans /> : chartHeight >= CHART_ROOM.least && <DraftChart height={chartHeight} />)}
       <TicketForm disabled={obstacle !== null || isSending} />
     </>
   );
+}
+
+function Plans(): ReactElement {
+  const lockouts = useTicket(({ market }) => market?.account.lockouts) ?? [];
+  const now = useServerNow();
+  return <LockoutPlans lockouts={lockouts.filter(({ until }) => now < until)} />;
 }
 
 /** Drawn in the gaps between keystrokes. */
@@ -98,7 +110,7 @@ function DraftChart({ height }: { height: number }): ReactElement | null {
   if (!market?.context || !market.candles?.length) return null;
   const { account, context, candles } = market;
   return (
-    <DeskChart
+    <TradeChart
       account={account}
       context={context}
       draft={draft}
@@ -112,7 +124,10 @@ function DraftChart({ height }: { height: number }): ReactElement | null {
 function Foot({ accountId }: { accountId: string }): ReactElement {
   const { obstacle, canJudge, refused, unsettled, isSending } = useStanding(accountId);
   if (unsettled) return <UnsettledFooter accountId={accountId} order={unsettled} isSending={isSending} />;
-  if (refused) return <RefusalFooter verdict={refused.verdict} />;
+  if (refused)
+    return (
+      <RefusalFooter accountId={accountId} refused={refused} canSend={!obstacle} isSending={isSending} />
+    );
   if (!canJudge) return <Button disabled label={t`Place order`} onPress={closeTicket} />;
   return <TicketFooter accountId={accountId} disabled={obstacle !== null} isSending={isSending} />;
 }

@@ -2,10 +2,9 @@ import { t } from '@lingui/core/macro';
 import Slider from '@react-native-community/slider';
 import { big, type Decimal } from '@risk-guardian/core/values';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
-import { Text, useColor } from '@/components/ui';
+import { useColor } from '@/components/ui';
 import { sliderEnd } from '@/lib/trade/levels';
 
 import { chooseLots } from './ticket-state';
@@ -42,33 +41,21 @@ export function VolumeSlider({ disabled }: { disabled: boolean }): ReactElement 
   const steps = (volume: Decimal): number => big(volume).dividedToIntegerBy(step).toNumber();
   const shown = Math.max(steps(start), Math.min(steps(lots), steps(end)));
   return (
-    <View className="-mb-2 flex-row items-center gap-2">
-      <TrackEnd lots={start} />
-      <Slider
-        accessibilityLabel={t`Size slider`}
-        style={{ flex: 1, height: 44 }}
-        minimumValue={steps(start)}
-        maximumValue={steps(end)}
-        step={1}
-        value={shown}
-        onValueChange={(count) => {
-          // The slider also reports a value that it was given, which must not overwrite what was typed.
-          if (Math.round(count) !== shown) chooseLots(big(step).times(Math.round(count)).toFixed());
-        }}
-        minimumTrackTintColor={color}
-        thumbTintColor={color}
-        maximumTrackTintColor={rest}
-        disabled={disabled}
-      />
-      <TrackEnd lots={end} />
-    </View>
-  );
-}
-
-function TrackEnd({ lots }: { lots: Decimal }): ReactElement {
-  return (
-    <Text aria-hidden variant="caption" className="min-w-7 text-center tabular-nums">
-      {lots}
-    </Text>
+    <Slider
+      accessibilityLabel={t`Size slider`}
+      style={{ flex: 1, height: 44 }}
+      minimumValue={steps(start)}
+      maximumValue={steps(end)}
+      step={1}
+      value={shown}
+      onValueChange={(count) => {
+        // The slider also reports a value that it was given, which must not overwrite what was typed.
+        if (Math.round(count) !== shown) chooseLots(big(step).times(Math.round(count)).toFixed());
+      }}
+      minimumTrackTintColor={color}
+      thumbTintColor={color}
+      maximumTrackTintColor={rest}
+      disabled={disabled}
+    />
   );
 }

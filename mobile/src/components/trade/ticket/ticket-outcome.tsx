@@ -1,30 +1,41 @@
 import { t } from '@lingui/core/macro';
 import { plansFor } from '@risk-guardian/core/coach';
-import { isBlock, type Order, type Verdict } from '@risk-guardian/core/orders';
+import { isBlock, type OrderRequest } from '@risk-guardian/core/orders';
 import { listIfThenPlans } from '@risk-guardian/core/wire';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Compass from 'lucide-react-native/icons/compass';
 import ShieldX from 'lucide-react-native/icons/shield-x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useRead } from '@/api';
-import { forgetUnsettledOrder } from '@/api/orders';
-import { Badge, Banner, Button, confirm, CountdownRing, Detail, IconDisc, Text } from '@/components/ui';
+import { forgetUnsettledOrder, type SentOrder } from '@/api/orders';
+import {
+  Badge,
+  Banner,
+  Button,
+  confirm,
+  CountdownRing,
+  Detail,
+  IconDisc,
+  pauseTaps,
+  Text,
+} from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
-import { sizeOnOffer } from '@/lib/trade/draft';
+import { useServerNow } from '@/lib/server-clock';
 import { orderLabel, reasonLabel } from '@/lib/trade/labels';
 import { formatPrice } from '@/lib/trade/levels';
+import { sizeOnOffer } from '@/lib/trade/size';
 
-import { VerdictFigures } from './order-figures';
-import { OfferButton } from './ticket-footer';
-import { clearLevels, closeTicket, editDraft, submitOrder } from './ticket-state';
+import { VerdictFigures } from '../order-figures';
+import { SmallerOffer } from './smaller-offer';
+import { clearLevels, closeTicket, editDraft, submitOrder, type Refused } from './ticket-state';
 import { useTicketView } from './ticket-view';
 
 interface OutcomeProps {
   picture: ReactNode;
   title: string;
-  order: Order;
+  order: OrderRequest;
   message: string;
   badge?: ReactNode;
 }
@@ -45,13 +56,8 @@ function Outcome({ picture, title, order, message, badge }: OutcomeProps): React
   );
 }
 
-interface RefusalProps {
-  order: Order;
-  verdict: Verdict;
-}
-
 /** The numbers that were judged. Without a stop there are none. */
-function Receipt({ order, verdict }: RefusalProps): ReactElement | null {
+function Receipt({ order, verdict }: Refused): ReactElement | null {
   const currency = useTicketView(({ context }) => context.currency);
   const digits = useTicketView(({ context }) => context.symbol.digits);
   if (!verdict.risk || !currency) return null;
@@ -76,10 +82,18 @@ function Receipt({ order, verdict }: RefusalProps): ReactElement | null {
   );
 }
 
-export function Refusal({ order, verdict }: RefusalProps): ReactElement {
+/** One that ends by itself gives way to the ticket when its time is up. */
+export function Refusal(refused: Refused): ReactElement {
+  const { order, verdict } = refused;
   const plans = useRead(listIfThenPlans, {}).data?.plans ?? [];
   const { until, lockout, message } = verdict;
   const end = until === undefined ? undefined : formatDateTime(until);
+  const isOver = useServerNow() >= (until ?? Infinity);
+  useEffect(() => {
+    if (!isOver) return;
+    pauseTaps();
+    editDraft({});
+  }, [isOver]);
   return (
     <>
       <Outcome
@@ -101,7 +115,7 @@ export function Refusal({ order, verdict }: RefusalProps): ReactElement {
       {plansFor(plans, verdict).map((plan) => (
         <Banner key={plan.id} icon={Compass} title={t`Your plan for this`} message={plan.action} />
       ))}
-      <Receipt order={order} verdict={verdict} />
+      <Receipt {...refused} />
       {isBlock(verdict.reason) && (
         <Text variant="caption" className="text-center">
           {t`Logged. Nothing reached the broker.`}
@@ -111,38 +125,50 @@ export function Refusal({ order, verdict }: RefusalProps): ReactElement {
   );
 }
 
-export function RefusalFooter({ verdict }: { verdict: Verdict }): ReactElement {
-  const offered = sizeOnOffer(verdict);
+interface RefusalFooterProps {
+  accountId: string;
+  refused: Refused;
+  canSend: boolean;
+  isSending: boolean;
+}
+
+/** The lower button lies where the order was sent from, so it is the one that sends nothing. */
+export function RefusalFooter({ refused, canSend, ...sending }: RefusalFooterProps): ReactElement {
+  const { verdict, draft, order } = refused;
+  if (verdict.until !== undefined) return <Button label={t`Done`} onPress={closeTicket} />;
+  const hasOffer = canSend && draft !== null && sizeOnOffer(verdict) !== null;
   return (
     <>
-      {offered && <OfferButton volume={offered} />}
-      {verdict.until === undefined ? (
-        <Button
-          label={t`Change the order`}
-          variant={offered ? 'secondary' : 'primary'}
-          onPress={() => editDraft({})}
-        />
-      ) : (
-        <Button label={t`Done`} onPress={closeTicket} />
-      )}
+      {hasOffer && <SmallerOffer {...sending} draft={draft} asked={order.volume} />}
+      <Button
+        label={t`Change the order`}
+        variant={hasOffer ? 'secondary' : 'primary'}
+        disabled={sending.isSending}
+        onPress={() => editDraft({})}
+      />
     </>
   );
 }
 
-export function Unsettled({ order }: { order: Order }): ReactElement {
+export function Unsettled({ order }: { order: SentOrder }): ReactElement {
+  const hasExpired = useServerNow() > (order.expiresAt ?? 0);
   return (
     <Outcome
       picture={<IconDisc icon={CircleQuestionMark} tone="warning" size={72} />}
       title={t`No answer yet`}
       order={order}
-      message={t`This order may or may not have been placed. Asking again cannot double it: you get its outcome or, if it never arrived, it is judged and sent now.`}
+      message={
+        hasExpired
+          ? t`This order may or may not have been placed. Asking again only finds out: it is too old to be sent now.`
+          : t`This order may or may not have been placed. Asking again cannot double it. If it never arrived, it is judged and sent now, while it is still fresh.`
+      }
     />
   );
 }
 
 interface UnsettledFooterProps {
   accountId: string;
-  order: Order;
+  order: SentOrder;
   isSending: boolean;
 }
 
@@ -160,13 +186,8 @@ export function UnsettledFooter({ accountId, order, isSending }: UnsettledFooter
   };
   return (
     <>
-      <Button label={t`Ask again`} loading={isSending} onPress={() => void submitOrder(accountId, order)} />
-      <Button
-        label={t`Leave it`}
-        variant="secondary"
-        disabled={isSending}
-        onPress={() => void stopAsking()}
-      />
+      <Button label={t`Ask again`} loading={isSending} onPress={() => submitOrder(accountId, order)} />
+      <Button label={t`Leave it`} variant="secondary" disabled={isSending} onPress={stopAsking} />
     </>
   );
 }

@@ -1,0 +1,46 @@
+import type { PendingOrder, Position } from '@risk-guardian/core/market';
+import { listSymbols } from '@risk-guardian/core/wire';
+import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useRead } from '@/api';
+import { Icon, Money, Text } from '@/components/ui';
+import { formatLots, formatPrice } from '@/lib/trade/levels';
+
+import { SideBadge } from '../side-badge';
+
+interface SummaryProps {
+  held: Position | PendingOrder;
+  digits: number | undefined;
+  currency: string;
+  /** Shows that a tap leads to its chart. */
+  hasChart?: boolean;
+}
+
+/** Which position or order this is, and how it stands. */
+export function HoldingSummary({ held, digits, currency, hasChart }: SummaryProps): ReactElement {
+  const isPosition = 'openPrice' in held;
+  const prices = isPosition ? [held.openPrice, held.currentPrice] : [held.price];
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="strong">{held.symbol}</Text>
+          <SideBadge side={held.side} type={isPosition ? 'market' : held.type} />
+          {hasChart && <Icon icon={ChartCandlestick} tone="accent" size={16} />}
+        </View>
+        {isPosition && <Money pnl variant="figure" amount={held.profit} currency={currency} />}
+      </View>
+      <Text variant="small" tone="muted" className="tabular-nums">
+        {`${formatLots(held.volume)} @ ${prices.map((price) => formatPrice(price, digits)).join(' → ')}`}
+      </Text>
+    </View>
+  );
+}
+
+/** How many decimals a symbol's prices have, once the Trade screen has read the symbols. */
+export function useDigits(accountId: string, symbol: string | undefined): number | undefined {
+  const symbols = useRead(listSymbols, { params: { accountId } }, { enabled: false }).data?.symbols;
+  return symbols?.find(({ name }) => name === symbol)?.digits;
+}
