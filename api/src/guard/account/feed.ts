@@ -1,16 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { balanceChange } from '@risk-guardian/core/limits';
 import { type Deal, isPayout, isPnl } from '@risk-guardian/core/market';
-import { type Decimal, type Instant, SECOND_MS, ZERO, big } from '@risk-guardian/core/values';
+import { type Decimal, type Instant, ZERO, big } from '@risk-guardian/core/values';
 import type { AccountReading, Snapshot, Tick } from '../../bridge/bridge';
 import type { Account, BrokerState } from './account';
 import { checkOpening, refreshLimits, takeLateTransfers } from './day';
 import { lessCredit, ownEquity } from './equity';
 import { type HistoryReader, takeHistory } from './history';
 import { notePeaks } from './peaks';
+import { ReadPace } from './read-pace';
 import { setLive } from './unwatched';
-
-const READ_GAP_MS = SECOND_MS;
 
 /** Whether positions came or went without the deals that did it. */
 function hasUntracedChange(before: BrokerState, reading: AccountReading): boolean {
@@ -52,8 +51,8 @@ export class Feed {
   #historyFrom: Instant = 0;
   /** Updates that came while a long history was being taken in. */
   #held: AccountReading[] | null = null;
-  #wantsRead = false;
-  #lastAskedAt: Instant = -Infinity;
+  #wantedRead: 'urgent' | 'soon' | null = null;
+  readonly #pace = new ReadPace();
   #isDayInDoubt = false;
 
   constructor(
@@ -125,19 +124,18 @@ export class Feed {
     return true;
   }
 
-  /** Asks the broker afresh: at once if it is urgent, else at most once a second. */
+  /** Asks the broker afresh: at once if it is urgent, else at a pace that the provider allows. */
   askForRead(isUrgent = false): void {
-    this.#wantsRead = true;
-    if (isUrgent) this.#lastAskedAt = -Infinity;
+    this.#wantedRead = isUrgent ? 'urgent' : (this.#wantedRead ?? 'soon');
   }
 
   /** Sends a read that is due, and returns when one next will be. */
   readIfDue(now: Instant): Instant {
     const { link, broker, state, services, identity } = this.account;
-    if (!this.#wantsRead || !link || !broker) return Infinity;
-    if (now < this.#lastAskedAt + READ_GAP_MS) return this.#lastAskedAt + READ_GAP_MS;
-    this.#wantsRead = false;
-    this.#lastAskedAt = now;
+    if (!this.#wantedRead || !link || !broker) return Infinity;
+    if (this.#wantedRead === 'soon' && now < this.#pace.nextAt) return this.#pace.nextAt;
+    this.#wantedRead = null;
+    this.#pace.noteAsked(now);
     link
       .read(state.archive.current.through)
       .then((reading) => {
@@ -152,7 +150,7 @@ export class Feed {
       .catch((error: unknown) => {
         services.log.debug({ err: error, accountId: identity.id }, 'a fresh read of the account failed');
         // With the stream down, the next sync does the same job.
-        this.#wantsRead ||= this.account.isLive;
+        if (this.account.isLive) this.askForRead();
       })
       .finally(this.onRead);
     return Infinity;

@@ -16,6 +16,12 @@ function phaseNumberOf(presetId: string | null): number {
   return phase === 'funded' ? Infinity : Number(phase?.replace('phase-', '') ?? NaN);
 }
 
+/** Whether these rules go on from a passed phase to a later one, which starts the peaks and the count again. */
+export function opensNewPhase({ state }: Account, { presetId }: RuleSet): boolean {
+  const { pass } = state.passing;
+  return pass !== null && phaseNumberOf(presetId) > phaseNumberOf(pass.presetId);
+}
+
 function openPhase(account: Account, { balance }: BrokerState, at: Instant): void {
   account.state.peaks.openPhase(balance, at);
   refreshLimits(account);
@@ -26,7 +32,7 @@ function followTerms(account: Account, broker: BrokerState, now: Instant): void 
   const { rules, state, ledger } = account;
   const { pass } = state.passing;
   if (!pass) return;
-  if (phaseNumberOf(rules.presetId) > phaseNumberOf(pass.presetId)) {
+  if (opensNewPhase(account, rules)) {
     const phaseStartedAt = Math.max(account.brokerTime(now), ledger.latestDeal?.at ?? 0);
     state.archive.amendHistory({ days: [], phaseStartedAt });
     state.passing.forget();
