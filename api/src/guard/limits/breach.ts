@@ -7,8 +7,14 @@ export type LossCap = 'ideaLoss' | 'floatingLoss';
 
 export const breachTopic = (name: LimitName | LossCap): string => `breach ${name}`;
 
-function logBreach(account: Account, name: LimitName | LossCap, message: string): void {
-  account.log('breach', name, message);
+/** `at` dates a breach that is learnt of late. */
+export function logBreach(
+  account: Account,
+  name: LimitName | LossCap,
+  message: string,
+  at = account.now(),
+): void {
+  account.recorder.saveEvent({ ...account.newEvent('breach', name, message), at });
   account.alert('breach', 'A limit was breached', message);
 }
 

@@ -1,14 +1,9 @@
-import { type Lockout, closedPnl } from '@risk-guardian/core/limits';
+import type { Lockout } from '@risk-guardian/core/limits';
 import { type Big, type Instant, big } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import { causeOfMeeting, settleExcuse } from './excuses';
 import { isCovered, startLockout } from './lockouts';
 import { levelOf, meets } from './thresholds';
-
-/** The net of the day's deals through `at`. */
-export function closedSince({ ledger }: Account, from: Instant, at: Instant = Infinity): Big {
-  return closedPnl(ledger.dealsSince(from).filter((deal) => deal.at <= at));
-}
 
 /** The lockout that this value calls for, unless one is running. */
 function lockoutDue(
@@ -32,14 +27,13 @@ export function lockOutAtTarget(account: Account, closed: Big, at: Instant): voi
 
 /** Starts, or ends after an edit, the lockouts of the trade maximum and the profit target. */
 export function reviewDayLockouts(account: Account, tradesToday: number): void {
-  const { rules, state, today } = account;
+  const { rules, ledger, today } = account;
   const now = account.now();
   settleExcuse(account, 'maxTradesPerDay', big(tradesToday));
   const lockout = lockoutDue(account, 'maxTradesPerDay', big(tradesToday), now);
   if (lockout) startLockout(account, lockout, `That is ${tradesToday} of ${rules.maxTradesPerDay}.`);
 
-  if (rules.profitTargetDaily === null && !state.excuses.of('profitTargetDaily')) return;
-  const closed = closedSince(account, today.startsAt);
+  const closed = ledger.closedPnl(today.startsAt);
   settleExcuse(account, 'profitTargetDaily', closed);
   lockOutAtTarget(account, closed, now);
 }

@@ -1,6 +1,6 @@
 import type { Lockout } from '@risk-guardian/core/limits';
 import { hasSameClock } from '@risk-guardian/core/rules';
-import { type Big, type Decimal, big } from '@risk-guardian/core/values';
+import { type Big, big } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import { type Threshold, threshold } from '../state/excuses';
 import { type LimitTerms, THRESHOLDS, isOnEquity, levelOf, meets, originOf } from './thresholds';
@@ -62,7 +62,8 @@ export function excuseEdit(account: Account, before: LimitTerms, after: LimitTer
 }
 
 /** A payout lowers equity and leaves the overall floor, or lifts it. What it took out does not count as lost. */
-export function excusePayout(account: Account, paidOut: Decimal): void {
+export function excusePayout(account: Account): void {
+  const paidOut = account.ledger.paidOut.toFixed();
   const { excuses } = account.state;
   const last = excuses.beforePayout;
   if (last && last.paidOut !== paidOut && big(paidOut).gt(last.paidOut)) {

@@ -1,23 +1,16 @@
-import { LIMIT_NAMES, balanceChange } from '@risk-guardian/core/limits';
-import { type Instant, sum } from '@risk-guardian/core/values';
+import { LIMIT_NAMES } from '@risk-guardian/core/limits';
+import { type Instant, big } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import { breachTopic, logFloorBreach } from './breach';
-import { closedSince, lockOutAtTarget } from './day-lockouts';
+import { lockOutAtTarget } from './day-lockouts';
 import { levelMetByTrading } from './excuses';
 
-export function noteProfitTarget(account: Account, at: Instant): void {
-  if (account.rules.profitTargetDaily !== null)
-    lockOutAtTarget(account, closedSince(account, account.today.startsAt, at), at);
-}
-
 /** History gives equity only where nothing was open, and no trailing floor as it stood then. */
-function noteFloors(account: Account, { balance, credit }: BrokerState, at: Instant): void {
+function noteFloors(account: Account, { balance }: BrokerState, at: Instant): void {
   const { rules, ledger } = account;
-  if (ledger.trades.some(({ openAt, closeAt }) => openAt <= at && (closeAt ?? Infinity) > at)) return;
-  const later = ledger.dealsSince(at + 1);
   // A deposit or payout since has moved the floors too.
-  if (later.some(({ kind }) => kind === 'cash' || kind === 'credit')) return;
-  const equity = sum([balance, credit]).minus(balanceChange(later));
+  if (ledger.wasHoldingAt(at) || ledger.transfersSince(at + 1).length > 0) return;
+  const equity = big(balance).minus(ledger.closedPnl(at + 1));
   for (const name of LIMIT_NAMES) {
     if (name === 'drawdown' && rules.drawdownType === 'trailing') continue;
     const floor = levelMetByTrading(account, `${name}Floor`, equity);
@@ -29,8 +22,8 @@ function noteFloors(account: Account, { balance, credit }: BrokerState, at: Inst
 
 /** A target or floor may have been reached, and given back, while the guard was not looking. `at` is when a trade closed. */
 export function lookBackAt(account: Account, at: Instant): void {
-  const { broker, state, today } = account;
+  const { broker, ledger, state, today } = account;
   if (!broker?.unexplained.isZero() || at < today.startsAt || at <= state.ruleChanges.lastAt) return;
-  noteProfitTarget(account, at);
+  lockOutAtTarget(account, ledger.closedPnl(today.startsAt, at + 1), at);
   noteFloors(account, broker, at);
 }

@@ -19,13 +19,13 @@ export function tellOnceADay(
   const isLeftThere =
     state.notices.lastTold(topic) !== undefined &&
     broker.positions.length === 0 &&
-    !ledger.dealsSince(today.startsAt).some(({ kind }) => kind === 'trade');
+    ledger.closedSince(today.startsAt).length === 0;
   if (isLeftThere) return;
   account.markToldToday(topic);
   tell();
 }
 
-export function limitNearText(account: Account, { name, floor }: NamedLimit): string {
+function limitNearText(account: Account, { name, floor }: NamedLimit): string {
   const level = name === 'ownDaily' ? 'your own daily stop' : `the ${LIMIT_WORDS[name]} floor`;
   return `${level} is ${account.money(floor)}`;
 }

@@ -1,6 +1,5 @@
 import { LIMIT_NAMES, type Lockout } from '@risk-guardian/core/limits';
-import { dealNet, isPayout } from '@risk-guardian/core/market';
-import { type Big, sum } from '@risk-guardian/core/values';
+import type { Big } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import { type LossCap, breachTopic, logCapBreach, logFloorBreach } from './breach';
 import { causeOfMeeting, excusePayout, levelMetByTrading, settleExcuse, tradingLevel } from './excuses';
@@ -12,10 +11,7 @@ import { isOnEquity, levelOf } from './thresholds';
 const OWN_STOP_REASON = 'Auto-protect stopped trading for today, at your own daily stop.';
 
 function settleExcuses(account: Account, equity: Big): void {
-  excusePayout(
-    account,
-    sum(account.ledger.dealsSince(account.today.startsAt).filter(isPayout).map(dealNet)).negated().toFixed(),
-  );
+  excusePayout(account);
   const excused = account.state.excuses.thresholds.filter(isOnEquity);
   // Those still met come first: one of them may hold the lockout that another has just let go.
   const isMet = (name: (typeof excused)[number]): number =>

@@ -23,7 +23,6 @@ interface CorrectionProposal extends Proposal {
   changes: Change[];
   /** Null where today's start stays. */
   opening: DayOpening | null;
-  lowersPeak: boolean;
 }
 
 /** The opening is stored without the day's deposits and payouts, so it moves by as much as the baseline does. */
@@ -41,7 +40,7 @@ export function proposeCorrection(
   { dayStart, peak }: BaselineCorrection,
 ): CorrectionProposal {
   const { rules, baseline, state, today } = account;
-  if (!baseline || !state.day.opening)
+  if (!baseline || state.day.opening?.startsAt !== today.startsAt)
     throw new RequestError('unavailable', 'Today’s figures are not known until the broker has been read.');
   const changes = [
     { field: 'dayStart', label: 'Today’s start', from: dayStartOf(rules, baseline), to: dayStart },
@@ -70,7 +69,6 @@ export function proposeCorrection(
     loosened: lowered.map(({ label }) => label),
     changes,
     opening: dayStart ? movedOpening(state.day.opening, baseline, next) : null,
-    lowersPeak: lowered.some(({ field }) => field === 'peak'),
   };
 }
 
@@ -78,16 +76,14 @@ export function proposeCorrection(
 export function correctBaseline(account: Account, correction: BaselineCorrection): void {
   const { state } = account;
   const proposal = proposeCorrection(account, correction);
-  const { terms, changes, loosened, opening, lowersPeak } = proposal;
+  const { terms, changes, loosened, opening } = proposal;
   const effects = effectsOf(account, proposal);
   requireConfirmation(effects, correction.confirmClose);
 
   const before = lastKnownTerms(account);
   if (opening) state.day.open(opening);
   if (correction.peak) {
-    // History would undo only a correction downwards. Cutting it off for any other could hide a peak not yet seen.
-    const since = lowersPeak ? account.now() : state.peaks.current.since;
-    state.peaks.set({ ...terms.baseline.peaks, since });
+    state.peaks.correct(terms.baseline, account.now());
     state.day.confirmPeak();
   }
   for (const event of changeEvents(account, 'correction', changes, loosened, effects))

@@ -2,7 +2,6 @@ import { type Lockout, type LockoutCause, dayStartOf, lockoutsMet } from '@risk-
 import { type Big, ZERO, big, greatest } from '@risk-guardian/core/values';
 import { type DayStanding, type EditEffects, RequestError } from '@risk-guardian/core/wire';
 import type { Account, BrokerState } from '../account/account';
-import { closedSince } from '../limits/day-lockouts';
 import { thresholdsMoved } from '../limits/excuses';
 import { THRESHOLDS } from '../limits/thresholds';
 import type { Terms } from '../protect/lines';
@@ -18,7 +17,7 @@ function standingUnder(
   return {
     limits,
     dailyUsed: greatest(ZERO, big(dayStartOf(rules, baseline)).minus(equity)).toFixed(),
-    tradesToday: account.ledger.entriesSince(today.startsAt).length,
+    tradesToday: account.ledger.countEntries(today.startsAt),
     resetsAt: today.resetsAt,
   };
 }
@@ -30,8 +29,8 @@ function lockoutsMetUnder(
 ): LockoutCause[] {
   return lockoutsMet(rules, limits, {
     equity: broker.equity,
-    tradesToday: account.ledger.entriesSince(today.startsAt).length,
-    closedToday: closedSince(account, today.startsAt).toFixed(),
+    tradesToday: account.ledger.countEntries(today.startsAt),
+    closedToday: account.ledger.closedPnl(today.startsAt).toFixed(),
     canClose: broker.mode === 'trade',
   });
 }

@@ -16,7 +16,7 @@ export interface Proposal {
 
 const NO_FIGURES: Baseline = { dayBalance: '0', dayEquity: '0', peaks: peaksAt('0'), peaksSincePayout: null };
 
-/** The limits in force. While today's start is unknown, the last one known stands in for it. */
+/** The limits in force. Until the broker has been read after a restart, the stored day stands in for today. */
 export function lastKnownTerms(account: Account): LimitTerms {
   const { rules, state } = account;
   const baseline = account.baseline ?? (state.day.opening && baselineOf(account, state.day.opening));

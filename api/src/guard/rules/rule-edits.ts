@@ -76,7 +76,9 @@ export async function proposeRules(
 ): Promise<RuleProposal> {
   const { rules, state } = account;
   const next = rulesAfter(account, edit);
-  const loosened = loosenedFields(rules, next, account.baseline);
+  // With the link down over a reset the baseline is a guess, and a lock is not judged by a guess.
+  const isDayKnown = state.day.opening?.startsAt === account.today.startsAt;
+  const loosened = loosenedFields(rules, next, isDayKnown ? account.baseline : null);
   refuseLoosening(account, next, loosened, options);
   const needsPeak =
     trailsEndOfDay(next) && state.day.opening && !(trailsEndOfDay(rules) && hasSameClock(rules, next));

@@ -1,6 +1,15 @@
 import { type Baseline, limitsOf, tradingDayAt } from '@risk-guardian/core/limits';
 import type { RuleSet } from '@risk-guardian/core/rules';
-import { type Decimal, ZERO, big, greatest, least } from '@risk-guardian/core/values';
+import {
+  type Big,
+  type Decimal,
+  type Instant,
+  MINUTE_MS,
+  ZERO,
+  big,
+  greatest,
+  least,
+} from '@risk-guardian/core/values';
 import { RequestError } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 import { baselineOf, openingFromHistory } from '../account/day';
@@ -26,21 +35,37 @@ export function termsUnder(
   return { rules, baseline, limits: limitsOf(rules, baseline), today };
 }
 
+/** A preview and the edit that follows it share one reading, since the provider meters them. */
+const HISTORY_KEPT_MS = MINUTE_MS;
+const lastWalks = new WeakMap<Account, { key: string; at: Instant; highest: Big }>();
+
+async function highestAtReset(account: Account, rules: RuleSet, from: Instant): Promise<Big> {
+  const now = account.now();
+  const key = [from, rules.resetTimezone, rules.resetTime, tradingDayAt(now, rules).startsAt].join();
+  const last = lastWalks.get(account);
+  if (last?.key === key && now - last.at < HISTORY_KEPT_MS) return last.highest;
+  const reading = await account.link?.read(from).catch(() => undefined);
+  if (!reading) {
+    const message = 'An end-of-day drawdown needs your broker’s history, which cannot be read just now.';
+    throw new RequestError('unavailable', message);
+  }
+  const walk = await runInSlices(walkBalance(reading, from + 1, account.now(), rules));
+  const highest = walk.highestAtReset ?? ZERO;
+  lastWalks.set(account, { key, at: now, highest });
+  return highest;
+}
+
 /** End-of-day balances depend on the clock, so they are read from the broker's whole history when they begin to matter. */
 export async function endOfDayPeak(account: Account, rules: RuleSet): Promise<Decimal> {
-  const { link, state } = account;
+  const { peaks } = account.state;
   // A correction speaks for the peak that was being trailed, and for no other.
   const wasTrailed = trailsEndOfDay(account.rules);
-  const from = wasTrailed ? state.peaks.current.since : 0;
-  const reading = await link?.read(from).catch(() => undefined);
-  if (!reading)
-    throw new RequestError(
-      'unavailable',
-      'An end-of-day drawdown needs your broker’s history, which cannot be read just now.',
-    );
-  const walk = await runInSlices(walkBalance(reading, from + 1, account.now(), rules));
-  const inHistory = walk.highestAtReset ?? ZERO;
-  const { endOfDayBalance, closedBalance } = state.peaks.current;
+  const inHistory = await highestAtReset(
+    account,
+    rules,
+    wasTrailed ? peaks.current.since : peaks.phaseOpenedAt,
+  );
+  const { endOfDayBalance, closedBalance } = peaks.current;
   return (
     wasTrailed ? greatest(inHistory, big(endOfDayBalance)) : least(inHistory, big(closedBalance))
   ).toFixed();

@@ -102,6 +102,12 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
       {firm && <UnknownReset firm={firm} rules={rules} />}
       {firm?.reset === null && group({ fields: ['resetTime', 'resetTimezone'] })}
       {sheet}
+      {!account.isLive && !isUnknown && (
+        <Banner
+          tone="warning"
+          message={t`The link to your broker is down, so these floors rest on the last reading.`}
+        />
+      )}
       {estimate && <Banner tone="warning" message={estimate.message} />}
       <Card label={t`Today’s floor`}>
         {dailyLoss && dayStart ? (

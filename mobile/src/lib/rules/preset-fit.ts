@@ -26,7 +26,7 @@ const LIST_CURRENCY = 'USD';
 const LOWEST_SHARE = '0.88';
 const HIGHEST_SHARE = '1.2';
 
-type FitAccount = Pick<AccountView, 'balance' | 'rules'> & { currency: string };
+type FitAccount = Pick<AccountView, 'balance' | 'rules' | 'challenge'> & { currency: string };
 
 function fits(size: Decimal, balance: Decimal): boolean {
   return big(size).times(LOWEST_SHARE).lte(balance) && big(size).times(HIGHEST_SHARE).gte(balance);
@@ -43,7 +43,7 @@ export function suggestedSize(programme: Programme, { balance, rules }: FitAccou
 }
 
 /** Why the trader should look again before applying this preset. */
-export function presetDoubts(choice: PresetChoice, { balance, currency }: FitAccount): string[] {
+export function presetDoubts(choice: PresetChoice, { balance, currency, challenge }: FitAccount): string[] {
   const { firm, programme, size } = choice;
   const doubts: string[] = [];
   const sizeText = formatMoney(size, currency, { whole: true });
@@ -62,7 +62,7 @@ export function presetDoubts(choice: PresetChoice, { balance, currency }: FitAcc
       doubts.push(
         t`Your balance, ${balanceText}, is far above ${sizeText}. With the wrong size, the floors will not be your firm’s.`,
       );
-    } else if (phaseTarget && big(size).plus(phaseTarget).lte(balance)) {
+    } else if (phaseTarget && !challenge?.isPassed && big(size).plus(phaseTarget).lte(balance)) {
       doubts.push(
         t`Your balance, ${balanceText}, already meets this phase’s target. If that is an earlier phase’s profit, wait until your firm has reset the account.`,
       );
