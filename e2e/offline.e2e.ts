@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, test, testEachLaunch } from './support';
 import { button, fillTicket } from './support/ticket';
 
 const rules = { armed: true, dailyLossLimit: '500', autoProtectBufferPct: '10' };
@@ -23,25 +23,24 @@ test('check 10: offline, the ticket is disabled and the stale banner is shown', 
   await expect(button(ticket, 'Buy 0.01 EURUSD')).toBeEnabled();
 });
 
-test('the server closes while the phone is offline, and the app catches up', async ({
-  page,
-  context,
-  world,
-}) => {
-  await world.trader({ rules });
-  await world.order();
-  await world.open();
-  await expect(page.getByTestId('left-today')).toHaveText('$500.00');
+testEachLaunch(
+  'the server closes while the phone is offline, and the app catches up',
+  async ({ page, context, world }) => {
+    await world.trader({ rules });
+    await world.order();
+    await world.open();
+    await expect(page.getByTestId('left-today')).toHaveText('$500.00');
 
-  await context.setOffline(true);
-  await expect(page.getByRole('heading', { name: 'Status unknown' })).toBeVisible();
-  await world.quote('1.09549');
-  expect((await world.brokerView()).positions).toEqual([]);
+    await context.setOffline(true);
+    await expect(page.getByRole('heading', { name: 'Status unknown' })).toBeVisible();
+    await world.quote('1.09549');
+    expect((await world.brokerView()).positions).toEqual([]);
 
-  await context.setOffline(false);
-  await expect(page.getByRole('dialog', { name: 'While you were away' })).toBeVisible();
-  await expect(page.getByTestId('left-today')).toHaveText('$49.00');
-});
+    await context.setOffline(false);
+    await expect(page.getByRole('dialog', { name: 'While you were away' })).toBeVisible();
+    await expect(page.getByTestId('left-today')).toHaveText('$49.00');
+  },
+);
 
 test('opened with no server in reach, the app shows the last figures as stale', async ({ page, world }) => {
   await world.trader({ rules });

@@ -1,4 +1,4 @@
-import { BROKER, EMAIL, expect, PASSWORD, test } from './support';
+import { BROKER, doubleTap, EMAIL, expect, PASSWORD, test } from './support';
 
 test('alerts and the reset timezone are saved', async ({ page, world }) => {
   await world.trader();
@@ -58,4 +58,56 @@ test('deleting the account needs the password', async ({ page, world }) => {
   await expect(world.request('POST', '/auth/login', { email: EMAIL, password: PASSWORD })).rejects.toThrow(
     '403',
   );
+});
+
+test('signing out offline reaches the server later, even after a relaunch', async ({
+  page,
+  context,
+  world,
+}) => {
+  await world.trader();
+  await world.open('/settings');
+  await page.getByRole('button', { name: 'Sign out' }).tap();
+  await context.setOffline(true);
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
+  await expect(page.getByRole('button', { name: 'Sign up' })).toBeVisible();
+  await page.goto('about:blank');
+  await world.request('GET', '/me');
+
+  await context.setOffline(false);
+  await page.goto('/');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(world.token);
+  await expect(world.request('GET', '/me')).rejects.toThrow('401');
+});
+
+test('the second tap of two neither answers a question nor shuts a sheet', async ({ page, world }) => {
+  await world.trader();
+  await world.open('/settings');
+  await doubleTap(page.getByRole('button', { name: 'Sign out' }));
+  await page.getByRole('dialog', { name: 'Sign out?' }).getByRole('button', { name: 'Cancel' }).tap();
+
+  await doubleTap(page.getByRole('button', { name: /Time zone/ }));
+  await page.getByRole('button', { name: 'Dismiss' }).tap();
+  expect((await world.request('GET', '/me')).resetTimezone).toBe('UTC');
+
+  await doubleTap(page.getByRole('switch', { name: 'Hide amounts' }));
+  await expect(page.getByRole('switch', { name: 'Hide amounts' })).toBeChecked();
+});
+
+test('a dark theme and hidden amounts outlast a relaunch, and cover the server’s sentences', async ({
+  page,
+  world,
+}) => {
+  await world.trader({ rules: { armed: true, dailyLossLimit: '500' } });
+  await world.order({ volume: '5', sl: '1.09000' });
+  await world.open('/settings');
+  await page.getByRole('radio', { name: 'Dark' }).tap();
+  await page.getByRole('switch', { name: 'Hide amounts' }).tap();
+
+  for (const path of ['/', '/activity']) {
+    await page.goto(path);
+    await expect(page.getByText('••••').first()).toBeVisible();
+    await expect(page.locator('body')).not.toContainText(/\$\d/);
+    await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(18, 18, 20)');
+  }
 });

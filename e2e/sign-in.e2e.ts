@@ -1,4 +1,4 @@
-import { EMAIL, expect, PASSWORD, test } from './support';
+import { doubleTap, EMAIL, expect, PASSWORD, test } from './support';
 
 test('a forgotten password is replaced with a mailed code', async ({ page, world }) => {
   await world.trader();
@@ -14,6 +14,11 @@ test('a forgotten password is replaced with a mailed code', async ({ page, world
   await page.getByRole('textbox', { name: 'New password' }).fill('another long password');
   await page.getByRole('button', { name: 'Send code' }).tap();
   await expect(page.getByRole('heading', { name: 'Enter your code' })).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('long password');
+
+  await page.reload();
+  await page.getByRole('textbox', { name: 'New password' }).fill('another long password');
+  await page.getByRole('button', { name: 'Continue' }).tap();
   await page.getByLabel('Code').fill(await world.mailedCode());
 
   await expect(page.getByTestId('equity')).toHaveText('$10,000.00');
@@ -33,4 +38,28 @@ test('a session ended elsewhere returns to Sign in, and leaves no account data b
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await expect.poll(stored).not.toContain(world.accountId);
   expect(await stored()).not.toContain(world.token);
+});
+
+test('a double tap mails one code, and the code step survives a relaunch', async ({ page, world }) => {
+  await world.trader();
+  const mailCount = async () => (await world.request('GET', `/sandbox/mail?to=${EMAIL}`)).messages.length;
+  const before = await mailCount();
+  await page.goto('/sign-in');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(EMAIL);
+  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  await doubleTap(page.getByRole('button', { name: 'Continue' }));
+  await expect(page.getByRole('heading', { name: 'Enter your code' })).toBeVisible();
+
+  await page.goto('/');
+  await page.getByLabel('Code').fill(await world.mailedCode());
+  await expect(page.getByRole('tab', { name: 'Journal' })).toBeVisible();
+  expect(await mailCount()).toBe(before + 1);
+});
+
+test('signed out, Back works after a reload and an unknown address leads to Welcome', async ({ page }) => {
+  await page.goto('/sign-up');
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expect(page.getByText('Risk disclosure')).toBeVisible();
+  await page.goto('/no-such-screen');
+  await expect(page.getByText('Risk disclosure')).toBeVisible();
 });

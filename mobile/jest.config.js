@@ -8,6 +8,7 @@ const untranspiled = [
   'standard-navigation',
   'uniwind',
   'heroui-native',
+  '@formatjs',
   '@gorhom',
   '@shopify/flash-list',
 ];
@@ -24,7 +25,7 @@ const phone = (platform) => ({
   modulePaths: ['<rootDir>/node_modules'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/src/testing/empty.ts',
-    '^@formatjs/': '<rootDir>/src/testing/empty.ts',
+    '^@formatjs/.+/': '<rootDir>/src/testing/empty.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
     // Core gets the app's copy of each package they share, as it does in Metro.
     ...Object.fromEntries(sharedWithCore.map((name) => [`^${name}$`, require.resolve(name)])),

@@ -38,8 +38,7 @@ function requestFor(endpoint: Endpoint, input: Parts): AxiosRequestConfig {
   };
 }
 
-async function send(request: AxiosRequestConfig): Promise<unknown> {
-  const { token } = useSignInState.getState();
+async function send(request: AxiosRequestConfig, token: string | null): Promise<unknown> {
   const response = await http
     .request({ ...request, headers: token ? { Authorization: `Bearer ${token}` } : {} })
     .catch((cause: unknown) => {
@@ -56,10 +55,18 @@ async function send(request: AxiosRequestConfig): Promise<unknown> {
 }
 
 /** Calls the server. A read that gets no answer is tried once more; a write never is. */
-export async function call<E extends Endpoint>(endpoint: E, ...[input]: InputArgs<E>): Promise<AnswerOf<E>> {
+export function call<E extends Endpoint>(endpoint: E, ...input: InputArgs<E>): Promise<AnswerOf<E>> {
+  return callAs(useSignInState.getState().token, endpoint, ...input);
+}
+
+export async function callAs<E extends Endpoint>(
+  token: string | null,
+  endpoint: E,
+  ...[input]: InputArgs<E>
+): Promise<AnswerOf<E>> {
   const request = requestFor(endpoint, input ?? {});
-  const answer = await send(request).catch((error: unknown) => {
-    if (endpoint.method === 'GET' && hasErrorCode(error, 'offline')) return send(request);
+  const answer = await send(request, token).catch((error: unknown) => {
+    if (endpoint.method === 'GET' && hasErrorCode(error, 'offline')) return send(request, token);
     throw error;
   });
   return endpoint.response.parse(answer) as AnswerOf<E>;

@@ -13,5 +13,6 @@ export { patchAnswer, refresh, usePages, useRead, useWrite, type Pages } from '.
 export { useSocketEvent } from './live';
 export { useOnline } from './reachability';
 export { endSession, onSessionEnd } from './sign-in-state';
-export { leaveSession, useEntitled, useProfile, useServerMode, useSimulated } from './user';
+export { leaveSession } from './sign-out';
+export { useEntitled, useProfile, useServerMode, useSimulated } from './user';
 export { useRefreshOnChange } from './use-refresh-on-change';

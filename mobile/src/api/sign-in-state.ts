@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { savedToken } from '@/storage/token';
+import { savedToken } from '@/storage/secrets';
 
 interface Session {
   token: string | null;

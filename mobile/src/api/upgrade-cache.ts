@@ -1,3 +1,4 @@
+import { defaultRules } from '@risk-guardian/core/rules';
 import * as wire from '@risk-guardian/core/wire';
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type { z } from 'zod';
@@ -17,11 +18,15 @@ function answerSchemas(): Map<unknown, z.ZodType> {
   ]);
 }
 
-/** An answer as the server sent it. A schema gives defaults only on the way in, so it cannot do this itself. */
+const isRuleSet = (value: unknown): value is object =>
+  typeof value === 'object' && value !== null && 'armed' in value;
+
+/** An answer as today's server would send it. A schema gives defaults only on the way in, so it cannot encode this. */
 function asSent(answer: unknown): unknown {
-  return JSON.parse(JSON.stringify(answer), (_, value: unknown) =>
-    typeof value === 'number' && value >= LEAST_INSTANT ? new Date(value).toISOString() : value,
-  );
+  return JSON.parse(JSON.stringify(answer), (key, value: unknown) => {
+    if (typeof value === 'number' && value >= LEAST_INSTANT) return new Date(value).toISOString();
+    return key === 'rules' && isRuleSet(value) ? { ...defaultRules('UTC'), ...value } : value;
+  });
 }
 
 function reread(schema: z.ZodType | undefined, { queryKey, state }: SavedQuery): unknown {

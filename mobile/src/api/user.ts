@@ -1,9 +1,7 @@
-import { getMe, getServer, signOut, type ServerMode, type UserProfile } from '@risk-guardian/core/wire';
+import { getMe, getServer, type ServerMode, type UserProfile } from '@risk-guardian/core/wire';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { call } from './call';
 import { useRead } from './hooks';
-import { endSession } from './sign-in-state';
 
 export function useProfile(): UseQueryResult<UserProfile> {
   return useRead(getMe, {});
@@ -21,10 +19,4 @@ export function useServerMode(): ServerMode | undefined {
 export function useSimulated(): boolean {
   const mode = useServerMode();
   return mode === 'sandbox' || mode === 'scripted';
-}
-
-/** The phone forgets the session at once, whether or not the server can be told. */
-export function leaveSession(): void {
-  call(signOut).catch(() => undefined);
-  endSession();
 }

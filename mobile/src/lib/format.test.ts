@@ -1,4 +1,11 @@
-import { formatCountdown, formatDateTime, formatDuration, formatMoney } from './format';
+import {
+  amountPattern,
+  hideAmounts,
+  formatCountdown,
+  formatDateTime,
+  formatDuration,
+  formatMoney,
+} from './format';
 
 test.each([
   ['1234567.5', 'USD', {}, '$1,234,567.50'],
@@ -11,6 +18,12 @@ test.each([
   ['900719925474099.31', 'USD', {}, '$900,719,925,474,099.31'],
 ])('%s %s %j is %s', (amount, currency, style, text) => {
   expect(formatMoney(amount, currency, style)).toBe(text);
+  expect(hideAmounts(`Lost ${text}, so far.`, amountPattern([currency]))).toBe('Lost ••••, so far.');
+});
+
+test('hiding amounts leaves sizes, prices and times', () => {
+  const text = 'Buy 1.00 DAX at 1.10123, 2.50% risk, before 12:30 USD CPI';
+  expect(hideAmounts(text, amountPattern(['USD', 'CZK']))).toBe(text);
 });
 
 test('times are in the phone’s zone unless another is named', () => {

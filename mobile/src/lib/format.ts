@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { t } from '@lingui/core/macro';
+import { timeZone } from '@risk-guardian/core/values';
 import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
@@ -21,9 +22,15 @@ export function hideAmounts(text: string, pattern: RegExp): string {
 let knownZone: string | undefined;
 AppState.addEventListener('change', () => (knownZone = undefined));
 
+/** For a phone set to a bare offset, or to a zone newer than our data. These names have their sign reversed. */
+function zoneOfOffset(): string {
+  const hoursBehind = Math.round(new Date().getTimezoneOffset() / 60);
+  return hoursBehind === 0 ? 'UTC' : `Etc/GMT${hoursBehind > 0 ? '+' : ''}${hoursBehind}`;
+}
+
 /** Asking the system is slow, so it is asked again only when the app has been away. */
 export function deviceTimezone(): string {
-  knownZone ??= getCalendars()[0].timeZone ?? 'UTC';
+  knownZone ??= timeZone.safeParse(getCalendars()[0].timeZone).data ?? zoneOfOffset();
   return knownZone;
 }
 

@@ -41,6 +41,13 @@ test.each([
   expect(parseTyped(typed)).toEqual({ value: null, problem: expect.any(String) });
 });
 
+test('a percentage is not taken for an amount of money', () => {
+  expect(parseTyped('3%', { isMoney: true })).toEqual({
+    value: null,
+    problem: 'Enter an amount, not a percentage.',
+  });
+});
+
 test('a number that reads two ways is asked about, and both ways of retyping it are read', () => {
   expect(parseTyped('1,000').problem).toBe('“1,000” can be read two ways. Type 1000 or 1.');
   expect(parseTyped('10,000').problem).toContain('Type 10000 or 10.');

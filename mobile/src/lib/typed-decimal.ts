@@ -42,7 +42,9 @@ function checked(digits: string, { allowZero }: Reading): Typed {
 /** Reads a number as people type it. A comma is never dropped on a guess: "1,5" is 1.5, and "1,000" is asked about. */
 export function parseTyped(typed: string, reading: Reading = {}): Typed {
   if (typed.trim() === '') return { value: null, problem: null };
-  const text = inLatinDigits(typed).trim().replace(UNITS, '');
+  const withUnit = inLatinDigits(typed).trim();
+  if (reading.isMoney && withUnit.endsWith('%')) return failed(t`Enter an amount, not a percentage.`);
+  const text = withUnit.replace(UNITS, '');
   const plain = /\d/.test(text) ? PLAIN.exec(text) : null;
   const grouped = GROUPED.exec(text);
   const asPlain = plain && `${plain[1] || 0}.${plain[2] || 0}`;

@@ -1,14 +1,13 @@
 import { createMMKV, type MMKV } from 'react-native-mmkv';
 import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
 
-interface TextStorage {
+export interface TextStorage {
   getItem(key: string): string | null;
   setItem(key: string, value: string): void;
   removeItem(key: string): void;
 }
 
 const userData = createMMKV({ id: 'risk-guardian' });
-const phoneData = createMMKV({ id: 'phone' });
 
 const textStorage = (mmkv: MMKV): TextStorage => ({
   getItem: (key) => mmkv.getString(key) ?? null,
@@ -28,7 +27,5 @@ export function storeStorage<State>(): PersistStorage<State> | undefined {
   return createJSONStorage<State>(() => deviceStorage);
 }
 
-/** The same, for what outlasts a sign-out. */
-export function phoneStorage<State>(): PersistStorage<State> | undefined {
-  return createJSONStorage<State>(() => textStorage(phoneData));
-}
+/** What belongs to the phone, and outlasts a sign-out. */
+export const phoneStorage = textStorage(createMMKV({ id: 'phone' }));

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { phoneStorage } from '.';
 
@@ -14,7 +14,7 @@ interface Preferences {
 export const usePreferences = create(
   persist<Preferences>(() => ({ appearance: 'system', hidesAmounts: false }), {
     name: 'preferences',
-    storage: phoneStorage(),
+    storage: createJSONStorage(() => phoneStorage),
   }),
 );
 

@@ -8,16 +8,16 @@ import { useSignInState } from '@/api/sign-in-state';
 import { Banner, Button } from '@/components/ui';
 import { deviceTimezone } from '@/lib/format';
 
-import type { Attempt } from './code-step';
-import { CredentialsFlow } from './credentials-flow';
+import { CredentialsFlow, type CodeEntry } from './credentials-flow';
 
-function verify({ email, attemptId, code }: Attempt & { code: string }): Promise<{ token: string }> {
+function verify({ email, attemptId, code }: CodeEntry): Promise<{ token: string }> {
   return call(verifyCode, { body: { email, attemptId, code } });
 }
 
 export function SignUpScreen(): ReactElement {
   return (
     <CredentialsFlow
+      way="/sign-up"
       title={t`Sign up`}
       subtitle={t`We mail you a code to confirm the address.`}
       passwordLabel={t`Password`}
@@ -41,6 +41,7 @@ export function SignInScreen(): ReactElement {
   const expired = useSignInState((session) => session.expired);
   return (
     <CredentialsFlow
+      way="/sign-in"
       title={t`Sign in`}
       subtitle={t`Your password first, then a code by e-mail.`}
       passwordLabel={t`Password`}
@@ -52,7 +53,7 @@ export function SignInScreen(): ReactElement {
         expired && (
           <Banner
             title={t`Your session has ended`}
-            message={t`Signing out does not stop the guard. Sign in to see it again.`}
+            message={t`Sign in to see whether your accounts are protected.`}
           />
         )
       }
@@ -69,6 +70,7 @@ export function SignInScreen(): ReactElement {
 export function ForgotPasswordScreen(): ReactElement {
   return (
     <CredentialsFlow
+      way="/forgot-password"
       title={t`Reset password`}
       subtitle={t`The new password takes effect once you enter the code we mail you. Other devices are signed out.`}
       passwordLabel={t`New password`}

@@ -1,7 +1,7 @@
 import { RequestError, signIn, signUp, verifyCode } from '@risk-guardian/core/wire';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { savedToken } from '@/storage/token';
+import { savedToken } from '@/storage/secrets';
 import { fakeServer } from '@/testing/fake-server';
 import { fakeSocket } from '@/testing/fake-socket';
 import { aUser } from '@/testing/fixtures';
@@ -19,8 +19,8 @@ async function enter(code) {
 }
 
 beforeEach(() => {
-  fakeServer.on(signUp, () => ({ attemptId: 'attempt-1' }));
-  fakeServer.on(signIn, () => ({ attemptId: 'attempt-1' }));
+  fakeServer.on(signUp, () => ({ attemptId: 'attempt-1', codeLength: 6 }));
+  fakeServer.on(signIn, () => ({ attemptId: 'attempt-1', codeLength: 6 }));
   fakeServer.on(verifyCode, ({ body }) => {
     if (body.code !== '123456' || body.attemptId !== 'attempt-1')
       throw new RequestError('invalid', 'Wrong code.');
@@ -78,3 +78,12 @@ test.each(['/', '/trade', '/activity', '/connect'])(
     expect(app.getPathname()).toBe('/paywall');
   },
 );
+
+test('a long code is taken with the spaces that the mail has', async () => {
+  fakeServer.on(signIn, () => ({ attemptId: 'attempt-1', codeLength: 12 }));
+  await renderApp('/sign-in', { signedIn: false });
+  await submit('Continue', 'trader@example.com', 'any');
+  await enter('1234 56');
+  await enter('1234 5678 9012');
+  expect(fakeServer.received(verifyCode)).toMatchObject([{ body: { code: '123456789012' } }]);
+});

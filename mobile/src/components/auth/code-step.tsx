@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { mailedCode, resendCode } from '@risk-guardian/core/wire';
-import { InputOTP, REGEXP_ONLY_DIGITS } from 'heroui-native/input-otp';
+import { CODE_LENGTH, resendCode } from '@risk-guardian/core/wire';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,16 +7,13 @@ import { failureMessage, useServerMode, useWrite } from '@/api';
 import { Banner, Button, Screen, Text, toast } from '@/components/ui';
 import { useDeviceCountdown } from '@/lib/device-countdown';
 
-const CODE_LENGTH = 6;
+import type { AwaitedCode } from './awaited-code';
+import { CodeInput } from './code-input';
+
 const RESEND_WAIT_SECONDS = 30;
 
-export interface Attempt {
-  email: string;
-  attemptId: string;
-}
-
 interface CodeStepProps {
-  attempt: Attempt;
+  attempt: AwaitedCode;
   onSubmit: (code: string) => void;
   onBack: () => void;
   checking: boolean;
@@ -25,7 +21,8 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ attempt, onSubmit, onBack, checking, error }: CodeStepProps): ReactElement {
-  const { email, attemptId } = attempt;
+  const { way, email, attemptId, codeLength } = attempt;
+  const isLong = codeLength > CODE_LENGTH.usual;
   const [code, setCode] = useState('');
   const [submitted, setSubmitted] = useState<string>();
   const [waitSeconds, restartWait] = useDeviceCountdown(RESEND_WAIT_SECONDS);
@@ -34,7 +31,7 @@ export function CodeStep({ attempt, onSubmit, onBack, checking, error }: CodeSte
     onSuccess: () => {
       setCode('');
       restartWait();
-      toast({ title: t`A new code is on its way` });
+      toast({ title: isLong ? t`Check your mail for the newest code` : t`A new code is on its way` });
     },
   });
   const failure = resend.error ?? (code === submitted ? error : null);
@@ -48,34 +45,27 @@ export function CodeStep({ attempt, onSubmit, onBack, checking, error }: CodeSte
   return (
     <Screen
       title={t`Enter your code`}
-      subtitle={t`Look for six digits in the mail sent to ${email}. They last 10 minutes.`}
+      subtitle={
+        isLong
+          ? t`Use the newest ${codeLength}-digit code mailed to ${email} in the last 10 minutes.`
+          : t`Look for six digits in the mail sent to ${email}. They last 10 minutes.`
+      }
       back={onBack}
     >
-      <InputOTP
-        maxLength={CODE_LENGTH}
-        value={code}
+      <CodeInput
+        length={codeLength}
+        code={code}
+        isWrong={failure !== null}
         onChange={setCode}
         onComplete={submit}
-        pattern={REGEXP_ONLY_DIGITS}
-        pasteTransformer={(text) => mailedCode.safeParse(text).data ?? text}
-        isInvalid={failure !== null}
-        variant="secondary"
-        animation="disable-all"
-        className="py-2 web:[&_input]:opacity-0"
-        textInputProps={{ 'aria-label': t`Code`, autoFocus: true }}
-      >
-        {Array.from({ length: CODE_LENGTH }, (_, index) => (
-          <InputOTP.Slot
-            key={index}
-            index={index}
-            className={`h-14 flex-1 rounded-touch bg-well ${index === code.length || failure ? 'web:outline-solid' : ''}`}
-          />
-        ))}
-      </InputOTP>
+      />
       {failure && (
         <Text variant="small" tone="danger" role="alert">
           {failureMessage(failure)}
         </Text>
+      )}
+      {isLong && way === '/sign-in' && (
+        <Text variant="caption">{t`If no mail comes, go back and check your password.`}</Text>
       )}
       {mode === 'sandbox' && (
         <Banner
@@ -93,7 +83,7 @@ export function CodeStep({ attempt, onSubmit, onBack, checking, error }: CodeSte
         <Button
           label={t`Verify`}
           loading={checking}
-          disabled={code.length < CODE_LENGTH}
+          disabled={code.length < codeLength}
           onPress={() => submit(code)}
         />
         <Button

@@ -11,10 +11,13 @@ import { Image, View } from 'react-native';
 import { useSignInState } from '@/api/sign-in-state';
 import { Button, Card, IconDisc, Screen, Text } from '@/components/ui';
 
+import { awaitedCode } from './awaited-code';
+
 export function WelcomeScreen(): ReactElement {
   const expired = useSignInState((session) => session.expired);
   useEffect(() => {
-    if (expired) router.push('/sign-in');
+    const way = expired ? '/sign-in' : awaitedCode()?.way;
+    if (way) router.push(way);
   }, [expired]);
 
   return (

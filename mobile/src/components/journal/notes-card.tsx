@@ -10,38 +10,43 @@ import { queryClient } from '@/api/cache';
 import { keyOf } from '@/api/hooks';
 import { Banner, Button, Card, Chip, confirm, Field, IconButton, Text, toast } from '@/components/ui';
 
-import { replaceListedTrade } from './journal-pages';
-import { allTags, setUnsavedNote, settleUnsavedNote, useUnsavedNote, type UnsavedNote } from './note-drafts';
+import { replaceListedNotes } from './journal-pages';
+import {
+  changesOf,
+  draftTags,
+  setUnsavedNote,
+  settleUnsavedNote,
+  useUnsavedNote,
+  withoutTag,
+  withTypedTags,
+  type UnsavedNote,
+} from './note-drafts';
 
 export function NotesCard({ accountId, trade }: { accountId: string; trade: JournalTrade }): ReactElement {
   const params = { accountId, tradeId: trade.id };
   const draft = useUnsavedNote(accountId, trade.id);
-  const shown = draft ?? { note: trade.note, tags: trade.tags, typedTag: '' };
-  const body = { note: shown.note, tags: allTags(shown) };
-  const issues = tradeNotes.safeParse(body).error?.issues ?? [];
+  const edits = draft ?? {};
+  const note = edits.note ?? trade.note;
+  const tags = draftTags(trade, edits);
+  const issues =
+    tradeNotes.safeParse({ note, tags: draftTags(trade, withTypedTags(edits)) }).error?.issues ?? [];
   const noteIssue = issues.find(({ path }) => path[0] === 'note')?.message;
   const tagIssue = issues.find(({ path }) => path[0] === 'tags')?.message;
 
   const write = useWrite(editTradeNotes);
-
-  function change(part: Partial<UnsavedNote>): void {
-    const next = { ...shown, ...part };
-    const isAsSaved =
-      next.note === trade.note && next.typedTag === '' && next.tags.join('\n') === trade.tags.join('\n');
-    setUnsavedNote(accountId, trade.id, isAsSaved ? undefined : next);
-  }
+  const keep = (next: UnsavedNote): void => setUnsavedNote(accountId, trade.id, next);
 
   function addTag(): void {
-    if (!tagIssue) change({ tags: body.tags, typedTag: '' });
+    if (!tagIssue) keep(withTypedTags(edits));
   }
 
   // The promise, unlike `mutate`'s callbacks, also settles after the screen has been left.
   async function save(): Promise<void> {
-    const answer = await write.mutateAsync({ params, body }).catch(() => null);
+    const answer = await write.mutateAsync({ params, body: changesOf(edits) }).catch(() => null);
     if (!answer) return;
     queryClient.setQueryData(keyOf(getTrade, { params }), answer);
-    replaceListedTrade(accountId, answer.trade);
-    settleUnsavedNote(accountId, trade.id, shown);
+    replaceListedNotes(accountId, answer.trade);
+    settleUnsavedNote(accountId, trade.id, edits);
     toast({ title: t`Note saved` });
   }
 
@@ -54,7 +59,7 @@ export function NotesCard({ accountId, trade }: { accountId: string; trade: Jour
       destructive: true,
     });
     if (!discards) return;
-    setUnsavedNote(accountId, trade.id, undefined);
+    keep({});
     write.reset();
   }
 
@@ -64,8 +69,10 @@ export function NotesCard({ accountId, trade }: { accountId: string; trade: Jour
         multiline
         label={t`Note`}
         placeholder={t`Why did you take it, and how did it go?`}
-        value={shown.note}
-        onChangeText={(note) => change({ note })}
+        value={note}
+        onChangeText={(typed) =>
+          keep({ ...edits, note: typed === trade.note && !write.isPending ? undefined : typed })
+        }
         error={noteIssue && t`The note ${noteIssue}.`}
       />
       <Field
@@ -74,8 +81,8 @@ export function NotesCard({ accountId, trade }: { accountId: string; trade: Jour
         autoCapitalize="none"
         returnKeyType="done"
         submitBehavior="submit"
-        value={shown.typedTag}
-        onChangeText={(typedTag) => change({ typedTag })}
+        value={edits.typedTag ?? ''}
+        onChangeText={(typedTag) => keep({ ...edits, typedTag })}
         onSubmitEditing={addTag}
         error={tagIssue && t`Tags ${tagIssue}.`}
         suffix={
@@ -88,15 +95,15 @@ export function NotesCard({ accountId, trade }: { accountId: string; trade: Jour
           />
         }
       />
-      {shown.tags.length > 0 && (
+      {tags.length > 0 && (
         <View className="-my-1.5 flex-row flex-wrap gap-x-2">
-          {shown.tags.map((tag) => (
+          {tags.map((tag) => (
             <Chip
               key={tag}
               label={tag}
               icon={X}
               accessibilityLabel={t`Remove tag ${tag}`}
-              onPress={() => change({ tags: shown.tags.filter((other) => other !== tag) })}
+              onPress={() => keep(withoutTag(trade, edits, tag))}
             />
           ))}
         </View>

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 
 import { useRead } from '@/api';
 import { WithAccount } from '@/components/accounts';
-import { SideBadge } from '@/components/trade';
+import { SideBadge } from '@/components/trade/side-badge';
 import { Card, Detail, LoadFailure, Money, Screen, Skeleton, Text } from '@/components/ui';
-import { formatDuration, formatInstant, formatMoney } from '@/lib/format';
+import { formatDate, formatDuration, formatInstant, formatMoney } from '@/lib/format';
 import { formatLots } from '@/lib/trade/levels';
 
 import { listedTrade } from './journal-pages';
@@ -20,7 +20,7 @@ const WHEN = 'd MMM yyyy, HH:mm';
 export function JournalTradeScreen(): ReactElement {
   const { tradeId } = useLocalSearchParams<{ tradeId: string }>();
   return (
-    <Screen back>
+    <Screen back reads={[getTrade]}>
       <WithAccount>
         {({ id, currency }) => <Entry accountId={id} currency={currency} tradeId={tradeId} />}
       </WithAccount>
@@ -33,7 +33,11 @@ function Entry({
   tradeId,
   currency,
 }: Record<'accountId' | 'tradeId' | 'currency', string>): ReactElement {
-  const { data, error, refetch } = useRead(getTrade, { params: { accountId, tradeId } }, { persist: false });
+  const { data, error, refetch } = useRead(
+    getTrade,
+    { params: { accountId, tradeId } },
+    { persist: false, staleTime: 0 },
+  );
   const trade = data?.trade ?? listedTrade(accountId, tradeId);
   if (!trade) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton height={160} />;
   return (
@@ -44,13 +48,14 @@ function Entry({
         </Text>
         <SideBadge side={trade.side} />
       </View>
-      <Card label={t`Net P&L`} className="gap-2">
+      <Card label={trade.closeAt === null ? t`Closed so far, net` : t`Net P&L`} className="gap-2">
         <Money pnl variant="hero" amount={trade.net} currency={currency} />
         <Detail label={t`Gross`}>{formatMoney(trade.profit, currency)}</Detail>
         <Detail label={t`Commission`}>{formatMoney(trade.commission, currency)}</Detail>
         <Detail label={t`Swap`}>{formatMoney(trade.swap, currency)}</Detail>
       </Card>
       <Execution trade={trade} />
+      <Closes trade={trade} currency={currency} />
       <NotesCard accountId={accountId} trade={trade} />
     </>
   );
@@ -64,18 +69,35 @@ function Execution({ trade }: { trade: JournalTrade }): ReactElement {
       <Detail label={t`Size`}>{t`${volume} lots`}</Detail>
       <Detail
         label={t`Opened`}
-      >{`${tradePrice(trade, 'openPrice')} · ${formatInstant(openAt, WHEN)}`}</Detail>
+      >{`${tradePrice(trade, trade.openPrice)} · ${formatInstant(openAt, WHEN)}`}</Detail>
       {closeAt !== null && (
         <>
           <Detail
             label={t`Closed`}
-          >{`${tradePrice(trade, 'closePrice')} · ${formatInstant(closeAt, WHEN)}`}</Detail>
+          >{`${tradePrice(trade, trade.closePrice)} · ${formatInstant(closeAt, WHEN)}`}</Detail>
           <Detail label={t`Held for`}>{formatDuration(closeAt - openAt)}</Detail>
         </>
       )}
-      <Detail label={t`Stop-loss`}>{tradePrice(trade, 'sl') ?? t`None`}</Detail>
-      <Detail label={t`Take-profit`}>{tradePrice(trade, 'tp') ?? t`None`}</Detail>
+      <Detail label={t`Stop-loss`}>{tradePrice(trade, trade.sl) ?? t`None`}</Detail>
+      <Detail label={t`Take-profit`}>{tradePrice(trade, trade.tp) ?? t`None`}</Detail>
       <Detail label={t`Ticket`}>{trade.ticket}</Detail>
+    </Card>
+  );
+}
+
+/** Each close counts on its own day, so a trade closed in parts lists them. */
+function Closes({ trade, currency }: { trade: JournalTrade; currency: string }): ReactElement | null {
+  if (trade.closes.length < (trade.closeAt === null ? 1 : 2)) return null;
+  return (
+    <Card label={t`Closes`} className="gap-2">
+      {trade.closes.map(({ date, volume, price, net }, index) => (
+        <Detail
+          key={index}
+          label={`${formatDate(date, 'EEE d MMM')} · ${formatLots(volume)} @ ${tradePrice(trade, price)}`}
+        >
+          <Money pnl variant="small" amount={net} currency={currency} className="font-medium" />
+        </Detail>
+      ))}
     </Card>
   );
 }

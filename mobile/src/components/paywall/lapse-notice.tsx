@@ -1,21 +1,30 @@
 import { t } from '@lingui/core/macro';
+import type { Entitlement } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 
+import { useAccountList } from '@/api';
 import { Banner } from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
 import { useServerNow } from '@/lib/server-clock';
 
-export function LapseNotice({ protectionEndsBy }: { protectionEndsBy: number | null }): ReactElement {
+/** Says what a lapse means. Whether an account is still protected is said beside that account. */
+export function LapseNotice({ entitlement }: { entitlement: Entitlement }): ReactElement {
+  const { protectionEndsBy, isOnHold } = entitlement;
   const now = useServerNow();
+  const isAnyWatched = useAccountList().data?.some(({ protectionReasons }) =>
+    protectionReasons.every(({ code }) => code !== 'lapsed'),
+  );
   const latest =
-    protectionEndsBy !== null && now < protectionEndsBy ? formatDateTime(protectionEndsBy) : null;
+    isAnyWatched && protectionEndsBy !== null && now < protectionEndsBy
+      ? formatDateTime(protectionEndsBy)
+      : null;
   return (
     <Banner
       tone="warning"
-      title={t`Your subscription has ended`}
+      title={isOnHold ? t`Your subscription is on hold` : t`Your subscription has ended`}
       message={
         latest
-          ? t`An account stays protected only until its first daily reset with nothing open, and ${latest} at the latest.`
+          ? t`The guard leaves each account at its first daily reset with nothing open, and ${latest} at the latest.`
           : t`Your accounts are not protected. Your rules and journal are kept.`
       }
     />

@@ -1,23 +1,24 @@
 import { t } from '@lingui/core/macro';
-import type { PlanId } from '@risk-guardian/core/wire';
-import { useMutation } from '@tanstack/react-query';
+import { getMe, getPartner, listAccounts, type PlanId } from '@risk-guardian/core/wire';
 import { Redirect, router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 
-import { useAccountId, useEntitled } from '@/api';
-import { Banner, Button, Icon, Row, RowGroup, Screen, Skeleton, Text } from '@/components/ui';
-import { billing, describeBillingError } from '@/lib/billing';
+import { useEntitled, useRead } from '@/api';
+import { AmountsShown, Banner, Icon, Row, RowGroup, Screen, Skeleton, Text } from '@/components/ui';
+import { describeBillingError, managePage } from '@/lib/billing';
 
+import { Checkout } from './checkout';
 import { LapseNotice } from './lapse-notice';
+import { LapsedAccounts } from './lapsed-accounts';
 import { LegalLinks } from './legal-links';
 import { PlanOption } from './plan-option';
-import { termsText } from './plan-text';
-import { StillOpen } from './still-open';
-import { applyEntitlement, useEntitlement, useOffers } from './use-subscription';
+import { useEntitlement, useOffers } from './use-subscription';
 
 export function PaywallScreen(): ReactElement {
   return useEntitled() ? <Redirect href="/" /> : <Paywall />;
@@ -26,79 +27,57 @@ export function PaywallScreen(): ReactElement {
 function Paywall(): ReactElement {
   const offers = useOffers();
   const entitlement = useEntitlement().data;
-  const hasAccount = useAccountId() !== undefined;
+  const hasPartner = Boolean(useRead(getPartner, {}).data?.partner);
   const [planId, setPlanId] = useState<PlanId>('yearly');
-  const offer = offers.data?.find((offered) => offered.planId === planId) ?? offers.data?.[0];
   const hasLapsed = entitlement !== undefined && !entitlement.active && entitlement.source !== null;
+  const heldAt = entitlement?.isOnHold ? managePage(entitlement) : undefined;
+  const offered = heldAt ? [] : offers.data;
+  const offer = offered?.find((plan) => plan.planId === planId) ?? offered?.[0];
 
-  const checkout = useMutation({
-    mutationFn: (choice: PlanId | 'restore') =>
-      choice === 'restore' ? billing.restore() : billing.buy(choice),
-    onSuccess(bought) {
-      applyEntitlement(bought);
-      if (bought.active && !hasAccount) router.push('/connect');
-    },
-  });
-  const isRestoring = checkout.variables === 'restore';
-
-  const purchase = (
-    <>
-      {checkout.error && <Banner tone="danger" message={describeBillingError(checkout.error)} />}
-      {checkout.data?.active === false && (
-        <Banner tone="danger" message={t`No active subscription was found.`} />
-      )}
-      {offer && (
-        <>
-          <Text variant="caption" className="text-center">
-            {termsText(offer)}
-          </Text>
-          <Button
-            label={offer.trial ? t`Start free trial` : t`Subscribe`}
-            loading={checkout.isPending && !isRestoring}
-            disabled={checkout.isPending}
-            onPress={() => checkout.mutate(offer.planId)}
-          />
-        </>
-      )}
-      <Button
-        small
-        variant="ghost"
-        label={t`Restore purchases`}
-        className="-mt-1 -mb-3"
-        loading={checkout.isPending && isRestoring}
-        disabled={checkout.isPending}
-        onPress={() => checkout.mutate('restore')}
-      />
-    </>
+  const checkout = (
+    <AmountsShown>
+      <Checkout offer={offer} />
+    </AmountsShown>
   );
 
   // After a lapse the buttons scroll with the page, so that they hide no position's Close.
   return (
-    <Screen title={t`Choose a plan`} footer={!hasLapsed && purchase}>
-      {hasLapsed ? <LapseNotice protectionEndsBy={entitlement.protectionEndsBy} /> : <Benefits />}
-      <StillOpen />
-      {offers.isPending && <Skeleton count={2} height={66} />}
-      {offers.error && !offers.data && (
+    <Screen title={t`Choose a plan`} reads={[getMe, listAccounts]} footer={!hasLapsed && checkout}>
+      {hasLapsed ? <LapseNotice entitlement={entitlement} /> : <Benefits />}
+      <LapsedAccounts />
+      {heldAt && (
+        <Banner
+          message={t`Your store has paused it or could not take the payment. Mend that there, then tap Restore purchases. Buying again would make you pay twice.`}
+          action={{ label: t`Open the store`, onPress: () => Linking.openURL(heldAt) }}
+        />
+      )}
+      {!offered && !offers.error && <Skeleton count={2} height={66} />}
+      {!offered && offers.error && (
         <Banner
           tone="warning"
           title={t`No plans to show`}
           message={describeBillingError(offers.error)}
-          action={{ label: t`Try again`, onPress: () => void offers.refetch() }}
+          action={{ label: t`Try again`, onPress: () => offers.refetch() }}
         />
       )}
-      <View role="radiogroup" aria-label={t`Plan`} className="gap-2">
-        {offers.data?.map((offered) => (
-          <PlanOption
-            key={offered.planId}
-            offer={offered}
-            chosen={offered === offer}
-            disabled={checkout.isPending}
-            onPress={() => setPlanId(offered.planId)}
-          />
-        ))}
-      </View>
-      {hasLapsed && <View className="gap-2 pb-2">{purchase}</View>}
+      <AmountsShown>
+        <View role="radiogroup" aria-label={t`Plan`} className="gap-2">
+          {offered?.map((plan) => (
+            <PlanOption
+              key={plan.planId}
+              offer={plan}
+              chosen={plan === offer}
+              onPress={() => setPlanId(plan.planId)}
+            />
+          ))}
+        </View>
+      </AmountsShown>
+      {hasLapsed && <View className="gap-2 pb-2">{checkout}</View>}
       <RowGroup>
+        {hasLapsed && <Row icon={Bell} title={t`Alerts`} onPress={() => router.push('/alerts')} />}
+        {hasPartner && (
+          <Row icon={Users} title={t`Your partner`} onPress={() => router.push('/settings/partner')} />
+        )}
         <Row icon={Play} title={t`Watch demo`} onPress={() => router.push('/demo')} />
         <Row icon={Settings} title={t`Settings`} onPress={() => router.navigate('/settings')} />
       </RowGroup>

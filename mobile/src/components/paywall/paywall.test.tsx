@@ -1,6 +1,7 @@
 import {
   getEntitlement,
   getMe,
+  getPartner,
   listPlans,
   recordPurchase,
   RequestError,
@@ -11,7 +12,7 @@ import { Linking } from 'react-native';
 
 import { anEntitlement, localCatalogue, NO_ENTITLEMENT } from '@/lib/billing/testing/fixtures';
 import { fakeServer } from '@/testing/fake-server';
-import { aUser, NOW } from '@/testing/fixtures';
+import { anAccount, aUser, NOW } from '@/testing/fixtures';
 import { renderApp, tap } from '@/testing/render-app';
 
 const user = aUser({ entitlementActive: false });
@@ -65,4 +66,28 @@ it('links to the pages that the build names, and to no others', async () => {
   delete process.env.EXPO_PUBLIC_TERMS_URL;
   expect(openURL.mock.calls).toEqual([['https://example.com/terms']]);
   expect(screen.queryByText('Privacy policy')).toBeNull();
+});
+
+it('promises nothing for an account that the guard has left, and keeps Alerts and the partner in reach', async () => {
+  const protectionReasons = [{ code: 'lapsed', message: 'The subscription has ended.' }];
+  const accounts = [anAccount({ isLive: false, protection: 'unprotected', protectionReasons })];
+  const partner = { email: 'mate@example.com', status: 'accepted', invitedAt: NOW, lastCheckInAt: null };
+  fakeServer.on(getPartner, () => ({ partner }));
+  fakeServer.on(getEntitlement, () => anEntitlement({ active: false, protectionEndsBy: NOW + 86_400_000 }));
+  await renderApp('/paywall', { user, accounts });
+  expect(screen.getByText(/Your accounts are not protected/)).toBeOnTheScreen();
+  expect(screen.getByText('The subscription has ended.')).toBeOnTheScreen();
+
+  await tap('Alerts');
+  expect(screen.getByText('No alerts')).toBeOnTheScreen();
+  await tap('Back');
+  await tap('Your partner');
+  expect(screen.getByRole('button', { name: 'Remove partner' })).toBeOnTheScreen();
+});
+
+it('sends a trader on hold to the store, and offers no plan', async () => {
+  fakeServer.on(getEntitlement, () => anEntitlement({ active: false, source: 'google', isOnHold: true }));
+  await renderApp('/paywall', { user });
+  expect(screen.getByRole('button', { name: 'Open the store' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Subscribe|trial/ })).toBeNull();
 });

@@ -11,7 +11,6 @@ import { planName, priceText, trialText } from './plan-text';
 interface PlanOptionProps {
   offer: Offer;
   chosen: boolean;
-  disabled: boolean;
   onPress: () => unknown;
 }
 

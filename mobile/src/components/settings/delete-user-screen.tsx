@@ -8,7 +8,9 @@ import { useEntitlement } from '@/components/paywall/use-subscription';
 import { Banner, Button, BoundField, Screen, Text, toast } from '@/components/ui';
 
 export function DeleteUserScreen(): ReactElement {
-  const hasPositions = useAccountList().data?.some(({ positions }) => positions.length > 0);
+  const accounts = useAccountList().data ?? [];
+  const hasPositions = accounts.some(({ positions }) => positions.length > 0);
+  const hasOrders = accounts.some(({ orders }) => orders.length > 0);
   const entitlement = useEntitlement().data;
   const isBilledByStore = entitlement?.source === 'apple' || entitlement?.source === 'google';
   const deletion = useWrite(deleteMe, {
@@ -48,7 +50,13 @@ export function DeleteUserScreen(): ReactElement {
           message={t`You have open positions. They stay open, and nothing will protect them.`}
         />
       )}
-      {isBilledByStore && entitlement.willRenew && (
+      {hasOrders && (
+        <Banner
+          tone="warning"
+          message={t`You have pending orders. They stay at your broker, and can fill with nothing to protect them.`}
+        />
+      )}
+      {isBilledByStore && (entitlement.willRenew || entitlement.isOnHold) && (
         <Banner
           tone="warning"
           message={t`Your subscription keeps renewing until you cancel it in your app store.`}

@@ -1,40 +1,36 @@
 import { t } from '@lingui/core/macro';
+import { getMe, listAccounts } from '@risk-guardian/core/wire';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { leaveSession, useProfile } from '@/api';
+import { useOnline, useProfile } from '@/api';
 import { LegalLinks } from '@/components/paywall/legal-links';
-import { confirm, Row, RowGroup, Screen, Text } from '@/components/ui';
+import { Row, RowGroup, Screen, Text } from '@/components/ui';
 
 import { AccountRows } from './account-rows';
+import { DisplayRows } from './display-rows';
 import { NotificationRows } from './notification-rows';
+import { askToSignOut } from './sign-out';
 import { SubscriptionRows } from './subscription-rows';
 import { TimezoneRows } from './timezone-rows';
 
-async function askToSignOut(): Promise<void> {
-  const signsOut = await confirm({
-    title: t`Sign out?`,
-    message: t`The server keeps guarding your accounts. This phone forgets your data and unsaved notes, and gets no more alerts.`,
-    confirmLabel: t`Sign out`,
-  });
-  if (signsOut) leaveSession();
-}
-
 export function SettingsScreen(): ReactElement | null {
   const me = useProfile().data;
+  const isOnline = useOnline();
   if (!me) return null;
   const version = Constants.expoConfig?.version ?? '';
   return (
-    <Screen title={t`Settings`} subtitle={me.email}>
+    <Screen title={t`Settings`} subtitle={me.email} reads={[getMe, listAccounts]}>
       <AccountRows />
       <NotificationRows me={me} />
       <TimezoneRows zone={me.resetTimezone} />
+      <DisplayRows />
       <SubscriptionRows />
       <RowGroup label={t`Your sign-in`}>
-        <Row icon={LogOut} title={t`Sign out`} trailing={null} onPress={askToSignOut} />
+        <Row icon={LogOut} title={t`Sign out`} trailing={null} onPress={() => askToSignOut(isOnline)} />
         <Row
           icon={Trash}
           tone="danger"

@@ -1,10 +1,11 @@
+import { pendingOrder } from '@risk-guardian/core/market';
 import { deleteMe, editMe, getEntitlement, getMe, listPlans, RequestError } from '@risk-guardian/core/wire';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useSignInState } from '@/api/sign-in-state';
 import { anEntitlement, localCatalogue } from '@/lib/billing/testing/fixtures';
 import { fakeServer } from '@/testing/fake-server';
-import { aUser } from '@/testing/fixtures';
+import { anAccount, aUser } from '@/testing/fixtures';
 import { renderApp, tap } from '@/testing/render-app';
 
 beforeEach(() => {
@@ -58,4 +59,21 @@ it('deletes the user only with the right password', async () => {
   fireEvent.changeText(screen.getByLabelText('Password'), 'right');
   await tap('Delete everything');
   expect(useSignInState.getState().token).toBeNull();
+});
+
+it('warns of pending orders before the user is deleted', async () => {
+  const order = pendingOrder.parse({
+    id: '1',
+    symbol: 'EURUSD',
+    side: 'buy',
+    type: 'limit',
+    volume: '1',
+    price: '1.09',
+    sl: null,
+    tp: null,
+    clientId: null,
+    placedAt: '2026-03-04T09:00:00Z',
+  });
+  await renderApp('/settings/delete', { accounts: [anAccount({ orders: [order] })] });
+  expect(screen.getByText(/You have pending orders/)).toBeOnTheScreen();
 });

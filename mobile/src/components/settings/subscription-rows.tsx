@@ -1,23 +1,19 @@
 import { t } from '@lingui/core/macro';
-import type { Entitlement } from '@risk-guardian/core/wire';
+import { endLocalSubscription, type Entitlement } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
-import { useEntitled } from '@/api';
+import { failureMessage, useEntitled, useWrite } from '@/api';
 import { planName } from '@/components/paywall/plan-text';
-import { useEntitlement } from '@/components/paywall/use-subscription';
-import { Badge, Icon, Row, RowGroup } from '@/components/ui';
+import { applyEntitlement, useEntitlement } from '@/components/paywall/use-subscription';
+import { Badge, confirm, Icon, Row, RowGroup, toast } from '@/components/ui';
+import { managePage } from '@/lib/billing';
 import { formatInstant } from '@/lib/format';
 
-/** Only the store that sold a subscription can change or cancel it. */
-const MANAGE_AT: Record<string, string> = {
-  apple: 'https://apps.apple.com/account/subscriptions',
-  google: 'https://play.google.com/store/account/subscriptions',
-};
-
-function periodText({ active, isTrial, willRenew, expiresAt }: Entitlement): string | undefined {
+function periodText({ active, isTrial, willRenew, isOnHold, expiresAt }: Entitlement): string | undefined {
+  if (isOnHold) return t`On hold in your store`;
   if (expiresAt === null) return undefined;
   const day = formatInstant(expiresAt, 'd MMM yyyy');
   if (!active) return t`Ended ${day}`;
@@ -29,7 +25,7 @@ export function SubscriptionRows(): ReactElement {
   const entitled = useEntitled();
   const entitlement = useEntitlement().data;
   const plan = entitlement?.planId && planName(entitlement.planId);
-  const manageAt = entitlement?.source && MANAGE_AT[entitlement.source];
+  const manageAt = entitlement && managePage(entitlement);
   const otherAccess = entitlement?.source === 'operator' ? t`Granted by the operator` : t`Status`;
   return (
     <RowGroup label={t`Subscription`}>
@@ -41,6 +37,7 @@ export function SubscriptionRows(): ReactElement {
         }
       />
       {!entitled && <Row tone="accent" title={t`See plans`} onPress={() => router.navigate('/paywall')} />}
+      {entitled && entitlement?.source === 'local' && <EndSimulatedRow isTrial={entitlement.isTrial} />}
       {manageAt && (
         <Row
           title={t`Change or cancel`}
@@ -49,5 +46,37 @@ export function SubscriptionRows(): ReactElement {
         />
       )}
     </RowGroup>
+  );
+}
+
+/** Lets a lapse be tried without waiting a week for one. */
+function EndSimulatedRow({ isTrial }: { isTrial: boolean }): ReactElement {
+  const ending = useWrite(endLocalSubscription, {
+    onSuccess(entitlement) {
+      applyEntitlement(entitlement);
+      router.navigate('/paywall');
+    },
+    onError: (error) => toast({ tone: 'danger', title: t`Not ended`, message: failureMessage(error) }),
+  });
+
+  async function askToEnd(): Promise<void> {
+    const ends = await confirm({
+      title: t`End it now?`,
+      message: t`Billing is simulated here. You will see what a lapse does, and can subscribe again at no cost.`,
+      confirmLabel: t`End now`,
+      destructive: true,
+    });
+    if (ends) ending.mutate({});
+  }
+
+  return (
+    <Row
+      tone="accent"
+      title={isTrial ? t`End the trial now` : t`End the subscription now`}
+      subtitle={t`Sandbox only`}
+      trailing={null}
+      disabled={ending.isPending}
+      onPress={askToEnd}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { useEntitled } from '@/api';
 
 /** Every other route needs a subscription, so a new screen is locked unless it is listed here. */
 export function isFreeRoute(name: string): boolean {
-  return name === '(tabs)' || name === 'paywall' || name === 'connection' || name.startsWith('settings');
+  return ['(tabs)', 'paywall', 'connection', 'alerts'].includes(name) || name.startsWith('settings');
 }
 
 interface GateProps {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAccount, useOnline, useSimulated } from '@/api';
+import { lastKnownProtection } from '@/components/accounts';
 import { Icon, Text } from '@/components/ui';
 import { formatDuration } from '@/lib/format';
 import { useServerNow } from '@/lib/server-clock';
@@ -26,9 +27,9 @@ export function StaleStrip(): ReactElement | null {
 }
 
 function StaleNotice(): ReactElement {
-  const readAt = useAccount()?.serverTime;
+  const account = useAccount();
   const now = useServerNow();
-  const age = readAt === undefined ? undefined : formatDuration(now - readAt);
+  const age = account && formatDuration(now - account.serverTime);
   return (
     <View
       role="alert"
@@ -41,7 +42,7 @@ function StaleNotice(): ReactElement {
           {age === undefined ? t`Offline` : t`Offline · stale data from ${age} ago`}
         </Text>
         <Text variant="caption" tone="default">
-          {t`The server still enforces your rules.`}
+          {account ? lastKnownProtection(account) : t`The server does not answer.`}
         </Text>
       </View>
     </View>

@@ -17,6 +17,8 @@ const SheetInput = Platform.OS === 'web' ? TextInput : withUniwind(BottomSheetTe
 
 export interface FieldProps extends TextInputProps {
   label: string;
+  /** For a search field, whose placeholder says what it is. The label is still read aloud. */
+  hidesLabel?: boolean;
   error?: string | null;
   hint?: ReactNode;
   /** A unit, or a small control, at the end of the field. */
@@ -26,6 +28,7 @@ export interface FieldProps extends TextInputProps {
 
 export function Field({
   label,
+  hidesLabel,
   error,
   hint,
   suffix,
@@ -42,9 +45,11 @@ export function Field({
   const Input = useBottomSheetInternal(true) ? SheetInput : TextInput;
   return (
     <View className={twMerge('gap-1.5', className)}>
-      <Text variant="small" className="font-medium">
-        {label}
-      </Text>
+      {!hidesLabel && (
+        <Text variant="small" className="font-medium">
+          {label}
+        </Text>
+      )}
       <View
         className={twMerge(
           'flex-row items-center rounded-touch border-[1.5px] border-transparent bg-well',

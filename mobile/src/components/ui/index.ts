@@ -26,6 +26,6 @@ export { DOUBLE_TAP_MS, pauseTaps } from './tap-shield';
 export { TapTarget } from './tap-target';
 export { Text } from './text';
 export { useColor, type Tone } from './theme';
-export { toast, ToastHost } from './toast';
+export { toast, ToastCard, ToastHost } from './toast';
 export { useLeaveGuard } from './leave-guard';
 export { ZoneField, ZoneSheet } from './zone-picker';

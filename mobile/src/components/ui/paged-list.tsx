@@ -10,7 +10,10 @@ import { Banner } from './banner';
 import { RefreshFailure, usePullToRefresh } from './refresh';
 import { LoadFailure, Skeleton } from './states';
 
-type ListProps<Item> = Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor' | 'getItemType' | 'testID'>;
+type ListProps<Item> = Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'testID' | 'onViewableItemsChanged' | 'drawDistance'
+>;
 
 interface PagedListProps<Item> extends ListProps<Item> {
   /** From `usePages`. */

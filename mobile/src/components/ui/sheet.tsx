@@ -103,12 +103,11 @@ export function Sheet({ open, onClose, title, tall, footer, children }: SheetPro
         <View {...dialog} className="flex-1" style={{ paddingBottom: insets.bottom }}>
           <View className="px-4 pb-2">{heading}</View>
           <FaultBoundary wayOut={wayOut}>
-            {' '}
             <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
               <View className="gap-3 px-4 pb-3">{children}</View>
             </BottomSheetScrollView>
             {footer && <View className="gap-2 border-t border-separator px-4 pt-2 pb-3">{footer}</View>}
-          </FaultBoundary>{' '}
+          </FaultBoundary>
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">

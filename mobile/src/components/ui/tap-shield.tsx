@@ -34,8 +34,10 @@ export function pauseTaps(): void {
 }
 
 /** A busy phone can deliver the second tap before the shield is drawn. */
-export function wasJustTapped(control: object): boolean {
-  return useShield.getState().tap?.control === control;
+export function isSecondTap({ control, spot }: Tap): boolean {
+  const first = useShield.getState().tap;
+  if (first?.control !== control) return false;
+  return !spot || !first.spot || Math.hypot(spot.x - first.spot.x, spot.y - first.spot.y) <= REACH;
 }
 
 /** Lies over the whole app, and for a moment takes the taps that were meant for what was there before. */

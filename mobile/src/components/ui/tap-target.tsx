@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 
-import { shieldTap, wasJustTapped, type Tap } from './tap-shield';
+import { shieldTap, isSecondTap, type Tap } from './tap-shield';
 
 export interface TapTargetProps extends Omit<PressableProps, 'onPress'> {
   /** An action that returns a promise is not run again until that has settled. */
@@ -22,8 +22,8 @@ export function TapTarget({ onPress, repeats, ...props }: TapTargetProps): React
 
   function press(event?: GestureResponderEvent): void {
     if (repeats) return void onPress();
-    if (isRunning.current || wasJustTapped(isRunning)) return;
     const tap = { control: isRunning, spot: spotOf(event) };
+    if (isRunning.current || isSecondTap(tap)) return;
     shieldTap(tap);
     const result = onPress();
     if (!(result instanceof Promise)) return;

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -28,7 +28,8 @@ export function toast(shown: Toast): void {
   AccessibilityInfo.announceForAccessibility(`${shown.title}. ${shown.message ?? ''}`);
 }
 
-export function ToastHost(): ReactElement | null {
+/** Its children, such as the guard's alerts, lie above the toast and stay when that goes. */
+export function ToastHost({ children }: { children?: ReactNode }): ReactElement {
   const shown = useToast((state) => state.shown);
   const insets = useSafeAreaInsets();
 
@@ -38,26 +39,41 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  if (!shown) return null;
-  const tone = shown.tone ?? 'success';
   return (
-    <View className="absolute inset-x-3" style={{ top: insets.top + 6 }}>
-      <TapTarget
-        role="status"
-        onPress={() => {
-          hide();
-          shown.onPress?.();
-        }}
-        className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-3 shadow-lg active:opacity-80"
-      >
-        <IconDisc icon={toneIcon[tone]} tone={tone} size={32} />
-        <View className="flex-1">
-          <Text variant="small" className="font-semibold">
-            {shown.title}
-          </Text>
-          {shown.message !== undefined && <Text variant="caption">{shown.message}</Text>}
-        </View>
-      </TapTarget>
+    <View pointerEvents="box-none" className="absolute inset-x-3 gap-2" style={{ top: insets.top + 6 }}>
+      {children}
+      {shown && (
+        <ToastCard
+          {...shown}
+          onPress={() => {
+            hide();
+            shown.onPress?.();
+          }}
+        />
+      )}
     </View>
+  );
+}
+
+export function ToastCard({
+  title,
+  message,
+  tone = 'success',
+  onPress,
+}: Toast & { onPress: () => unknown }): ReactElement {
+  return (
+    <TapTarget
+      role="status"
+      onPress={onPress}
+      className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-3 shadow-lg active:opacity-80"
+    >
+      <IconDisc icon={toneIcon[tone]} tone={tone} size={32} />
+      <View className="flex-1">
+        <Text variant="small" className="font-semibold">
+          {title}
+        </Text>
+        {message !== undefined && <Text variant="caption">{message}</Text>}
+      </View>
+    </TapTarget>
   );
 }

@@ -34,3 +34,9 @@ export class BillingError extends Error {}
 export function describeBillingError(error: unknown): string {
   return error instanceof BillingError ? error.message : failureMessage(error);
 }
+
+/** Only the store that sold a subscription can change, resume or cancel it. */
+export function managePage({ source }: Entitlement): string | undefined {
+  if (source === 'apple') return 'https://apps.apple.com/account/subscriptions';
+  return source === 'google' ? 'https://play.google.com/store/account/subscriptions' : undefined;
+}

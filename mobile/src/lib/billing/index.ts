@@ -7,7 +7,7 @@ import { localBilling } from './local-billing';
 import { phoneStore } from './phone-store';
 import { storeBilling } from './store-billing';
 
-export { describeBillingError, type Offer, type TrialLength } from './billing';
+export { describeBillingError, managePage, type Offer, type TrialLength } from './billing';
 
 async function current(): Promise<Billing> {
   const catalogue = await call(listPlans);

@@ -92,12 +92,15 @@ async function describeProduct(product: iap.ProductSubscription): Promise<StoreP
 
 function paid(purchase: iap.Purchase): StorePurchase | null {
   if (purchase.purchaseState !== 'purchased' || !purchase.purchaseToken) return null;
-  const { appAccountToken, obfuscatedAccountIdAndroid } = purchase as iap.PurchaseIOS & iap.PurchaseAndroid;
+  const { appAccountToken, obfuscatedAccountIdAndroid, isAcknowledgedAndroid, isSuspendedAndroid } =
+    purchase as iap.PurchaseIOS & iap.PurchaseAndroid;
   return {
     productId: purchase.productId,
     token: purchase.purchaseToken,
     // Apple hands a UUID back in capitals.
     buyerToken: appAccountToken?.toLowerCase() ?? obfuscatedAccountIdAndroid ?? null,
+    isUnfinished: isAcknowledgedAndroid === false,
+    isOnHold: isSuspendedAndroid === true,
     finish: () => iap.finishTransaction({ purchase, isConsumable: false }),
   };
 }
@@ -133,7 +136,10 @@ export const phoneStore: Store | null = {
   held: ({ sync }) =>
     askStore(async () => {
       if (sync) await iap.restorePurchases();
-      const purchases = await iap.getAvailablePurchases({ onlyIncludeActiveItemsIOS: true });
+      const purchases = await iap.getAvailablePurchases({
+        onlyIncludeActiveItemsIOS: true,
+        includeSuspendedAndroid: true,
+      });
       return purchases.flatMap((held) => paid(held) ?? []);
     }),
 };

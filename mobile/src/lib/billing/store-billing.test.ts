@@ -162,3 +162,23 @@ it('takes no money for a store that the server cannot verify', async () => {
   await expect(billing.buy('yearly')).rejects.toThrow(/cannot take purchases/);
   expect(iap.requestPurchase).not.toHaveBeenCalled();
 });
+
+it.each([
+  ['the server', () => fakeServer.on(getEntitlement, () => ({ ...NO_ENTITLEMENT, isOnHold: true }))],
+  ['the store', () => iap.getAvailablePurchases.mockResolvedValue([aPurchase({ isSuspendedAndroid: true })])],
+])('sells no second subscription while %s knows of one on hold', async (_, hold) => {
+  hold();
+  await expect(billing.buy('monthly')).rejects.toThrow(/on hold/);
+  expect(iap.getAvailablePurchases.mock.calls[0][0].includeSuspendedAndroid).toBe(true);
+  expect(iap.requestPurchase).not.toHaveBeenCalled();
+});
+
+it('acknowledges, once, a subscription bought again in the store, though the server has it already', async () => {
+  fakeServer.on(getEntitlement, () => anEntitlement());
+  for (const isAcknowledgedAndroid of [false, true]) {
+    const changes = { appAccountToken: null, obfuscatedAccountIdAndroid: null, isAcknowledgedAndroid };
+    iap.getAvailablePurchases.mockResolvedValue([aPurchase(changes)]);
+    await billing.getEntitlement();
+  }
+  expect(iap.finishTransaction).toHaveBeenCalledTimes(1);
+});

@@ -35,6 +35,15 @@ export function storeBilling({ plans, stores, buyerToken }: Catalogue, phoneStor
     return entitlement;
   }
 
+  /** The store would sell the other plan as well, and charge for both once the hold is lifted. */
+  async function refuseWhileOnHold(): Promise<void> {
+    const [entitlement, purchases] = await Promise.all([call(getEntitlement), held({ sync: false })]);
+    if (!entitlement.isOnHold && !purchases.some(({ isOnHold }) => isOnHold)) return;
+    throw new BillingError(
+      t`You have a subscription on hold. Resume it under Subscriptions in your store, so that you do not pay twice.`,
+    );
+  }
+
   return {
     async getPlans() {
       const products = await sellingStore().products(plans.map((plan) => plan.productId));
@@ -49,6 +58,7 @@ export function storeBilling({ plans, stores, buyerToken }: Catalogue, phoneStor
       const seller = sellingStore();
       const plan = plans.find(({ id }) => id === planId);
       if (!plan) throw new BillingError(t`This plan is no longer on sale.`);
+      await refuseWhileOnHold();
       const purchase = await seller.purchase(plan.productId, buyerToken);
       const receipt = { store: seller.name, token: purchase.token };
       const entitlement = await call(recordPurchase, { body: { planId, receipt } }).catch(
@@ -65,13 +75,15 @@ export function storeBilling({ plans, stores, buyerToken }: Catalogue, phoneStor
 
     restore: async () => claim(await held({ sync: true })),
 
-    /** Also delivers a purchase of this user's that was paid for while the app was closed or offline. */
+    /** Also delivers a purchase that was paid for while the app was closed, or in the store itself. */
     async getEntitlement() {
       const entitlement = await call(getEntitlement);
-      if (entitlement.active) return entitlement;
       const purchases = await held({ sync: false }).catch(() => []);
-      const own = purchases.filter((purchase) => purchase.buyerToken === buyerToken);
-      return own.length > 0 ? claim(own).catch(() => entitlement) : entitlement;
+      // The server finds out whose a purchase without a token is.
+      const undelivered = purchases
+        .filter((purchase) => (purchase.buyerToken ?? buyerToken) === buyerToken && !purchase.isOnHold)
+        .filter((purchase) => purchase.isUnfinished || !entitlement.active);
+      return undelivered.length > 0 ? claim(undelivered).catch(() => entitlement) : entitlement;
     },
   };
 }

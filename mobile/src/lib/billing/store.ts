@@ -11,8 +11,11 @@ export interface StoreProduct {
 export interface StorePurchase {
   productId: string;
   token: string;
-  /** The `buyerToken` that it was bought with. */
+  /** The `buyerToken` that it was bought with. One bought again in the store itself has none. */
   buyerToken: string | null;
+  /** Google only: whether it still waits for `finish`, and whether it is on hold or paused. */
+  isUnfinished: boolean;
+  isOnHold: boolean;
   /** Tells the store that it has been delivered. Google refunds a purchase left unfinished for three days. */
   finish(): Promise<void>;
 }
@@ -22,6 +25,6 @@ export interface Store {
   name: AppStore;
   products(productIds: string[]): Promise<StoreProduct[]>;
   purchase(productId: string, buyerToken: string): Promise<StorePurchase>;
-  /** The paid subscriptions of the phone's store account. `sync` may ask for that account's password. */
+  /** The subscriptions of the phone's store account. `sync` may ask for that account's password. */
   held(options: { sync: boolean }): Promise<StorePurchase[]>;
 }

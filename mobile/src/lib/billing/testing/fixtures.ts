@@ -11,6 +11,7 @@ export const NO_ENTITLEMENT: Entitlement = {
   isTrial: false,
   expiresAt: null,
   willRenew: false,
+  isOnHold: false,
   protectionEndsBy: null,
 };
 

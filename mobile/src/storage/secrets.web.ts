@@ -1,8 +1,10 @@
+// A browser has no keychain, so secrets stay in the origin's own storage.
 import { deviceStorage } from '.';
+
+export { phoneStorage as secretStorage } from '.';
 
 const KEY = 'session-token';
 
-/** A browser has no keychain, so the token stays in the origin's own storage. */
 export const savedToken = {
   read: (): string | null => deviceStorage.getItem(KEY),
   write: (token: string): void => deviceStorage.setItem(KEY, token),
