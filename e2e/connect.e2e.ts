@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { BROKER, expect, INVESTOR_PASSWORD, test } from './support';
+import { BROKER, doubleTap, expect, INVESTOR_PASSWORD, test, testEachLaunch } from './support';
 import { button } from './support/ticket';
 
 async function chooseFirm(page: Page, name: string) {
@@ -64,6 +64,10 @@ test('an investor password only monitors, until the master password is entered',
   await expect(page.getByRole('heading', { name: 'Monitor only' })).toBeVisible();
 
   await button(page, 'Enter the master password').tap();
+  await page.getByLabel('MetaTrader password').fill(INVESTOR_PASSWORD);
+  await button(page, 'Save and reconnect').tap();
+  await expect(page.getByText(/That is the investor password, or/)).toBeVisible();
+  await button(page, 'Try again').tap();
   await page.getByLabel('MetaTrader password').fill(BROKER.password);
   await button(page, 'Save and reconnect').tap();
   await expect(page.getByText('Full', { exact: true })).toBeVisible();
@@ -71,6 +75,37 @@ test('an investor password only monitors, until the master password is entered',
   await button(page, 'Back').tap();
   await expect(page.getByRole('heading', { name: 'Protected', exact: true })).toBeVisible();
   await expect(page.getByTestId('left-today')).toHaveText('$500.00');
+});
+
+testEachLaunch('a typo in a new password leaves the account protected', async ({ page, world }) => {
+  await world.trader({ rules: { dailyLossLimit: '500' } });
+  await world.open('/connection');
+  await button(page, 'Enter a new password').tap();
+  await expect(page.getByText('Your current password still works')).toBeVisible();
+  await page.getByLabel('MetaTrader password').fill('typo');
+  await doubleTap(button(page, 'Replace password'));
+  await expect(page.getByText('Your password was not changed')).toBeVisible();
+  expect(await world.account()).toMatchObject({ status: 'connected', protection: 'protected' });
+});
+
+test('an account is renamed, and moved to a firm whose rule is acknowledged first', async ({
+  page,
+  world,
+}) => {
+  await world.trader();
+  await world.open('/connection');
+  await page.getByRole('button', { name: /^Name/ }).tap();
+  await page.getByLabel('Name', { exact: true }).fill('Swing');
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('button', { name: 'Name Swing' })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Firm/ }).tap();
+  await chooseFirm(page, 'FundingPips');
+  await expect(button(page, 'Save')).toBeDisabled();
+  await page.getByRole('checkbox', { name: /I have read this rule/ }).tap();
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('button', { name: 'Firm FundingPips' })).toBeVisible();
+  expect(await world.account()).toMatchObject({ name: 'Swing', firm: { name: 'FundingPips' } });
 });
 
 test('a second account is added, switched from and removed', async ({ page, world }) => {

@@ -43,7 +43,11 @@ export function ConnectScreen(): ReactElement {
     >
       {step === 'firm' && (
         <>
-          <FirmStep choice={firm} onChange={setFirm} onDone={() => setStep('login')} />
+          <FirmStep
+            choice={firm}
+            onChange={setFirm}
+            action={{ label: t`Continue`, onPress: () => setStep('login') }}
+          />
           <SimulatedOffer onCreated={startConnecting} />
         </>
       )}

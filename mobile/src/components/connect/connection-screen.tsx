@@ -7,11 +7,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
 import { accountLabel, call, failureMessage, refresh, useAccount, useOnline } from '@/api';
-import { MonitorBanner, WithAccount } from '@/components/accounts';
-import { Banner, Button, confirm, goBack, Row, RowGroup, Screen, toast } from '@/components/ui';
-import { formatDateTime } from '@/lib/format';
+import { WithAccount } from '@/components/accounts';
+import { Button, confirm, goBack, Row, RowGroup, Screen, toast } from '@/components/ui';
 
+import { DetailRows } from './detail-rows';
 import { FailureHelp } from './failure-help';
+import { LinkNotice } from './link-notice';
 import { LinkRow } from './link-row';
 import { PasswordSheet } from './password-sheet';
 import { Progress } from './progress';
@@ -20,7 +21,7 @@ import { Progress } from './progress';
 export function ConnectionScreen(): ReactElement {
   const account = useAccount();
   return (
-    <Screen title={t`Connection`} subtitle={account && accountLabel(account)} back>
+    <Screen title={t`Connection`} subtitle={account && accountLabel(account)} reads={[listAccounts]} back>
       {account ? <Connection key={account.id} account={account} /> : <WithAccount>{() => null}</WithAccount>}
     </Screen>
   );
@@ -51,9 +52,10 @@ function Connection({ account }: { account: AccountView }): ReactElement {
   // A trader who watched it connect keeps the steps on screen, ticked.
   const [isSettingUp] = useState(account.status !== 'connected' || account.protection === 'noLimits');
   const online = useOnline();
-  const { status, failure, mode, rules, limits, serverTime } = account;
-  const lockEnd =
-    rules.lockedUntil !== null && isLocked(rules, serverTime) && formatDateTime(rules.lockedUntil);
+  const { status, failure, mode, newPassword, rules, limits, serverTime } = account;
+  const locked = isLocked(rules, serverTime);
+  const keepsPassword =
+    newPassword?.status === 'checking' || (locked && status === 'connected' && mode === 'trade');
   const needsRules = !limits.dailyLoss && !limits.drawdown;
 
   return (
@@ -61,24 +63,15 @@ function Connection({ account }: { account: AccountView }): ReactElement {
       {failure && (
         <FailureHelp account={account} failure={failure} onNewPassword={() => setAskingPassword(true)} />
       )}
-      {status === 'disconnected' && (
-        <Banner
-          tone="danger"
-          title={t`Not protected`}
-          message={t`The link to your broker is down. Manage open positions in MetaTrader until it is back.`}
-        />
-      )}
-      {status === 'connected' && <MonitorBanner onEnterPassword={() => setAskingPassword(true)} />}
+      <LinkNotice account={account} onNewPassword={() => setAskingPassword(true)} />
       {(status === 'connecting' || status === 'deployed' || (status === 'connected' && isSettingUp)) && (
         <Progress status={status} />
       )}
       {status === 'connected' && needsRules && (
         <Button label={t`Choose your rules`} onPress={() => router.replace('/rules?preset=1')} />
       )}
-      <RowGroup label={t`Account`}>
+      <RowGroup label={t`Link`}>
         <LinkRow account={account} />
-        <Row title={t`Platform`} value={account.platform} />
-        <Row title={t`Server`} value={account.server} />
         {mode !== null && (
           <Row
             title={t`Access`}
@@ -87,16 +80,19 @@ function Connection({ account }: { account: AccountView }): ReactElement {
           />
         )}
       </RowGroup>
+      <DetailRows account={account} />
       <RowGroup
         footnote={
-          lockEnd ? t`Rules are locked until ${lockEnd}, so the account cannot be removed.` : undefined
+          locked
+            ? t`While the rules are locked, the account cannot be removed, nor a master password that works replaced.`
+            : undefined
         }
       >
         {account.connectedAt !== null && (
           <Row
             icon={KeyRound}
             title={t`Enter a new password`}
-            disabled={!online}
+            disabled={!online || keepsPassword}
             onPress={() => setAskingPassword(true)}
           />
         )}
@@ -105,11 +101,11 @@ function Connection({ account }: { account: AccountView }): ReactElement {
           tone="danger"
           title={t`Remove account`}
           trailing={null}
-          disabled={!online || Boolean(lockEnd)}
+          disabled={!online || locked}
           onPress={() => askToRemove(account)}
         />
       </RowGroup>
-      <PasswordSheet accountId={account.id} open={askingPassword} onClose={() => setAskingPassword(false)} />
+      <PasswordSheet account={account} open={askingPassword} onClose={() => setAskingPassword(false)} />
     </>
   );
 }

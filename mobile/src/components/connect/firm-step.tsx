@@ -16,10 +16,11 @@ export interface FirmChoice {
 interface FirmStepProps {
   choice: FirmChoice | undefined;
   onChange: (choice: FirmChoice) => void;
-  onDone: () => void;
+  note?: string;
+  action: { label: string; loading?: boolean; onPress: () => void };
 }
 
-export function FirmStep({ choice, onChange, onDone }: FirmStepProps): ReactElement {
+export function FirmStep({ choice, onChange, note, action }: FirmStepProps): ReactElement {
   const { data: catalogue, error, refetch } = useCatalogue();
   if (!catalogue) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={2} />;
 
@@ -53,11 +54,8 @@ export function FirmStep({ choice, onChange, onDone }: FirmStepProps): ReactElem
           onChange={(acknowledgesHostedAccess) => onChange({ ...choice, acknowledgesHostedAccess })}
         />
       )}
-      <Button
-        label={t`Continue`}
-        disabled={!choice || (mustAcknowledge && !choice.acknowledgesHostedAccess)}
-        onPress={onDone}
-      />
+      {note !== undefined && <Text variant="caption">{note}</Text>}
+      <Button {...action} disabled={!choice || (mustAcknowledge && !choice.acknowledgesHostedAccess)} />
     </View>
   );
 }

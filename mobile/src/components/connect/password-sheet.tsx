@@ -1,15 +1,15 @@
 import { t } from '@lingui/core/macro';
-import { changeBrokerPassword, listAccounts } from '@risk-guardian/core/wire';
+import { changeBrokerPassword, listAccounts, type AccountView } from '@risk-guardian/core/wire';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { failureMessage, useWrite } from '@/api';
-import { Button, BoundField, Sheet, toast } from '@/components/ui';
+import { Banner, Button, BoundField, ChoiceBar, Sheet } from '@/components/ui';
 
 import { brokerPasswordInput, PasswordKinds } from './password-kinds';
 
 interface PasswordFormProps {
-  accountId: string;
+  account: Pick<AccountView, 'id' | 'status' | 'mode'>;
   onClose: () => void;
 }
 
@@ -21,22 +21,37 @@ export function PasswordSheet({ open, ...form }: PasswordFormProps & { open: boo
   );
 }
 
-function PasswordForm({ accountId, onClose }: PasswordFormProps): ReactElement {
-  const change = useWrite(changeBrokerPassword, {
-    refreshes: [listAccounts],
-    onSuccess: () => {
-      onClose();
-      toast({ tone: 'accent', title: t`Reconnecting with the new password` });
-    },
-  });
+function PasswordForm({ account, onClose }: PasswordFormProps): ReactElement {
+  const [kind, setKind] = useState<'master' | 'investor'>('master');
+  const change = useWrite(changeBrokerPassword, { refreshes: [listAccounts], onSuccess: onClose });
   const form = useForm({
     defaultValues: { password: '' },
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: changeBrokerPassword.body },
-    onSubmit: ({ value }) => change.mutate({ params: { accountId }, body: value }),
+    validators: { onDynamic: changeBrokerPassword.body.pick({ password: true }) },
+    onSubmit: ({ value }) => change.mutate({ params: { accountId: account.id }, body: { ...value, kind } }),
   });
+  const replacesMaster = account.status === 'connected' && account.mode === 'trade';
   return (
     <>
+      {replacesMaster && (
+        <>
+          <Banner
+            tone="warning"
+            title={t`Your current password still works`}
+            message={t`It stays until the broker accepts the new one. The guard then reconnects, and closes nothing for a minute or two.`}
+          />
+          <ChoiceBar
+            showsLabel
+            label={t`Kind of password`}
+            options={[
+              { value: 'master', label: t`Master` },
+              { value: 'investor', label: t`Investor` },
+            ]}
+            value={kind}
+            onChange={setKind}
+          />
+        </>
+      )}
       <form.Field name="password">
         {(field) => (
           <BoundField
@@ -50,7 +65,18 @@ function PasswordForm({ accountId, onClose }: PasswordFormProps): ReactElement {
         )}
       </form.Field>
       <PasswordKinds />
-      <Button label={t`Save and reconnect`} loading={change.isPending} onPress={() => form.handleSubmit()} />
+      <Button
+        label={
+          !replacesMaster
+            ? t`Save and reconnect`
+            : kind === 'master'
+              ? t`Replace password`
+              : t`Switch to monitor only`
+        }
+        variant={kind === 'master' ? 'primary' : 'danger'}
+        loading={change.isPending}
+        onPress={() => form.handleSubmit()}
+      />
     </>
   );
 }

@@ -19,7 +19,7 @@ export function AccountRows(): ReactElement {
           key={account.id}
           title={accountLabel(account)}
           subtitle={[
-            account.platform,
+            `${account.platform} ${account.login}`,
             describeStatus(account.status).label,
             account.mode === 'monitor' && t`Monitor only`,
           ]
