@@ -120,3 +120,22 @@ test('a closed loss is no breach while a gain was open, or under a limit set aft
   await tradeInAnOutage(tightened, ['1.093', '1.099'], () => tightened.setRules({ dailyLossLimit: '500' }));
   expect([await hedged.logged('breach'), await tightened.logged('breach')]).toEqual([[], []]);
 });
+
+test('with coolOffs off the coach starts nothing, in the app or in a terminal', async () => {
+  const account = await guardedAccount({ coolOffs: false }, { history: [pastTrade('-40', 0.1)] });
+  await account.openElsewhere({ volume: '2' });
+  expect([(await account.order({ volume: '2' })).result, await account.lockoutCauses()]).toEqual([
+    'placed',
+    [],
+  ]);
+});
+
+test('after more trades than are stored by name, a restart judges none of them again', async () => {
+  const history = Array.from({ length: 150 }, (_, index) => pastTrade('1', 5 - index / 100));
+  const account = await guardedAccount(
+    { coolOffs: false, cooldownMinutes: 600 },
+    { history: [pastTrade('-5', 6), ...history] },
+  );
+  await account.server.restart();
+  expect([await account.lockoutCauses(), await account.logged('ruleBreak')]).toEqual([[], []]);
+});

@@ -31,15 +31,14 @@ export function hourlyThreshold(habits: Habits): number {
     : Math.max(LEAST_HOURLY_THRESHOLD, OVERTRADE_FACTOR * median);
 }
 
-/** `entries` are oldest first, and none is later than `at`. */
+/** `entries` are those made so far, oldest first. */
 export function tradesInHourBefore(at: Instant, entries: readonly { at: Instant }[]): number {
   return entries.length - countWhile(entries, (entry) => at - entry.at >= HOUR_MS);
 }
 
 /**
  * Any order, while the last hour holds the threshold's number of trades. The trades that started one cool-off, at
- * `lastCoolOffAt`, cannot start the next by themselves. `entries` are oldest first, and none is later than `at`.
- */
+ * `lastCoolOffAt`, cannot start the next by themselves. `entries` are those made so far, oldest first. */
 export function overtradeTrigger(
   at: Instant,
   entries: readonly { at: Instant }[],
@@ -54,7 +53,7 @@ export function overtradeTrigger(
   const message = `${trades} trades in the last hour; your threshold is ${threshold}.`;
   return {
     kind: 'overtrade',
-    from: latest.at,
+    from: Math.min(at, latest.at),
     until: oldestNeeded.at + HOUR_MS - 1,
     minVolume: '0',
     score: tiltScore(trades, threshold),

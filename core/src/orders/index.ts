@@ -1,5 +1,5 @@
 export type { TimingContext } from './checks/check';
-export { COOL_OFF_MS, coolOffTriggeredBy } from './checks/cool-off';
+export { COOL_OFF_MS, coolOffTriggeredBy, mayStartCoolOff } from './checks/cool-off';
 export { checkMarketBreak } from './checks/market-break';
 export { checkNews } from './checks/news';
 export * from './close-parts';

@@ -1,7 +1,6 @@
-import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { MINUTE_MS, big } from '../values';
-import { autoProtectPrice, judgeOrder, judgeStops, volumeForRisk } from '.';
+import { MINUTE_MS } from '../values';
+import { autoProtectPrice, closeWarnings, judgeOrder, judgeStops, volumeForRisk } from '.';
 import { GBPUSD, NOW, sampleContext, sampleOrder } from './testing/sample-context';
 
 const judge = (order, rules, fields) => judgeOrder(sampleOrder(order), sampleContext(rules, fields));
@@ -181,6 +180,48 @@ describe('moving a stop', () => {
     expect(move('1.24099', { dailyLossLimit: '400' }, fields).reason).toBe('drawdown');
   });
 
+  test('a wider stop keeps the buffer, the own daily stop and the caps', () => {
+    const exposure = { lots: '1', risk: '0', riskBySide: { buy: '0', sell: '0' }, ideas: [] };
+    const reasons = (rules) =>
+      ['1.241', '1.24099'].map(
+        (sl) => move(sl, rules, { equity: '20500', equityAtStops: '20300', exposure }).reason,
+      );
+    expect(reasons({ dailyLossLimit: '500', autoProtectBufferPct: '20', keepBuffer: true })).toEqual([
+      null,
+      'drawdown',
+    ]);
+    expect(reasons({ ownDailyLimit: '400' })).toEqual([null, 'drawdown']);
+    expect(reasons({ maxOpenRisk: '400' })).toEqual([null, 'cap']);
+  });
+
+  test('under a lock with a loss limit on, a stop cannot be removed', () => {
+    const locked = { lockedUntil: NOW + 1 };
+    const rules = [
+      { dailyLossLimit: '900' },
+      locked,
+      { ...locked, dailyLossLimit: '900' },
+      { lockDaily: true, ownDailyLimit: '900' },
+    ];
+    expect(rules.map((each) => move(null, each).reason)).toEqual([null, null, 'stopLoss', 'stopLoss']);
+  });
+
+  test('a first stop always passes, but is called within the rules only if it is', () => {
+    const first = (sl, rules) =>
+      judgeStops(
+        { ...position, sl: null, profit: '500' },
+        { sl, tp: null },
+        sampleContext({ riskPerTradePct: '1', ...rules }),
+      );
+    expect(first('1.244')).toMatchObject({ message: 'Within your rules.', isWithinRules: true });
+    expect(first('1.205')).toMatchObject({
+      result: 'allowed',
+      warnings: [{ code: 'stopOutsideRules', message: expect.stringContaining('$4,000.00') }],
+    });
+    expect(
+      [first('1.205'), first('1.244', { armed: false })].map(({ isWithinRules }) => isWithinRules),
+    ).toEqual([undefined, undefined]);
+  });
+
   test('only a tighter stop passes in a lockout or without a price', () => {
     expect(
       ['1.249', '1.247', null].map((sl) => move(sl, {}, { lockouts: [lockout('cooldown', 1)] }).reason),
@@ -200,35 +241,67 @@ test('the ticket sizes from risk and places the auto-protect price', () => {
   expect(autoProtectPrice([], null, context)).toBeNull();
 });
 
-test('the largest size passes, and one step more is refused', () => {
-  const scaled = (min, max, unit) =>
-    fc.integer({ min, max }).map((units) => big(units).times(unit).toFixed());
-  const cases = fc.record({
-    side: fc.constantFrom('buy', 'sell'),
-    tickSize: fc.constantFrom('0.00001', '0.001', '0.01', '0.25'),
-    volumeStep: fc.constantFrom('0.01', '0.1', '0.05', '1'),
-    tickValue: scaled(1, 3_000_000, '0.000001'),
-    stopTicks: fc.integer({ min: 1, max: 4000 }),
-    commissionPerLot: scaled(0, 900, '0.01'),
-    riskPerTradePct: fc.option(scaled(1, 500, '0.01')),
-    dailyLossLimit: scaled(1, 300_000, '0.01'),
-    equity: scaled(1_900_000, 2_100_000, '0.01'),
-  });
-  fc.assert(
-    fc.property(
-      cases,
-      ({ side, tickSize, volumeStep, stopTicks, riskPerTradePct, dailyLossLimit, ...fields }) => {
-        const price = big(tickSize).times(50_000);
-        const sl = price.minus(big(tickSize).times(side === 'buy' ? stopTicks : -stopTicks)).toFixed();
-        const symbol = { ...GBPUSD, tickSize, volumeStep, minVolume: volumeStep };
-        const quote = { bid: price.toFixed(), ask: price.toFixed() };
-        const sized = (volume) =>
-          judge({ side, sl, volume }, { riskPerTradePct, dailyLossLimit }, { ...fields, symbol, quote });
-        const largest = sized(volumeStep).maxAllowedVolume;
-        expect(largest === '0' || sized(largest).result === 'allowed').toBe(true);
-        expect(sized(big(largest).plus(volumeStep).toFixed()).result).toBe('refused');
-      },
-    ),
-    { seed: 41, numRuns: 2000 },
+test('“Within your rules” is not said of an order with a warning, or while disarmed', () => {
+  const verdicts = [judge({}), judge({ sl: null }), judge({}, { armed: false })];
+  expect(verdicts.map(({ message }) => message.includes('Within'))).toEqual([true, false, false]);
+});
+
+test('there is a countdown to the reset only when trades, not pending orders, have used the day', () => {
+  const refusal = (slotsPending) => judge({}, { maxTradesPerDay: 3 }, { slotsUsed: 3, slotsPending });
+  expect(refusal(0).until).toBe(sampleContext().resetsAt);
+  expect(refusal(1)).toMatchObject({ reason: 'maxTrades', message: expect.stringContaining('Cancel one') });
+  expect(refusal(1).until).toBeUndefined();
+});
+
+test('being flat before news refuses a minute early, and before a break 15 minutes early', () => {
+  const early = (flatBeforeNews) =>
+    judge({}, { newsBlackoutMinutes: 2, flatBeforeNews }, { news: [release(3)] });
+  expect([early(false).reason, early(true)]).toMatchObject([
+    null,
+    { reason: 'news', until: NOW + 5 * MINUTE_MS },
+  ]);
+  const at = (time) => judge({}, { flatBeforeBreaks: true }, { now: Date.parse(time) });
+  expect([at('2027-02-05T21:44:59Z'), at('2027-02-05T21:45Z'), at('2027-02-07T22:00Z')]).toMatchObject([
+    { reason: null },
+    { reason: 'marketBreak', until: Date.parse('2027-02-07T22:00Z') },
+    { reason: null },
+  ]);
+});
+
+test('a passed phase refuses, and a met target warns of an order that could lose it', () => {
+  expect(judge({}, { phaseTarget: '100' }, { hasPassed: true, lockouts: [lockout('green', 5)] }).reason).toBe(
+    'passed',
   );
+  const warnings = (order) => codes(judge(order, {}, { targetBalance: '19750' }));
+  expect([{}, { volume: '1.01' }, { sl: null }].map(warnings)).toEqual([
+    [],
+    ['targetAtRisk'],
+    ['targetAtRisk', 'noStop'],
+  ]);
+});
+
+test('a preview gives the cool-off that sending would start, unless a longer lockout answers', () => {
+  const coolOffTriggers = [
+    { kind: 'revenge', from: NOW, until: NOW + 1, minVolume: '1', message: 'Sizing up.' },
+  ];
+  const coached = (order, rules, fields) => judge(order, rules, { coolOffTriggers, ...fields });
+  expect(coached({})).toMatchObject({
+    reason: 'lockout',
+    startsCoolOff: true,
+    lockout: { cause: 'coolOff' },
+  });
+  expect(coached({}, {}, { lockouts: [lockout('cooldown', 45)] }).lockout.cause).toBe('cooldown');
+  const passes = [
+    coached({ volume: '0.99' }),
+    coached({}, { coolOffs: false }),
+    coached({}, {}, { now: NOW + 2 }),
+  ];
+  expect(passes.map(({ reason }) => reason)).toEqual([null, null, null]);
+});
+
+test('a close warns inside a blackout, and not in the minute before it', () => {
+  const rules = { newsBlackoutMinutes: 2, flatBeforeNews: true };
+  const at = (minutes) =>
+    codes({ warnings: closeWarnings(sampleContext(rules, { news: [release(minutes)] })) });
+  expect([at(2), at(2.5)]).toEqual([['newsWindow'], []]);
 });

@@ -42,6 +42,7 @@ export const warning = z.object({
     'resetRisk',
     'unprotected',
     'dayStartEstimated',
+    'historyCutShort',
     'stillClosing',
     'limitNear',
     'newsWindow',

@@ -1,7 +1,7 @@
 import { type Idea, hasCap, ideasOf } from '@risk-guardian/core/caps';
 import type { Position } from '@risk-guardian/core/market';
 import { type Refusal, outsideRefusal, widensStop } from '@risk-guardian/core/orders';
-import { type Instant, SECOND_MS, countWhile, sum } from '@risk-guardian/core/values';
+import { type Instant, countWhile, sum } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import { contextFor } from '../orders/context';
 import { type OpenBook, riskOfBook } from '../orders/open-risk';
@@ -9,16 +9,10 @@ import type { OutsideAct } from '../state/conduct';
 import { reportRuleBreak } from './rule-breaks';
 import { type OpenPosition, cameBefore, positionsByTicket } from './tickets';
 
-/** The time it takes to add a stop. */
-const GRACE_MS = 30 * SECOND_MS;
 /** Each values the whole account, so a burst of them is spread out so as to hold up no other account. */
 const JUDGED_AT_ONCE = 2;
 
 type Open = ReadonlyMap<string, OpenPosition>;
-
-export function dueAtOf({ at }: OutsideAct): Instant {
-  return at + GRACE_MS;
-}
 
 /** What was at risk before the act and still is, without the position that is being judged. */
 function bookBefore({ prices }: Account, broker: BrokerState, open: Open, act: OutsideAct): OpenBook {
@@ -46,7 +40,7 @@ function ideasBefore({ ledger }: Account, open: Open, book: OpenBook, act: Outsi
   );
   return ideasOf({
     positions: own ? [...book.positions, own] : book.positions,
-    openTrades: [...open.values()].flatMap(({ trade }) => trade ?? []),
+    openTrades: ledger.openTrades,
     closedTrades: closedBefore.filter(
       ({ ticket, closeAt }) => closeAt !== act.at || cameBefore(closeAt, ticket, act),
     ),
@@ -56,20 +50,22 @@ function ideasBefore({ ledger }: Account, open: Open, book: OpenBook, act: Outsi
 }
 
 /** The stop is back where it was or, on a netting account, came with an order of ours. */
-function isExcused(
-  { state }: Account,
-  { position, widenedFrom }: OutsideAct,
-  open: OpenPosition | undefined,
-): boolean {
+function isExcused({ state, ledger }: Account, { ticket, position, widenedFrom }: OutsideAct): boolean {
   if (!widenedFrom) return false;
-  const lastOrderId = open?.trade?.entries.at(-1)?.orderId;
-  const isOurs = widenedFrom.hasGrown && lastOrderId !== undefined && state.intents.isOwnOrder(lastOrderId);
-  return isOurs || !widensStop(position.side, widenedFrom.sl, position.sl);
+  if (!widensStop(position.side, widenedFrom.sl, position.sl)) return true;
+  const trade = widenedFrom.hasGrown ? ledger.tradeOf(ticket) : undefined;
+  const ownFill =
+    trade &&
+    ledger
+      .dealsOf(trade)
+      .findLast(({ orderId, entry }) => entry === 'in' && state.intents.isOwnOrder(orderId));
+  // Some brokers leave the stop out of a deal.
+  return ownFill !== undefined && Number(ownFill.sl ?? position.sl) === Number(position.sl);
 }
 
 function refusalOf(account: Account, broker: BrokerState, open: Open, act: OutsideAct): Refusal | null {
   const spec = account.prices.symbols.get(act.position.symbol);
-  if (!spec || isExcused(account, act, open.get(act.ticket))) return null;
+  if (!spec || isExcused(account, act)) return null;
   const { equity, limits, rules } = act.before;
   const book = bookBefore(account, broker, open, act);
   const ideas = hasCap(rules) ? ideasBefore(account, open, book, act) : null;
@@ -93,7 +89,7 @@ function actText({ kind, position: { side, volume, symbol, sl } }: OutsideAct): 
 /** Judges the acts whose time is up by steps 7, 9, 10 and 11, and returns when the next is due. */
 export function judgeDueActs(account: Account, broker: BrokerState, now: Instant): Instant {
   const { conduct } = account.state;
-  const due = conduct.outsideActs.filter((act) => dueAtOf(act) <= now).slice(0, JUDGED_AT_ONCE);
+  const due = conduct.outsideActs.filter((act) => act.dueAt <= now).slice(0, JUDGED_AT_ONCE);
   if (due.length > 0) {
     conduct.setOutsideActs(conduct.outsideActs.filter((act) => !due.includes(act)));
     const open = positionsByTicket(account, broker);
@@ -104,5 +100,5 @@ export function judgeDueActs(account: Account, broker: BrokerState, now: Instant
       reportRuleBreak(account, actText(act), refusal, null);
     }
   }
-  return conduct.outsideActs.reduce((next, act) => Math.min(next, dueAtOf(act)), Infinity);
+  return conduct.outsideActs.reduce((next, act) => Math.min(next, act.dueAt), Infinity);
 }

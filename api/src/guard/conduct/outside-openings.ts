@@ -1,8 +1,15 @@
-import { type Deal, type Entry, type Position, type TracedTrade, dealNet } from '@risk-guardian/core/market';
+import {
+  type Deal,
+  type Entry,
+  type Position,
+  type TracedTrade,
+  dealNet,
+  isPnl,
+} from '@risk-guardian/core/market';
 import { type Big, type Decimal, ZERO, big, sum } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import type { OutsideAct } from '../state/conduct';
-import { accountBefore, hasSizeRule, isJudgedSince } from './rule-breaks';
+import { GRACE_MS, accountBefore, hasSizeRule, isJudgedSince, ourTime } from './rule-breaks';
 import { cameBefore, positionsByTicket } from './tickets';
 
 export interface OutsideFill {
@@ -14,8 +21,8 @@ export interface OutsideFill {
 function bookedFromEach(deals: readonly Deal[]): Map<string, { price: Decimal; booked: Big }> {
   const byDeal = new Map<string, { price: Decimal; booked: Big }>();
   let booked = ZERO;
-  for (const deal of deals.toSorted((first, second) => first.at - second.at).reverse()) {
-    if (deal.kind === 'trade' || deal.kind === 'charge') booked = booked.plus(dealNet(deal));
+  for (const deal of deals.toReversed()) {
+    if (isPnl(deal)) booked = booked.plus(dealNet(deal));
     if (deal.kind === 'trade') byDeal.set(deal.id, { price: deal.price, booked });
   }
   return byDeal;
@@ -59,6 +66,7 @@ export function noteOpenings(account: Account, broker: BrokerState, fills: reado
       ticket,
       orderId,
       at: entry.at,
+      dueAt: ourTime(account, entry.at) + GRACE_MS,
       position: { symbol, side, volume, openPrice: price, sl },
       heldBefore: isAddition ? heldBefore(open.get(ticket)?.position, volume, price) : undefined,
       before: accountBefore(account, equity.toFixed(), big(broker.balance).minus(booked).toFixed()),

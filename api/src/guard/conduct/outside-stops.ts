@@ -4,8 +4,8 @@ import { widensStop } from '@risk-guardian/core/orders';
 import { type Instant, SECOND_MS, big, least } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import type { OutsideAct, Seen } from '../state/conduct';
-import { dueAtOf } from './outside-acts';
-import { accountBefore, hasSizeRule } from './rule-breaks';
+
+import { GRACE_MS, accountBefore, hasSizeRule } from './rule-breaks';
 import { type OpenPosition, positionsByTicket } from './tickets';
 
 /** The guard fits stops after the same wait, by a timer that may run this much ahead. */
@@ -23,6 +23,19 @@ function hasSameEntries(
   return keys.length === Object.keys(second).length && keys.every((key) => first[key] === second[key]);
 }
 
+/** The position as it stands or, once closed, with the stop that its last deal shows, since the stream may have missed it. */
+function lastStanding(
+  { ledger }: Account,
+  act: OutsideAct,
+  open: OpenPosition | undefined,
+): OutsideAct['position'] & { id: string } {
+  if (open?.position.side === act.position.side) return open.position;
+  const trade = ledger.tradeOf(act.ticket);
+  const exit = trade?.side === act.position.side ? ledger.dealsOf(trade).at(-1) : undefined;
+  const sl = exit?.entry === 'out' ? (exit.sl ?? act.position.sl) : act.position.sl;
+  return { ...act.position, id: exit?.positionId ?? act.ticket, sl };
+}
+
 /** An act follows its position. A stop that the guard fitted once the time was up is not the trader's. */
 function asItStands(
   account: Account,
@@ -31,9 +44,8 @@ function asItStands(
   open: OpenPosition | undefined,
   now: Instant,
 ): OutsideAct {
-  const position = open?.position;
-  if (position?.side !== act.position.side) return act;
-  const isTooLate = now >= dueAtOf(act) - FITTING_SLACK_MS && account.rules.protectiveStops;
+  const position = lastStanding(account, act, open);
+  const isTooLate = now >= act.dueAt - FITTING_SLACK_MS && account.rules.protectiveStops;
   const sl = isTooLate ? act.position.sl : position.sl;
   const isPart = broker.isNetting && act.kind === 'opened';
   const volume = isPart ? least(big(act.position.volume), big(position.volume)).toFixed() : position.volume;
@@ -68,7 +80,8 @@ function wideningOf(
     kind: 'widened',
     ticket,
     orderId: null,
-    at: now,
+    at: account.brokerTime(now),
+    dueAt: now + GRACE_MS,
     position: { symbol, side, volume, openPrice, sl },
     widenedFrom: { sl: known.sl, hasGrown: big(volume).gt(known.volume) },
     before: accountBefore(account, broker.equity, balance),
@@ -98,7 +111,7 @@ function watchPositions(account: Account, broker: BrokerState, now: Instant): vo
     };
   }
   // What was told of a position is needed until its acts are judged, and while an MT4 remainder's deals are on their way.
-  const unseen = [...acts, ...account.ledger.trades.filter(({ closeAt }) => closeAt === null)];
+  const unseen = [...acts, ...account.ledger.openTrades];
   for (const { ticket } of unseen) {
     const known = conduct.positionsSeen[ticket];
     if (known) positionsSeen[ticket] ??= known;

@@ -7,9 +7,18 @@ import { type OutsideAct, sizeRules } from '../state/conduct';
 /** MT4 stamps deals to the second, and no two clocks agree. */
 const CLOCK_SLACK_MS = 2 * SECOND_MS;
 
+/** The time it takes to add a stop. */
+export const GRACE_MS = 30 * SECOND_MS;
+
+/** Our clock's reading at a broker's stamp, and never later than now. */
+export function ourTime(account: Account, stamp: Instant): Instant {
+  return Math.min(stamp + account.clock.leadMs, account.now());
+}
+
 /** Whether something done elsewhere at `at` is held to rules that have been in force since `inForceSince`. */
-export function isJudgedSince({ rules, today }: Account, at: Instant, inForceSince: Instant): boolean {
-  return rules.armed && at >= today.startsAt && at >= inForceSince - CLOCK_SLACK_MS;
+export function isJudgedSince(account: Account, at: Instant, inForceSince: Instant): boolean {
+  const { rules, today } = account;
+  return rules.armed && at >= today.startsAt && at >= account.brokerTime(inForceSince) - CLOCK_SLACK_MS;
 }
 
 export function hasSizeRule({ rules, limits }: Account): boolean {

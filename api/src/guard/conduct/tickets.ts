@@ -13,12 +13,10 @@ export function positionsByTicket(
   { ledger }: Account,
   { positions }: BrokerState,
 ): Map<string, OpenPosition> {
-  const trades = new Map<string, TracedTrade>();
-  for (const trade of ledger.trades.filter(({ closeAt }) => closeAt === null))
-    for (const id of trade.positionIds) trades.set(id, trade);
   return new Map(
     positions.map((position) => {
-      const trade = trades.get(position.id);
+      const known = ledger.tradeOf(position.id);
+      const trade = known?.closeAt === null ? known : undefined;
       return [trade?.ticket ?? position.id, { position, trade }];
     }),
   );

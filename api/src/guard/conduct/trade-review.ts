@@ -1,5 +1,5 @@
 import type { Entry, TracedTrade } from '@risk-guardian/core/market';
-import { coolOffTriggeredBy, timingRefusal } from '@risk-guardian/core/orders';
+import { coolOffTriggeredBy, mayStartCoolOff, timingRefusal } from '@risk-guardian/core/orders';
 import { HOUR_MS, type Instant, MINUTE_MS, countText } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import { reviewDayLockouts } from '../limits/day-lockouts';
@@ -47,27 +47,33 @@ function inOrderOfBooking(first: TradeEvent, second: TradeEvent): number {
 /** What happened before the account was connected is not ours to judge. */
 export function excuseHistory(account: Account): void {
   const { conduct } = account.state;
-  for (const { key, at } of account.ledger.trades.flatMap(eventsOf)) conduct.markJudged(key, at);
+  for (const { key, at } of account.ledger.takeChangedTrades().flatMap(eventsOf)) conduct.markJudged(key, at);
   conduct.saveJudged(account.now());
 }
 
-function judgedEntries({ ledger, state }: Account, from: Instant, until: Instant): Entry[] {
-  return ledger
-    .entriesSince(from)
-    .filter(({ orderId, at }) => at <= until && state.conduct.isJudged(entryKey(orderId), at))
-    .sort((first, second) => first.at - second.at);
+/** How many of the entries from `from` on came before this one, or with it and have been judged. */
+function countEarlier({ ledger, state }: Account, from: Instant, { at }: Entry): number {
+  const [before, through] = [ledger.countEntries(0, at), ledger.countEntries(0, at + 1)];
+  const together = ledger.entries
+    .slice(before, through)
+    .filter(({ orderId }) => state.conduct.isJudged(entryKey(orderId)));
+  return ledger.countEntries(from, at) + together.length;
 }
 
-function coachOutsideEntry(account: Account, { symbol }: TracedTrade, { volume }: Entry, at: Instant): void {
-  const { rules, state } = account;
-  if (!rules.coolOffs) return;
-  const trigger = coolOffTriggeredBy(volume, {
+function coachOutsideEntry(account: Account, { symbol }: TracedTrade, entry: Entry, at: Instant): void {
+  const { rules, state, ledger } = account;
+  const lockouts = [...state.lockouts.all];
+  if (!mayStartCoolOff({ now: at, rules, lockouts })) return;
+  const from = entry.at - HOUR_MS;
+  const first = ledger.countEntries(0, from);
+  const lastHour = ledger.entries.slice(first, first + countEarlier(account, from, entry));
+  const trigger = coolOffTriggeredBy(entry.volume, {
     now: at,
     rules,
-    lockouts: [...state.lockouts.all],
-    coolOffTriggers: coolOffTriggers(account, symbol, at, judgedEntries(account, at - HOUR_MS, at)),
+    lockouts,
+    coolOffTriggers: coolOffTriggers(account, symbol, at, lastHour),
   });
-  if (trigger) startCoolOff(account, trigger, volume, at);
+  if (trigger) startCoolOff(account, trigger, entry.volume, at);
 }
 
 /** Steps 2 to 6, as they stood at the fill. */
@@ -77,7 +83,7 @@ function judgeTiming(account: Account, broker: BrokerState, trade: TracedTrade, 
   const at = Math.min(entry.at, account.now());
   coachOutsideEntry(account, trade, entry, at);
 
-  const trades = rules.maxTradesPerDay === null ? 0 : judgedEntries(account, today.startsAt, entry.at).length;
+  const trades = rules.maxTradesPerDay === null ? 0 : countEarlier(account, today.startsAt, entry);
   const slotsPending = rules.maxTradesPerDay === null ? 0 : slotsHeld(account);
   const refusal = timingRefusal({
     ...timingContext(account, trade.symbol, at, trades + slotsPending),
@@ -109,11 +115,12 @@ export function reviewTrades(account: Account, now: Instant): Instant {
   const { ledger, broker, today } = account;
   const { conduct, intents } = account.state;
   if (!broker) return Infinity;
-  const events = ledger.trades.flatMap(eventsOf);
+  for (const trade of ledger.takeChangedTrades()) conduct.unreviewed.set(trade.id, trade);
+  const events = [...conduct.unreviewed.values()].flatMap(eventsOf);
   for (const { key, at } of events) if (conduct.isUndated(key)) conduct.markJudged(key, at);
 
   const outsideFills: OutsideFill[] = [];
-  const unclaimed = new Set<string>();
+  const unclaimed: TradeEvent[] = [];
   for (const event of events.filter(({ key, at }) => !conduct.isJudged(key, at)).sort(inOrderOfBooking)) {
     const { key, at, trade, entry } = event;
     // One order may have made entries in two trades.
@@ -122,7 +129,7 @@ export function reviewTrades(account: Account, now: Instant): Instant {
     else if (intents.isOwnOrder(entry.orderId)) {
       if (conduct.isAltered(entry.orderId)) outsideFills.push({ trade, entry });
     } else if (couldBeOurs(account, { symbol: trade.symbol, side: trade.side, ...entry })) {
-      if (at >= today.startsAt) unclaimed.add(key);
+      unclaimed.push(event);
       continue;
     } else {
       judgeTiming(account, broker, trade, entry);
@@ -131,7 +138,12 @@ export function reviewTrades(account: Account, now: Instant): Instant {
     conduct.markJudged(key, at);
   }
   conduct.saveJudged(now);
-  reviewDayLockouts(account, ledger.entriesSince(today.startsAt).length - unclaimed.size);
+  conduct.unreviewed.clear();
+  for (const { trade } of unclaimed) conduct.unreviewed.set(trade.id, trade);
+  reviewDayLockouts(
+    account,
+    ledger.countEntries(today.startsAt) - unclaimed.filter(({ at }) => at >= today.startsAt).length,
+  );
 
   noteOpenings(account, broker, outsideFills);
   watchStops(account, broker, now);

@@ -8,8 +8,9 @@ import {
   invalid,
 } from '@risk-guardian/core/orders';
 import { targetMargin } from '@risk-guardian/core/progress';
-import { big } from '@risk-guardian/core/values';
+import { type Decimal, big } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
+import { challengeNow, phaseProfit } from '../account/progress';
 import { coolOffTriggers } from './cool-off';
 import { nettedPosition, slotsHeld, usedMargin } from './in-flight';
 import {
@@ -25,6 +26,14 @@ import { timingContext } from './timing';
 
 export { openRisk } from './open-risk';
 
+function targetBalance(account: Account, { balance }: BrokerState): Decimal | undefined {
+  const { phaseTarget } = account.rules;
+  // Days are counted only once the target is met, which spares nearly every order that work.
+  const mayLose =
+    phaseTarget !== null && phaseProfit(account)?.gte(phaseTarget) && targetMargin(challengeNow(account));
+  return mayLose ? big(balance).minus(mayLose).toFixed() : undefined;
+}
+
 /** What is judged against, for one symbol, given what is open. `ideas` is null while no cap is on. */
 export function contextFor(
   account: Account,
@@ -35,14 +44,14 @@ export function contextFor(
 ): OrderContext {
   const { prices, ledger, today, services } = account;
   const now = account.now();
-  const entries = ledger.entriesSince(0).sort((a, b) => a.at - b.at);
+
   const slots = {
-    trades: ledger.entriesSince(today.startsAt).length,
+    trades: ledger.countEntries(today.startsAt),
     held: slotsHeld(account, exceptOrderId),
   };
   const timing = timingContext(account, symbol.name, now, slots.trades + slots.held);
   const { tickValue, isTickValueDerived } = prices.tickValue(symbol);
-  const mayLose = targetMargin(null);
+
   return {
     now,
     rules: timing.rules,
@@ -54,7 +63,7 @@ export function contextFor(
     slotsUsed: timing.slotsUsed,
     slotsPending: slots.held,
     isCalendarKnown: services.calendar.isKnownAt(now),
-    coolOffTriggers: coolOffTriggers(account, symbol.name, now, entries),
+    coolOffTriggers: coolOffTriggers(account, symbol.name, now, ledger.entries),
     mode: broker.mode,
     currency: broker.currency,
     symbol,
@@ -68,7 +77,7 @@ export function contextFor(
     limits: account.limits,
     usedMargin: usedMargin(account, broker),
     exposure: ideas ? exposureIn(symbol.name, stakesOf(account, book, ideas, risk), ideas) : undefined,
-    targetBalance: mayLose ? big(broker.balance).minus(mayLose).toFixed() : undefined,
+    targetBalance: targetBalance(account, broker),
     netted: nettedPosition(account, symbol.name),
     nettedOrders: risk.netted && (risk.netted.get(symbol.name) ?? []),
   };

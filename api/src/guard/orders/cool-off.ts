@@ -1,4 +1,5 @@
 import {
+  REVENGE_WINDOW_MS,
   type TiltSignal,
   hourlyThreshold,
   overtradeTrigger,
@@ -8,7 +9,7 @@ import {
 } from '@risk-guardian/core/coach';
 import { LOCKOUT_REASONS } from '@risk-guardian/core/limits';
 import { COOL_OFF_MS, type CoolOffTrigger } from '@risk-guardian/core/orders';
-import { type Decimal, HOUR_MS, type Instant } from '@risk-guardian/core/values';
+import { type Decimal, type Instant } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import { imposeLockout } from '../limits/lockouts';
 
@@ -49,15 +50,12 @@ export function coachState(account: Account): CoachState {
   const { habits } = ledger;
   const now = account.now();
   const closed = ledger.closedTrades();
-  const tradesLastHour = tradesInHourBefore(
-    now,
-    ledger.entriesSince(now - HOUR_MS).sort((a, b) => a.at - b.at),
-  );
+  const tradesLastHour = tradesInHourBefore(now, ledger.entries);
   const threshold = hourlyThreshold(habits);
   const signals: TiltSignal[] = [{ kind: 'overtrade', score: tiltScore(tradesLastHour, threshold) }];
   const latest = ledger.trades.at(-1);
   if (latest && now - latest.openAt < COOL_OFF_MS) {
-    const others = closed.filter((trade) => trade !== latest);
+    const others = ledger.closedSince(latest.openAt - REVENGE_WINDOW_MS).filter((trade) => trade !== latest);
     const revenge = revengeTrigger(latest.symbol, latest.openAt, others, habits);
     if (revenge) signals.push({ kind: revenge.kind, score: tiltScore(latest.volume, revenge.minVolume) });
   }

@@ -37,10 +37,7 @@ export function nettedPosition(account: Account, symbol: string): Position | nul
 }
 
 /** What positions and market orders in flight tie up. Credit backs margin, though it is no part of our equity. */
-export function usedMargin(
-  { state, prices }: Account,
-  broker: BrokerState & { usedMargin?: Decimal },
-): Decimal | undefined {
+export function usedMargin({ state, prices }: Account, broker: BrokerState): Decimal | undefined {
   if (broker.usedMargin === undefined) return undefined;
   let used = big(broker.usedMargin).minus(big(broker.credit));
   for (const { request, filled } of state.intents.entries) {

@@ -25,13 +25,13 @@ const isSame = (first: Decimal | null | undefined, second: Decimal | null | unde
   big(first ?? '0').eq(second ?? '0');
 
 /** Whether nothing rules out that it is the intent's order with our id overwritten, and perhaps its stops stripped. */
-function resembles({ request, sentAt, orderId }: EntryIntent, shown: BrokerOrder): boolean {
+function resembles(account: Account, { request, sentAt, orderId }: EntryIntent, shown: BrokerOrder): boolean {
   return (
     orderId === null &&
     shown.clientId === null &&
     shown.symbol === request.symbol &&
     shown.side === request.side &&
-    shown.at >= sentAt - CLOCK_SLACK_MS &&
+    shown.at >= account.brokerTime(sentAt) - CLOCK_SLACK_MS &&
     big(shown.volume).lte(request.volume) &&
     (!shown.levels?.sl || isSame(shown.levels.sl, request.sl)) &&
     (shown.price === undefined || (request.type !== 'market' && isSame(shown.price, request.price)))
@@ -39,21 +39,21 @@ function resembles({ request, sentAt, orderId }: EntryIntent, shown: BrokerOrder
 }
 
 /** A resemblance is no proof: the stop and target must be the very ones sent or, with neither to go by, the size. */
-function isTwin({ request, sentAt }: EntryIntent, { levels, volume, at }: BrokerOrder): boolean {
+function isTwin(
+  account: Account,
+  { request, sentAt }: EntryIntent,
+  { levels, volume, at }: BrokerOrder,
+): boolean {
   const isSameSize = big(volume).eq(request.volume);
-  if (!levels) return isSameSize && at >= sentAt;
+  if (!levels) return isSameSize && at >= account.brokerTime(sentAt);
   const hasSameLevels = isSame(levels.sl, request.sl) && isSame(levels.tp, request.tp);
   return hasSameLevels && (isSameSize || Boolean(request.sl ?? request.tp));
 }
 
 /** The fills and pending orders in the intent's symbol that are recent enough to be its order. */
-function ordersShown(
-  { ledger }: Account,
-  broker: BrokerState,
-  { request, sentAt }: EntryIntent,
-): BrokerOrder[] {
+function ordersShown(account: Account, broker: BrokerState, { request, sentAt }: EntryIntent): BrokerOrder[] {
   const fills = new Map<string, BrokerOrder>();
-  for (const deal of ledger.dealsSince(sentAt - CLOCK_SLACK_MS)) {
+  for (const deal of account.ledger.dealsSince(account.brokerTime(sentAt) - CLOCK_SLACK_MS)) {
     if (deal.kind !== 'trade' || deal.symbol !== request.symbol) continue;
     // On a netting account an order may only reduce a position that came in the meantime.
     if (deal.entry === 'out' && !broker.isNetting) continue;
@@ -95,20 +95,20 @@ function unclaimedLookAlikes(
   const { intents, conduct } = account.state;
   return shown.filter(
     (order) =>
-      resembles(intent, order) &&
+      resembles(account, intent, order) &&
       !intents.isOwnOrder(order.orderId) &&
       !conduct.isJudged(entryKey(order.orderId)),
   );
 }
 
 /** Of two like orders in flight, one without our id is left for the order whose reply may yet name it, or whose size it has. */
-function hasBetterOwner({ state }: Account, intent: EntryIntent, order: BrokerOrder): boolean {
+function hasBetterOwner(account: Account, intent: EntryIntent, order: BrokerOrder): boolean {
   const fits = (owner: EntryIntent): number =>
-    Number(isTwin(owner, order)) + Number(isSame(owner.request.volume, order.volume));
-  return state.intents.entries.some(
+    Number(isTwin(account, owner, order)) + Number(isSame(owner.request.volume, order.volume));
+  return account.state.intents.entries.some(
     (other) =>
       other !== intent &&
-      resembles(other, order) &&
+      resembles(account, other, order) &&
       (other.reply === 'awaited' || fits(other) > fits(intent)),
   );
 }
@@ -129,7 +129,8 @@ export function findAtBroker(
   );
   // Once the broker has said that it took the order, the question is only which one it is.
   return (
-    candidates.find((order) => isTwin(intent, order)) ?? (intent.reply === 'done' ? candidates[0] : undefined)
+    candidates.find((order) => isTwin(account, intent, order)) ??
+    (intent.reply === 'done' ? candidates[0] : undefined)
   );
 }
 
@@ -138,6 +139,6 @@ export function hasLookAlike(account: Account, broker: BrokerState, intent: Entr
 }
 
 /** Brokers overwrite our id, so nothing counts as made elsewhere while an order in flight could explain it. */
-export function couldBeOurs({ state }: Account, order: BrokerOrder): boolean {
-  return state.intents.entries.some((intent) => resembles(intent, order));
+export function couldBeOurs(account: Account, order: BrokerOrder): boolean {
+  return account.state.intents.entries.some((intent) => resembles(account, intent, order));
 }

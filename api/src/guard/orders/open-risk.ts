@@ -29,11 +29,15 @@ export function commissionPerLot({ ledger }: Account, symbol: string): Decimal {
 }
 
 /** Closed trades are looked at only while ideas are capped. */
-export function ideasNow(account: Account, { positions }: Pick<BrokerState, 'positions'>): Idea[] {
-  const { ledger, rules } = account;
+export function ideasNow(
+  account: Account,
+  { positions }: Pick<BrokerState, 'positions'>,
+  rules = account.rules,
+): Idea[] {
+  const { ledger } = account;
   return ideasOf({
     positions,
-    openTrades: ledger.trades.filter(({ closeAt }) => closeAt === null),
+    openTrades: ledger.openTrades,
     closedTrades: rules.maxIdeaLoss === null ? [] : ledger.closedTrades(),
     scope: rules.ideaScope,
     now: account.now(),

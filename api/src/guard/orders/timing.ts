@@ -65,6 +65,7 @@ export function timingContext(
     news,
     symbol: account.prices.symbols.get(symbol) ?? { name: symbol, tradingHours: null },
     slotsUsed,
+    hasPassed: state.passing.pass !== null,
     resetsAt: today.resetsAt,
   };
 }

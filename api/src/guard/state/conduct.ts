@@ -1,5 +1,5 @@
 import { limits } from '@risk-guardian/core/limits';
-import { side } from '@risk-guardian/core/market';
+import { type TracedTrade, side } from '@risk-guardian/core/market';
 import { ruleSet } from '@risk-guardian/core/rules';
 import { DAY_MS, type Instant, decimal } from '@risk-guardian/core/values';
 import { z } from 'zod';
@@ -47,7 +47,9 @@ const outsideAct = z.object({
   ticket: z.string(),
   /** The order that opened or added to it; null for a wider stop. */
   orderId: z.string().nullable(),
+  /** By the broker's clock, and when it is judged by ours. */
   at: z.number(),
+  dueAt: z.number(),
   /** As it stood last. For an addition to a netted position, only that part. */
   position: z.object({
     symbol: z.string(),
@@ -85,6 +87,8 @@ type Fields = z.output<typeof conductFields>;
 export const entryKey = (orderId: string): string => `in:${orderId}`;
 
 export class ConductState extends StatePart<Fields> {
+  /** By id, trades with an entry or closing still to judge. A start finds them all again, so they are not stored. */
+  readonly unreviewed = new Map<string, TracedTrade>();
   /** All that this process knows to be judged; only the latest are stored. */
   readonly #judged = new Map(Object.entries(this.stored.judged));
   #judgedThrough = this.stored.judgedThrough;

@@ -7,11 +7,17 @@ export const COOL_OFF_MS = 30 * MINUTE_MS;
 
 type CoachContext = Pick<OrderContext, 'now' | 'rules' | 'lockouts' | 'coolOffTriggers'>;
 
-/** What makes the coach start a cool-off for an entry of `volume`. One that is running is never extended. */
+/** A cool-off that is running is never extended. */
+export function mayStartCoolOff({ now, rules, lockouts }: CoachContext): boolean {
+  return (
+    rules.armed && rules.coolOffs && !lockouts.some(({ cause, until }) => cause === 'coolOff' && now < until)
+  );
+}
+
+/** What makes the coach start a cool-off for an entry of `volume`. */
 export function coolOffTriggeredBy(volume: Decimal, context: CoachContext): CoolOffTrigger | undefined {
-  const { now, rules, lockouts, coolOffTriggers } = context;
-  if (!rules.armed || !rules.coolOffs || !coolOffTriggers?.length) return undefined;
-  if (lockouts.some(({ cause, until }) => cause === 'coolOff' && now < until)) return undefined;
+  const { now, coolOffTriggers } = context;
+  if (!coolOffTriggers?.length || !mayStartCoolOff(context)) return undefined;
   return coolOffTriggers.find(
     ({ from, until, minVolume }) => from <= now && now <= until && big(volume).gte(big(minVolume)),
   );
