@@ -1,8 +1,11 @@
 import type { Candle, SymbolSpec, Timeframe } from '@risk-guardian/core/market';
 import type { Order, OrderContext, Verdict, Warning } from '@risk-guardian/core/orders';
 import { type RuleSet, isLocked } from '@risk-guardian/core/rules';
+import type { StopContext } from '@risk-guardian/core/stops';
 import type { Decimal, Instant } from '@risk-guardian/core/values';
 import {
+  type BalanceCurve,
+  type CurveRange,
   type Figures,
   type GuardEvent,
   type GuardView,
@@ -10,6 +13,7 @@ import {
   type RuleEdit,
 } from '@risk-guardian/core/wire';
 import { Account } from './account/account';
+import { balanceCurveOf } from './account/balance-curve';
 import { type CoachState, coachState } from './orders/cool-off';
 import { type StopsChange, editOrder, moveStops } from './orders/changes';
 import { closeAll } from './orders/close-all';
@@ -19,6 +23,8 @@ import { isVerdict } from './orders/outcomes';
 import { type Placement, isExitOrder, placeOrder, previewOrder } from './orders/place-order';
 import type { OrderDependencies } from './orders/requests';
 import type { GuardServices, GuardedAccount } from './ports';
+import { presentSituation } from './protect/situation';
+import { stopContextOf } from './protect/stop-situation';
 import type { StoredState } from './state/guard-state';
 import { RuleEditor } from './rules/rule-editor';
 import type { EditOptions } from './rules/rule-edits';
@@ -36,7 +42,7 @@ type Announce = (guard: AccountGuard, name: keyof GuardEvents, ...details: unkno
 /** One account's guard, as the rest of the server sees it. Only it sends trades to the bridge. */
 export class AccountGuard {
   readonly ruleEditor: RuleEditor;
-  readonly #live: Account;
+  readonly #account: Account;
   readonly #reconciler: Reconciler;
   readonly #orders: OrderDependencies;
 
@@ -46,36 +52,52 @@ export class AccountGuard {
     { rules, state }: { rules: RuleSet; state: StoredState },
     private readonly announce: Announce,
   ) {
-    this.#live = new Account(services, account, rules, state, (event) => announce(this, 'logged', event));
-    this.#reconciler = new Reconciler(this.#live, (name, ...details) => {
+    this.#account = new Account(services, account, rules, state, (event) => announce(this, 'logged', event));
+    this.#reconciler = new Reconciler(this.#account, (name, ...details) => {
       if (name === 'reset' || name === 'synced') this.ruleEditor.followAwaitedZone();
       announce(this, name, ...details);
     });
-    this.ruleEditor = new RuleEditor(this.#live, this.#reconciler.reconcile);
-    this.#orders = { account: this.#live, reconcile: this.#reconciler.reconcile, underWay: new Map() };
+    this.ruleEditor = new RuleEditor(this.#account, this.#reconciler.reconcile);
+    this.#orders = { account: this.#account, reconcile: this.#reconciler.reconcile, underWay: new Map() };
   }
 
   get rules(): RuleSet {
-    return this.#live.rules;
+    return this.#account.rules;
   }
 
   get isLocked(): boolean {
-    return isLocked(this.rules, this.#live.now());
+    return isLocked(this.rules, this.#account.now());
   }
 
   get isLive(): boolean {
-    return this.#live.isLive;
+    return this.#account.isLive;
   }
 
   get isUnprotected(): boolean {
-    return this.#live.state.protection.isUnprotected;
+    return this.#account.state.protection.isUnprotected;
+  }
+
+  get clockSkewMs(): number | null {
+    return this.#account.clock.systemSkewMs;
+  }
+
+  /** Whether records are waiting for a database that has refused them. */
+  get isBehind(): boolean {
+    return this.#account.recorder.isBehind;
+  }
+
+  get requestsToday(): number {
+    const { state, today } = this.#account;
+    return state.requests.countOn(today.startsAt, 'trades');
   }
 
   attach(terminalId: string): void {
+    this.#account.state.protection.setLapsed(false);
     this.#reconciler.attach(terminalId);
   }
 
-  detach(): void {
+  detach(reason?: 'lapsed'): void {
+    this.#account.state.protection.setLapsed(reason === 'lapsed');
     this.#reconciler.detach();
   }
 
@@ -87,33 +109,49 @@ export class AccountGuard {
   async stop(keepsRecords: boolean): Promise<void> {
     this.#reconciler.stop();
     if (keepsRecords) await this.flush();
-    this.#live.recorder.stop();
+    this.#account.recorder.stop();
   }
 
   /** Resolves once all that has been shown is durable, or its write has failed. */
   async flush(): Promise<void> {
-    await this.#live.recorder.flush();
+    await this.#account.recorder.flush();
   }
 
   view(): GuardView {
-    return viewOf(this.#live);
+    return viewOf(this.#account);
   }
 
   figures(): Figures {
-    return figuresOf(this.#live);
+    return figuresOf(this.#account);
+  }
+
+  balanceCurve(range: CurveRange): BalanceCurve {
+    return balanceCurveOf(this.#account, range);
+  }
+
+  stopContext(): StopContext {
+    const situation = this.isLive ? presentSituation(this.#account) : null;
+    if (!situation) throw new RequestError('unavailable', 'The link to your broker is down.');
+    return stopContextOf(this.#account, situation);
+  }
+
+  async dismissBreach(): Promise<void> {
+    this.#account.state.protection.dismissBreach();
+    this.reconcile();
+    await this.flush();
   }
 
   coachState(): CoachState {
-    return coachState(this.#live);
+    return coachState(this.#account);
   }
 
   symbols(): SymbolSpec[] {
-    return [...this.#live.prices.symbols.values()];
+    return [...this.#account.prices.symbols.values()];
   }
 
   async orderContext(symbol: string, exceptOrderId?: string): Promise<OrderContext> {
-    await quoteSymbol(this.#live, symbol);
-    const context = orderContext(this.#live, symbol, exceptOrderId);
+    await quoteSymbol(this.#account, symbol);
+    const context = orderContext(this.#account, symbol, exceptOrderId);
     if (isVerdict(context))
       throw new RequestError(context.reason === 'invalid' ? 'notFound' : 'unavailable', context.message);
     return context;
@@ -125,22 +163,22 @@ export class AccountGuard {
     before: Instant | undefined,
     limit: number,
   ): Promise<Candle[]> {
-    const { link, prices, broker } = this.#live;
+    const { link, prices, broker } = this.#account;
     if (broker && !prices.symbols.has(symbol))
       throw new RequestError('notFound', `Your broker has no symbol named ${symbol}.`);
     const candles =
       broker &&
-      (await link?.candles(symbol, timeframe, before ?? this.#live.now() + 1, limit).catch(() => null));
+      (await link?.candles(symbol, timeframe, before ?? this.#account.now() + 1, limit).catch(() => null));
     if (!candles) throw new RequestError('unavailable', 'Candles cannot be read from your broker just now.');
     return candles;
   }
 
   isExit(order: Order): boolean {
-    return isExitOrder(this.#live, order);
+    return isExitOrder(this.#account, order);
   }
 
   previewOrder(order: Placement): Promise<Verdict> {
-    return previewOrder(this.#live, order);
+    return previewOrder(this.#account, order);
   }
 
   async placeOrder(id: string, order: Placement): Promise<Verdict> {
@@ -150,7 +188,7 @@ export class AccountGuard {
   }
 
   editOrder(orderId: string, change: StopsChange & { price?: Decimal }): Promise<Verdict> {
-    return editOrder(this.#live, orderId, change);
+    return editOrder(this.#account, orderId, change);
   }
 
   cancelOrder(orderId: string, id?: string): Promise<Verdict> {
@@ -158,7 +196,7 @@ export class AccountGuard {
   }
 
   moveStops(positionId: string, change: StopsChange): Promise<Verdict> {
-    return moveStops(this.#live, positionId, change);
+    return moveStops(this.#account, positionId, change);
   }
 
   closePosition(positionId: string, volume: Decimal | null, id?: string): Promise<Verdict> {
@@ -166,7 +204,7 @@ export class AccountGuard {
   }
 
   previewClose(positionId?: string): Warning[] {
-    return previewClose(this.#live, positionId);
+    return previewClose(this.#account, positionId);
   }
 
   closeAll(id?: string, cancelsOrders = false): Promise<Verdict> {

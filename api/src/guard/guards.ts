@@ -24,6 +24,19 @@ export class Guards {
     return guard;
   }
 
+  /** How far the server's clock is ahead of the brokers', by the median account; 0 until one has said. */
+  get clockSkewMs(): number {
+    const skews = Array.from(this.all(), ({ clockSkewMs }) => clockSkewMs ?? [])
+      .flat()
+      .sort((first, second) => first - second);
+    return skews[skews.length >> 1] ?? 0;
+  }
+
+  /** How many accounts' records are waiting for the database. */
+  get unwrittenCount(): number {
+    return Array.from(this.all()).filter(({ isBehind }) => isBehind).length;
+  }
+
   get(accountId: string): AccountGuard | undefined {
     return this.#byAccount.get(accountId);
   }

@@ -30,6 +30,8 @@ export interface Alert {
 interface AlertOutbox {
   /** Part of the caller's write, so that an alert and its cause are stored together. */
   addAlert(queries: Queries, alert: Alert): Promise<void>;
+  /** For an urgent alert while the database is down. */
+  sendUnstored(alert: Alert): void;
   /** Called after that write has committed. */
   wake(): void;
 }

@@ -11,7 +11,8 @@ import { PastDays } from './account/past-days';
 import { recordOpenGap } from './account/unwatched';
 import { missedDaysReader } from './limits/missed-days';
 import { checkLinkHealth } from './protect/link-health';
-import { reviewPendingOrders } from './protect/pending-orders';
+import { meteredLink } from './protect/metered-link';
+import { tellOfOutage } from './protect/outage';
 import { excuseHistory, reviewTrades } from './conduct/trade-review';
 import { quoteSymbol } from './orders/context';
 import { settleIntents } from './orders/intents';
@@ -49,16 +50,18 @@ export class Reconciler implements BrokerListener {
   ) {
     this.#feed = new Feed(account, this.reconcile);
     this.#pastDays = new PastDays(account, this.reconcile);
-    this.#protector = new Protector(account, this.#feed, this.reconcile, (afterMs) =>
-      announce('closesSent', afterMs),
-    );
+    this.#protector = new Protector(account, this.#feed, {
+      reconcile: this.reconcile,
+      onClosesSent: (afterMs) => announce('closesSent', afterMs),
+      onError: (error) => this.#fail(error),
+    });
   }
 
   attach(terminalId: string): void {
     const { account } = this;
     this.#drop();
     account.linkChangedAt = account.now();
-    account.link = account.services.bridge.connect(terminalId, this);
+    account.link = meteredLink(account, account.services.bridge.connect(terminalId, this), this.reconcile);
     this.reconcile();
   }
 
@@ -79,10 +82,13 @@ export class Reconciler implements BrokerListener {
 
   synced(snapshot: Snapshot): void {
     const { account } = this;
+    const wasLive = account.isLive;
     const isFirst = account.state.day.opening === null;
     this.#passReset();
     const onSynced = (): void => {
       if (isFirst) excuseHistory(account);
+      else if (!wasLive) this.#attempt(() => tellOfOutage(account));
+      this.#protector.resume();
       this.reconcile();
       this.announce('synced', snapshot.mode);
     };
@@ -106,16 +112,16 @@ export class Reconciler implements BrokerListener {
    */
   ticked(tick: Tick): void {
     const { account } = this;
-    const { wakeBelow, peak } = this.#protector;
+    const { wakeBelow, wakeAbove } = this.#protector;
     const now = account.now();
     let needsReconcile = now >= account.today.resetsAt && this.#passReset();
     if (this.#feed.tick(tick, now) && account.broker) {
       const equity = Number(account.broker.equity);
       if (equity <= wakeBelow) needsReconcile = true;
-      else if (equity > peak && this.#protector.notePeak(account.broker)) needsReconcile = true;
+      else if (equity > wakeAbove && this.#protector.takeRise(account.broker)) needsReconcile = true;
     }
-    for (const { symbol } of tick.quotes) {
-      if (this.#protector.closer.notesTick(symbol, now) || this.#silentSymbols.includes(symbol))
+    for (const quote of tick.quotes) {
+      if (this.#protector.takeQuote(quote, now) || this.#silentSymbols.includes(quote.symbol))
         needsReconcile = true;
     }
     if (needsReconcile) this.reconcile();
@@ -157,8 +163,7 @@ export class Reconciler implements BrokerListener {
         isLive && (() => this.#protector.judge(broker, now, startedMs)),
         () => settleIntents(account, broker, this.#feed, now),
         isLive && (() => reviewTrades(account, now)),
-        () => reviewPendingOrders(account, broker, now),
-        () => this.#protector.sweep(broker, now),
+        () => this.#protector.enforce(broker, startedMs),
         isLive && (() => this.#pastDays.review(now)),
         isLive && (() => reviewPassing(account, broker)),
         () => this.#feed.readIfDue(now),

@@ -1,15 +1,17 @@
-import { activeLockouts, dayStartOf, netOfKind, remainingDD } from '@risk-guardian/core/limits';
-import { NEWS_UNKNOWN, POSITION_WITHOUT_STOP, type Warning } from '@risk-guardian/core/orders';
-import { ZERO, big, greatest } from '@risk-guardian/core/values';
+import { dayStartOf, remainingDD } from '@risk-guardian/core/limits';
+import { protectionOf } from '@risk-guardian/core/protection';
+import { type Blackout, upcomingBlackouts } from '@risk-guardian/core/schedule';
+import { DAY_MS, type Instant, WEEK_MS, ZERO, big, greatest } from '@risk-guardian/core/values';
 import type { Figures, GuardView } from '@risk-guardian/core/wire';
 import type { Account } from './account/account';
-import { nextBlackout } from './orders/timing';
-import { openRisk } from './orders/context';
-import { LIMIT_WORDS, linesReached } from './limits/lines';
-import { stillOpenText } from './protect/liquidation';
-import { resetRisk } from './protect/lines';
-import { resetRiskWarning } from './protect/protector';
+import { challengeNow, safePayoutNow } from './account/progress';
+import { openRisk } from './orders/open-risk';
+import { nextCloseOf } from './protect/coming-closes';
+import { presentSituation } from './protect/situation';
+import { protectionReasons, standingOf } from './protect/status';
+import { stopStatuses } from './protect/stop-situation';
 import { rulesInView } from './rules/rule-edits';
+import { warningsOf } from './warnings';
 
 const CENTS = 2;
 
@@ -26,7 +28,7 @@ export function figuresOf(account: Account): Figures {
     equityAtStops: risk && !risk.unpriced ? risk.equityAtStops.toFixed() : null,
     dayStart,
     todayPnl: equity && baseline && equity.minus(baseline.dayEquity).toFixed(),
-    closedToday: baseline && netOfKind('trade', ledger.dealsSince(today.startsAt)).toFixed(),
+    closedToday: baseline && ledger.closedPnl(today.startsAt).toFixed(),
     dailyUsed: equity && dayStart ? greatest(ZERO, big(dayStart).minus(equity)).toFixed() : null,
     dailyFloor: limits.dailyLoss && limits.dailyLoss.floor,
     drawdownFloor: limits.drawdown && limits.drawdown.floor,
@@ -39,81 +41,45 @@ export function figuresOf(account: Account): Figures {
   };
 }
 
-function protectionOf({ isLive, state, broker, rules }: Account): GuardView['protection'] {
-  if (!isLive || state.protection.isUnprotected) return 'unprotected';
-  if (broker?.mode === 'monitor') return 'monitorOnly';
-  if (rules.dailyLossLimit === null && rules.maxDrawdown === null) return 'noLimits';
-  return rules.autoProtect ? 'protected' : 'autoProtectOff';
-}
-
-function warningsOf(account: Account): Warning[] {
-  const { broker, baseline, limits, rules, state, today, services } = account;
-  const now = account.now();
-  const warnings: Warning[] = [];
-  if (state.protection.isUnprotected) {
-    const cause = account.isLive
-      ? 'Prices have stopped for a symbol you hold'
-      : 'The link to your broker is down';
-    warnings.push({
-      code: 'unprotected',
-      message: `${cause}, so the guard cannot close in time. Watch your positions in MetaTrader.`,
-    });
-  }
-  if (state.liquidations.current?.hasToldOfFailure)
-    warnings.push({
-      code: 'stillClosing',
-      message: `Still closing: ${stillOpenText(state.liquidations.current)}.`,
-    });
-  if (rules.newsBlackoutMinutes !== null && !services.calendar.isKnownAt(now)) warnings.push(NEWS_UNKNOWN);
-  if (!broker || !baseline) return warnings;
-
-  const equity = big(broker.equity);
-  const { tomorrow } = resetRisk(account, broker, { rules, baseline, limits, today }, now);
-  if (tomorrow && equity.lte(tomorrow.line)) warnings.push(resetRiskWarning(account, tomorrow));
-  const [near] = broker.mode === 'monitor' ? linesReached(limits, equity) : [];
-  if (near)
-    warnings.push({
-      code: 'limitNear',
-      message: `Equity is near the ${LIMIT_WORDS[near.name]} floor of ${account.money(near.floor)}.`,
-    });
-  if (state.day.opening?.isEstimated && rules.dayStartBasis !== 'balance') {
-    const message =
-      'Positions were open at the last reset, so today’s start is estimated from the balance. Compare it with your firm’s dashboard.';
-    warnings.push({ code: 'dayStartEstimated', message });
-  }
-  if ([...broker.positions, ...broker.orders].some(({ sl }) => sl === null))
-    warnings.push(POSITION_WITHOUT_STOP);
-  return warnings;
+function blackoutsAhead({ rules, services }: Account, now: Instant): Blackout[] {
+  if (rules.newsBlackoutMinutes === null) return [];
+  const events = services.calendar.highImpactBetween(now - DAY_MS, now + WEEK_MS);
+  return upcomingBlackouts(events, rules.newsBlackoutMinutes, now, Infinity);
 }
 
 export function viewOf(account: Account): GuardView {
   const { broker, baseline, state, today, ledger } = account;
   const now = account.now();
-  const { since: _, ...peaks } = state.peaks.current;
+  const situation = presentSituation(account);
+  const reasons = protectionReasons(account);
+  const blackouts = blackoutsAhead(account, now);
+  const [next] = blackouts;
+  const event = next && (next.events.find(({ at }) => at >= now) ?? next.events.at(-1));
+  const { rulesLeftToTrader, nextPresetId } = standingOf(account.rules);
   return {
     ...figuresOf(account),
     isLive: account.isLive,
-    protection: protectionOf(account),
-    protectionReasons: [],
-    stops: [],
-    blackouts: [],
-    ideas: [],
-    challenge: null,
-    safePayout: null,
-    rulesLeftToTrader: 0,
-    nextPresetId: null,
-    nextClose: null,
-    requestsToday: 0,
+    protection: protectionOf(reasons),
+    protectionReasons: reasons,
     mode: broker && broker.mode,
     currency: broker && broker.currency,
     isNetting: broker?.isNetting ?? false,
     rules: rulesInView(account),
-    baseline: baseline && { ...baseline, peaks },
-    tradesToday: ledger.entriesSince(today.startsAt).length,
+    baseline,
+    tradesToday: ledger.countEntries(today.startsAt),
     resetsAt: today.resetsAt,
     orders: [...(broker?.orders ?? [])],
-    lockouts: activeLockouts(state.lockouts.all, now),
-    nextBlackout: nextBlackout(account, now),
-    warnings: warningsOf(account),
+    lockouts: state.lockouts.activeAt(now),
+    nextBlackout: next && event ? { event, from: next.from, until: next.until } : null,
+    blackouts: blackouts.filter(({ from }) => from < today.resetsAt + DAY_MS),
+    ideas: [...(situation?.ideas ?? [])],
+    challenge: challengeNow(account),
+    safePayout: safePayoutNow(account),
+    rulesLeftToTrader,
+    nextPresetId,
+    stops: stopStatuses(account),
+    nextClose: situation && nextCloseOf(situation),
+    requestsToday: state.requests.countOn(today.startsAt, 'trades'),
+    warnings: warningsOf(account, situation, reasons),
   };
 }

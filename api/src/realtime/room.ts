@@ -50,6 +50,7 @@ export class Room {
   readonly #quotes = new Map<string, Quote>();
   #outlines: Record<Subject, string> | undefined;
   #sequence = 0;
+  #blackoutEndsAt = Infinity;
   #hasChanged = false;
   #hasNewcomer = false;
   #updatedAtMs = -Infinity;
@@ -119,6 +120,8 @@ export class Room {
     this.#quotes.clear();
     const latest = view ?? this.#services.figuresOf(this.#accountId);
     if (latest) this.send('equity', { figures: latest });
+    // Nothing happens in the guard when a blackout ends.
+    if (latest && latest.serverTime > this.#blackoutEndsAt) this.changed();
   }
 
   #sendChanges(view: AccountView): void {
@@ -130,6 +133,7 @@ export class Room {
     if (outlines.lockout !== before.lockout) this.send('lockout', { lockouts: view.lockouts });
     if (outlines.news !== before.news) this.send('news', { nextBlackout: view.nextBlackout });
     this.#outlines = outlines;
+    this.#blackoutEndsAt = view.nextBlackout?.until ?? Infinity;
     this.#hasChanged = false;
     this.#hasNewcomer = false;
   }

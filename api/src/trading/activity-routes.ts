@@ -1,10 +1,18 @@
-import { PAGE_SIZE, RequestError, listEvents } from '@risk-guardian/core/wire';
+import {
+  PAGE_SIZE,
+  RequestError,
+  dismissBreach,
+  getBalanceCurve,
+  getStopContext,
+  listEvents,
+} from '@risk-guardian/core/wire';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
 import type { Guards } from '../guard/guards';
 import { eventFromRow } from '../guard/stored-events';
 import { route } from '../http/route';
 
+/** What the guard has done and would do: its log, the balance curve, a past breach, and the stops that it would set. */
 export function registerActivityRoutes(app: FastifyInstance, guards: Guards, db: Database): void {
   route(
     app,
@@ -25,4 +33,15 @@ export function registerActivityRoutes(app: FastifyInstance, guards: Guards, db:
       return { events, nextCursor: rows.length > limit ? (events.at(-1)?.id ?? null) : null };
     },
   );
+
+  route(app, getBalanceCurve, ({ userId, params, query }) =>
+    guards.owned(userId, params.accountId).balanceCurve(query.range ?? 'all'),
+  );
+
+  route(app, dismissBreach, async ({ userId, params }) => {
+    await guards.owned(userId, params.accountId).dismissBreach();
+    return {};
+  });
+
+  route(app, getStopContext, ({ userId, params }) => guards.owned(userId, params.accountId).stopContext());
 }

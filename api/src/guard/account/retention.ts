@@ -31,13 +31,14 @@ function partsOfOpenIdeas(trades: Trades, through: Instant): TracedTrade[] {
 /** The tickets whose deals stay in memory when those before `through` go to the archive. */
 export function ticketsToKeep(
   trades: Trades,
-  _state: GuardState,
+  state: GuardState,
   through: Instant,
   recentCommissions: readonly CommissionShare[],
 ): Set<string> {
   const recent = [...trades.dealsSince(through), ...recentCommissions];
   const kept = new Set(recent.flatMap(({ positionId }) => positionId ?? []));
-  const isNeeded = ({ positionIds }: TracedTrade): boolean => positionIds.some((id) => kept.has(id));
+  const isNeeded = ({ positionIds }: TracedTrade): boolean =>
+    positionIds.some((id) => kept.has(id) || state.stops.isTracked(id));
   const needed = [
     ...trades.openTrades,
     ...trades.closedTrades().filter(isNeeded),

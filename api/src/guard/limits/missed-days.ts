@@ -27,6 +27,7 @@ function logMissedBreach(account: Account, name: LimitName, floor: string, balan
   const numbers = `the balance fell to ${account.money(balance)}, against a ${LIMIT_WORDS[name]} floor of ${account.money(floor)}`;
   const message = `On ${date}, while the guard was not watching, ${numbers}.`;
   account.recorder.saveEvent({ ...account.newEvent('breach', name, message), at });
+  account.state.protection.noteBreach(message);
   account.alert('breach', 'A limit was breached', message);
 }
 

@@ -1,37 +1,15 @@
-import { tradingSpanFrom } from '@risk-guardian/core/market';
 import type { Instant } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import { STALE_AFTER_MS } from '../account/prices';
-
-interface Health {
-  /** Held symbols whose feed is lost while their market is open. */
-  silentSymbols: string[];
-  recheckAt: Instant;
-}
-
-function feedHealth({ broker, prices, linkChangedAt }: Account, now: Instant): Health {
-  const health: Health = { silentSymbols: [], recheckAt: Infinity };
-  for (const { symbol, openAt } of broker?.positions ?? []) {
-    const spec = prices.symbols.get(symbol);
-    const span = spec && tradingSpanFrom(now, spec);
-    if (!span) continue;
-    const lostAt =
-      Math.max(linkChangedAt, openAt, span.from, prices.latest(symbol)?.at ?? 0) + STALE_AFTER_MS;
-    if (now >= lostAt && !health.silentSymbols.includes(symbol)) health.silentSymbols.push(symbol);
-    health.recheckAt = Math.min(health.recheckAt, now >= lostAt ? span.until : lostAt);
-  }
-  return health;
-}
+import { type Health, feedHealth } from './feed-health';
+import { alertRestored } from './status';
 
 function setUnprotected(account: Account, cause: string | null): void {
-  if (account.state.protection.isUnprotected === (cause !== null)) return;
-  account.state.protection.setUnprotected(cause !== null);
+  const { protection } = account.state;
+  if (protection.isUnprotected === (cause !== null)) return;
+  protection.setUnprotected(cause !== null);
   if (cause === null)
-    account.alert(
-      'protectionRestored',
-      'Protection is back',
-      'The guard can see your account again and has checked your limits.',
-    );
+    alertRestored(account, 'The guard can see your account again and has checked your limits.');
   else
     account.alert(
       'unprotected',

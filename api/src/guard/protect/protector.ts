@@ -1,158 +1,136 @@
-import { LOCKOUT_REASONS } from '@risk-guardian/core/limits';
-import type { Position } from '@risk-guardian/core/market';
-import type { Warning } from '@risk-guardian/core/orders';
-import { type Big, type Instant } from '@risk-guardian/core/values';
+import { hasMoneyCap } from '@risk-guardian/core/caps';
+import { firstLine } from '@risk-guardian/core/limits';
+import type { Quote } from '@risk-guardian/core/market';
+import {
+  LINE_POLICIES,
+  type Policy,
+  type PriceTrigger,
+  RULE_POLICIES,
+  type Situation,
+  sparingBlackouts,
+  worstLosses,
+} from '@risk-guardian/core/policies';
+import { type Big, type Instant, SECOND_MS } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
-import { refreshLimits } from '../account/day';
+import { noteEquityPeak } from '../account/equity-peak';
 import type { Feed } from '../account/feed';
-import { lockOutAtLine, reviewLimits, watchedLevels } from '../limits/limit-review';
-import type { NamedLimit } from '../limits/lines';
-import { startCancelling } from './pending-orders';
-import { Closer } from './closer';
-import { beginLiquidation, liquidationTargets, followLiquidation } from './liquidation';
-import { type ResetRisk, type Terms, resetRisk, tripOf } from './lines';
+import { recoveryLevel, reviewCaps, reviewLimits, watchedLevels } from '../limits/limit-review';
+import { Executor } from './executor';
+import { type PriceTriggers, isTriggered, priceTriggersOf } from './price-triggers';
+import { AccountSituation } from './situation';
+import { trackStops } from './stop-tracker';
 import { TrustedEquity } from './trusted-equity';
 
-export function resetRiskWarning(account: Account, { floor, line }: NamedLimit): Warning {
-  const outcome = account.rules.autoProtect
-    ? ' Auto-protect closes your positions in the last five minutes unless it recovers.'
-    : '';
-  const message = `After the reset your floor will be ${account.money(floor)}, and equity is at or below ${account.money(line)}.${outcome}`;
-  return { code: 'resetRisk', message };
+export interface ProtectorHooks {
+  reconcile(): void;
+  onClosesSent(afterMs: number): void;
+  onError(error: unknown): void;
 }
 
-/** Auto-protect and breach detection for one account. */
+/** Asks the policies, has the executor act, and keeps the plain numbers that tell a tick whether to ask again. */
 export class Protector {
-  /** A tick needs a closer look only when its equity is at or under `wakeBelow`, or over `peak`. */
+  /** A tick needs a closer look when its equity is at or under `wakeBelow`, or over `wakeAbove`. */
   wakeBelow = -Infinity;
-  peak = Infinity;
-  readonly closer: Closer;
+  wakeAbove = Infinity;
+  #recoveryLevel = Infinity;
+  #priceTriggers: PriceTriggers | null = null;
+  #askedAtPrices: PriceTrigger[] = [];
+  #equity: Big | null = null;
+  readonly #executor: Executor;
   readonly #trusted: TrustedEquity;
 
   constructor(
     private readonly account: Account,
     feed: Feed,
-    onReply: () => void,
-    private readonly onClosesSent: (afterMs: number) => void,
+    private readonly hooks: ProtectorHooks,
   ) {
-    this.closer = new Closer(account, feed, onReply);
+    this.#executor = new Executor(account, {
+      onUnconfirmed: () => feed.askForRead(),
+      onReply: hooks.reconcile,
+      onClosesSent: hooks.onClosesSent,
+    });
     this.#trusted = new TrustedEquity(account, feed);
   }
 
-  /** Notes a new high in equity; returns whether that moved a floor. */
-  notePeak(broker: BrokerState): boolean {
-    const { account } = this;
-    const { rules, state } = account;
-    const equity = Number(broker.equity);
-    // Without a price for each position, equity is our own guess from older quotes.
-    const isHigher =
-      equity > Number(state.peaks.current.equity) && !account.prices.hasZeroFor(broker.positions);
-    const trails = rules.drawdownType === 'trailing' && rules.trailOn === 'equity';
-    if (isHigher && trails) {
-      account.state.peaks.raise('equity', this.#trusted.forPeak(broker));
-      refreshLimits(account);
-    } else if (isHigher) {
-      state.peaks.noteEquityHigh(broker.equity);
-    }
-    this.peak = Number(state.peaks.current.equity);
-    return isHigher && trails;
+  /** Whether this quote needs a closer look. It is on the tick's path. */
+  takeQuote(quote: Quote, now: Instant): boolean {
+    const isDue = this.#executor.takeTick(quote.symbol, now);
+    return isDue || (this.#priceTriggers !== null && isTriggered(this.#priceTriggers, quote));
   }
 
-  /** Compares equity with every line and acts, closes first. `startedMs` is when the reading came. Returns when to look again. */
+  /** Takes a tick's equity over `wakeAbove`, and returns whether that needs a closer look. */
+  takeRise(broker: BrokerState): boolean {
+    const { account } = this;
+    const isTrailed = noteEquityPeak(account, broker);
+    this.wakeAbove = Math.min(account.state.peaks.equityToBeat, this.#recoveryLevel);
+    return isTrailed || Number(broker.equity) > this.#recoveryLevel;
+  }
+
+  /** After a sync, nothing need wait for its turn. */
+  resume(): void {
+    this.#executor.release(this.account.now());
+  }
+
+  /** Compares a live reading with every line and acts, closes first. `startedMs` is when it came. Returns when to look again. */
   judge(broker: BrokerState, now: Instant, startedMs: number): Instant {
     const { account } = this;
-    this.notePeak(broker);
-    const { rules, baseline, limits, today, state } = account;
-    this.wakeBelow = -Infinity;
-    if (!baseline) return Infinity;
-    const terms: Terms = { rules, baseline, limits, today };
-    const risk = resetRisk(account, broker, terms, now);
-    const lines = [limits.dailyLoss, limits.drawdown, risk.tomorrow].flatMap((limit) =>
-      limit ? [limit] : [],
-    );
-    const { equity, recheckAt } = this.#trusted.judge(
-      broker,
-      Math.max(...lines.map(({ line }) => Number(line))),
-      now,
-    );
+    noteEquityPeak(account, broker);
+    const levels = watchedLevels(account);
+    const line = Number(firstLine(account.limits)?.line ?? -Infinity);
+    const { equity, recheckAt } = this.#trusted.judge(broker, Math.max(this.wakeBelow, ...levels), line, now);
+    const situation = new AccountSituation(account, broker, account.baseline && equity);
+    this.#equity = situation.equity;
+    // While equity is in doubt, every tick is looked at.
+    const present = situation.equity?.toNumber();
+    this.wakeBelow =
+      present === undefined ? Infinity : Math.max(...levels.filter((level) => level < present));
+    this.#askedAtPrices = [];
 
-    const trip = broker.mode === 'trade' ? tripOf(account, terms, risk, equity) : null;
-    if (trip && broker.positions.length > 0) {
-      // Positions stuck since yesterday are still that episode's; today's make it a new one.
-      const stuck = state.liquidations.current
-        ? liquidationTargets(state.liquidations.current, broker, now)
-        : [];
-      if (state.liquidations.current && stuck.length === broker.positions.length)
-        state.liquidations.current.until = today.resetsAt;
-      else {
-        this.closer.sweep(broker.positions, now);
-        const afterMs = account.services.clock.stopwatchMs() - startedMs;
-        beginLiquidation(account, broker, trip, equity, afterMs);
-        this.onClosesSent(afterMs);
-      }
-      lockOutAtLine(account, trip.limit, equity);
-    }
-    if (trip) {
-      for (const order of broker.orders)
-        startCancelling(account, order, trip.limit.name, LOCKOUT_REASONS[trip.limit.name]);
-    }
-    reviewLimits(account, broker, equity);
-    this.#noteResetRisk(risk, equity);
-
-    // Lines already passed need no second look. A fall on a flat account does: it shows a position that we missed.
-    const ahead = lines.flatMap(({ line, floor }) => [line, floor]).filter((level) => equity.gt(level));
-    const isPastALine = ahead.length < 2 * lines.length;
-    const missedPosition = isPastALine && broker.positions.length === 0 ? [equity.minus(1).toFixed()] : [];
-    this.wakeBelow = Math.max(
-      ...[...ahead, ...missedPosition].map(Number),
-      ...watchedLevels(account).filter((level) => equity.gt(level)),
-    );
-    return Math.min(recheckAt, risk.recheckAt);
+    const askAt = this.#ask(LINE_POLICIES, situation, startedMs);
+    if (!situation.equity) return recheckAt;
+    const trackAt = this.#attempt(() => trackStops(account, situation));
+    reviewLimits(account, broker, situation.equity);
+    this.#recoveryLevel = recoveryLevel(account);
+    this.wakeAbove = Math.min(account.state.peaks.equityToBeat, this.#recoveryLevel);
+    if (hasMoneyCap(account.rules)) reviewCaps(account, worstLosses(situation));
+    return Math.min(recheckAt, askAt, trackAt);
   }
 
-  /** Sends whatever closes and cancels are due, with the stream up or not. Returns when to look again. */
-  sweep(broker: BrokerState, now: Instant): Instant {
-    const { account, closer } = this;
-    if (broker.mode !== 'trade') return Infinity;
-    const episode = account.state.liquidations.current;
-    const tripped = episode && account.rules.autoProtect ? liquidationTargets(episode, broker, now) : [];
-    const dueAt = closer.sweep([...new Set([...tripped, ...this.#outsideTargets(broker)])], now);
-    return Math.min(dueAt, episode ? followLiquidation(account, broker, episode, closer, now) : Infinity);
-  }
-
-  #outsideTargets({ positions }: BrokerState): Position[] {
-    const { state, ledger } = this.account;
-    if (state.conduct.closingTradeIds.length === 0) return [];
-    const trades = ledger.trades.filter(
-      ({ id, closeAt }) => closeAt === null && state.conduct.closingTradeIds.includes(id),
-    );
-    if (trades.length < state.conduct.closingTradeIds.length)
-      state.conduct.setClosingTradeIds(trades.map(({ id }) => id));
-    // What an MT4 partial fill leaves has a ticket that no deal has named yet.
-    const named = new Set(ledger.trades.flatMap(({ positionIds }) => positionIds));
-    return positions.filter(({ id, symbol, side, openAt }) =>
-      trades.some((trade) =>
-        named.has(id)
-          ? trade.positionIds.includes(id)
-          : trade.symbol === symbol && trade.side === side && trade.openAt === openAt,
-      ),
-    );
-  }
-
-  #noteResetRisk({ tomorrow }: ResetRisk, equity: Big): void {
+  /** Asks the other policies, and sends whatever is due, with the stream up or not. Returns when to look again. */
+  enforce(broker: BrokerState, startedMs: number): Instant {
     const { account } = this;
-    if (
-      !tomorrow ||
-      equity.gt(tomorrow.line) ||
-      account.state.liquidations.current ||
-      account.wasToldToday('resetRisk')
-    )
-      return;
-    account.markToldToday('resetRisk');
-    account.alert(
-      'resetRisk',
-      'The reset could breach your account',
-      resetRiskWarning(account, tomorrow).message,
+    const situation = new AccountSituation(account, broker, account.isLive ? this.#equity : null);
+    const askAt = this.#ask(RULE_POLICIES, situation, startedMs);
+    this.#priceTriggers = priceTriggersOf(this.#askedAtPrices.splice(0));
+    return Math.min(askAt, this.#executor.follow(situation));
+  }
+
+  #ask(policies: readonly Policy[], situation: Situation, startedMs: number): Instant {
+    const moments = policies.map((policy) =>
+      this.#attempt(() => {
+        const {
+          actions = [],
+          askAt = Infinity,
+          askAtEquity = -Infinity,
+          askAtPrices = [],
+        } = policy(situation);
+        for (const action of actions)
+          this.#executor.take(sparingBlackouts(situation, action), situation, startedMs);
+        this.wakeBelow = Math.max(this.wakeBelow, askAtEquity);
+        this.#askedAtPrices.push(...askAtPrices);
+        return askAt;
+      }),
     );
+    return Math.min(...moments);
+  }
+
+  /** One policy's fault must keep no other from closing. */
+  #attempt(step: () => Instant): Instant {
+    try {
+      return step();
+    } catch (error) {
+      this.hooks.onError(error);
+      return this.account.now() + SECOND_MS;
+    }
   }
 }

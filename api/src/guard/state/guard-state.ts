@@ -12,7 +12,9 @@ import type { StateWriter } from './part';
 import { PassingState, passingFields } from './passing';
 import { PeakState, peakFields } from './peaks';
 import { ProtectionState, protectionFields } from './protection';
+import { RequestState, requestFields } from './requests';
 import { RuleChangeState, ruleChangeFields } from './rule-changes';
+import { StopState, stopFields } from './stops';
 import { UnwatchedState, unwatchedFields } from './unwatched';
 
 /** All that a guard remembers besides its rules, stored as one JSON object. A new field needs only a default. */
@@ -29,7 +31,9 @@ export const storedState = z.object({
   ...passingFields.shape,
   ...peakFields.shape,
   ...protectionFields.shape,
+  ...requestFields.shape,
   ...ruleChangeFields.shape,
+  ...stopFields.shape,
   ...unwatchedFields.shape,
 });
 export type StoredState = z.output<typeof storedState>;
@@ -48,7 +52,9 @@ export class GuardState {
   readonly passing: PassingState;
   readonly peaks: PeakState;
   readonly protection: ProtectionState;
+  readonly requests: RequestState;
   readonly ruleChanges: RuleChangeState;
+  readonly stops: StopState;
   readonly unwatched: UnwatchedState;
 
   constructor(stored: StoredState, writer: StateWriter) {
@@ -64,7 +70,9 @@ export class GuardState {
     this.passing = new PassingState(stored, writer);
     this.peaks = new PeakState(stored, writer);
     this.protection = new ProtectionState(stored, writer);
+    this.requests = new RequestState(stored, writer);
     this.ruleChanges = new RuleChangeState(stored, writer);
+    this.stops = new StopState(stored, writer);
     this.unwatched = new UnwatchedState(stored, writer);
   }
 }

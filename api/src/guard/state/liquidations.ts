@@ -1,48 +1,77 @@
-import { receipt } from '@risk-guardian/core/wire';
+import { decimal } from '@risk-guardian/core/values';
+import { closeStep, receipt } from '@risk-guardian/core/wire';
 import { z } from 'zod';
 import { StatePart } from './part';
 
-/** One auto-close, from the trip until the account is flat. */
+const step = closeStep.extend({
+  /** With the symbol and side, this tells what an MT4 partial fill leaves under a new ticket. */
+  openAt: z.number().default(0),
+  /** All that the guard set out to close, where that is more than is open now. */
+  wholeVolume: decimal.optional(),
+  /** The guard has stopped trying. */
+  isLeft: z.boolean().default(false),
+});
+export type Step = z.output<typeof step>;
+
+/** One auto-close, from the trip until its positions are gone. */
 const liquidation = z.object({
   serial: z.number(),
   cause: z.string(),
   message: z.string(),
   trippedAt: z.number(),
-  /** Positions opened after this are the next day's business. */
-  until: z.number(),
+  /** Where the whole account is being closed, it takes in every position opened before this. Otherwise null. */
+  until: z.number().nullable(),
+  isAtLine: z.boolean().default(true),
   hasToldOfFailure: z.boolean(),
-  receipt,
+  receipt: receipt.extend({ closes: z.array(step) }),
 });
-export type Liquidation = z.output<typeof liquidation>;
+export type Liquidation = Readonly<z.output<typeof liquidation>>;
 
-const cancellation = z.object({ reason: z.string(), message: z.string() });
-type Cancellation = z.output<typeof cancellation>;
+const cancellation = z.object({
+  reason: z.string(),
+  message: z.string(),
+  isAtLine: z.boolean().default(false),
+});
+export type Cancellation = z.output<typeof cancellation>;
 
 export const liquidationFields = z.object({
-  episode: liquidation.nullable().default(null),
+  /** Format 6 stored one or none under this name. */
+  episode: z.preprocess((stored) => [stored ?? []].flat(), z.array(liquidation)),
   /** Pending orders being cancelled, by ticket. */
   cancelling: z.record(z.string(), cancellation).default({}),
 });
 
 export class LiquidationState extends StatePart<z.output<typeof liquidationFields>> {
-  get current(): Liquidation | null {
+  get all(): readonly Liquidation[] {
     return this.stored.episode;
+  }
+
+  get current(): Liquidation | null {
+    return this.all[0] ?? null;
   }
 
   get cancelling(): Readonly<Record<string, Cancellation>> {
     return this.stored.cancelling;
   }
 
-  set(episode: Liquidation | null): void {
-    this.save({ episode });
+  add(added: Liquidation): void {
+    this.save({ episode: [...this.all, added] });
   }
 
-  startCancelling(orderId: string, why: Cancellation): void {
-    this.save({ cancelling: { ...this.cancelling, [orderId]: why } });
+  update(serial: number, change: Partial<Liquidation>): void {
+    this.saveLater({ episode: this.all.map((one) => (one.serial === serial ? { ...one, ...change } : one)) });
   }
 
-  endCancelling(orderId: string): void {
-    const { [orderId]: _, ...cancelling } = this.cancelling;
-    this.save({ cancelling });
+  remove(serial: number): void {
+    this.save({ episode: this.all.filter((one) => one.serial !== serial) });
+  }
+
+  startCancelling(added: Record<string, Cancellation>): void {
+    this.save({ cancelling: { ...this.cancelling, ...added } });
+  }
+
+  endCancelling(orderIds: readonly string[]): void {
+    const left = Object.entries(this.cancelling).filter(([id]) => !orderIds.includes(id));
+    this.save({ cancelling: Object.fromEntries(left) });
   }
 }

@@ -1,0 +1,113 @@
+import type { Position } from '@risk-guardian/core/market';
+import {
+  type Action,
+  type Close,
+  type MoveStop,
+  type Notify,
+  type Situation,
+} from '@risk-guardian/core/policies';
+import type { Instant } from '@risk-guardian/core/values';
+import type { Account } from '../account/account';
+import { lockOutAtLine } from '../limits/limit-review';
+import { followCancellations, startCancelling } from './cancellations';
+import { cancelJob, closeJob, stopJob } from './jobs';
+import { beginLiquidation, followLiquidations, positionsBeingClosed, widenLiquidations } from './liquidation';
+import { RetryQueue } from './retry-queue';
+import { stopRequestsLeft } from './stop-situation';
+
+export interface ExecutorHooks {
+  /** The stream has not shown what was sent. */
+  onUnconfirmed(): void;
+  onReply(): void;
+  onClosesSent(afterMs: number): void;
+}
+
+/** Does what the policies decide: it sends, retries and writes the receipt. */
+export class Executor {
+  readonly #exits: RetryQueue;
+  /** Apart, so that no close waits for a stop's turn. */
+  readonly #stops: RetryQueue;
+  #stopMoves: MoveStop[] = [];
+
+  constructor(
+    private readonly account: Account,
+    private readonly hooks: ExecutorHooks,
+  ) {
+    this.#exits = new RetryQueue(account, hooks.onUnconfirmed, hooks.onReply);
+    this.#stops = new RetryQueue(account, hooks.onUnconfirmed, hooks.onReply);
+  }
+
+  /** Closes leave before this returns, and before anything is recorded. `startedMs` is when the reading came. */
+  take(action: Action, situation: Situation, startedMs: number): void {
+    if (action.type === 'notify') return this.#notify(action, situation.now);
+    if (!situation.canClose) return;
+    if (action.type === 'moveStop') this.#stopMoves.push(action);
+    else if (action.type === 'cancel') startCancelling(this.account, action);
+    else this.#close(action, situation, startedMs);
+  }
+
+  /** Sends whatever is due, with the stream up or not, and brings the records up to date. Returns when to do so again. */
+  follow(situation: Situation): Instant {
+    const { account } = this;
+    const { now, canClose } = situation;
+    const orders = followCancellations(account, situation);
+    const { positions, recheckAt } = followLiquidations(
+      account,
+      situation,
+      this.#exits,
+      this.hooks.onUnconfirmed,
+    );
+    const exits = [...this.#closeJobs(positions), ...orders.map((order) => cancelJob(account, order))];
+
+    const stops = this.#stopMoves.splice(0).flatMap((move) => {
+      const position = situation.positions.find(({ id }) => id === move.positionId);
+      return position && !positions.includes(position) ? [stopJob(account, position, move)] : [];
+    });
+    return Math.min(
+      recheckAt,
+      this.#exits.run(canClose ? exits : [], now),
+      this.#stops.run(stops.slice(0, stopRequestsLeft(account)), now),
+    );
+  }
+
+  takeTick(symbol: string, now: Instant): boolean {
+    const isExitDue = this.#exits.takeTick(symbol, now);
+    return this.#stops.takeTick(symbol, now) || isExitDue;
+  }
+
+  release(now: Instant): void {
+    this.#exits.release(now);
+    this.#stops.release(now);
+  }
+
+  /** The largest loser first, or the oldest where the broker demands it. */
+  #closeJobs(positions: readonly Position[]): ReturnType<typeof closeJob>[] {
+    const rankOf = ({ openAt, profit }: Position): number =>
+      this.#exits.isOldestFirst ? openAt : Number(profit);
+    return positions
+      .toSorted((first, second) => rankOf(first) - rankOf(second))
+      .map((position) => closeJob(this.account, position));
+  }
+
+  #close(close: Close, situation: Situation, startedMs: number): void {
+    const { positions } = close;
+    if (positions.length === 0) return;
+    const { account } = this;
+    const underWay = positionsBeingClosed(account, situation);
+    const fresh = positions.filter(({ id }) => !underWay.has(id));
+    if (fresh.length > 0) {
+      this.#exits.start(this.#closeJobs(fresh), situation.now);
+      const afterMs = account.services.clock.stopwatchMs() - startedMs;
+      beginLiquidation(account, close, fresh, situation, afterMs);
+      this.hooks.onClosesSent(afterMs);
+    } else widenLiquidations(account, close);
+    if (close.endsDayAt && situation.equity) lockOutAtLine(account, close.endsDayAt, situation.equity);
+  }
+
+  #notify({ kind, title, body, topic, until }: Notify, now: Instant): void {
+    const { protection } = this.account.state;
+    if (protection.wasTold(topic, now)) return;
+    protection.markTold(topic, until, now);
+    this.account.alert(kind, title, body);
+  }
+}
