@@ -34,7 +34,7 @@ export function postgresDialect(url: string): Dialect {
   async function connect(): Promise<PostgresPoolClient> {
     const client = await pool.connect().catch(throwOutage);
     const query = (text: string, values: unknown[]) => client.query(text, values).catch(throwQueryError);
-    return { query: query as PostgresPoolClient['query'], release: () => client.release() };
+    return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release() };
   }
   return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }
