@@ -139,3 +139,19 @@ test('one held symbol going silent leaves the account unprotected until it ticks
   await guard.flush();
   expect(alerts).toEqual(['unprotected', 'protectionRestored']);
 });
+
+test.each([
+  ['is above the line', '99500', 0],
+  ['agrees', '99050', 5],
+])(
+  'with one symbol quoted at zero, a guess past the line waits for the broker, who %s',
+  async (_, equity, closed) => {
+    const { snapshot, closes, reads, tick } = await guarded();
+    tick(1, null, { EURUSD: '0' });
+    tick(2, null, { GBPUSD: '0.99' });
+    expect(closes).toEqual([]);
+    reads[0]({ ...snapshot, sequence: 3, equity });
+    await new Promise(setImmediate);
+    expect(closes).toHaveLength(closed);
+  },
+);

@@ -45,7 +45,7 @@ test('the server’s own outage is told too, but not one with nothing open', asy
   const beDown = () => account.server.restart(() => account.server.clock.advanceBy(300_000));
   await beDown();
   expect(await bodyOf(account, 'outage')).toBeUndefined();
-  await account.order({ sl: '1.098' });
+  await account.openElsewhere({ sl: '1.098' });
   await beDown();
   expect(await bodyOf(account, 'outage')).toMatch(/^For 5 minutes .* Every position had a stop/);
 });

@@ -182,3 +182,12 @@ test.each([
   expect(await account.atBroker()).toMatchObject({ positions: [{ sl: null }], requests: 0 });
   expect((await account.view()).stops).toMatchObject([{ willBeFitted: false }]);
 });
+
+test('a hedge gets no stops, and its swings do not have the other stops fitted again and again', async () => {
+  const account = await withFittedStop();
+  await account.openElsewhere({ symbol: 'XAUUSD', volume: '0.2' });
+  await account.openElsewhere({ symbol: 'XAUUSD', volume: '0.1', side: 'sell' });
+  await account.quote('2498', 'XAUUSD');
+  await account.server.advance(2 * GRACE_MS);
+  expect(await stopsAtBroker(account)).toEqual(['1.097', null, null]);
+});

@@ -84,9 +84,11 @@ export function stopContextOf(account: Account, situation: Situation): StopConte
 export function stopSituationOf(account: Account, situation: Situation): StopSituation {
   const { stops } = account.state;
   const { now, positions } = situation;
+  const hedged = hedgedSymbols(positions);
   const dueAt = positions.flatMap((position) => {
     const record = stops.all[position.id];
-    return isAlwaysFitted(position, record) ? (graceEndOf(record) ?? []) : [];
+    const isMovable = !hedged.has(position.symbol) && !isLeftAlone(record, now);
+    return isMovable && isAlwaysFitted(position, record) ? (graceEndOf(record) ?? []) : [];
   });
   if (stops.tooWideSince !== null) dueAt.push(stops.tooWideSince + STOP_GRACE_MS);
   /** A stop in its 30 seconds is left to the trader, and until then its position counts as it stands. */
