@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
+import { doubleTap, expect, test, testEachLaunch } from './support';
 import { button, field } from './support/ticket';
 
 const row = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
@@ -31,7 +31,11 @@ test('check 8: under a lock the daily limit cannot be raised, and can be lowered
   await button(page, 'Lock').tap();
   await expect(page.getByText('Rules are locked')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Order guard' })).toBeDisabled();
+  await row(page, 'All firm rules').tap();
   await expect(row(page, 'Reset time zone')).toBeDisabled();
+  await button(page, 'Back').tap();
+  await row(page, 'Auto-protect buffer').tap();
+  await button(page.getByRole('dialog', { name: 'Auto-protect buffer' }), 'Dismiss').tap();
 
   const sheet = await typeRule(page, 'Daily loss limit', '600');
   await expect(sheet.getByRole('alert')).toHaveText('Locked until 00:00: rules can only be tightened.');
@@ -67,6 +71,7 @@ test('check 8: the server refuses a raise that the form let through, and saves a
   );
   const answer = page.waitForResponse((response) => response.request().method() === 'PATCH');
   await button(sheet, 'Save').tap();
+  await button(page, 'Save the change').tap();
   expect((await answer).status()).toBe(409);
   await expect(sheet.getByRole('alert')).toHaveText(
     'Your rules are locked until the reset, and this change would loosen: Daily loss limit.',
@@ -86,7 +91,7 @@ test('a preset with no known reset asks for it, and setting it leaves the sessio
 }) => {
   const sessions = [{ days: [3], start: '09:00', end: '11:00' }];
   await world.trader({ rules: { sessions } });
-  await world.open('/rules/presets/fintokei');
+  await world.open('/rules/presets/city-traders-imperium');
   await button(page, 'Apply preset').tap();
   await expect(button(page, 'Correct today’s floor')).toBeVisible();
   await expect(page.getByText(/Yours starts at 00:00 UTC/)).toBeVisible();
@@ -94,6 +99,8 @@ test('a preset with no known reset asks for it, and setting it leaves the sessio
   await row(page, 'Reset time zone').tap();
   await field(page, 'Search').fill('athens');
   await row(page, 'Europe/Athens').tap();
+  await expect(page.getByText('Your trading sessions keep their hours, in UTC time.')).toBeVisible();
+  await button(page, 'Save the change').tap();
   await expect(page.getByText('22:00', { exact: true })).toBeVisible();
   expect((await world.account()).rules).toMatchObject({ sessions, sessionTimezone: 'UTC' });
 });
@@ -105,7 +112,9 @@ test('a preset is found, applied in one tap, and its floor corrected', async ({ 
   await row(page, 'FTMO').tap();
   await expect(field(page, 'Account size')).toHaveValue('100000');
   await expect(page.getByText('Off → 5%')).toBeVisible();
-  await expect(page.getByText('At least 4 trading days to pass a phase.')).toBeVisible();
+  await expect(
+    page.getByText(/^Closes everything if equity falls to its line, today \$95,500.00/),
+  ).toBeVisible();
   await button(page, 'Apply preset').tap();
 
   await expect(page.getByText('$95,000.00', { exact: true })).toBeVisible();
@@ -139,7 +148,7 @@ test('a size that does not fit the account is questioned', async ({ page, world 
   await world.open('/rules/presets/ftmo');
   await page.getByRole('checkbox', { name: '100k' }).tap();
   await button(page, 'Apply preset').tap();
-  const question = page.getByRole('dialog', { name: 'Is this the right size?' });
+  const question = page.getByRole('dialog', { name: 'Is this the right preset?' });
   await expect(question).toContainText('trading would stop at once');
   await button(question, 'Cancel').tap();
   expect((await world.account()).rules.presetId).toBeNull();
@@ -173,17 +182,22 @@ test('sessions, the reset clock and choices are edited', async ({ page, world })
   await button(page, 'Save').tap();
   await expect(row(page, 'Trading sessions')).toContainText('09:30–17:00');
 
+  await row(page, 'All firm rules').tap();
   await row(page, 'Drawdown type').tap();
-  await row(page, 'Trailing').tap();
-  await expect(row(page, 'Drawdown trails')).toBeVisible();
+  await page.getByRole('radio', { name: 'Trailing' }).tap();
+  await page.getByRole('switch', { name: 'Trailing stops at the start balance' }).tap();
+  await button(page, 'Save').tap();
+  await expect(row(page, 'Drawdown type')).toContainText('Trailing');
 
   await row(page, 'Reset time zone').tap();
   await field(page, 'Search').fill('new york');
   await row(page, 'America/New York').tap();
+  await button(page, 'Save the change').tap();
   await expect(row(page, 'Reset time zone')).toContainText('America/New York');
   expect((await world.account()).rules).toMatchObject({
     sessions: [{ days: [1, 2, 3, 4], start: '09:30', end: '17:00' }],
     drawdownType: 'trailing',
+    trailStopsAtStart: true,
     resetTimezone: 'America/New_York',
   });
 });
@@ -213,4 +227,76 @@ test('offline, only tightening waits, and each edit is judged again on arrival',
   await expect(page.getByText('Refused when it reached the server')).toBeVisible({ timeout: 30_000 });
   await expect(page.getByText('Not yet in force')).toHaveCount(0);
   expect((await world.account()).rules).toMatchObject({ dailyLossLimit: '300', maxTradesPerDay: 5 });
+});
+
+async function loseToday(world, price = '1.09600') {
+  const { id } = await world.atBroker({ type: 'open', symbol: 'EURUSD', side: 'buy', volume: '1' });
+  await world.quote(price);
+  await world.atBroker({ type: 'close', id });
+}
+
+testEachLaunch(
+  'a limit set too tight is asked about, and taking it back costs nothing',
+  async ({ page, world }) => {
+    await world.trader({ rules: { armed: true, dailyLossLimit: '900' } });
+    await loseToday(world);
+    await world.open('/rules');
+    const sheet = await typeRule(page, 'Daily loss limit', '3%');
+    await expect(sheet).toContainText('$9,100.00 → $9,700.00');
+    await doubleTap(button(sheet, 'Save'));
+    await expect(page.getByRole('dialog', { name: 'Stop trading for today?' })).toBeVisible();
+    expect((await world.account()).rules.dailyLossLimit).toBe('900');
+    await button(page, 'Save and stop trading').tap();
+    await expect(sheet).toBeHidden();
+    await expect(page.getByText('Taking it back ends this lockout.').first()).toBeVisible();
+
+    await button(await typeRule(page, 'Daily loss limit', '9'), 'Save').tap();
+    await expect(page.getByText('This ends the lockout that trading did not cause.')).toBeVisible();
+    await button(page, 'Save the change').tap();
+    await expect.poll(async () => (await world.account()).lockouts).toEqual([]);
+    const { events } = await world.request('GET', `/accounts/${world.accountId}/events`);
+    expect(events.filter(({ kind }) => kind === 'breach' || kind === 'ruleBreak')).toEqual([]);
+  },
+);
+
+test('a zone in Settings that would wipe today’s loss says so first', async ({ page, world }) => {
+  await world.trader({ rules: { dailyLossLimit: '900' } });
+  await loseToday(world);
+  await world.setClock('2026-03-04T16:00:00Z');
+  await world.open('/settings');
+  await row(page, 'Time zone').tap();
+  await field(page, 'Search').fill('tokyo');
+  await row(page, 'Asia/Tokyo').tap();
+  await expect(page.getByRole('dialog', { name: 'Check this change' })).toContainText('$400.00 → $0.00');
+  await button(page, 'Keep things as they are').tap();
+  expect((await world.account()).dailyUsed).toBe('400');
+});
+
+test('an older preset is brought up to date, with the stop that it sets shown first', async ({
+  page,
+  world,
+}) => {
+  const older = { requireSL: false, keepBuffer: false, protectiveStops: false, dailyLossLimit: '3' };
+  await world.trader({ rules: { presetId: 'ftmo:2-step:phase-1:10000', ...older } });
+  await world.order();
+  await world.open('/rules');
+  await button(page, 'See what would change').tap();
+  await expect(page.getByText('Buy 1 EURUSD: no stop → 1.0973')).toBeVisible();
+  await button(page, 'Update my rules').tap();
+  await button(page, 'Save and set them').tap();
+  await expect(page.getByText('Your rules are up to date')).toBeVisible();
+  expect((await world.account()).rules).toMatchObject({ protectiveStops: true, dailyLossLimit: '3' });
+});
+
+test('after passing, the next phase is applied on the same login', async ({ page, world }) => {
+  const history = ['23', '24', '25', '26'].map((day) => ({
+    ...{ symbol: 'EURUSD', side: 'buy', volume: '1', profit: '260' },
+    ...{ openAt: `2026-02-${day}T10:00:00Z`, closeAt: `2026-02-${day}T11:00:00Z` },
+  }));
+  await world.trader({ broker: { history }, rules: { presetId: 'ftmo:2-step:phase-1:10000' } });
+  await world.open('/rules');
+  await button(page, 'Go on to Phase 2').tap();
+  await button(page, 'Start Phase 2 on this login').tap();
+  await expect(button(page, 'Correct today’s floor')).toBeVisible();
+  expect((await world.account()).rules.presetId).toBe('ftmo:2-step:phase-2:10000');
 });

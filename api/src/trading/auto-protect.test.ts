@@ -99,7 +99,7 @@ test('an account left below its floor has a new breach only on a day with tradin
   await account.openElsewhere();
   expect(await breachesAfter(1)).toBe(2);
   await account.act('cash', { amount: '1500' });
-  await account.act('cash', { amount: '-1500' });
+  await account.act('cash', { amount: '-1500', comment: 'fee' });
   expect(await breachesAfter(1)).toBe(3);
 });
 

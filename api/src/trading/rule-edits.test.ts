@@ -199,6 +199,49 @@ test.each([
   });
 });
 
+describe('an edit that would trade', () => {
+  test.each([
+    [
+      { protectiveStops: true },
+      { stops: [{ sl: '1.05', newSl: '1.09525' }], closes: [] },
+      'set the stop of 1 open position',
+    ],
+    [
+      { maxFloatingLoss: '90' },
+      { stops: [], closes: [{ symbol: 'EURUSD' }] },
+      'close 1 open position at once',
+    ],
+  ])('%j is shown, and needs confirming', async (edit, effects, words) => {
+    const account = await guardedAccount({ armed: false, dailyLossLimit: '500' });
+    await account.openElsewhere({ sl: '1.05' });
+    await account.quote('1.099');
+    expect(await preview(account, edit)).toMatchObject(effects);
+    await expect(account.setRules(edit)).rejects.toMatchObject({
+      code: 'confirmClose',
+      message: expect.stringContaining(words),
+    });
+    await account.setRules({ ...edit, confirmClose: true });
+    expect(await faults(account)).toEqual([]);
+  });
+
+  test('a stop that the guard is about to set anyway holds up no other edit', async () => {
+    const account = await guardedAccount({ dailyLossLimit: '500', protectiveStops: true });
+    await account.openElsewhere();
+    expect((await preview(account, { minRR: '2', dailyLossLimit: '600' })).stops).toEqual([]);
+  });
+});
+
+test('a breach is dismissed by picking a new phase, and by no other edit', async () => {
+  const account = await guardedAccount({ presetId: 'ftmo:2-step:phase-2:10000' });
+  await account.openElsewhere();
+  await account.quote('1.094');
+  await account.server.advance(DAY_MS);
+  await account.setRules({ presetId: 'ftmo:2-step:phase-2:10000', minRR: '2' });
+  expect((await account.view()).protection).toBe('breached');
+  await account.setRules({ presetId: 'ftmo:2-step:phase-1:10000' });
+  expect((await account.view()).protection).toBe('protected');
+});
+
 describe('the daily lock', () => {
   test('holds over resets that were missed, and runs to its end when switched off', async () => {
     const account = await guardedAccount({ minRR: '2', lockDaily: true });

@@ -15,6 +15,7 @@ export function logBreach(
   at = account.now(),
 ): void {
   account.recorder.saveEvent({ ...account.newEvent('breach', name, message), at });
+  account.state.protection.noteBreach(message);
   account.alert('breach', 'A limit was breached', message);
 }
 

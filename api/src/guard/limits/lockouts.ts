@@ -22,7 +22,7 @@ export function startLockout(
   const message = `${reason} ${detail}`;
   account.log('lockout', lockout.cause, message, { until: lockout.until });
   // An auto-close has an alert of its own.
-  if (account.state.liquidations.current) return;
+  if (account.state.liquidations.all.length > 0) return;
   if (account.rules.armed) account.alert('lockout', 'Trading is paused', message, lockout.cause);
   else {
     const body = `${message} The order guard is off, so orders still pass.`;

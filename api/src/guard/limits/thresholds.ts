@@ -1,14 +1,9 @@
-import { type Baseline, type Limits, type LockoutCause, dayStartOf } from '@risk-guardian/core/limits';
-import type { RuleSet } from '@risk-guardian/core/rules';
+import { type Limits, type LockoutCause, dayStartOf } from '@risk-guardian/core/limits';
+import type { Terms } from '@risk-guardian/core/policies';
 import { type Big, type Decimal, ZERO, big } from '@risk-guardian/core/values';
 import type { Threshold } from '../state/excuses';
 
-/** The rules, and the limits that they give. */
-export interface LimitTerms {
-  rules: RuleSet;
-  baseline: Baseline | null;
-  limits: Limits;
-}
+export type LimitTerms = Pick<Terms, 'rules' | 'baseline' | 'limits'>;
 
 interface ThresholdFacts {
   /** Null while it is off. */

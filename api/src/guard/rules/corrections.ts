@@ -7,19 +7,19 @@ import {
   withTrailingPeak,
 } from '@risk-guardian/core/limits';
 import { isLocked } from '@risk-guardian/core/rules';
-import { type Decimal, big } from '@risk-guardian/core/values';
+import { big } from '@risk-guardian/core/values';
 import { type BaselineCorrection, RequestError } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 import { refreshLimits } from '../account/day';
 import { excuseEdit } from '../limits/excuses';
-import type { Terms } from '../protect/lines';
 import type { DayOpening } from '../state/day';
 import { type Change, changeEvents } from './change-log';
 import { effectsOf, requireConfirmation } from './effects';
 import { type Proposal, lastKnownTerms } from './proposal';
+import type { DayTerms } from './terms';
 
 interface CorrectionProposal extends Proposal {
-  terms: Terms;
+  terms: DayTerms;
   changes: Change[];
   /** Null where today's start stays. */
   opening: DayOpening | null;

@@ -4,14 +4,13 @@ import { type DayStanding, type EditEffects, RequestError } from '@risk-guardian
 import type { Account, BrokerState } from '../account/account';
 import { thresholdsMoved } from '../limits/excuses';
 import { THRESHOLDS } from '../limits/thresholds';
-import type { Terms } from '../protect/lines';
 import { type Proposal, lastKnownTerms } from './proposal';
-import { termsUnder } from './terms';
+import { type DayTerms, termsUnder } from './terms';
 import { tradeActionsOf } from './trade-actions';
 
 function standingUnder(
   account: Account,
-  { rules, baseline, limits, today }: Terms,
+  { rules, baseline, limits, today }: DayTerms,
   equity: Big,
 ): DayStanding {
   return {
@@ -25,7 +24,7 @@ function standingUnder(
 function lockoutsMetUnder(
   account: Account,
   broker: BrokerState,
-  { rules, limits, today }: Terms,
+  { rules, limits, today }: DayTerms,
 ): LockoutCause[] {
   return lockoutsMet(rules, limits, {
     equity: broker.equity,
@@ -79,7 +78,7 @@ export function effectsOf(account: Account, proposal: Proposal): EditEffects {
     },
     startsLockouts,
     endsLockouts: ended.map(({ cause }) => cause),
-    ...tradeActionsOf(account, broker, { ...inForce, lockouts: running }, { ...terms, lockouts }),
+    ...tradeActionsOf(account, { ...inForce, lockouts: running }, { ...terms, lockouts }),
     dropsCorrection: isCorrected && terms.today.startsAt !== inForce.today.startsAt,
     isRuleBreak,
   };

@@ -3,13 +3,13 @@ import type { RuleSet } from '@risk-guardian/core/rules';
 import type { Account } from '../account/account';
 import { baselineOf } from '../account/day';
 import type { LimitTerms } from '../limits/thresholds';
-import type { Terms } from '../protect/lines';
+import type { DayTerms } from './terms';
 
 /** An edit or correction that has passed its checks and changed nothing yet. */
 export interface Proposal {
   rules: RuleSet;
   /** The day and the limits that it would give; null until the broker has been read. */
-  terms: Terms | null;
+  terms: DayTerms | null;
   /** The labels of what it loosens. */
   loosened: string[];
 }

@@ -121,6 +121,7 @@ function adopt(account: Account, next: RuleSet): void {
     );
   if (!hasSameClock(rules, next)) account.today = tradingDayAt(account.now(), next);
   if (!hasSameClock(rules, next) || next.presetId !== null) state.ruleChanges.awaitZone(null);
+  if (next.presetId !== null && next.presetId !== rules.presetId) state.protection.dismissBreach();
   refreshLimits(account);
   excuseEdit(account, before, termsAfterEdit(account));
 }

@@ -1,4 +1,5 @@
-import { type Baseline, limitsOf, tradingDayAt } from '@risk-guardian/core/limits';
+import { type Baseline, limitsOf, peaksAt, tradingDayAt } from '@risk-guardian/core/limits';
+import type { Terms } from '@risk-guardian/core/policies';
 import type { RuleSet } from '@risk-guardian/core/rules';
 import {
   type Big,
@@ -14,14 +15,17 @@ import { RequestError } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 import { baselineOf, openingFromHistory } from '../account/day';
 import { runInSlices, trailsEndOfDay, walkBalance } from '../account/history';
-import type { Terms } from '../protect/lines';
+import { opensNewPhase } from '../account/passing';
+
+/** Rules, with the day and the limits that they give. */
+export type DayTerms = Omit<Terms, 'lockouts'> & { baseline: Baseline };
 
 /** The day and the limits as they would be under other rules; null while they cannot be told. */
 export function termsUnder(
   account: Account,
   rules: RuleSet,
   peaks: Partial<Baseline['peaks']> = {},
-): Terms | null {
+): DayTerms | null {
   const { broker, state } = account;
   if (!broker) return null;
   const today = tradingDayAt(account.now(), rules);
@@ -31,7 +35,9 @@ export function termsUnder(
       ? state.day.opening
       : openingFromHistory(account, broker, today),
   );
-  const baseline = { ...known, peaks: { ...known.peaks, ...peaks } };
+  const baseline = opensNewPhase(account, rules)
+    ? { ...known, peaks: peaksAt(broker.balance), peaksSincePayout: null }
+    : { ...known, peaks: { ...known.peaks, ...peaks } };
   return { rules, baseline, limits: limitsOf(rules, baseline), today };
 }
 

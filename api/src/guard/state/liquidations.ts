@@ -46,10 +46,6 @@ export class LiquidationState extends StatePart<z.output<typeof liquidationField
     return this.stored.episode;
   }
 
-  get current(): Liquidation | null {
-    return this.all[0] ?? null;
-  }
-
   get cancelling(): Readonly<Record<string, Cancellation>> {
     return this.stored.cancelling;
   }

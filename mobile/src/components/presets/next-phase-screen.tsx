@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { nextPhaseOf, presetFor, type PresetChoice } from '@risk-guardian/core/wire';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement } from 'react';
 
@@ -8,7 +8,7 @@ import type { KnownAccount } from '@/components/accounts';
 import { Row, RowGroup, Text } from '@/components/ui';
 
 import { useCarriedPreset } from './open-presets';
-import { PresetInForceScreen } from './preset-in-force-screen';
+import { PickPreset, PresetInForceScreen } from './preset-in-force-screen';
 import { PresetReview } from './preset-review';
 
 export function NextPhaseScreen(): ReactElement {
@@ -16,7 +16,11 @@ export function NextPhaseScreen(): ReactElement {
     <PresetInForceScreen title={t`Next phase`}>
       {(account, inForce) => {
         const choice = nextPhaseOf(inForce);
-        return choice ? <NextPhase account={account} choice={choice} /> : <Redirect href="/rules/presets" />;
+        return choice ? (
+          <NextPhase account={account} choice={choice} />
+        ) : (
+          <PickPreset account={account} message={t`This programme has no later phase.`} />
+        );
       }}
     </PresetInForceScreen>
   );

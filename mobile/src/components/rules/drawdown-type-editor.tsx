@@ -65,7 +65,7 @@ export function DrawdownTypeEditor(props: EditorProps): ReactElement {
       {problem ? (
         <Banner tone="danger" message={problem} />
       ) : (
-        <EffectsView account={account} effects={estimateEffects(account, next)} />
+        <EffectsView isBrief account={account} effects={estimateEffects(account, next)} />
       )}
       <Button
         label={t`Save`}

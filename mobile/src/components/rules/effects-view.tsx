@@ -23,14 +23,15 @@ export function ChangeLine({ label, from, to }: FigureChange): ReactElement {
   );
 }
 
-/** What an edit does: what it sets off, then the figures that it moves. */
-export function EffectsView({
-  effects,
-  account,
-}: {
+interface EffectsViewProps {
   effects: EditEffects;
   account: KnownAccount;
-}): ReactElement {
+  /** Under a field that is being typed in: headlines only, so that the sheet hardly moves from one digit to the next. */
+  isBrief?: boolean;
+}
+
+/** What an edit does: the figures that it moves, then what it sets off. */
+export function EffectsView({ effects, account, isBrief }: EffectsViewProps): ReactElement {
   const { rules, currency, serverTime } = account;
   const changes = figureChanges(effects, currency);
   const notes = effectNotes(effects, rules, currency, isLocked(effects.rules, serverTime));
@@ -44,9 +45,9 @@ export function EffectsView({
         </View>
       )}
       {notes.map(({ tone, title, message }) =>
-        tone === 'muted' ? (
-          <Text key={message} variant="caption">
-            {message}
+        isBrief || tone === 'muted' ? (
+          <Text key={title ?? message} variant="caption" tone={tone} className={title && 'font-semibold'}>
+            {title ?? message}
           </Text>
         ) : (
           <Banner key={title ?? message} tone={tone} title={title} message={message} />

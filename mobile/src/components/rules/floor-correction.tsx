@@ -81,7 +81,9 @@ export function FloorCorrection({ account, name, limit, onDone }: FloorCorrectio
         error={problem ?? failure}
         hint={top ? `${effect} ${caution}` : caution}
       />
-      {next ? <EffectsView account={account} effects={estimateEffects(account, rules, next)} /> : null}
+      {next ? (
+        <EffectsView isBrief account={account} effects={estimateEffects(account, rules, next)} />
+      ) : null}
       <Button
         label={t`Save`}
         loading={isSaving}

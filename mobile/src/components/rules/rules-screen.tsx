@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { lockoutReason } from '@risk-guardian/core/limits';
 import { listAccounts } from '@risk-guardian/core/wire';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useEffect, useEffectEvent, type ReactElement } from 'react';
@@ -7,7 +8,7 @@ import { AccountSwitcher, MonitorBanner, WithAccount, type KnownAccount } from '
 import { openPresets } from '@/components/presets/open-presets';
 import { PresetNotices } from '@/components/presets/preset-notices';
 import { PresetRow } from '@/components/presets/preset-row';
-import { Row, RowGroup, Screen } from '@/components/ui';
+import { Banner, Row, RowGroup, Screen } from '@/components/ui';
 import { firmRulesSummary, groupsOf, rowsOf } from '@/lib/rules/groups';
 
 import { QueueNotices } from './queue-notices';
@@ -28,12 +29,14 @@ function Rules({ account }: { account: KnownAccount }): ReactElement {
   // The trader's own groups start below the first screenful, so they follow the first paint.
   const isPainted = useDeferredValue(true, false);
   const ownGroups = groupsOf('trader').filter((name) => name !== 'guard');
+  const mendable = account.lockouts.find(({ causedBy }) => causedBy === 'edit');
   const [armed, ...locks] = rowsOf('guard', rules).fields.map(row);
   return (
     <>
       <PresetLink account={account} />
       <MonitorBanner />
       <QueueNotices accountId={account.id} />
+      {mendable && <Banner tone="warning" message={lockoutReason(mendable)} />}
       <PresetNotices account={account} />
       <RowGroup>
         {armed}

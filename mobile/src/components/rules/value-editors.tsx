@@ -63,7 +63,9 @@ export function NumberEditor({ field, ...props }: EditorProps & { field: NumberF
         error={problem ?? failure ?? refusal}
         hint={amount ? `${t`That share of the start balance.`} ${explanation}` : explanation}
       />
-      {patch && !refusal && <EffectsView account={account} effects={estimateEffects(account, next)} />}
+      {patch && !refusal && (
+        <EffectsView isBrief account={account} effects={estimateEffects(account, next)} />
+      )}
       <Button
         label={t`Save`}
         loading={isSaving}

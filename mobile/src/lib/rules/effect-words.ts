@@ -21,7 +21,7 @@ export function figureChanges({ figures }: EditEffects, currency: string): Figur
     [t`Today’s floor`, ({ limits }) => money(limits.dailyLoss?.floor)],
     [t`Overall floor`, ({ limits }) => money(limits.drawdown?.floor)],
     [t`Your own stop`, ({ limits }) => money(limits.ownDaily?.floor)],
-    [t`Auto-protect line`, ({ limits }) => money(firstLine(limits)?.line)],
+    [t`Closes at`, ({ limits }) => money(firstLine(limits)?.line)],
     [t`Today’s loss`, ({ dailyUsed }) => money(dailyUsed)],
     [t`Trades today`, ({ tradesToday }) => String(tradesToday)],
     [t`Next reset`, ({ resetsAt }) => formatInstant(resetsAt, 'EEE HH:mm')],
@@ -80,8 +80,8 @@ function tradeNotes({ closes, stops, cancels }: EditEffects): EffectNote[] {
     stops.length > 0 && {
       tone: 'warning',
       title: plural(stops.length, {
-        one: 'Sets # stop, at today’s prices',
-        other: 'Sets # stops, at today’s prices',
+        one: 'Sets # stop, at present prices',
+        other: 'Sets # stops, at present prices',
       }),
       message: stopLines.join('\n'),
     },
