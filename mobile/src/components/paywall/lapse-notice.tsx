@@ -11,8 +11,8 @@ import { useServerNow } from '@/lib/server-clock';
 export function LapseNotice({ entitlement }: { entitlement: Entitlement }): ReactElement {
   const { protectionEndsBy, isOnHold } = entitlement;
   const now = useServerNow();
-  const isAnyWatched = useAccountList().data?.some(({ protectionReasons }) =>
-    protectionReasons.every(({ code }) => code !== 'lapsed'),
+  const isAnyWatched = useAccountList().data?.some(
+    ({ isLive, protectionReasons }) => isLive && protectionReasons.every(({ code }) => code !== 'lapsed'),
   );
   const latest =
     isAnyWatched && protectionEndsBy !== null && now < protectionEndsBy
