@@ -1,10 +1,11 @@
 import type { ClosedTrade, DayResult } from '@risk-guardian/core/coach';
 import { CONDUCT_KINDS, type ConductEvent, type ConductKind } from '@risk-guardian/core/discipline';
-import { type ResetClock, type TradingDay, tradingDayAt, tradingDayFinder } from '@risk-guardian/core/limits';
+import type { ResetClock, TradingDay } from '@risk-guardian/core/limits';
 import type { Trade } from '@risk-guardian/core/market';
 import { type Decimal, type Instant, big } from '@risk-guardian/core/values';
 import { type RawBuilder, sql } from 'kysely';
 import { pacer } from '../time/pacer';
+import { rememberedTradingDays } from '../time/trading-days';
 import type { Database } from './database';
 
 export const SLICE_ROWS = 200;
@@ -99,12 +100,13 @@ export async function* resultsByDay(
   clock: ResetClock,
   { from = 0, until = Number.MAX_SAFE_INTEGER }: Span = {},
 ): AsyncGenerator<{ day: TradingDay; results: DayResult[] }> {
+  const dayAt = rememberedTradingDays(clock);
   let day: TradingDay | undefined;
   let byTrade = new Map<string, DayResult>();
   for await (const close of closesBefore(db, accountId, { at: until, tradeId: '', part: 0 }, from)) {
     if (!day || close.at < day.startsAt) {
       if (day) yield { day, results: [...byTrade.values()].reverse() };
-      day = tradingDayAt(close.at, clock);
+      day = dayAt(close.at);
       byTrade = new Map();
     }
     const { tradeId, symbol, sl, openAt, at, net } = close;
@@ -141,7 +143,7 @@ export async function conductEventsByDate(
       .$narrowType<{ kind: ConductKind }>()
       .execute(),
   );
-  const dayAt = tradingDayFinder(clock);
+  const dayAt = rememberedTradingDays(clock);
   const byDate = new Map<string, ConductEvent[]>();
   for await (const event of events) {
     const { date } = dayAt(event.at);

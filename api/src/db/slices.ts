@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import type { Database } from './database';
 
 const SLICE_ROWS = 200;
+/** These share a flush of the disk, and are few enough that other writes do not queue long behind them. */
+const SLICES_TOGETHER = 10;
 
 /** The tables that can grow long: the column that names a row's owner, and those that tell one owner's rows apart. */
 const LONG_TABLES = {
@@ -26,9 +28,11 @@ export async function deleteInSlices(
   const rows = sql`${sql.table(table)} where ${owner} = ${ownerId}`;
   const isOld = before === undefined ? sql`` : sql`and at < ${before}`;
   const slice = sql`delete from ${rows} and ${key} in (select ${key} from ${rows} ${isOld} limit ${SLICE_ROWS})`;
-  let deleted: bigint | undefined;
-  do deleted = (await db.write((queries) => slice.execute(queries))).numAffectedRows;
-  while (deleted);
+  const deleteSlice = async (): Promise<boolean> =>
+    Boolean((await db.write((queries) => slice.execute(queries))).numAffectedRows);
+  let isLeft = true;
+  while (isLeft)
+    isLeft = (await Promise.all(Array.from({ length: SLICES_TOGETHER }, deleteSlice))).every(Boolean);
 }
 
 /** Call it before deleting an account's row, whose cascade would take all of these in one statement. */

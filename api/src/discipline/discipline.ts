@@ -1,6 +1,6 @@
 import type { DayResult } from '@risk-guardian/core/coach';
 import { conductOf, dayRecordOf, disciplineOf } from '@risk-guardian/core/discipline';
-import { type ResetClock, tradingDayAt, tradingDayFinder } from '@risk-guardian/core/limits';
+import { type ResetClock, tradingDayAt } from '@risk-guardian/core/limits';
 import type { Instant } from '@risk-guardian/core/values';
 import type { DayRecord, Discipline } from '@risk-guardian/core/wire';
 import type { Database } from '../db/database';
@@ -9,6 +9,7 @@ import type { AccountGuard } from '../guard/account-guard';
 import type { Guards } from '../guard/guards';
 import type { Clock } from '../time/clock';
 import { pacer } from '../time/pacer';
+import { rememberedTradingDays } from '../time/trading-days';
 import { UnwatchedDays } from './unwatched-days';
 
 export interface DisciplineServices {
@@ -26,7 +27,7 @@ async function tradingSince(
 ): Promise<{ byDate: Map<string, DayResult[]>; unwatched: Set<string> }> {
   const byDate = new Map<string, DayResult[]>();
   const unwatched = await UnwatchedDays.read(db, accountId, clock, now);
-  const dayAt = tradingDayFinder(clock);
+  const dayAt = rememberedTradingDays(clock);
   function countHeld(openAt: Instant, until: Instant): void {
     unwatched.addHeld(openAt, until);
     if (openAt >= from && !byDate.has(dayAt(openAt).date)) byDate.set(dayAt(openAt).date, []);

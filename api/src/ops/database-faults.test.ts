@@ -58,6 +58,36 @@ it('answers 503 and says so in the metrics when the lock is kept, or the disk is
   expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([201, 503]));
 });
 
+it(
+  'closes at a line and mails the alert while nothing can be written, and lists it later without mailing it again',
+  { timeout: 60_000 },
+  async () => {
+    const path = join(scratchFolder(), 'guardian.sqlite');
+    const { server } = await startOn(path);
+    const trader = await server.signUp();
+    const account = await trader.connect({ rules: { dailyLossLimit: '500' } });
+    await account.order();
+    await server.settle();
+    const mailed = () =>
+      server.mailer.messagesTo(trader.email).filter(({ subject }) => /auto-protect/i.test(subject));
+
+    const unlock = lockFile(path);
+    server.bridge.broker
+      .account(account.login)
+      .market.setPrices([{ symbol: 'EURUSD', bid: '1.0952', ask: '1.0952' }]);
+    await eventually('the mail', () => mailed().length > 0);
+    expect(server.parts.guards.unwrittenCount).toBe(1);
+    unlock();
+    await server.advance(5000);
+
+    expect((await account.view()).positions).toEqual([]);
+    expect((await trader.ok('GET', '/notifications')).notifications.map(({ kind }) => kind)).toContain(
+      'autoClose',
+    );
+    expect(mailed()).toHaveLength(1);
+  },
+);
+
 it.runIf(postgresUrl)(
   'answers reads with 503 while Postgres is down, and says so in the metrics',
   async () => {

@@ -60,6 +60,20 @@ export function collectMetrics({ db, clock, calendar, guards, accounts, outbox }
     Number(calendar.isKnownAt(clock.now())),
   );
 
+  gauge(
+    'trg_accounts_unsaved',
+    'Accounts whose records are waiting for the database',
+    () => guards.unwrittenCount,
+  );
+  gauge(
+    'trg_clock_skew_seconds',
+    'How far this machine’s clock is ahead of the brokers’',
+    () => guards.clockSkewMs / 1000,
+  );
+  gauge('trg_trade_requests_max', 'The most trade requests that one account has sent today', () =>
+    [...guards.all()].reduce((most, guard) => Math.max(most, guard.requestsToday), 0),
+  );
+
   const tickToClose = new Histogram({
     name: 'trg_tick_to_close_seconds',
     help: 'From the tick that trips auto-protect to its closes being sent',

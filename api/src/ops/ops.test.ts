@@ -30,6 +30,8 @@ it('gives the token’s holder the figures to alert on', async () => {
     expect.arrayContaining([
       'trg_accounts_unprotected 1',
       'trg_news_known 0',
+      'trg_clock_skew_seconds 0',
+      'trg_trade_requests_max 2',
       'trg_tick_to_close_seconds_count 1',
       'trg_verdicts_total{result="refused",reason="drawdown"} 1',
       'trg_outbox_depth{channel="mail"} 1',
@@ -67,5 +69,6 @@ it('counts an account whose guard did not start as unprotected', async () => {
     'trg_accounts 1',
     'trg_accounts_guarded 0',
     'trg_accounts_unprotected 1',
+    'trg_accounts_unsaved 0',
   ]);
 });

@@ -23,13 +23,13 @@ export interface ConductEvent {
   reason: string;
 }
 
-/** Being flat in time is a rule kept, not one broken. */
-const SCHEDULED_CLOSES = new Set(['news', 'marketBreak']);
+/** Being flat in time is a rule kept, and a trade made elsewhere has already counted as a rule break. */
+const BLAMELESS_CLOSES = new Set(['news', 'marketBreak', 'outsideTrade']);
 
 export function conductOf(events: readonly ConductEvent[]): Conduct {
   const conduct = { blocks: 0, ruleBreaks: 0, coolOffs: 0, autoCloses: 0, limitsBreached: 0 };
   for (const { kind, reason } of events) {
-    if (kind !== 'autoClose' || !SCHEDULED_CLOSES.has(reason)) conduct[COUNTED_AS[kind]] += 1;
+    if (kind !== 'autoClose' || !BLAMELESS_CLOSES.has(reason)) conduct[COUNTED_AS[kind]] += 1;
   }
   return conduct;
 }

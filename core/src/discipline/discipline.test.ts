@@ -34,6 +34,7 @@ test.each([
 test.each([
   ['news', true],
   ['marketBreak', true],
+  ['outsideTrade', true],
   ['dailyLoss', false],
 ])('a day with an auto-close for %s: clean is %s', (reason, clean) => {
   expect(dayRecordOf(TODAY, TODAY, [], conductOf([{ kind: 'autoClose', reason }]))).toMatchObject({ clean });
