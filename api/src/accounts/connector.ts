@@ -66,6 +66,7 @@ export class Connector {
   resume(row: AccountRow): void {
     const hasRun = row.phase === 'running' || (row.connected_at !== null && row.phase !== 'suspended');
     if (hasRun) this.#attach(row);
+    if (row.phase === 'suspended') this.#services.guards.get(row.id)?.detach('lapsed');
     this.start(row);
     // Which kind the trader meant is not stored, so a master password is not given up on a guess.
     if (hasPasswordOnTrial(row)) this.tryPassword(row, row.mode === 'trade');

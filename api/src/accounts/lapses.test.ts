@@ -43,12 +43,17 @@ test('protection ends at the first reset with nothing open, and renewal brings t
   const { positions } = await becomes({ status: 'connected' });
   await trader.ok('POST', `${account.path}/positions/${positions[0].id}/close`, {});
   await server.moveTo(RESET + DAY_MS + HOUR_MS);
-  await becomes({ status: 'disconnected', protection: 'unprotected' });
+  const lapsed = {
+    status: 'disconnected',
+    protection: 'unprotected',
+    protectionReasons: [{ code: 'lapsed' }],
+  };
+  await becomes(lapsed);
   expect(await alertKinds(server, trader)).toEqual(['protectionEnded', 'entitlementLapsed']);
   expect(provider.undeploy.mock.calls).toEqual(provider.deploy.mock.calls);
 
   await server.restart();
-  await becomes({ status: 'disconnected' });
+  await becomes(lapsed);
   await expect(trader.ok('PUT', `${account.path}/password`, { password: 'master' })).rejects.toMatchObject({
     status: 402,
   });

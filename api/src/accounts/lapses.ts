@@ -51,7 +51,7 @@ export class Lapses {
 
   #suspend(row: AccountRow | undefined, isDeadline: boolean): void {
     if (!row || row.phase === 'suspended' || (row.phase === 'failed' && row.terminal_id === null)) return;
-    this.#services.guards.get(row.id)?.detach();
+    this.#services.guards.get(row.id)?.detach('lapsed');
     const warning = isDeadline ? ' Any position still open is yours to watch in MetaTrader.' : '';
     this.#store.note(
       row,
@@ -70,6 +70,8 @@ export class Lapses {
 
   #revive(row: AccountRow): void {
     if (row.phase !== 'suspended') return;
+    // From here on the link is merely down, also if its terminal will not start.
+    this.#services.guards.get(row.id)?.detach();
     this.#store.note(row, { phase: 'deploying' });
     this.#connector.start(row);
   }

@@ -67,3 +67,21 @@ test('one call opens a simulated account, with the history asked for', async () 
   ]);
   await expect(server.call(createSimulatedAccount, { body: {} })).rejects.toMatchObject({ status: 401 });
 });
+
+test('a stop is moved from the terminal, credit counts in equity, and only the guard’s requests are counted', async () => {
+  const { account } = await connected();
+  const { id } = await account.act('open', { ...BUY, tp: '1.2' });
+  await account.act('modify', { id, sl: '1.09' });
+  await account.act('credit', { amount: '2000' });
+  expect(await account.atBroker()).toMatchObject({
+    balance: '10000',
+    equity: '12000',
+    positions: [{ sl: '1.09', tp: '1.2' }],
+    requests: 0,
+  });
+  await account.act('automation', { allowed: false });
+  expect(await account.order()).toMatchObject({ reason: 'brokerRejected' });
+  await account.act('automation', { allowed: true });
+  await account.order();
+  expect(await account.atBroker()).toMatchObject({ positions: [{}, {}], requests: 2 });
+});

@@ -1,4 +1,5 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import { expect, onTestFinished, vi } from 'vitest';
@@ -21,6 +22,8 @@ export const PASSWORD = 'master-password-that-must-reach-no-log';
 export const BUY = marketBuy({ clientId: 'a1B2c3D4e5F6g7H8' });
 /** The same order, made in another terminal. */
 export const OUTSIDE_BUY = marketBuy();
+
+const STEP_MS = 250;
 
 export const certificate: Certificate = makeCertificate();
 confineToLoopback(certificate.cert);
@@ -74,15 +77,16 @@ export async function openProvider<C extends Clock>(clock: C, brokerClock: Clock
 
 /**
  * A provider and a bridge for one test. The bridge's clock stands still until the test moves it, so no deadline can
- * pass because the machine is busy. The broker keeps real time.
+ * pass because the machine is busy. The broker keeps real time, unless it is given an instant to share the clock from.
  */
-export async function providerWorld() {
-  const clock = new ManualClock(Date.now());
-  const provider = await openProvider(clock, systemClock);
+export async function providerWorld(sharedFrom?: number) {
+  const clock = new ManualClock(sharedFrom ?? Date.now());
+  const provider = await openProvider(clock, sharedFrom === undefined ? systemClock : clock);
   onTestFinished(provider.close);
   const bridge = provider.newBridge();
 
   let callsInFlight = 0;
+  const callsUnderWay = () => callsInFlight;
   function countCall({ request }) {
     if (request.path.startsWith('/ws')) return;
     callsInFlight += 1;
@@ -101,6 +105,16 @@ export async function providerWorld() {
         throw error;
       }
     });
+  }
+
+  /** Lets time pass a step at a time, each after the REST calls of the last have been answered. */
+  async function pass(delayMs: number, eachStep = () => {}): Promise<void> {
+    for (let passedMs = 0; passedMs < delayMs; passedMs += STEP_MS) {
+      eachStep();
+      do await setTimeout(1);
+      while (callsUnderWay() > 0);
+      await clock.advanceBy(STEP_MS);
+    }
   }
 
   async function awaited<T>(work: Promise<T>, stepMs?: number): Promise<T> {
@@ -147,7 +161,7 @@ export async function providerWorld() {
 
   const trades = () =>
     provider.calls.filter(({ path }) => path.endsWith('/trade')).map(({ body }) => body.actionType);
-  return { ...provider, bridge, eventually, awaited, prepared, holding, trades };
+  return { ...provider, bridge, pass, eventually, awaited, prepared, holding, trades };
 }
 
 /** How to run `risk-guardian` from source, able to reach nothing but the stand-in. */
