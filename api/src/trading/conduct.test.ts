@@ -36,11 +36,13 @@ test('the last trade allowed may be made elsewhere; the one after it is closed w
   expect(await account.heldAtBroker()).toEqual(['0.1 EURUSD']);
 });
 
-test('our own pending order filling outside the session is no rule break', async () => {
+test('our own pending order filling outside the session, before it could be cancelled, is no rule break', async () => {
   const account = await guardedAccount({ sessions: [{ days: [2], start: '09:00', end: '11:00' }] });
   await account.order({ type: 'limit', price: '1.09' });
+  await account.act('link', { up: false });
   await account.server.advance(2 * HOUR_MS);
   await account.quote('1.09');
+  await account.act('link', { up: true });
   expect(await account.view()).toMatchObject({ tradesToday: 1, orders: [] });
   expect(await account.logged('ruleBreak')).toEqual([]);
 });

@@ -152,3 +152,12 @@ test('our pending order, given a wider stop in the terminal, is sized again when
   await account.quote('1.09');
   expect(await breaksAfterTheWait(account)).toEqual(['risk']);
 });
+
+test('a stop that the guard fits does not excuse the missing one, nor a far one added in the app', async () => {
+  const account = await guardedAccount({ riskPerTradePct: '1', protectiveStops: true });
+  await account.openElsewhere();
+  expect((await account.moveStops({ sl: '1.08' })).warnings).toMatchObject([{ code: 'stopOutsideRules' }]);
+  await account.openElsewhere({ symbol: 'XAUUSD' });
+  expect(await breaksAfterTheWait(account)).toEqual(['risk', 'stopLoss']);
+  expect((await account.atBroker()).positions).toMatchObject([{ sl: '1.099' }, { sl: '2499' }]);
+});

@@ -52,6 +52,27 @@ const TOLERATED_SHARE = big('0.95');
 const TICK_VALUE_PLACES = 10;
 const ROUND_UP = 0;
 
+interface Derived {
+  /** What it was worked out from. */
+  basis: string;
+  tolerated: Big;
+  tickValue: Decimal;
+}
+
+/** Each valuation of each position asks, and the answer changes only with the conversion rate. */
+const lastDerived = new WeakMap<SymbolSpec, Derived>();
+
+function derivedFor(symbol: SymbolSpec, operation: 'times' | 'dividedBy', rate: Decimal): Derived {
+  const basis = operation + rate;
+  const known = lastDerived.get(symbol);
+  if (known?.basis === basis) return known;
+  const value = big(symbol.contractSize).times(big(symbol.tickSize))[operation](big(rate));
+  const tickValue = value.decimalPlaces(TICK_VALUE_PLACES, ROUND_UP).toFixed();
+  const derived = { basis, tolerated: value.times(TOLERATED_SHARE), tickValue };
+  lastDerived.set(symbol, derived);
+  return derived;
+}
+
 /** Some brokers report a tick value far too small, or in the symbol's own currency, which would inflate the largest size. */
 export function trustedTickValue(
   symbol: SymbolSpec,
@@ -59,16 +80,12 @@ export function trustedTickValue(
   currency: string,
   conversion: { symbol: SymbolSpec; quote: Quote } | null,
 ): TickValue {
-  const asReported = { tickValue: reported, isTickValueDerived: false };
-  let derived = big(symbol.contractSize).times(big(symbol.tickSize));
-  if (symbol.profitCurrency !== currency) {
-    if (!conversion) return asReported;
-    const { bid, ask } = conversion.quote;
-    derived = conversion.symbol.profitCurrency === currency ? derived.times(ask) : derived.dividedBy(bid);
-  }
-  if (derived.times(TOLERATED_SHARE).lte(big(reported))) return asReported;
-  return {
-    tickValue: derived.decimalPlaces(TICK_VALUE_PLACES, ROUND_UP).toFixed(),
-    isTickValueDerived: true,
-  };
+  let derived: Derived | null = null;
+  if (symbol.profitCurrency === currency) derived = derivedFor(symbol, 'times', '1');
+  else if (conversion?.symbol.profitCurrency === currency)
+    derived = derivedFor(symbol, 'times', conversion.quote.ask);
+  else if (conversion) derived = derivedFor(symbol, 'dividedBy', conversion.quote.bid);
+  return derived?.tolerated.gt(big(reported))
+    ? { tickValue: derived.tickValue, isTickValueDerived: true }
+    : { tickValue: reported, isTickValueDerived: false };
 }

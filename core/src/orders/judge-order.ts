@@ -1,4 +1,4 @@
-import { big, lotsText, wholeSteps } from '../values';
+import { big, lotsText } from '../values';
 import { checkCaps } from './checks/cap';
 import type { SizeCheck, TimingCheck, TimingContext } from './checks/check';
 import { checkCoolOff } from './checks/cool-off';
@@ -16,6 +16,7 @@ import { checkSession } from './checks/session';
 import { checkStopLoss } from './checks/stop-loss';
 import { type Measures, measure } from './measure';
 import type { Order, OrderContext } from './order';
+import { shownRatio } from './ratio';
 import { orderProblem, volumeProblem } from './validity';
 import {
   MONITOR_ONLY,
@@ -96,8 +97,8 @@ function verdictOn(measures: Measures, refusal: Refusal | null, context: OrderCo
     verdict.margin = { needed: margin.perLot.times(volume).toFixed(), free: margin.left.toFixed() };
   if (stopDistance && targetDistance) verdict.rewardToRisk = rewardToRisk(targetDistance, stopDistance);
   if (risk && Number(context.equity) > 0) {
-    const thousandthsOfPercent = wholeSteps(risk, big(context.equity), '0.00001');
-    verdict.risk = { amount: risk.toFixed(), pct: big('0.001').times(thousandthsOfPercent).toFixed() };
+    const amount = risk.toFixed();
+    verdict.risk = { amount, pct: shownRatio(100 * Number(amount), Number(context.equity), 3) };
   }
   return verdict;
 }

@@ -6,10 +6,11 @@ import {
   dealNet,
   isPnl,
 } from '@risk-guardian/core/market';
+import { STOP_GRACE_MS } from '@risk-guardian/core/stops';
 import { type Big, type Decimal, ZERO, big, sum } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import type { OutsideAct } from '../state/conduct';
-import { GRACE_MS, accountBefore, hasSizeRule, isJudgedSince, ourTime } from './rule-breaks';
+import { accountBefore, hasSizeRule, isJudgedSince, ourTime } from './rule-breaks';
 import { cameBefore, positionsByTicket } from './tickets';
 
 export interface OutsideFill {
@@ -66,7 +67,7 @@ export function noteOpenings(account: Account, broker: BrokerState, fills: reado
       ticket,
       orderId,
       at: entry.at,
-      dueAt: ourTime(account, entry.at) + GRACE_MS,
+      dueAt: ourTime(account, entry.at) + STOP_GRACE_MS,
       position: { symbol, side, volume, openPrice: price, sl },
       heldBefore: isAddition ? heldBefore(open.get(ticket)?.position, volume, price) : undefined,
       before: accountBefore(account, equity.toFixed(), big(broker.balance).minus(booked).toFixed()),

@@ -1,15 +1,13 @@
 import { commissionPaidFor } from '@risk-guardian/core/caps';
 import { type PendingOrder, favourableMove } from '@risk-guardian/core/market';
 import { widensStop } from '@risk-guardian/core/orders';
-import { type Instant, SECOND_MS, big, least } from '@risk-guardian/core/values';
+import { STOP_GRACE_MS } from '@risk-guardian/core/stops';
+import { type Instant, big, least } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import type { OutsideAct, Seen } from '../state/conduct';
 
-import { GRACE_MS, accountBefore, hasSizeRule } from './rule-breaks';
+import { accountBefore, hasSizeRule } from './rule-breaks';
 import { type OpenPosition, positionsByTicket } from './tickets';
-
-/** The guard fits stops after the same wait, by a timer that may run this much ahead. */
-const FITTING_SLACK_MS = 2 * SECOND_MS;
 
 function isSameSeen(known: Seen | undefined, { side, volume, sl, price }: Seen): known is Seen {
   return known?.side === side && known.volume === volume && known.sl === sl && known.price === price;
@@ -36,17 +34,16 @@ function lastStanding(
   return { ...act.position, id: exit?.positionId ?? act.ticket, sl };
 }
 
-/** An act follows its position. A stop that the guard fitted once the time was up is not the trader's. */
+/** An act follows its position. A stop that the guard fitted is not the trader's. */
 function asItStands(
   account: Account,
   broker: BrokerState,
   act: OutsideAct,
   open: OpenPosition | undefined,
-  now: Instant,
 ): OutsideAct {
   const position = lastStanding(account, act, open);
-  const isTooLate = now >= act.dueAt - FITTING_SLACK_MS && account.rules.protectiveStops;
-  const sl = isTooLate ? act.position.sl : position.sl;
+
+  const sl = account.state.stops.isFitted(position) ? act.position.sl : position.sl;
   const isPart = broker.isNetting && act.kind === 'opened';
   const volume = isPart ? least(big(act.position.volume), big(position.volume)).toFixed() : position.volume;
   const openPrice = isPart ? act.position.openPrice : position.openPrice;
@@ -81,7 +78,7 @@ function wideningOf(
     ticket,
     orderId: null,
     at: account.brokerTime(now),
-    dueAt: now + GRACE_MS,
+    dueAt: now + STOP_GRACE_MS,
     position: { symbol, side, volume, openPrice, sl },
     widenedFrom: { sl: known.sl, hasGrown: big(volume).gt(known.volume) },
     before: accountBefore(account, broker.equity, balance),
@@ -91,7 +88,7 @@ function wideningOf(
 function watchPositions(account: Account, broker: BrokerState, now: Instant): void {
   const { conduct } = account.state;
   const open = positionsByTicket(account, broker);
-  const acts = conduct.outsideActs.map((act) => asItStands(account, broker, act, open.get(act.ticket), now));
+  const acts = conduct.outsideActs.map((act) => asItStands(account, broker, act, open.get(act.ticket)));
   const positionsSeen: Record<string, Seen> = {};
   for (const [ticket, held] of open) {
     const known = conduct.positionsSeen[ticket];

@@ -7,9 +7,6 @@ import { type OutsideAct, sizeRules } from '../state/conduct';
 /** MT4 stamps deals to the second, and no two clocks agree. */
 const CLOCK_SLACK_MS = 2 * SECOND_MS;
 
-/** The time it takes to add a stop. */
-export const GRACE_MS = 30 * SECOND_MS;
-
 /** Our clock's reading at a broker's stamp, and never later than now. */
 export function ourTime(account: Account, stamp: Instant): Instant {
   return Math.min(stamp + account.clock.leadMs, account.now());

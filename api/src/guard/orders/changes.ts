@@ -12,6 +12,7 @@ import { RequestError } from '@risk-guardian/core/wire';
 import type { TradeCommand } from '../../bridge/bridge';
 import type { Account } from '../account/account';
 import { orderContext, quoteSymbol } from './context';
+import { whatIsOpen } from './exits';
 import { isVerdict, linkForExit, placed, verdictOf } from './outcomes';
 import { logIfBlocked, orderText } from './requests';
 
@@ -41,7 +42,10 @@ async function sendChange(
 ): Promise<Verdict> {
   const link = linkForExit(account);
   if (isVerdict(link)) return link;
-  account.state.conduct.approve(holding.id, levels);
+  // A tighter stop passes even where it is outside the rules, and must not count as having met them.
+  const wasJudged =
+    verdict.result === 'allowed' && !verdict.warnings.some(({ code }) => code === 'stopOutsideRules');
+  if (wasJudged) account.state.conduct.approve(holding.id, levels);
   const takeBack = account.amendments.add(holding.id, holding, levels, account.now());
   const outcome = await link.send(command);
   if (outcome.status === 'refused') takeBack();
@@ -60,8 +64,11 @@ const NOT_READ_YET = guardUnavailable(
 
 /** A tighter stop and any target go out even when they cannot be checked; a wider stop is judged. */
 export async function moveStops(account: Account, positionId: string, change: StopsChange): Promise<Verdict> {
-  if (!account.broker) return NOT_READ_YET;
-  const held = find(account.broker.positions, positionId, 'position');
+  // The broker takes stop and target together, so an old reading of the one left alone would undo a later change to it.
+  const { open } =
+    account.isLive || !account.link ? { open: account.broker } : await whatIsOpen(account, account.link);
+  if (!open) return NOT_READ_YET;
+  const held = find(open.positions, positionId, 'position');
   const position = account.amendments.applied(held, account.now());
   const stops = changed(position, change);
   const context = orderContext(account, position.symbol);

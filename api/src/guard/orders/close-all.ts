@@ -1,30 +1,16 @@
 import type { PendingOrder, Position } from '@risk-guardian/core/market';
 import { type Verdict, guardUnavailable } from '@risk-guardian/core/orders';
-import { SECOND_MS, countText } from '@risk-guardian/core/values';
+import { countText } from '@risk-guardian/core/values';
 import type { BrokerLink } from '../../bridge/bridge';
-import { withDeadline } from '../../time/clock';
-import type { Account, BrokerState } from '../account/account';
-import { earlierExit, exitIntentFor, isGone, sendExit } from './exits';
+
+import type { Account } from '../account/account';
+import { earlierExit, exitIntentFor, isGone, sendExit, whatIsOpen } from './exits';
 import { openIntent, takeReply } from './intents';
 import { isVerdict, linkForExit, placed, verdictOf } from './outcomes';
 import { type OrderDependencies, once, recordVerdict } from './requests';
 import { warningsForClosing } from './timing';
 
-const READ_PATIENCE_MS = SECOND_MS;
 const DONE = placed('');
-
-type Open = Pick<BrokerState, 'positions' | 'orders'>;
-
-/** With the stream down, the broker is asked. What was last seen stands in, but cannot show that nothing else is open. */
-async function whatIsOpen(
-  account: Account,
-  link: BrokerLink,
-): Promise<{ open: Open | null; isCurrent: boolean }> {
-  if (account.isLive) return { open: account.broker, isCurrent: true };
-  const read = link.read(account.now()).catch(() => null);
-  const fresh = await withDeadline(account.services.clock, READ_PATIENCE_MS, read, null);
-  return { open: fresh ?? account.broker, isCurrent: fresh !== null };
-}
 
 async function close(account: Account, link: BrokerLink, position: Position): Promise<Verdict> {
   const intent = exitIntentFor(account, position, position.volume, null);

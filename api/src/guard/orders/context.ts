@@ -24,8 +24,6 @@ import {
 } from './open-risk';
 import { timingContext } from './timing';
 
-export { openRisk } from './open-risk';
-
 function targetBalance(account: Account, { balance }: BrokerState): Decimal | undefined {
   const { phaseTarget } = account.rules;
   // Days are counted only once the target is met, which spares nearly every order that work.

@@ -7,11 +7,11 @@ import {
   plainVerdict,
   volumeProblem,
 } from '@risk-guardian/core/orders';
-import { type Decimal, ZERO, big, greatest, lotsText, sum } from '@risk-guardian/core/values';
+import { type Decimal, SECOND_MS, ZERO, big, greatest, lotsText, sum } from '@risk-guardian/core/values';
 import { RequestError } from '@risk-guardian/core/wire';
 import type { BrokerLink, TradeCommand, TradeOutcome } from '../../bridge/bridge';
 import { withDeadline } from '../../time/clock';
-import type { Account } from '../account/account';
+import type { Account, BrokerState } from '../account/account';
 import type { ExitIntent } from '../state/intents';
 import { volumeAfterExits } from './in-flight';
 import { openIntent, takeReply } from './intents';
@@ -21,6 +21,20 @@ import { warningsForClosing } from './timing';
 
 /** The longest that a way out waits for the database, which it does only so as not to be sent twice. */
 const DATABASE_PATIENCE_MS = 100;
+const READ_PATIENCE_MS = SECOND_MS;
+
+type Open = Pick<BrokerState, 'positions' | 'orders'>;
+
+/** With the stream down, the broker is asked. What was last seen stands in, but cannot show that nothing else is open. */
+export async function whatIsOpen(
+  account: Account,
+  link: BrokerLink,
+): Promise<{ open: Open | null; isCurrent: boolean }> {
+  if (account.isLive) return { open: account.broker, isCurrent: true };
+  const read = link.read(account.now()).catch(() => null);
+  const fresh = await withDeadline(account.services.clock, READ_PATIENCE_MS, read, null);
+  return { open: fresh ?? account.broker, isCurrent: fresh !== null };
+}
 
 export function isGone(outcome: TradeOutcome): boolean {
   return outcome.status === 'refused' && outcome.cause === 'gone';

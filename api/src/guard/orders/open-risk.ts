@@ -78,6 +78,23 @@ function lastStop(holding: Holding, netted: OpenRisk['netted']): Decimal | null 
   );
 }
 
+/** Every order and every view asks, and a holding is the same object until the broker changes it. */
+const gainsAtStop = new WeakMap<
+  Holding,
+  { stop: Decimal; tickValue: Decimal | undefined; gain: Big | null }
+>();
+
+/** Null when its symbol cannot be valued yet. */
+function gainAtStop({ prices }: Account, holding: Holding, stop: Decimal): Big | null {
+  const spec = prices.symbols.get(holding.symbol);
+  const tickValue = spec && prices.tickValue(spec).tickValue;
+  const known = gainsAtStop.get(holding);
+  if (known?.stop === stop && known.tickValue === tickValue) return known.gain;
+  const gain = prices.gain(holding, entryOf(holding), stop);
+  gainsAtStop.set(holding, { stop, tickValue, gain });
+  return gain;
+}
+
 /** A change in flight may yet be refused, so a holding counts both as it is and as it would be. */
 function versionsOf<Kind extends Holding>(account: Account, holding: Kind): Kind[] {
   const amended = account.amendments.applied(holding, account.now());
@@ -90,8 +107,8 @@ function costOfFlight({ request, filled, costPerLot }: EntryIntent): Big {
     .times(costPerLot ?? 0);
 }
 
-function costOfPending(account: Account, order: PendingOrder, gainAtStop: Big): Big {
-  return big(order.volume).times(commissionPerLot(account, order.symbol)).minus(least(ZERO, gainAtStop));
+function costOfPending(account: Account, order: PendingOrder, gain: Big): Big {
+  return big(order.volume).times(commissionPerLot(account, order.symbol)).minus(least(ZERO, gain));
 }
 
 /** What would be left if every position, pending order and order in flight in the book were stopped out. */
@@ -103,7 +120,7 @@ export function riskOfBook(account: Account, book: OpenBook): OpenRisk {
     let worst: Big | null = null;
     for (const version of versionsOf(account, holding)) {
       const stop = lastStop(version, netted);
-      const gain = stop === null ? null : prices.gain(version, entryOf(version), stop);
+      const gain = stop === null ? null : gainAtStop(account, version, stop);
       if (gain) worst = worst ? least(worst, gain) : gain;
       else if (stop === null) risk.hasPositionWithoutStop = true;
       else risk.unpriced = holding.symbol;
@@ -167,7 +184,7 @@ function riskOfPending(account: Account, order: PendingOrder, netted: OpenRisk['
   return versionsOf(account, order)
     .map((version) => {
       const stop = lastStop(version, netted);
-      const gain = stop === null ? null : account.prices.gain(version, version.price, stop);
+      const gain = stop === null ? null : gainAtStop(account, version, stop);
       return gain ? costOfPending(account, version, gain) : ZERO;
     })
     .reduce(greatest);

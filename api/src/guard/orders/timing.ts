@@ -2,8 +2,7 @@ import type { NewsEvent } from '@risk-guardian/core/market';
 import { type TimingContext, type Warning, closeWarnings } from '@risk-guardian/core/orders';
 import { sessionOpensAt } from '@risk-guardian/core/rules';
 import { affects } from '@risk-guardian/core/schedule';
-import { DAY_MS, HOUR_MS, type Instant, MINUTE_MS, WEEK_MS } from '@risk-guardian/core/values';
-import type { NextBlackout } from '@risk-guardian/core/wire';
+import { HOUR_MS, type Instant, MINUTE_MS } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 
 /** Far enough ahead for a ticket to see a blackout coming, and where a run of them ends. */
@@ -33,20 +32,6 @@ export function warningsForClosing(account: Account, positions: readonly { symbo
     0,
   );
   return closeWarnings({ rules: account.rules, news, now });
-}
-
-export function nextBlackout({ rules, services }: Account, now: Instant): NextBlackout | null {
-  if (rules.newsBlackoutMinutes === null) return null;
-  const windowMs = rules.newsBlackoutMinutes * MINUTE_MS;
-  const [event] = services.calendar.highImpactBetween(now - windowMs, now + WEEK_MS);
-  return event ? { event, from: event.at - windowMs, until: event.at + windowMs } : null;
-}
-
-/** When a blackout on the symbol next begins, looking a day ahead. */
-export function nextBlackoutStart(account: Account, symbol: string, now: Instant): Instant {
-  const windowMs = (account.rules.newsBlackoutMinutes ?? 0) * MINUTE_MS;
-  const event = newsFor(account, [symbol], now, DAY_MS).find(({ at }) => at - windowMs > now);
-  return event ? event.at - windowMs : now + DAY_MS;
 }
 
 export function timingContext(

@@ -1,11 +1,9 @@
-import { type Big, type Decimal, big, wholeSteps } from '../../values';
+import { type Big, type Decimal, big } from '../../values';
+import { shownRatio } from '../ratio';
 import type { SizeCheck } from './check';
 
-/** Rounded down, so that a ratio just short of the minimum never reads as the minimum. */
 export function rewardToRisk(targetDistance: Big, stopDistance: Big): Decimal {
-  return big('0.01')
-    .times(wholeSteps(targetDistance, stopDistance, '0.01'))
-    .toFixed();
+  return shownRatio(targetDistance.toNumber(), stopDistance.toNumber(), 2);
 }
 
 export const checkRewardToRisk: SizeCheck = ({ rules: { minRR } }, { stopDistance, targetDistance }) => {
