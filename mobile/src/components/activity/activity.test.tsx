@@ -15,7 +15,7 @@ const blocked = {
   detail: {},
 };
 
-function autoClose(closedAfterMs) {
+function autoClose(closedAfterMs, changes = {}) {
   const isOpen = closedAfterMs === null;
   const close = { positionId: '9', symbol: 'EURUSD', side: 'buy', volume: '1', attempts: 2, sentAfterMs: 1 };
   const outcome = isOpen
@@ -28,7 +28,11 @@ function autoClose(closedAfterMs) {
     closes: [{ ...close, ...outcome, closedAfterMs }],
     cancelledOrders: 0,
     flatAfterMs: closedAfterMs,
+    balanceBefore: '10000',
     balanceAfter: isOpen ? null : '9549',
+    gaveUpAfterMs: null,
+    isFittedStop: false,
+    ...changes,
   };
   return {
     id: '2',
@@ -69,4 +73,39 @@ test('an open receipt fills in as the close lands', async () => {
   act(() => fakeSocket().deliver('guardEvent', { accountId: 'account-1', event }));
   await settle();
   expect(screen.getByText('Filled at 1.09549 · sent after 1 ms · closed after 1.2 s · 2 tries')).toBeTruthy();
+});
+
+async function openOnly(event) {
+  fakeServer.on(listEvents, () => ({ events: [event], nextCursor: null }));
+  await renderApp('/activity');
+  fireEvent.press(screen.getByText(event.message));
+  await settle();
+}
+
+test('a close that no level of equity caused shows no line or floor', async () => {
+  await openOnly(autoClose(80, { line: null, floor: null }));
+  expect(screen.getByText('Balance before')).toBeTruthy();
+  expect(screen.queryByText(/Floor|Auto-protect line|tripped/)).toBeNull();
+});
+
+test.each([
+  [{ flatAfterMs: 900 }, 'All closed after'],
+  [{ gaveUpAfterMs: 900 }, 'Left open'],
+])('a receipt with %j no longer says that something is being closed', async (changes, words) => {
+  await openOnly(autoClose(null, changes));
+  expect(screen.getByText(words)).toBeTruthy();
+  expect(screen.queryByText(/Still (open|closing)/)).toBeNull();
+});
+
+test('a stop that the guard set shows the old one and the new', async () => {
+  const stop = { positionId: '9', symbol: 'EURUSD', from: null, to: '1.0955' };
+  await openOnly({
+    ...blocked,
+    kind: 'stopSet',
+    reason: 'dailyLoss',
+    message: 'Set a stop.',
+    detail: { stop },
+  });
+  expect(screen.getByText('None')).toBeTruthy();
+  expect(screen.getByText('1.0955')).toBeTruthy();
 });

@@ -16,7 +16,7 @@ interface EventSheetProps {
 }
 
 export function EventSheet({ event, currency, ...sheet }: EventSheetProps): ReactElement {
-  const { order, maxAllowedVolume, until, receipt } = event.detail;
+  const { order, maxAllowedVolume, until, receipt, stop } = event.detail;
   return (
     <Sheet title={describeKind(event.kind).title} {...sheet}>
       <Text>{event.message}</Text>
@@ -29,8 +29,14 @@ export function EventSheet({ event, currency, ...sheet }: EventSheetProps): Reac
           <Detail label={t`Stop-loss`}>{order.sl ?? t`None`}</Detail>
           <Detail label={t`Take-profit`}>{order.tp ?? t`None`}</Detail>
           {typeof maxAllowedVolume === 'string' && (
-            <Detail label={t`Largest size allowed`}>{t`${maxAllowedVolume} lots`}</Detail>
+            <Detail label={t`Largest size, in lots`}>{maxAllowedVolume}</Detail>
           )}
+        </Card>
+      )}
+      {stop && (
+        <Card label={stop.symbol} className="gap-2 bg-well">
+          <Detail label={t`Stop before`}>{stop.from ?? t`None`}</Detail>
+          <Detail label={t`Stop set to`}>{stop.to}</Detail>
         </Card>
       )}
       {receipt && <ReceiptCards receipt={receipt} currency={currency} />}

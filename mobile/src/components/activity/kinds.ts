@@ -6,6 +6,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Lock from 'lucide-react-native/icons/lock';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -38,5 +39,7 @@ export function describeKind(kind: EventKind): KindLook {
       return { title: t`Rules changed`, many: t`Rule changes`, icon: SlidersHorizontal, tone: 'muted' };
     case 'orderCancelled':
       return { title: t`Order cancelled`, many: t`Cancelled orders`, icon: CircleX, tone: 'muted' };
+    case 'stopSet':
+      return { title: t`Stop set`, many: t`Stops set`, icon: ShieldPlus, tone: 'accent' };
   }
 }

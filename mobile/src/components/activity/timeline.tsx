@@ -1,48 +1,39 @@
-import { t } from '@lingui/core/macro';
-import { FlashList } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, LoadFailure, IconDisc, Skeleton, Text, type Tone } from '@/components/ui';
+import type { Pages } from '@/api';
+import { IconDisc, PagedList, TapTarget, Text, type Tone } from '@/components/ui';
 import { formatDay, formatTime } from '@/lib/format';
 
 interface TimelineProps<Entry> {
   /** Newest first; undefined until the first page is in. */
   entries: Entry[] | undefined;
-  pages: UseInfiniteQueryResult;
+  pages: Pages<unknown>;
   renderEntry: (entry: Entry) => ReactElement;
   empty: ReactElement;
+  /** Called with the entries that are in sight, whenever those change. */
+  onShown?: (entries: Entry[]) => void;
 }
 
 /** A paged list under day headings. */
 export function Timeline<Entry extends { id: string; at: number }>({
   entries,
-  pages: { error, refetch, hasNextPage, fetchNextPage, isFetchNextPageError },
   renderEntry,
-  empty,
+  onShown,
+  ...list
 }: TimelineProps<Entry>): ReactElement {
-  if (!entries && error) return <LoadFailure error={error} onRetry={refetch} />;
-  if (!entries) {
-    return (
-      <View className="p-4">
-        <Skeleton count={5} />
-      </View>
-    );
-  }
-  if (entries.length === 0) return empty;
-
-  const loadMore = (): void => void fetchNextPage({ cancelRefetch: false });
   return (
-    <FlashList
-      data={entries}
+    <PagedList
+      {...list}
+      items={entries}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+      onViewableItemsChanged={
+        onShown && (({ viewableItems }) => onShown(viewableItems.map(({ item }) => item)))
+      }
       renderItem={({ item, index }) => {
         const day = formatDay(item.at);
-        const newer = entries[index - 1];
+        const newer = entries?.[index - 1];
         return (
           <View className="gap-2 pb-2">
             {(!newer || formatDay(newer.at) !== day) && (
@@ -54,15 +45,6 @@ export function Timeline<Entry extends { id: string; at: number }>({
           </View>
         );
       }}
-      onEndReached={hasNextPage ? loadMore : undefined}
-      onEndReachedThreshold={1}
-      ListFooterComponent={
-        isFetchNextPageError ? (
-          <Button label={t`Load older entries`} variant="secondary" onPress={loadMore} />
-        ) : hasNextPage ? (
-          <Skeleton isStill count={1} />
-        ) : null
-      }
     />
   );
 }
@@ -98,8 +80,8 @@ export function TimelineEntry({ icon, tone, title, message, at, onPress }: Timel
   );
   if (!onPress) return <View className={layout}>{content}</View>;
   return (
-    <Pressable role="button" onPress={onPress} className={`${layout} active:opacity-70`}>
+    <TapTarget role="button" onPress={onPress} className={`${layout} active:opacity-70`}>
       {content}
-    </Pressable>
+    </TapTarget>
   );
 }

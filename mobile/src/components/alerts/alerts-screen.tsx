@@ -1,13 +1,16 @@
 import { t } from '@lingui/core/macro';
-import { listNotifications } from '@risk-guardian/core/wire';
+import { listNotifications, type Notification } from '@risk-guardian/core/wire';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 
 import { usePages } from '@/api';
-import { Timeline } from '@/components/activity/timeline';
+import { Timeline, TimelineEntry } from '@/components/activity/timeline';
 import { EmptyStateCard, Screen } from '@/components/ui';
 
-import { AlertEntry } from './alert-entry';
+import { alertTone } from './alert-order';
+import { markSeen } from './alert-queue';
+
+const noteShown = (alerts: Notification[]): void => markSeen(alerts.filter(({ isSeen }) => !isSeen));
 
 export function AlertsScreen(): ReactElement {
   const pages = usePages(listNotifications, { query: {} });
@@ -16,7 +19,16 @@ export function AlertsScreen(): ReactElement {
       <Timeline
         entries={pages.data?.pages.flatMap((page) => page.notifications)}
         pages={pages}
-        renderEntry={(alert) => <AlertEntry alert={alert} />}
+        onShown={noteShown}
+        renderEntry={(alert) => (
+          <TimelineEntry
+            icon={Bell}
+            tone={alertTone(alert)}
+            title={alert.title}
+            message={alert.body}
+            at={alert.at}
+          />
+        )}
         empty={
           <EmptyStateCard
             icon={Bell}

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { AlertBanner } from '@/components/alerts/alert-banner';
 import { ConfirmHost, ToastHost } from '@/components/ui';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { TapShield } from '@/components/ui/tap-shield';
@@ -24,7 +25,9 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
                   <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
                   <ConfirmHost />
                   <PortalHost />
-                  <ToastHost />
+                  <ToastHost>
+                    <AlertBanner />
+                  </ToastHost>
                 </AmountHidingProvider>
               </View>
             </View>

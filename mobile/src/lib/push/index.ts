@@ -17,12 +17,22 @@ export const push: Push = {
   },
 };
 
+interface Delivery {
+  outsideApp: boolean;
+  /** Applied to what the system shows. */
+  hideAmounts: (text: string) => string;
+}
+
 export async function deliverPush(
   message: Notification,
-  { outsideApp }: { outsideApp: boolean },
+  { outsideApp, hideAmounts }: Delivery,
 ): Promise<void> {
   for (const listener of listeners) listener(message);
   if (outsideApp && AppState.currentState !== 'active' && (await push.hasPermission())) {
-    await systemAlerts.show(message);
+    await systemAlerts.show({
+      ...message,
+      title: hideAmounts(message.title),
+      body: hideAmounts(message.body),
+    });
   }
 }
