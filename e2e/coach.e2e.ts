@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { doubleTap, expect, test } from './support';
 
 /** Three winners, then two losers, on the morning before the tests' day. */
 const history = ['80', '60', '70', '-150', '-120'].map((profit, index) => ({
@@ -40,7 +40,7 @@ test('a plan is made, edited, shown in a cool-off and deleted', async ({ page, w
   await page.getByLabel('Your plan').fill('Make tea');
   await button('Back').tap();
   await button('Keep editing').tap();
-  await button('Save plan').tap();
+  await doubleTap(button('Save plan'));
 
   await button(/Make tea/).tap();
   await page.getByLabel('Your plan').fill('Never saved');
@@ -62,4 +62,41 @@ test('a plan is made, edited, shown in a cool-off and deleted', async ({ page, w
   await button('Delete plan').tap();
   await button('Delete').tap();
   await expect(page.getByText('No if-then plans yet')).toBeVisible();
+});
+
+test('the second launch shows what happened while the app was closed', async ({ page, world }) => {
+  const button = (name: string) => page.getByRole('button', { name, exact: true });
+  await world.trader({ rules: { armed: true, requireSL: true, cooldownMinutes: 30 } });
+  await world.open('/coach');
+  await expect(page.getByText('No reviews yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Dashboard' }).tap();
+  for (const [screen, words] of [
+    ['Activity', 'Rules changed'],
+    ['Alerts', 'No alerts'],
+  ]) {
+    await button(screen).tap();
+    await expect(page.getByText(words)).toBeVisible();
+    await button('Back').tap();
+  }
+
+  await world.relaunch(async () => {
+    await world.order();
+    await world.order({ sl: '1.09900' });
+    await world.quote('1.09900');
+    await world.request('PATCH', `/accounts/${world.accountId}/rules`, { dailyLossLimit: '110' });
+    await world.setClock('2026-03-04T11:00:00Z');
+    await world.order({ volume: '0.1', sl: '1.09810' });
+    await world.quote('1.09840');
+  });
+  await button('Got it').tap();
+  for (const [screen, words] of [
+    ['Activity', 'Stop-loss required'],
+    ['Alerts', 'Auto-protect fired'],
+  ]) {
+    await page.getByRole('button', { name: screen }).tap();
+    await expect(page.getByText(words).first()).toBeVisible();
+    await button('Back').tap();
+  }
+  await page.getByRole('tab', { name: 'Coach' }).tap();
+  await expect(page.getByText('Today so far')).toBeVisible();
 });

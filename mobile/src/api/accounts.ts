@@ -48,7 +48,7 @@ export function patchAccount(accountId: string, change: Partial<AccountView>): v
   }));
 }
 
-/** How an account is named wherever it is listed. */
-export function accountLabel({ firm, server, login }: AccountView): string {
-  return `${firm?.name ?? server} · ${login}`;
+/** How an account is named wherever it is listed. One saved by release 0.2.0 has no name until it is read again. */
+export function accountLabel({ name, login }: AccountView): string {
+  return name || login;
 }

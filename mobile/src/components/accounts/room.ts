@@ -21,7 +21,7 @@ export function distanceTo(level: Decimal, equity: Decimal): Decimal {
 }
 
 /** What can be lost before auto-protect fires or, where it will not, before the nearest floor. */
-export function roomOf(account: RoomAccount): Room | null {
+export function leftToLose(account: RoomAccount): Room | null {
   const { limits, equity } = account;
   const endsAtLine = closesAtLines(account);
   const ends = LINE_NAMES.flatMap((name) => {

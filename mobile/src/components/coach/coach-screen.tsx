@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { getCoach, listInsights, listReviews } from '@risk-guardian/core/wire';
+import { getCoach, listAccounts, listIfThenPlans, listInsights, listReviews } from '@risk-guardian/core/wire';
 import { useState, type ReactElement } from 'react';
 
 import { useRefreshOnChange } from '@/api';
@@ -11,9 +11,11 @@ import { Plans } from './plans';
 import { Reviews } from './reviews';
 import { TiltCard } from './tilt-card';
 
+const READS = [listAccounts, getCoach, listReviews, listIfThenPlans, listInsights];
+
 export function CoachScreen(): ReactElement {
   return (
-    <Screen title={t`Coach`} actions={<AccountSwitcher />}>
+    <Screen title={t`Coach`} actions={<AccountSwitcher />} reads={READS}>
       <WithAccount>{(account) => <Coach account={account} />}</WithAccount>
     </Screen>
   );
@@ -38,7 +40,7 @@ function Coach({ account }: { account: KnownAccount }): ReactElement {
           { value: 'patterns', label: t`Patterns` },
         ]}
       />
-      {section === 'reviews' && <Reviews accountId={id} currency={currency} />}
+      {section === 'reviews' && <Reviews account={account} />}
       {section === 'plans' && <Plans />}
       {section === 'patterns' && <Insights accountId={id} currency={currency} />}
     </>

@@ -12,6 +12,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeServer } from '@/testing/fake-server';
 import { anAccount, NOW } from '@/testing/fixtures';
 import { renderApp, tap } from '@/testing/render-app';
+import { acceptRuleEdits } from '@/testing/rule-fixtures';
 
 const calm = {
   state: 'calm',
@@ -43,6 +44,7 @@ const reviews = (isInForce) => ({
 });
 
 beforeEach(() => {
+  acceptRuleEdits(anAccount());
   fakeServer.on(getCoach, () => calm);
   fakeServer.on(listReviews, () => reviews(false));
   fakeServer.on(listIfThenPlans, () => ({ plans: [] }));
@@ -77,6 +79,16 @@ it('adds a suggestion as a rule, and shows a refusal beside it', async () => {
   await tap('Add as rule');
   expect(fakeServer.received(adoptSuggestion).at(-1).body).toEqual({ rule: { maxTradesPerDay: 3 } });
   expect(screen.getByText('In your rules')).toBeOnTheScreen();
+});
+
+it('asks before adding a rule that would stop trading for today', async () => {
+  acceptRuleEdits(anAccount(), { startsLockouts: ['maxTrades'] });
+  fakeServer.on(adoptSuggestion, () => ({ rules: anAccount().rules }));
+  await renderApp('/coach');
+  await tap('Add as rule');
+  await tap('Keep things as they are');
+  expect(fakeServer.received(adoptSuggestion)).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Add as rule' })).toBeEnabled();
 });
 
 it('checks a new plan, asks before losing it, and lists it once saved', async () => {

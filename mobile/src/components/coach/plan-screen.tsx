@@ -72,8 +72,11 @@ function PlanForm({ plan }: { plan: Plan | undefined }): ReactElement {
   const form = useForm({
     defaultValues: plan ? { trigger: plan.trigger, action: plan.action, active: plan.active } : NEW_PLAN,
     validators: { onSubmit: planFields },
+    // Awaited, so that the button takes no second tap meanwhile. A failure shows in the banner.
     onSubmit: ({ value: body }) =>
-      plan ? edit.mutate({ params: { planId: plan.id }, body }) : creation.mutate({ body }),
+      Promise.allSettled([
+        plan ? edit.mutateAsync({ params: { planId: plan.id }, body }) : creation.mutateAsync({ body }),
+      ]),
   });
   const isChanged = useStore(form.store, (state) => !state.isDefaultValue);
   useLeaveGuard(isChanged && !isDone);
@@ -100,7 +103,7 @@ function PlanForm({ plan }: { plan: Plan | undefined }): ReactElement {
           label={t`Save plan`}
           loading={creation.isPending || edit.isPending}
           disabled={isDone}
-          onPress={() => void form.handleSubmit()}
+          onPress={() => form.handleSubmit()}
         />
       }
     >

@@ -6,10 +6,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useRead } from '@/api';
-import { Badge, Button, EmptyStateCard, LoadFailure, Icon, Skeleton, Text } from '@/components/ui';
+import { Badge, Button, EmptyStateCard, LoadFailure, Icon, Skeleton, TapTarget, Text } from '@/components/ui';
 
 export function Plans(): ReactElement {
   const { data, error, refetch } = useRead(listIfThenPlans, {});
@@ -32,7 +32,7 @@ export function Plans(): ReactElement {
       {data.plans.map(({ id, trigger, action, active }) => {
         const condition = PLAN_TRIGGER_LABELS[trigger];
         return (
-          <Pressable
+          <TapTarget
             key={id}
             role="button"
             onPress={() => router.push({ pathname: '/coach/plan', params: { planId: id } })}
@@ -44,7 +44,7 @@ export function Plans(): ReactElement {
             </View>
             {!active && <Badge label={t`Off`} />}
             <Icon icon={ChevronRight} tone="muted" size={18} />
-          </Pressable>
+          </TapTarget>
         );
       })}
       {add}

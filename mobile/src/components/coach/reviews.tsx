@@ -1,17 +1,13 @@
 import { t } from '@lingui/core/macro';
-import {
-  adoptSuggestion,
-  listAccounts,
-  listEvents,
-  listReviews,
-  type SessionReview,
-} from '@risk-guardian/core/wire';
+import { adoptSuggestion, listEvents, listReviews, type SessionReview } from '@risk-guardian/core/wire';
 import Check from 'lucide-react-native/icons/check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { failureMessage, usePages, useWrite } from '@/api';
+import { call, failureMessage, refresh, usePages } from '@/api';
+import type { KnownAccount } from '@/components/accounts';
+import { useRuleEditing } from '@/components/rules/use-rule-editing';
 import {
   Badge,
   Banner,
@@ -27,9 +23,9 @@ import {
 } from '@/components/ui';
 import { formatDate } from '@/lib/format';
 
-export function Reviews({ accountId, currency }: { accountId: string; currency: string }): ReactElement {
+export function Reviews({ account }: { account: KnownAccount }): ReactElement {
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage, isFetchNextPageError } =
-    usePages(listReviews, { params: { accountId }, query: {} });
+    usePages(listReviews, { params: { accountId: account.id }, query: {} });
   if (!data)
     return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={2} height={140} />;
   const reviews = data.pages.flatMap((page) => page.reviews);
@@ -45,7 +41,7 @@ export function Reviews({ accountId, currency }: { accountId: string; currency: 
   return (
     <>
       {reviews.map((review) => (
-        <Review key={review.date} review={review} accountId={accountId} currency={currency} />
+        <Review key={review.date} review={review} account={account} />
       ))}
       {isFetchNextPageError && <Banner tone="warning" message={failureMessage(error)} />}
       {hasNextPage && (
@@ -53,38 +49,43 @@ export function Reviews({ accountId, currency }: { accountId: string; currency: 
           variant="secondary"
           label={t`Earlier sessions`}
           loading={isFetchingNextPage}
-          onPress={() => void fetchNextPage()}
+          onPress={() => fetchNextPage()}
         />
       )}
     </>
   );
 }
 
-function Review({
-  review,
-  accountId,
-  currency,
-}: {
-  review: SessionReview;
-  accountId: string;
-  currency: string;
-}): ReactElement {
+function Review({ review, account }: { review: SessionReview; account: KnownAccount }): ReactElement {
   const day = review.isOngoing ? t`Today so far` : formatDate(review.date, 'EEEE d MMM');
   return (
-    <Card label={day} accessory={<Money pnl variant="strong" amount={review.net} currency={currency} />}>
+    <Card
+      label={day}
+      accessory={<Money pnl variant="strong" amount={review.net} currency={account.currency} />}
+    >
       <Bullets points={review.highlights} />
-      {review.suggestion && <Suggestion accountId={accountId} {...review.suggestion} />}
+      {review.suggestion && <Suggestion account={account} {...review.suggestion} />}
     </Card>
   );
 }
 
-type SuggestionProps = NonNullable<SessionReview['suggestion']> & { accountId: string };
+type SuggestionProps = NonNullable<SessionReview['suggestion']> & { account: KnownAccount };
 
-function Suggestion({ accountId, title, why, rule, isInForce }: SuggestionProps): ReactElement {
-  const adoption = useWrite(adoptSuggestion, {
-    refreshes: [listReviews, listAccounts, listEvents],
-    onSuccess: () => toast({ title: t`Added to your rules` }),
-  });
+function Suggestion({ account, title, why, rule, isInForce }: SuggestionProps): ReactElement {
+  const { save, isSaving } = useRuleEditing(account);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  async function adopt(): Promise<void> {
+    const outcome = await save(rule, {
+      summary: title,
+      send: () => call(adoptSuggestion, { params: { accountId: account.id }, body: { rule } }),
+    });
+    setProblem(outcome.isSaved ? null : outcome.problem);
+    if (!outcome.isSaved) return;
+    toast({ title: t`Added to your rules` });
+    await refresh(listReviews, listEvents);
+  }
+
   return (
     <View className="gap-2 rounded-touch bg-well p-3">
       <View>
@@ -97,13 +98,8 @@ function Suggestion({ accountId, title, why, rule, isInForce }: SuggestionProps)
         </View>
       ) : (
         <>
-          {adoption.error && <Banner tone="danger" message={failureMessage(adoption.error)} />}
-          <Button
-            small
-            label={t`Add as rule`}
-            loading={adoption.isPending}
-            onPress={() => adoption.mutate({ params: { accountId }, body: { rule } })}
-          />
+          {problem !== null && <Banner tone="danger" message={problem} />}
+          <Button small label={t`Add as rule`} loading={isSaving} onPress={adopt} />
         </>
       )}
     </View>

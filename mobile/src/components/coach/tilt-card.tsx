@@ -51,7 +51,7 @@ function describeState(coach: CoachView): { title: string; message: string; tone
     return { title: t`Elevated`, message: signalText(coach), tone: 'warning', icon: Activity };
   return {
     title: t`Calm`,
-    message: t`No sign of tilt, revenge trading or overtrading.`,
+    message: t`The coach sees no sign of tilt, revenge trading or overtrading.`,
     tone: 'success',
     icon: Waves,
   };

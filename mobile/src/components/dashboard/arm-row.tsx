@@ -1,22 +1,20 @@
 import { t } from '@lingui/core/macro';
-import type { AccountView } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 
 import type { KnownAccount } from '@/components/accounts';
-import { useRuleEditing } from '@/components/rules/use-rule-editing';
-import { confirm, Row, Switch, toast } from '@/components/ui';
+import { toastUnlessSaved, useRuleEditing } from '@/components/rules/use-rule-editing';
+import { confirm, Row, Switch } from '@/components/ui';
 
 export function ArmRow({ account }: { account: KnownAccount }): ReactElement {
   const { armed } = account.rules;
   const { save, isSaving, whyNot } = useRuleEditing(account);
   const restriction = whyNot({ armed: !armed });
+  // In a lockout, saving asks a question of its own, about the rule break.
+  const asksFirst = armed && account.lockouts.length === 0;
 
   const change = async (arm: boolean): Promise<void> => {
-    if (!arm && !(await confirmDisarm(account))) return;
-    const outcome = await save({ armed: arm });
-    if (!outcome.isSaved && outcome.problem !== null) {
-      toast({ tone: 'danger', title: t`The guard was not changed`, message: outcome.problem });
-    }
+    if (asksFirst && !(await confirmDisarm())) return;
+    toastUnlessSaved(await save({ armed: arm }));
   };
 
   const effect = armed ? t`Checks orders placed in this app` : t`Orders go out unchecked`;
@@ -37,13 +35,10 @@ export function ArmRow({ account }: { account: KnownAccount }): ReactElement {
   );
 }
 
-function confirmDisarm({ lockouts }: AccountView): Promise<boolean> {
+function confirmDisarm(): Promise<boolean> {
   return confirm({
     title: t`Disarm the guard?`,
-    message:
-      lockouts.length > 0
-        ? t`You are in a lockout. Disarming now is logged as a rule break, and orders will go to the broker unchecked.`
-        : t`Orders will go to the broker unchecked. Auto-protect has its own switch in Rules.`,
+    message: t`Orders will go to the broker unchecked. Auto-protect has its own switch in Rules.`,
     confirmLabel: t`Disarm`,
     cancelLabel: t`Stay armed`,
     destructive: true,

@@ -1,15 +1,28 @@
-import { editRules, listAccounts } from '@risk-guardian/core/wire';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { protectionReason } from '@risk-guardian/core/protection';
+import { CATALOGUE } from '@risk-guardian/core/presets';
+import {
+  dismissBreach,
+  editRules,
+  getCatalogue,
+  listAccounts,
+  listIfThenPlans,
+} from '@risk-guardian/core/wire';
+import { act, screen } from '@testing-library/react-native';
 
 import { fakeServer } from '@/testing/fake-server';
 import { fakeSocket } from '@/testing/fake-socket';
 import { anAccount, NOW } from '@/testing/fixtures';
-import { renderApp, settle } from '@/testing/render-app';
+import { aPosition } from '@/testing/market-fixtures';
+import { renderApp, settle, tap } from '@/testing/render-app';
+import { acceptRuleEdits } from '@/testing/rule-fixtures';
 
-import { describeProtection } from './protection';
-import { roomUnder } from './room';
+import { gaugeOf } from './limit-gauge';
+import { remedyFor } from './remedies';
 
 const accountId = 'account-1';
+const { rules, limits } = anAccount();
+const open = (changes) => renderApp('/', { accounts: [anAccount(changes)] });
+const reasons = (...codes) => codes.map((code) => ({ code, message: `Because of ${code}.` }));
 
 test('check 1: without an account it offers to connect one', async () => {
   await renderApp('/', { accounts: [] });
@@ -20,7 +33,7 @@ test('check 1: without an account it offers to connect one', async () => {
 test('what is left today follows the socket, and a lockout counts down on the server’s clock', async () => {
   await renderApp('/');
   expect(screen.getByText('Protected')).toBeTruthy();
-  expect(screen.getByTestId('left-today')).toHaveTextContent('$500.00');
+  expect(screen.getByTestId('left-today')).toHaveTextContent('$450.00');
 
   act(() => {
     const figures = anAccount({ equity: '9700', remainingDD: '200', todayPnl: '-300' });
@@ -29,7 +42,7 @@ test('what is left today follows the socket, and a lockout counts down on the se
     fakeSocket().deliver('lockout', { accountId, lockouts });
   });
   await settle();
-  expect(screen.getByTestId('left-today')).toHaveTextContent('$200.00');
+  expect(screen.getByTestId('left-today')).toHaveTextContent('$150.00');
   expect(screen.getByTestId('today-pnl')).toHaveTextContent('-$300.00');
   expect(screen.getByText(/^(30:0|29:5)\d$/)).toBeTruthy();
 });
@@ -39,9 +52,10 @@ test('offline it keeps the figures, marks them stale, and refetches on return', 
   act(() => fakeSocket().disconnect());
   expect(screen.getByTestId('stale-banner')).toBeTruthy();
   expect(screen.queryByText('Protected')).toBeNull();
-  expect(screen.getByTestId('left-today')).toHaveTextContent('$500.00');
+  expect(screen.getAllByText(/When last seen, Wed 4 Mar, 11:00: Protected\./)).not.toEqual([]);
+  expect(screen.getByTestId('left-today')).toHaveTextContent('$450.00');
 
-  fakeServer.on(listAccounts, () => ({ accounts: [anAccount({ remainingDD: '120' })] }));
+  fakeServer.on(listAccounts, () => ({ accounts: [anAccount({ equity: '9670' })] }));
   act(() => fakeSocket().connect());
   await settle();
   expect(screen.queryByTestId('stale-banner')).toBeNull();
@@ -49,44 +63,123 @@ test('offline it keeps the figures, marks them stale, and refetches on return', 
 });
 
 test('disarming asks first', async () => {
-  fakeServer.on(editRules, ({ body }) => ({ rules: { ...anAccount().rules, ...body } }));
+  acceptRuleEdits(anAccount());
   await renderApp('/');
   for (const answer of ['Stay armed', 'Disarm']) {
     expect(fakeServer.received(editRules)).toEqual([]);
-    fireEvent.press(screen.getByRole('switch', { name: 'Guard armed' }));
-    await settle();
-    fireEvent.press(screen.getByText(answer));
-    await settle();
+    await tap('Guard armed', 'switch');
+    await tap(answer);
   }
   expect(fakeServer.received(editRules)).toMatchObject([{ body: { armed: false } }]);
 });
 
 test('a locked guard cannot be disarmed', async () => {
-  const { rules, resetsAt } = anAccount();
+  const { resetsAt } = anAccount();
   await renderApp('/', { accounts: [anAccount({ rules: { ...rules, lockedUntil: resetsAt } })] });
   expect(screen.getByRole('switch', { name: 'Guard armed' })).toBeDisabled();
   expect(screen.getByText(/^Locked until 01:00/)).toBeTruthy();
 });
 
-test.each([
-  [{ isLive: false }, 'Not protected'],
-  [{ protection: 'unprotected' }, 'Not protected'],
-  [{ protection: 'noLimits' }, 'No limits set'],
-  [{ protection: 'autoProtectOff' }, 'Auto-protect is off'],
-  [{ protection: 'monitorOnly' }, 'Monitor only'],
-])('%j is never called protected, and has a remedy', (changes, title) => {
-  expect(describeProtection(anAccount(changes), 'live')).toMatchObject({ title, remedy: expect.anything() });
+describe('protection', () => {
+  test.each(protectionReason.shape.code.options)('%s has a remedy', (code) => {
+    const { advice, action } = remedyFor(code, accountId);
+    expect(advice ?? action.label).toMatch(/\w/);
+  });
+
+  test('every reason is stated, and a breach is dismissed only after a question', async () => {
+    fakeServer.on(dismissBreach, () => ({}));
+    await open({
+      protection: 'breached',
+      protectionReasons: reasons('breach', 'noStopAtBroker', 'newsUnknown'),
+    });
+    expect(screen.getByText('Limit breached')).toBeTruthy();
+    await tap('1 more reason');
+    expect(screen.getAllByText(/^Because of/)).toHaveLength(3);
+
+    await tap('Dismiss breach');
+    expect(fakeServer.received(dismissBreach)).toEqual([]);
+    fakeServer.on(listAccounts, () => ({ accounts: [anAccount()] }));
+    await tap('Dismiss it');
+    expect(screen.getByText('Protected')).toBeTruthy();
+  });
+
+  test('a lost link is not protection, even before the server says so', async () => {
+    await open({ isLive: false });
+    expect(screen.getByText('Not protected')).toBeTruthy();
+    expect(screen.getByText('As of 11:00')).toBeTruthy();
+  });
+
+  test('the firm’s rules that no guard can keep are one tap away', async () => {
+    fakeServer.on(getCatalogue, () => CATALOGUE);
+    await open({ rulesLeftToTrader: 2, rules: { ...rules, presetId: 'maven:2-step:phase-1:10000' } });
+    await tap('2 firm rules are yours to keep');
+    expect(screen.getByText(/^Five losing positions/)).toBeTruthy();
+  });
+
+  test('the switcher gives each account’s name, protection and room', async () => {
+    const other = { id: 'account-2', name: 'FTMO 10K', equity: '9775', protection: 'partly' };
+    await renderApp('/', { accounts: [anAccount(), anAccount(other)] });
+    await tap(/^Switch account/);
+    expect(screen.getByRole('button', { name: 'FTMO 10K' })).toHaveTextContent(/Partly protected.*\$225\.00/);
+    await tap('FTMO 10K');
+    expect(screen.getByTestId('left-today')).toHaveTextContent('$225.00');
+  });
 });
 
-test('the last launch’s status is not passed off as current', () => {
-  expect(describeProtection(anAccount(), 'awaited')).toMatchObject({ title: 'Checking', tone: 'muted' });
+describe('the room', () => {
+  const ownDaily = { amount: '200', floor: '9800', line: '9800' };
+
+  test.each([
+    ['runs to the line', { equity: '9675' }, '$125.00', /closes at \$9,550.00.*floor is \$9,500.00/],
+    ['grows with the day’s profit', { equity: '10200' }, '$650.00', /closes at \$9,550.00/],
+    ['runs to the floor where nothing closes', { mode: 'monitor' }, '$500.00', /Nothing closes/],
+    [
+      'counts the trader’s own stop',
+      { rules: { ...rules, ownDailyLimit: '200' }, limits: { ...limits, ownDaily } },
+      '$200.00',
+      /your own stop/,
+    ],
+    [
+      'is unknown with the link down over a reset',
+      { isLive: false, limits: { ...limits, dailyLoss: null } },
+      '–',
+      /^Not known/,
+    ],
+  ])('%s', async (_, changes, amount, caption) => {
+    await open(changes);
+    expect(screen.getByTestId('left-today')).toHaveTextContent(amount);
+    expect(screen.getByText(caption)).toBeTruthy();
+    expect(screen.getByRole('progressbar', { name: 'Daily loss' })).toBeTruthy();
+  });
+
+  test('says why no size is allowed, and that a position without a stop has no limit', async () => {
+    const position = aPosition({ sl: null });
+    await open({ equityAtStops: '9500', positions: [position] });
+    expect(screen.getByText(/^No size is allowed: with every stop hit/)).toBeTruthy();
+    expect(screen.getByText('1 trade has no stop.')).toBeTruthy();
+  });
+
+  test.each([
+    ['10200', { share: 1, tone: 'success' }],
+    ['9750', { share: 0.5, tone: 'warning' }],
+    ['9549', { share: 0.098, tone: 'danger' }],
+    ['9400', { share: 0, tone: 'danger' }],
+  ])('the daily gauge at an equity of %s', (equity, gauge) => {
+    expect(gaugeOf(limits.dailyLoss, equity)).toEqual({ ...gauge, lineShare: 0.1 });
+  });
 });
 
-test.each([
-  ['10200', { left: '500', share: 1, tone: 'success' }],
-  ['9750', { left: '250', share: 0.5, tone: 'warning' }],
-  ['9549', { left: '49', share: 0.098, tone: 'danger' }],
-  ['9400', { left: '0', share: 0, tone: 'danger' }],
-])('the daily gauge at an equity of %s', (equity, room) => {
-  expect(roomUnder('dailyLoss', anAccount().limits.dailyLoss, equity)).toEqual({ ...room, lineShare: 0.1 });
-});
+test.each([true, false])(
+  'a lockout shows its plan, and says "Locked out" only while armed (%s)',
+  async (armed) => {
+    const plans = [{ id: '1', trigger: 'dailyLoss', action: 'Walk the dog', active: true }];
+    fakeServer.on(listIfThenPlans, () => ({ plans }));
+    await open({
+      rules: { ...rules, armed },
+      lockouts: [{ cause: 'dailyLoss', since: NOW, until: NOW + 60_000 }],
+    });
+    expect(screen.getByText('Walk the dog')).toBeTruthy();
+    expect(screen.queryAllByText(/Locked out|stopped trading/)).toHaveLength(armed ? 2 : 0);
+    expect(screen.queryAllByText(/Orders still pass/)).toHaveLength(armed ? 0 : 1);
+  },
+);

@@ -1,87 +1,116 @@
 import { t } from '@lingui/core/macro';
-import { blockingLockout, firstLine, type Limit, type LimitName } from '@risk-guardian/core/limits';
-import type { Decimal } from '@risk-guardian/core/values';
+import { capsOf } from '@risk-guardian/core/caps';
+import { blockingLockout } from '@risk-guardian/core/limits';
+import { whyNoRoom } from '@risk-guardian/core/orders';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { KnownAccount } from '@/components/accounts';
-import { Badge, Card, Gauge, Money, Text } from '@/components/ui';
-import { formatMoney } from '@/lib/format';
+import { closesAtLines, leftToLose, type KnownAccount, type Room } from '@/components/accounts';
+import { Badge, Banner, Card, Detail, IconButton, Money, Text } from '@/components/ui';
+import { formatMoney, formatTime } from '@/lib/format';
+import { setPreferences, usePreferences } from '@/storage/preferences';
 
-import { roomUnder } from './room';
+import { gaugeOf, LimitGauge } from './limit-gauge';
 
 export function RoomCard({ account }: { account: KnownAccount }): ReactElement | null {
-  const { limits, equity, currency, rules } = account;
-  const nearest = firstLine(limits);
-  if (!nearest || equity === null) return null;
+  const { limits, equity, currency, rules, isLive, lastTickAt } = account;
+  // By the rules, since a floor is unknown for as long as the link is down over a reset.
+  const gauges = [
+    { isOn: rules.ownDailyLimit !== null, label: t`Your daily stop`, limit: limits.ownDaily, isOwn: true },
+    { isOn: rules.dailyLossLimit !== null, label: t`Daily loss`, limit: limits.dailyLoss, isOwn: false },
+    { isOn: rules.maxDrawdown !== null, label: t`Drawdown`, limit: limits.drawdown, isOwn: false },
+  ].filter(({ isOn }) => isOn);
+  if (gauges.length === 0) return null;
 
-  const { tone } = roomUnder(nearest.name, nearest, equity);
-  const line = formatMoney(nearest.line, currency);
-  const closes = rules.autoProtect && account.mode === 'trade';
-  const isLockedOut = blockingLockout(account.lockouts, account.serverTime) !== undefined;
-  const gauge = { equity, currency, showsLine: closes };
+  const room = gauges.every(({ limit }) => limit) ? leftToLose(account) : null;
+  const tone = room && equity !== null ? gaugeOf(room.limit, equity).tone : 'muted';
+  const closes = closesAtLines(account);
+  const isLockedOut = rules.armed && blockingLockout(account.lockouts, account.serverTime) !== undefined;
+  const noSize = isLockedOut ? null : whyNoSize(account);
+  const asOf = isLive || !room || lastTickAt === null ? null : formatTime(lastTickAt);
+  const badge = asOf ? (
+    <Badge label={t`As of ${asOf}`} />
+  ) : (
+    isLockedOut && <Badge label={t`Locked out`} tone="warning" icon={Lock} />
+  );
   return (
     <Card
       label={t`Left to lose today`}
-      accessory={isLockedOut && <Badge label={t`Locked out`} tone="warning" icon={Lock} />}
+      accessory={
+        <View className="flex-row items-center gap-1">
+          {badge}
+          <AmountsToggle />
+        </View>
+      }
     >
       <View className="-mt-1.5">
         <Money
           variant="hero"
           testID="left-today"
-          amount={account.remainingDD}
+          amount={room?.amount ?? null}
           currency={currency}
-          tone={tone === 'success' ? 'default' : tone}
+          tone={!isLive ? 'muted' : tone === 'success' ? 'default' : tone}
         />
-        {closes && (
-          <View className="flex-row items-center gap-2">
-            <View className="h-3.5 w-0.5 rounded-full bg-foreground" />
-            <Text variant="caption" className="flex-1">{t`Auto-protect closes at ${line} equity`}</Text>
-          </View>
-        )}
+        <Text variant="caption">
+          {room ? endOfRoom(room, currency) : t`Not known until the broker link is back.`}
+        </Text>
       </View>
-      <LimitGauge name="dailyLoss" label={t`Daily loss`} limit={limits.dailyLoss} {...gauge} />
-      <LimitGauge name="drawdown" label={t`Drawdown`} limit={limits.drawdown} {...gauge} />
+      {noSize !== null && <Banner tone="warning" message={noSize} />}
+      {gauges.map(({ label, limit, isOwn }) => (
+        <LimitGauge key={label} {...{ label, limit, isOwn, equity, currency }} showsLine={closes} />
+      ))}
+      {closes && <CapLines rules={rules} currency={currency} />}
     </Card>
   );
 }
 
-interface LimitGaugeProps {
-  name: LimitName;
-  label: string;
-  limit: Limit | null;
-  equity: Decimal;
-  currency: string;
-  showsLine: boolean;
+function AmountsToggle(): ReactElement {
+  const hidesAmounts = usePreferences((preferences) => preferences.hidesAmounts);
+  return (
+    <IconButton
+      icon={hidesAmounts ? EyeOff : Eye}
+      label={hidesAmounts ? t`Show amounts` : t`Hide amounts`}
+      tone="muted"
+      className="z-10 -my-3.5 -mr-3 bg-transparent"
+      onPress={() => setPreferences({ hidesAmounts: !hidesAmounts })}
+    />
+  );
 }
 
-function LimitGauge({
-  name,
-  label,
-  limit,
-  equity,
-  currency,
-  showsLine,
-}: LimitGaugeProps): ReactElement | null {
-  if (!limit) return null;
-  const room = roomUnder(name, limit, equity);
-  const left = formatMoney(room.left, currency);
+function whyNoSize(account: KnownAccount): string | null {
+  const { rules, mode, isLive, equity, equityAtStops } = account;
+  const judgesOrders = rules.armed && mode === 'trade' && isLive;
+  return judgesOrders && equity !== null && equityAtStops !== null
+    ? whyNoRoom({ ...account, equity, equityAtStops })
+    : null;
+}
+
+function endOfRoom({ limit, endsAtLine }: Room, currency: string): string {
+  const line = formatMoney(limit.line, currency);
+  if (limit.name === 'ownDaily') {
+    return endsAtLine
+      ? t`Auto-protect closes at your own stop, ${line}.`
+      : t`To your own stop, ${line}. Nothing closes there.`;
+  }
   const floor = formatMoney(limit.floor, currency);
-  const amount = formatMoney(limit.amount, currency);
+  return endsAtLine
+    ? t`Auto-protect closes at ${line} equity. The floor is ${floor}.`
+    : t`To the floor, ${floor}. Nothing closes before it.`;
+}
+
+/** A cap can close a position long before the big number runs out. */
+function CapLines({ rules, currency }: Pick<KnownAccount, 'rules' | 'currency'>): ReactElement | null {
+  const { ideaLoss, floatingLoss } = capsOf(rules);
+  if (!ideaLoss && !floatingLoss) return null;
+  const ideaLabel = rules.ideaScope === 'symbol' ? t`One symbol is closed at` : t`One idea is closed at`;
+  const loss = (line: string): string => formatMoney(`-${line}`, currency);
   return (
-    <View className="gap-0.5">
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="small" className="font-medium">
-          {label}
-        </Text>
-        <Text variant="small" className="font-semibold tabular-nums">{t`${left} left`}</Text>
-      </View>
-      <Gauge label={label} share={room.share} mark={showsLine ? room.lineShare : null} tone={room.tone} />
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="caption" className="tabular-nums">{t`Floor ${floor}`}</Text>
-        <Text variant="caption" className="tabular-nums">{t`Limit ${amount}`}</Text>
-      </View>
+    <View className="gap-1.5 border-t border-separator pt-3">
+      {ideaLoss && <Detail label={ideaLabel}>{loss(ideaLoss.line)}</Detail>}
+      {floatingLoss && <Detail label={t`Losing positions are closed at`}>{loss(floatingLoss.line)}</Detail>}
     </View>
   );
 }

@@ -5,11 +5,13 @@ import Flame from 'lucide-react-native/icons/flame';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
+import { useUnseenAlerts } from '@/components/alerts/alert-queue';
+import { Icon, TapTarget, Text } from '@/components/ui';
 
 export function Shortcuts(): ReactElement {
+  const unseenCount = useUnseenAlerts().length;
   const shortcuts = [
     { icon: SlidersHorizontal, label: t`Rules`, href: '/rules' },
     { icon: ScrollText, label: t`Activity`, href: '/activity' },
@@ -19,7 +21,7 @@ export function Shortcuts(): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
       {shortcuts.map(({ icon, label, href }) => (
-        <Pressable
+        <TapTarget
           key={href}
           role="button"
           onPress={() => router.push(href)}
@@ -29,7 +31,13 @@ export function Shortcuts(): ReactElement {
           <Text variant="caption" tone="default" className="font-medium">
             {label}
           </Text>
-        </Pressable>
+          {href === '/alerts' && unseenCount > 0 && (
+            <View
+              aria-label={t`${unseenCount} unseen`}
+              className="absolute top-2.5 right-2.5 size-2 rounded-full bg-danger"
+            />
+          )}
+        </TapTarget>
       ))}
     </View>
   );

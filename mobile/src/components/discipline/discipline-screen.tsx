@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import { getDiscipline } from '@risk-guardian/core/wire';
+import { getDiscipline, getPartner, listAccounts } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,9 +12,11 @@ import { PartnerCard } from './partner-card';
 import { Wall } from './wall';
 import { WeeklyReports } from './weekly-reports';
 
+const READS = [listAccounts, getDiscipline, getPartner];
+
 export function DisciplineScreen(): ReactElement {
   return (
-    <Screen back title={t`Discipline`} actions={<AccountSwitcher />}>
+    <Screen back title={t`Discipline`} actions={<AccountSwitcher />} reads={READS}>
       <WithAccount>
         {({ id, currency, balance, tradesToday, resetsAt }) => (
           <Record accountId={id} currency={currency} mark={[balance, tradesToday, resetsAt].join()} />
@@ -39,19 +41,19 @@ function Record({
   useSocketEvent('guardEvent', () => void refresh(getDiscipline));
   if (!data) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton height={160} />;
 
-  const { streak, bestStreak, days, today, reports, certificate } = data;
+  const { streak, bestStreak, days, unwatchedDays, today, reports, certificate } = data;
   return (
     <>
       <Card label={t`Streak`} accessory={<Text variant="caption">{t`Best: ${bestStreak}`}</Text>}>
         <View>
           <Text variant="hero">{plural(streak, { one: '# clean day', other: '# clean days' })}</Text>
           <Text variant="small" tone="muted">
-            {t`Trading days in a row with no blocked order, broken rule or auto-close.`}
+            {t`Trading days in a row on which the guard recorded no blocked order, broken rule or auto-close.`}
           </Text>
         </View>
         <ShareCertificate certificate={certificate} />
       </Card>
-      <Wall days={days} today={today} currency={currency} />
+      <Wall days={days} unwatchedDays={unwatchedDays} today={today} currency={currency} />
       <WeeklyReports reports={reports} />
     </>
   );

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { fakeServer } from '@/testing/fake-server';
 import { NOW } from '@/testing/fixtures';
-import { renderApp, tap } from '@/testing/render-app';
+import { renderApp, settle, tap } from '@/testing/render-app';
 
 import { shiftMonth, weeksOf } from './month';
 
@@ -27,6 +27,7 @@ const record = {
   streak: 1,
   bestStreak: 4,
   days: [aDay('2026-02-27', { clean: false, blocks: 2 }), aDay('2026-03-03')],
+  unwatchedDays: ['2026-03-02'],
   reports: [],
   certificate: {
     issuedOn: '2026-03-04',
@@ -55,6 +56,7 @@ it('lays a month out in whole weeks from Monday', () => {
 it('goes back as far as the first day, and says why a day was not clean', async () => {
   await renderApp('/discipline');
   expect(screen.getByRole('button', { name: '3 March: Clean' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 March: Not watched')).toBeOnTheScreen();
   await tap('Previous month');
   await tap('27 February: Rule broken');
   expect(screen.getByText('2 trades closed · 2 blocked orders')).toBeOnTheScreen();
@@ -86,4 +88,14 @@ it('checks and tidies a partner’s address', async () => {
   fireEvent.changeText(screen.getByLabelText('Partner’s e-mail'), ' Partner@Example.com ');
   await tap('Send invitation');
   expect(screen.getByText('partner@example.com')).toBeOnTheScreen();
+});
+
+it('says when the invitation was refused, and offers another', async () => {
+  const partner = { email: 'nobody@example.com', status: 'invited', invitedAt: NOW, lastCheckInAt: null };
+  fakeServer.on(getPartner, () => ({ partner }));
+  await renderApp('/discipline');
+  fakeServer.on(getPartner, () => ({ partner: { ...partner, status: 'undeliverable' } }));
+  await settle(11_000);
+  expect(screen.getByText('Not delivered')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Partner’s e-mail')).toBeOnTheScreen();
 });

@@ -21,10 +21,11 @@ import {
   BoundField,
   Skeleton,
   Text,
-  toast,
   type Tone,
 } from '@/components/ui';
 import { formatDay } from '@/lib/format';
+
+const REREAD_MS = 10_000;
 
 function describePartner({ status, invitedAt, lastCheckInAt }: Partner): {
   label: string;
@@ -52,14 +53,31 @@ function describePartner({ status, invitedAt, lastCheckInAt }: Partner): {
         tone: 'muted',
         detail: t`They get no more e-mails. Remove them to invite someone else.`,
       };
+    case 'undeliverable':
+      return {
+        label: t`Not delivered`,
+        tone: 'danger',
+        detail: t`The invitation could not be delivered to this address. Check it, and invite them again.`,
+      };
   }
 }
 
 export function PartnerCard(): ReactElement {
-  const { data, error, refetch } = useRead(getPartner, {});
+  const { data, error, refetch } = useRead(
+    getPartner,
+    {},
+    // The mail server's refusal, like the partner's answer, comes with no event.
+    { refetchInterval: ({ state }) => state.data?.partner?.status === 'invited' && REREAD_MS },
+  );
   if (!data)
     return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton count={1} height={160} />;
-  return data.partner ? <CurrentPartner partner={data.partner} /> : <Invitation />;
+  const { partner } = data;
+  return (
+    <>
+      {partner && <CurrentPartner partner={partner} />}
+      {(!partner || partner.status === 'undeliverable') && <Invitation />}
+    </>
+  );
 }
 
 function CurrentPartner({ partner }: { partner: Partner }): ReactElement {
@@ -98,15 +116,15 @@ function CurrentPartner({ partner }: { partner: Partner }): ReactElement {
 function Invitation(): ReactElement {
   const invitation = useWrite(invitePartner, {
     refreshes: [getPartner],
-    onSuccess: () => toast({ title: t`Invitation sent` }),
   });
   const form = useForm({
     defaultValues: { email: '' },
     validators: { onSubmit: partnerInvitation },
     listeners: { onChange: () => invitation.reset() },
-    onSubmit: ({ value }) => invitation.mutate({ body: partnerInvitation.parse(value) }),
+    onSubmit: ({ value }) =>
+      Promise.allSettled([invitation.mutateAsync({ body: partnerInvitation.parse(value) })]),
   });
-  const submit = (): void => void form.handleSubmit();
+  const submit = (): Promise<void> => form.handleSubmit();
   return (
     <Card label={t`Accountability partner`}>
       <Text variant="small" tone="muted">
@@ -123,7 +141,7 @@ function Invitation(): ReactElement {
             autoCapitalize="none"
             autoCorrect={false}
             returnKeyType="send"
-            onSubmitEditing={submit}
+            onSubmitEditing={() => invitation.isPending || submit()}
           />
         )}
       </form.Field>

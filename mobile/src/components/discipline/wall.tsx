@@ -3,12 +3,13 @@ import type { DayRecord } from '@risk-guardian/core/wire';
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-import { Card, Icon, IconButton, Money, Text } from '@/components/ui';
+import { Card, Icon, IconButton, Money, TapTarget, Text } from '@/components/ui';
 import { formatDate } from '@/lib/format';
 
 import { monthOf, shiftMonth, weeksOf } from './month';
@@ -20,10 +21,12 @@ function conductText({ clean, isOngoing }: DayRecord): string {
 
 export function Wall({
   days,
+  unwatchedDays,
   today,
   currency,
 }: {
   days: DayRecord[];
+  unwatchedDays: string[];
   today: string;
   currency: string;
 }): ReactElement {
@@ -32,6 +35,8 @@ export function Wall({
   const records = new Map(days.filter(({ date }) => monthOf(date) === month).map((day) => [day.date, day]));
   const shown = (picked && records.get(picked)) || [...records.values()].at(-1);
   const weeks = weeksOf(month);
+  const hasUnwatched = unwatchedDays.some((date) => monthOf(date) === month);
+  const [earliest = today] = [today, ...days.map(({ date }) => date), ...unwatchedDays].sort();
 
   return (
     <Card className="gap-2 px-2 pt-2">
@@ -43,7 +48,7 @@ export function Wall({
           icon={ChevronLeft}
           label={t`Previous month`}
           className="bg-transparent"
-          disabled={month <= monthOf(days[0]?.date ?? today)}
+          disabled={month <= monthOf(earliest)}
           onPress={() => setMonth(shiftMonth(month, -1))}
         />
         <IconButton
@@ -70,6 +75,7 @@ export function Wall({
                   <Day
                     date={date}
                     record={records.get(date)}
+                    isUnwatched={unwatchedDays.includes(date)}
                     isToday={date === today}
                     isShown={date === shown?.date}
                     onPress={() => setPicked(date)}
@@ -80,10 +86,12 @@ export function Wall({
           </View>
         ))}
       </View>
-      <View className="px-2">
-        {shown ? (
-          <DayLine day={shown} currency={currency} />
-        ) : (
+      <View className="gap-2 px-2">
+        {hasUnwatched && (
+          <Text variant="caption">{t`On a grey day the guard was not watching. It neither adds to your streak nor ends it.`}</Text>
+        )}
+        {shown && <DayLine day={shown} currency={currency} />}
+        {!shown && !hasUnwatched && (
           <Text variant="caption">{t`No trading days this month. A day without trading neither adds to your streak nor ends it.`}</Text>
         )}
       </View>
@@ -94,18 +102,20 @@ export function Wall({
 interface DayProps {
   date: string;
   record: DayRecord | undefined;
+  isUnwatched: boolean;
   isToday: boolean;
   isShown: boolean;
   onPress: () => void;
 }
 
-function Day({ date, record, isToday, isShown, onPress }: DayProps): ReactElement {
+function Day({ date, record, isUnwatched, isToday, isShown, onPress }: DayProps): ReactElement {
   const tone = record && (record.clean ? 'success' : 'danger');
   const face = (
     <View
       className={twMerge(
         'm-0.5 min-h-11 items-center rounded-lg border-[1.5px] border-transparent pt-1',
         record && (record.clean ? 'bg-success-wash' : 'bg-danger-wash'),
+        isUnwatched && 'bg-well',
         isShown && 'border-foreground',
       )}
     >
@@ -118,18 +128,26 @@ function Day({ date, record, isToday, isShown, onPress }: DayProps): ReactElemen
         {formatDate(date, 'd')}
       </Text>
       {record && <Icon icon={record.clean ? Check : X} tone={tone} size={14} />}
+      {isUnwatched && <Icon icon={EyeOff} tone="muted" size={14} />}
     </View>
   );
+  const day = formatDate(date, 'd MMMM');
+  if (isUnwatched)
+    return (
+      <View accessible aria-label={t`${day}: Not watched`}>
+        {face}
+      </View>
+    );
   if (!record) return face;
   return (
-    <Pressable
+    <TapTarget
       role="button"
-      aria-label={`${formatDate(date, 'd MMMM')}: ${conductText(record)}`}
+      aria-label={`${day}: ${conductText(record)}`}
       onPress={onPress}
       className="active:opacity-60"
     >
       {face}
-    </Pressable>
+    </TapTarget>
   );
 }
 

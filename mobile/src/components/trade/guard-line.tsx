@@ -5,7 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import type { ReactElement } from 'react';
 
-import { roomOf, type KnownAccount } from '@/components/accounts';
+import { leftToLose, type KnownAccount } from '@/components/accounts';
 import { Row, RowGroup } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
 
@@ -13,7 +13,7 @@ function roomText(account: KnownAccount): string {
   const { equity, equityAtStops, rules, currency } = account;
   const noRoom = rules.armed && equity && equityAtStops && whyNoRoom({ ...account, equity, equityAtStops });
   if (noRoom) return noRoom;
-  const room = roomOf(account);
+  const room = leftToLose(account);
   if (!room) return t`No loss limit is in force`;
   const amount = formatMoney(room.amount, currency);
   return room.endsAtLine ? t`${amount} left before auto-protect` : t`${amount} left before a limit`;
