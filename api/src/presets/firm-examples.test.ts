@@ -43,7 +43,7 @@ describe('floors', () => {
 
 describe('caps', () => {
   test.each([
-    ['fundingpips:2-step-standard:funded:25000', '1.09251', '1.0925'],
+    ['fundingpips:2-step-standard-5-daily:funded:25000', '1.09251', '1.0925'],
     ['fundingpips:2-step-flex:funded:100000', '1.08001', '1.08'],
   ])('%s: an idea closed at %s is no breach, and one that gaps to %s is', async (presetId, ...prices) => {
     const breaches = [];
