@@ -141,3 +141,40 @@ test('after more trades than are stored by name, a restart judges none of them a
   await account.server.restart();
   expect([await account.lockoutCauses(), await account.logged('ruleBreak')]).toEqual([[], []]);
 });
+
+test('trades that release 0.2.0 had judged are not judged again', async () => {
+  const account = await guardedAccount({ maxTradesPerDay: 1 });
+  for (const _ of [1, 2]) await account.openElsewhere();
+  const { db } = account.server;
+  const {
+    lastJudged,
+    judgedThrough: _,
+    ...state
+  } = JSON.parse((await db.read.selectFrom('guards').select('state').executeTakeFirstOrThrow()).state);
+  const judged = Object.fromEntries(lastJudged.map(([key]) => [key, true]));
+  await db.write((queries) =>
+    queries
+      .updateTable('guards')
+      .set({ state: JSON.stringify({ ...state, judged }) })
+      .execute(),
+  );
+  for (const _ of [1, 2]) await account.server.restart();
+  expect(await account.logged('ruleBreak')).toHaveLength(1);
+});
+
+test('the alert of a cool-off or cooldown carries the trader’s plan for it', async () => {
+  const account = await guardedAccount({ cooldownMinutes: 5 });
+  for (const [trigger, action] of [
+    ['cooldown', 'Make tea'],
+    ['coolOff', 'Walk the dog'],
+  ])
+    await account.trader.ok('POST', '/plans', { trigger, action, active: true });
+  await account.order();
+  await account.quote('1.099');
+  await account.close();
+  await account.order({ volume: '2' });
+  expect((await account.trader.ok('GET', '/notifications')).notifications).toMatchObject([
+    { kind: 'coolOff', body: expect.stringContaining('Walk the dog') },
+    { kind: 'lockout', body: expect.stringContaining('Make tea') },
+  ]);
+});

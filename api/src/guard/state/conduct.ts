@@ -68,8 +68,10 @@ const outsideAct = z.object({
 export type OutsideAct = Readonly<z.output<typeof outsideAct>>;
 
 export const conductFields = z.object({
-  /** The latest entries and closings judged, with their times. Release 0.2.0 stored `true`. */
-  judged: z.record(z.string(), z.union([z.number(), z.literal(true)])).default({}),
+  /** The latest entries and closings judged, with their times. */
+  lastJudged: z.array(z.tuple([z.string(), z.number()])).default([]),
+  /** How release 0.2.0 stored them. The first review moves them over. */
+  judged: z.record(z.string(), z.literal(true)).default({}),
   judgedThrough: z.number().default(0),
   /** Ids of trades made elsewhere that are being closed. */
   closingTradeIds: z.array(z.string()).default([]),
@@ -90,9 +92,12 @@ export class ConductState extends StatePart<Fields> {
   /** By id, trades with an entry or closing still to judge. A start finds them all again, so they are not stored. */
   readonly unreviewed = new Map<string, TracedTrade>();
   /** All that this process knows to be judged; only the latest are stored. */
-  readonly #judged = new Map(Object.entries(this.stored.judged));
+  readonly #judged = new Map<string, Instant | true>([
+    ...Object.entries(this.stored.judged),
+    ...this.stored.lastJudged,
+  ]);
   #judgedThrough = this.stored.judgedThrough;
-  #unsaved: [key: string, at: Instant][] = [];
+  readonly #unsaved: [key: string, at: Instant][] = [];
 
   get closingTradeIds(): readonly string[] {
     return this.stored.closingTradeIds;
@@ -127,12 +132,12 @@ export class ConductState extends StatePart<Fields> {
 
   saveJudged(now: Instant): void {
     if (this.#unsaved.length === 0) return;
-    const dated = Object.entries(this.stored.judged).filter(
-      (entry): entry is [string, Instant] => entry[1] !== true,
-    );
-    const all = [...dated, ...this.#unsaved.splice(0)].sort((first, second) => first[1] - second[1]);
-    const judgedThrough = Math.max(this.stored.judgedThrough, all.at(-JUDGED_STORED - 1)?.[1] ?? 0);
-    this.save({ judged: Object.fromEntries(all.slice(-JUDGED_STORED)), judgedThrough });
+    const added = this.#unsaved.splice(0).sort((first, second) => first[1] - second[1]);
+    const all = [...this.stored.lastJudged, ...added];
+    const judgedThrough = all
+      .slice(0, -JUDGED_STORED)
+      .reduce((latest, [, at]) => Math.max(latest, at), this.stored.judgedThrough);
+    this.save({ lastJudged: all.slice(-JUDGED_STORED), judgedThrough, judged: {} });
     if (now - this.#judgedThrough > JUDGED_REMEMBERED_MS + DAY_MS)
       this.#forgetThrough(now - JUDGED_REMEMBERED_MS);
   }
