@@ -294,6 +294,9 @@ test('after passing, the next phase is applied on the same login', async ({ page
     ...{ openAt: `2026-02-${day}T10:00:00Z`, closeAt: `2026-02-${day}T11:00:00Z` },
   }));
   await world.trader({ broker: { history }, rules: { presetId: 'ftmo:2-step:phase-1:10000' } });
+  await expect
+    .poll(async () => (await world.request('GET', '/notifications')).notifications[0]?.kind)
+    .toBe('passed');
   await world.open('/rules');
   await button(page, 'Go on to Phase 2').tap();
   await button(page, 'Start Phase 2 on this login').tap();

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@risk-guardian/core/values';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { guardedAccount, pastTrade } from './testing/guarded-account';
 
@@ -144,6 +145,39 @@ describe('an edit is not a loss', () => {
 });
 
 describe('a preview', () => {
+  test('foretells the lockouts of any run of edits, none of which is a breach', async () => {
+    const account = await guardedAccount(
+      {},
+      { history: [pastTrade('-600', 30), pastTrade('20', 3), pastTrade('10', 2)] },
+    );
+    await account.openElsewhere();
+    await account.quote('1.0999');
+    await account.close();
+    const oneOf = (...values) => fc.constantFrom(...values);
+    const edit = fc.record(
+      {
+        maxDrawdown: oneOf(null, '500', '600', '2000'),
+        dailyLossLimit: oneOf(null, '100'),
+        autoProtect: oneOf(true, true, false),
+        autoProtectBufferPct: oneOf('0', '10'),
+        maxTradesPerDay: oneOf(null, 1, 3, 4),
+        profitTargetDaily: oneOf(null, '5', '20', '21'),
+        resetTime: oneOf('00:00', '07:30', '09:30'),
+      },
+      { requiredKeys: [] },
+    );
+    for (const body of fc.sample(edit, { seed: 11, numRuns: 80 })) {
+      const before = await account.lockoutCauses();
+      const { startsLockouts, endsLockouts } = await preview(account, body);
+      await account.setRules(body);
+      const foretold = [...before.filter((cause) => !endsLockouts.includes(cause)), ...startsLockouts];
+      expect((await lockouts(account)).sort(), JSON.stringify(body)).toEqual(
+        foretold.map((cause) => `${cause} by edit`).sort(),
+      );
+    }
+    expect(await account.logged('breach')).toEqual([]);
+  });
+
   test('shows the floors, the lockout and the closes, and changes nothing', async () => {
     const account = await guardedAccount({ dailyLossLimit: '500' });
     await account.order();

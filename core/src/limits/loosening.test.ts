@@ -17,6 +17,12 @@ const STRICT = sampleRules({
   sessions: weekdays('22:00', '06:00'),
   cooldownMinutes: 20,
   closeOutsideTrades: true,
+  ownDailyLimit: '500',
+  maxIdeaLoss: '300',
+  ideaScope: 'symbol',
+  maxOpenLots: '5',
+  protectiveStops: true,
+  lockDaily: true,
 });
 const loosened = (patch, rules = STRICT, baseline = flatBaseline()) =>
   loosenedFields(rules, applyPatch(rules, patch), baseline);
@@ -35,6 +41,14 @@ test.each([
   { sessions: weekdays('22:00', '06:01') },
   { sessions: [{ days: [6], start: '05:00', end: '07:00' }] },
   { resetTime: '01:00' },
+  { ownDailyLimit: '501' },
+  { maxIdeaLoss: null },
+  { ideaScope: 'side' },
+  { maxOpenLots: '5.5' },
+  { protectiveStops: false },
+  { coolOffs: false },
+  { afterPayout: 'floorToStart' },
+  { phaseTarget: '1000' },
   { sessionTimezone: 'Asia/Tokyo' },
 ])('%j is looser', (patch) => {
   expect(loosened(patch)).toEqual(Object.keys(patch));
@@ -46,6 +60,7 @@ test.each([
   { dayStartBasis: 'higher', trailOn: 'equity' },
   { sessions: [{ days: [6], start: '00:00', end: '06:00' }] },
   { maxTradesPerDay: 9, newsBlackoutMinutes: 0, profitTargetDaily: '5000', requireSL: true },
+  { lockDaily: false, keepBuffer: true, flatBeforeBreaks: true, maxOpenRisk: '9000', ownDailyLimit: '499' },
 ])('%j is not looser', (patch) => {
   expect(loosened(patch)).toEqual([]);
 });
@@ -103,6 +118,10 @@ test('no run of edits accepted under a lock lowers a floor or line, or lets thro
     riskPerTradePct: oneOf(null, null, '1', '3'),
     minRR: oneOf(null, null, '1', '2.5'),
     requireSL: fc.boolean(),
+    keepBuffer: fc.boolean(),
+    ownDailyLimit: oneOf(null, null, '300', '700'),
+    maxOpenRisk: oneOf(null, null, '300', '900'),
+    maxOpenLots: oneOf(null, null, '1', '4'),
     sessions: oneOf(
       [],
       [],

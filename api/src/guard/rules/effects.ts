@@ -1,8 +1,15 @@
-import { type Lockout, type LockoutCause, dayStartOf, lockoutsMet } from '@risk-guardian/core/limits';
+import {
+  LIMIT_NAMES,
+  type Lockout,
+  type LockoutCause,
+  dayStartOf,
+  lockoutsMet,
+} from '@risk-guardian/core/limits';
 import { type Big, ZERO, big, greatest } from '@risk-guardian/core/values';
 import { type DayStanding, type EditEffects, RequestError } from '@risk-guardian/core/wire';
 import type { Account, BrokerState } from '../account/account';
 import { thresholdsMoved } from '../limits/excuses';
+import { isCovered } from '../limits/lockouts';
 import { THRESHOLDS } from '../limits/thresholds';
 import { type Proposal, lastKnownTerms } from './proposal';
 import { type DayTerms, termsUnder } from './terms';
@@ -59,7 +66,11 @@ export function effectsOf(account: Account, proposal: Proposal): EditEffects {
   const equity = big(broker.equity);
   const met = lockoutsMetUnder(account, broker, terms);
   const isLeftInBuffer = state.lockouts.isInsideDrawdownBuffer && broker.positions.length === 0;
-  const due = met.filter((cause) => cause !== 'drawdown' || !isLeftInBuffer);
+  // A line that trading has reached leaves nothing for another line to add.
+  const isPastALine = isCovered(account, undefined, ...LIMIT_NAMES);
+  const due = met.filter((cause) =>
+    cause === 'drawdown' ? !isPastALine && !isLeftInBuffer : cause !== 'dailyLoss' || !isPastALine,
+  );
   const ended = addressed.filter(({ cause }) => !met.includes(cause));
   const startsLockouts = due.filter((cause) => !running.some((lockout) => lockout.cause === cause));
   const lockouts = [

@@ -30,7 +30,7 @@ function NextPhase({ account, choice }: { account: KnownAccount; choice: PresetC
   const [firm, programme, phase] = [choice.firm.name, choice.programme.name, choice.phase.name];
   const connectNewLogin = (): void => {
     useCarriedPreset.setState({ presetId: presetFor(choice).id });
-    router.push({ pathname: '/connect', params: { server: account.server } });
+    router.push({ pathname: '/connect', params: { server: account.server, firmId: choice.firm.id } });
   };
   return (
     <>
@@ -48,6 +48,7 @@ function NextPhase({ account, choice }: { account: KnownAccount; choice: PresetC
       <PresetReview
         account={account}
         choice={choice}
+        leadsWithChanges
         applyLabel={t`Start ${phase} on this login`}
         onApplied={() => router.replace('/rules/floors')}
       />

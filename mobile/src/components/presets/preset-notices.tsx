@@ -18,7 +18,7 @@ export function PresetNotices({ account }: { account: KnownAccount }): ReactElem
       <Banner
         tone="success"
         title={t`You have met this phase’s terms`}
-        message={t`Your firm decides who has passed. New orders are refused until you pick the next phase.`}
+        message={t`Your firm decides who has passed. While armed, the guard refuses new orders until you pick the next phase.`}
         action={{ label: t`Go on to ${nextPhase}`, onPress: () => router.push('/rules/presets/next') }}
       />
     );

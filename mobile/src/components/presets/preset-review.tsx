@@ -24,6 +24,8 @@ interface PresetReviewProps {
   choice: PresetChoice;
   /** For the preset in force, brought up to date: the trader's own values that stay. */
   kept?: RulePatch;
+  /** Where the rules change little, that is the news. */
+  leadsWithChanges?: boolean;
   applyLabel: string;
   onApplied: () => void;
   /** Other ways on, shown under the Apply button. */
@@ -35,6 +37,7 @@ export function PresetReview({
   account,
   choice,
   kept,
+  leadsWithChanges,
   applyLabel,
   onApplied,
   children,
@@ -82,7 +85,7 @@ export function PresetReview({
         <Banner key={doubt} tone="warning" message={doubt} />
       ))}
       <UnknownReset firm={choice.firm} rules={rules} />
-      {kept && changes}
+      {leadsWithChanges && changes}
       <Card>
         <View className="flex-row gap-3">
           <Stat label={t`Daily loss limit`}>
@@ -102,7 +105,7 @@ export function PresetReview({
       {problem && <Banner tone={refusal ? 'warning' : 'danger'} message={problem} />}
       <Button label={applyLabel} loading={isSaving} disabled={refusal !== null} onPress={apply} />
       {children}
-      {!kept && changes}
+      {!leadsWithChanges && changes}
       <PresetNotes {...choice} />
     </>
   );

@@ -41,6 +41,7 @@ function PresetUpdate({ account, choice }: { account: KnownAccount; choice: Pres
         account={account}
         choice={choice}
         kept={ownValuesToKeep(choice, account.rules)}
+        leadsWithChanges
         applyLabel={t`Update my rules`}
         onApplied={() => {
           toast({ title: t`Your rules are up to date` });

@@ -27,7 +27,7 @@ import { offerSafeguards } from './arming-offer';
 import { askAboutEffects, confirmAndSend } from './confirm-edit';
 
 /** `problem` is null when the trader backed out. */
-export type SaveOutcome = { isSaved: true } | { isSaved: false; problem: string | null };
+export type SaveOutcome = { isSaved: true } | { isSaved: false; problem: string | null; isUnknown?: boolean };
 
 const SAVED: SaveOutcome = { isSaved: true };
 const DECLINED: SaveOutcome = { isSaved: false, problem: null };
@@ -62,8 +62,12 @@ export function editFailure(error: unknown, wasSent: boolean): string {
 }
 
 export function toastUnlessSaved(outcome: SaveOutcome): void {
-  if (!outcome.isSaved && outcome.problem)
-    toast({ tone: 'danger', title: t`The change did not go through`, message: outcome.problem });
+  if (outcome.isSaved || !outcome.problem) return;
+  toast({
+    tone: 'danger',
+    title: outcome.isUnknown ? t`Not confirmed` : t`Not saved`,
+    message: outcome.problem,
+  });
 }
 
 export function useRuleEditing(account: KnownAccount): RuleEditing {
@@ -123,7 +127,11 @@ export function useRuleEditing(account: KnownAccount): RuleEditing {
       return SAVED;
     } catch (error) {
       if (hasErrorCode(error, 'offline') && !send && canWait(edit)) return queue(edit, wasSent);
-      return { isSaved: false, problem: editFailure(error, wasSent) };
+      return {
+        isSaved: false,
+        problem: editFailure(error, wasSent),
+        isUnknown: wasSent && isOutcomeUnknown(error),
+      };
     }
   };
 
