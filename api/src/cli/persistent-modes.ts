@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { openStores } from '../billing/open-stores';
@@ -29,6 +30,8 @@ interface Run {
 export async function startSandbox(settings: Settings, run: Run): Promise<string> {
   const { log, teardown } = run;
   const db = await openOwnDatabase('sandbox', settings, run);
+  // The simulated broker keeps its file there on Postgres too.
+  await mkdir(settings.TRG_DATA_DIR, { recursive: true, mode: 0o700 });
   const bridge = teardown.closes(
     await openSandboxBridge(clock, { dataDir: settings.TRG_DATA_DIR, replay: settings.TRG_SANDBOX_REPLAY }),
   );

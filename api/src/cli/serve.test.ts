@@ -38,7 +38,7 @@ async function guardedAgain(server, { token }, path) {
 }
 
 it('keeps a second server off its database, comes back at once when killed, and stops cleanly', async () => {
-  const env = await emptyStorage();
+  const env = { ...(await emptyStorage()), TRG_DATA_DIR: join(scratchFolder(), 'not-made-yet') };
   const first = await start(env);
   const trader = await first.signUp();
   const path = await armedSandboxAccount(trader);

@@ -10,7 +10,7 @@ import { lockDatabase } from './server-lock';
 import { openTestDatabase, postgresUrl, testDatabaseUrl } from './testing/test-database';
 import { insertUser } from './testing/users';
 
-const lastingUrl = () => testDatabaseUrl(join(scratchFolder(), 'test.sqlite'));
+const persistentUrl = () => testDatabaseUrl(join(scratchFolder(), 'test.sqlite'));
 
 describe('opening', () => {
   it('follows a link to a SQLite file, checkpoints it as it is written, and leaves one whole file', async () => {
@@ -27,7 +27,7 @@ describe('opening', () => {
   });
 
   it('refuses a newer storage format', async () => {
-    const url = await lastingUrl();
+    const url = await persistentUrl();
     const db = await openDatabase(url);
     await db.write((queries) => sql`update storage set format = format + 1`.execute(queries));
     await db.close();
@@ -54,7 +54,7 @@ describe('opening', () => {
 
 describe('the server lock', () => {
   it('is held by one server at a time', async () => {
-    const url = await lastingUrl();
+    const url = await persistentUrl();
     const first = await lockDatabase(url, () => {});
     await expect(lockDatabase(url, () => {})).rejects.toThrow('Another server is using this database');
     await first.release();
@@ -62,7 +62,7 @@ describe('the server lock', () => {
   });
 
   it.runIf(postgresUrl)('tells a server that lost it in an outage that another has taken over', async () => {
-    const url = await lastingUrl();
+    const url = await persistentUrl();
     const db = await openDatabase(url);
     onTestFinished(() => db.close());
     let reason;

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { PASSWORD } from '../testing/api-client';
 import { startTestServer } from '../testing/test-server';
+import { rateCounter } from './rate-limit';
 
 /** How many requests pass before the first is rate-limited. */
 async function passing(send) {
@@ -33,6 +34,14 @@ describe('rates', () => {
     expect(await passing((count) => post('verify', { email: `${count}@example.com`, code: '000000' }))).toBe(
       60,
     );
+  });
+
+  // The library remembers 5,000 keys, unless given an option that its types do not list.
+  it('are not lifted by a flood of other keys', async () => {
+    const { app } = (await startTestServer({ hasRateLimits: true })).parts;
+    const count = rateCounter(app, { max: 1, windowMs: 60_000, by: ({ key }) => key });
+    for (let key = 0; key < 6000; key++) await count({ key });
+    expect(await count({ key: 0 })).toBeGreaterThan(0);
   });
 
   it('stop a flood of orders, and never a way out', async () => {
