@@ -29,7 +29,7 @@ async function guarded(rules = {}, reply = new Promise(() => {})) {
       equity,
       quotes: Object.entries(prices).map(([symbol, price]) => quoteAt(symbol, price, at)),
     });
-  return { clock, guards, guard, snapshot, closes, reads, alerts, tick };
+  return { clock, guards, guard, listener, snapshot, closes, reads, alerts, tick };
 }
 
 test('every close leaves inside the tick, the largest loser first, and again each second without a reply', async () => {
@@ -155,3 +155,17 @@ test.each([
     expect(closes).toHaveLength(closed);
   },
 );
+
+test('on a first-in-first-out account, a close behind a position that stays is not asked for again', async () => {
+  const { clock, guard, listener, snapshot, closes, tick } = await guarded(
+    { maxFloatingLoss: '100' },
+    refusedFor('oldestFirst'),
+  );
+  const [older] = snapshot.positions;
+  const newer = { ...older, id: '50000000', openPrice: '1.002', openAt: clock.now() };
+  tick(1, '100100', { EURUSD: '1.001' });
+  listener.updated({ ...snapshot, sequence: 2, equity: '100000', positions: [older, newer], deals: [] });
+  await clock.advanceBy(20_000);
+  expect(closes).toEqual(['50000000']);
+  expect(guard.view().protectionReasons.map(({ code }) => code)).toContain('closeFailing');
+});

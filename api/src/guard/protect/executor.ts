@@ -18,7 +18,7 @@ import { stopRequestsLeft } from './stop-situation';
 export interface ExecutorHooks {
   /** The stream has not shown what was sent. */
   onUnconfirmed(): void;
-  onReply(): void;
+  reconcile(): void;
   onClosesSent(afterMs: number): void;
 }
 
@@ -33,8 +33,8 @@ export class Executor {
     private readonly account: Account,
     private readonly hooks: ExecutorHooks,
   ) {
-    this.#exits = new RetryQueue(account, hooks.onUnconfirmed, hooks.onReply);
-    this.#stops = new RetryQueue(account, hooks.onUnconfirmed, hooks.onReply);
+    this.#exits = new RetryQueue(account, hooks.onUnconfirmed, hooks.reconcile);
+    this.#stops = new RetryQueue(account, hooks.onUnconfirmed, hooks.reconcile);
   }
 
   /** Closes leave before this returns, and before anything is recorded. `startedMs` is when the reading came. */
@@ -50,6 +50,7 @@ export class Executor {
   follow(situation: Situation): Instant {
     const { account } = this;
     const { now, canClose } = situation;
+    const running = account.state.liquidations.all.length;
     const orders = followCancellations(account, situation);
     const { positions, recheckAt } = followLiquidations(
       account,
@@ -57,7 +58,12 @@ export class Executor {
       this.#exits,
       this.hooks.onUnconfirmed,
     );
-    const exits = [...this.#closeJobs(positions), ...orders.map((order) => cancelJob(account, order))];
+    // Stops are not fitted during an auto-close, so its end calls for another look.
+    if (account.state.liquidations.all.length < running) this.hooks.reconcile();
+    const exits = [
+      ...this.#closeJobs(this.#closable(positions, situation)),
+      ...orders.map((order) => cancelJob(account, order)),
+    ];
 
     const stops = this.#stopMoves.splice(0).flatMap((move) => {
       const position = situation.positions.find(({ id }) => id === move.positionId);
@@ -78,6 +84,15 @@ export class Executor {
   release(now: Instant): void {
     this.#exits.release(now);
     this.#stops.release(now);
+  }
+
+  /** Where the broker closes oldest first, asking for a position behind one that stays would only use up requests. */
+  #closable(closing: readonly Position[], { positions }: Situation): readonly Position[] {
+    if (!this.#exits.isOldestFirst) return closing;
+    const staying = positions.filter((position) => !closing.includes(position));
+    return closing.filter(
+      ({ symbol, openAt }) => !staying.some((older) => older.symbol === symbol && older.openAt < openAt),
+    );
   }
 
   /** The largest loser first, or the oldest where the broker demands it. */

@@ -46,7 +46,7 @@ export class Protector {
   ) {
     this.#executor = new Executor(account, {
       onUnconfirmed: () => feed.askForRead(),
-      onReply: hooks.reconcile,
+      reconcile: hooks.reconcile,
       onClosesSent: hooks.onClosesSent,
     });
     this.#trusted = new TrustedEquity(account, feed);
