@@ -40,8 +40,8 @@ describe('rates', () => {
   it('are not lifted by a flood of other keys', async () => {
     const { app } = (await startTestServer({ hasRateLimits: true })).parts;
     const count = rateCounter(app, { max: 1, windowMs: 60_000, by: ({ key }) => key });
-    for (let key = 0; key < 6000; key++) await count({ key });
-    expect(await count({ key: 0 })).toBeGreaterThan(0);
+    for (let key = 0; key < 6000; key++) await count({ key, routeOptions: {} });
+    expect(await count({ key: 0, routeOptions: {} })).toBeGreaterThan(0);
   });
 
   it('stop a flood of orders, and never a way out', async () => {
