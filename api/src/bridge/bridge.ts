@@ -97,9 +97,14 @@ export interface BrokerLink {
   read(dealsFrom: Instant): Promise<AccountReading>;
   /**
    * Sets the symbols to quote besides the held ones, which are always quoted; it holds across reconnections.
-   * Their quotes carry `marginPerLot`. Resolves once the new ones have ticked, or after a short wait. It never rejects.
+   * Resolves once the new ones have ticked, or after a short wait. It never rejects.
    */
   watch(symbols: readonly string[]): Promise<void>;
+  /**
+   * Has a quoted symbol's quotes carry `marginPerLot`, which costs credits: call it whenever an order is sized or judged.
+   * Resolves once that is known, or after a short wait. It never rejects. A link whose quotes always carry it has none.
+   */
+  loadMargin?(symbol: string): Promise<void>;
   /** The last `limit` candles that start before `before`, oldest first. */
   candles(symbol: string, timeframe: Timeframe, before: Instant, limit: number): Promise<Candle[]>;
   close(): void;

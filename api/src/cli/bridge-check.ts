@@ -69,7 +69,7 @@ export class BridgeCheck {
     const isQuoted = await this.#step('quotes', () => this.#quotes(link, this.#symbolOf(snapshot)));
     await this.#step('history', () => this.#history(link, snapshot));
     if (isQuoted) await this.#step('candles', () => this.#candles(link, this.#symbolOf(snapshot)));
-    if (isQuoted) await this.#step('margin', () => this.#margin(snapshot));
+    if (isQuoted) await this.#step('margin', () => this.#margin(link, snapshot));
     await this.#step('quotas', () => this.#quotas());
     if (!this.#request.shouldTrade) return;
     const isOpen = await this.#step('open', () => this.#open(link, this.#symbolOf(snapshot)));
@@ -196,8 +196,9 @@ export class BridgeCheck {
     return `${countText(snapshot.deals.length, 'deal')} making ${trades}${cut}; REST has them too`;
   }
 
-  async #margin(snapshot: Snapshot): Promise<string> {
+  async #margin(link: BrokerLink, snapshot: Snapshot): Promise<string> {
     const { name } = this.#symbolOf(snapshot);
+    await link.loadMargin?.(name);
     const perLot = await this.#until('no margin was given', STREAM_LIMIT_MS, () => this.#margins.get(name));
     return `a lot of ${name} needs ${moneyText(perLot, snapshot.currency)}`;
   }

@@ -10,6 +10,11 @@ const RETRY_MS = 30 * SECOND_MS;
 const CENTS = 2;
 const ROUND_UP = 0;
 
+interface Market {
+  symbols: ReadonlyMap<string, SymbolSpec>;
+  priceOf(symbol: string): ProviderPrice | undefined;
+}
+
 interface Known {
   perLot: Decimal;
   /** What a lot was worth when the broker was asked. */
@@ -27,6 +32,7 @@ export class Margins {
   readonly #clock: Clock;
   readonly #learnt: (symbol: string) => void;
   readonly #known = new Map<string, Known>();
+  readonly #wanted = new Set<string>();
   /** By the stopwatch; Infinity while it is being asked for. */
   readonly #dueAtMs = new Map<string, number>();
 
@@ -44,14 +50,24 @@ export class Margins {
     return rise > 1 ? String(Math.ceil(Number(known.perLot) * rise * 100) / 100) : known.perLot;
   }
 
-  /** Whether the first answer for it is on its way. */
-  isAwaited(symbol: string): boolean {
-    return !this.#known.has(symbol) && this.#dueAtMs.get(symbol) === Infinity;
+  /** Does nothing while the last answer is fresh. */
+  want(symbol: string): void {
+    if (this.#clock.stopwatchMs() >= (this.#dueAtMs.get(symbol) ?? -Infinity)) this.#wanted.add(symbol);
   }
 
-  refreshIfDue(symbol: SymbolSpec, price: ProviderPrice): void {
-    if (this.#clock.stopwatchMs() >= (this.#dueAtMs.get(symbol.name) ?? -Infinity))
+  /** Whether there is no figure to go by yet, and one is to come. */
+  isAwaited(symbol: string): boolean {
+    return !this.#known.has(symbol) && (this.#wanted.has(symbol) || this.#dueAtMs.get(symbol) === Infinity);
+  }
+
+  /** Those that have no price yet stay wanted. */
+  askForWanted(market: Market): void {
+    for (const name of this.#wanted) {
+      const [symbol, price] = [market.symbols.get(name), market.priceOf(name)];
+      if (!symbol || !price) continue;
+      this.#wanted.delete(name);
       void this.#ask(symbol, price);
+    }
   }
 
   /** For when the broker may have changed its leverage. */

@@ -79,22 +79,22 @@ export class MetaApiLink implements BrokerLink {
     return { ...reading, ...this.#feed.withoutGone(reading), sequence };
   }
 
-  async watch(symbols: readonly string[]): Promise<void> {
+  watch(symbols: readonly string[]): Promise<void> {
     const feed = this.#feed;
     this.#watched = symbols;
     this.#session?.subscribe();
-    this.#refreshMargins();
-    const isQuoted = (name: string): boolean =>
-      feed.priceOf(name) !== undefined && !this.#margins.isAwaited(name);
-    const areQuoted = (): boolean => symbols.every((name) => isQuoted(name) || !feed.symbols.has(name));
-    if (!feed.leader || areQuoted()) return;
-    let check = (): void => {};
-    const quoted = new Promise<void>((resolve) => {
-      check = () => areQuoted() && resolve();
-    });
-    this.#quoteWaits.add(check);
-    await withDeadline(this.#services.clock, WATCH_WAIT_MS, quoted, undefined);
-    this.#quoteWaits.delete(check);
+    for (const name of symbols) this.#margins.want(name);
+    return this.#waitUntil(() =>
+      symbols.every(
+        (name) => (feed.priceOf(name) && !this.#margins.isAwaited(name)) || !feed.symbols.has(name),
+      ),
+    );
+  }
+
+  async loadMargin(symbol: string): Promise<void> {
+    if (!this.#feed.symbols.has(symbol)) return;
+    this.#margins.want(symbol);
+    await this.#waitUntil(() => !this.#margins.isAwaited(symbol));
   }
 
   async candles(symbol: string, timeframe: Timeframe, before: Instant, limit: number): Promise<Candle[]> {
@@ -131,7 +131,6 @@ export class MetaApiLink implements BrokerLink {
     if (!session) return;
     this.#liveRounds = this.#feed.leader ? this.#liveRounds + 1 : 0;
     if (this.#liveRounds === STEADY_ROUNDS) this.#failures = 0;
-    this.#refreshMargins();
     try {
       if (session.round()) return;
     } catch (error) {
@@ -145,18 +144,21 @@ export class MetaApiLink implements BrokerLink {
     return [...this.#feed.holdings.orders, ...this.#ordersRead].find(({ id }) => id === orderId);
   }
 
-  #refreshMargins(): void {
-    const feed = this.#feed;
-    if (!feed.leader) return;
-    for (const name of this.#watched) {
-      const [symbol, price] = [feed.symbols.get(name), feed.priceOf(name)];
-      if (symbol && price) this.#margins.refreshIfDue(symbol, price);
-    }
+  /** For a short time at most, and not at all while the stream is down. */
+  async #waitUntil(isReady: () => boolean): Promise<void> {
+    this.#margins.askForWanted(this.#feed);
+    if (!this.#feed.leader || isReady()) return;
+    let check = (): void => {};
+    const ready = new Promise<void>((resolve) => {
+      check = () => isReady() && resolve();
+    });
+    this.#quoteWaits.add(check);
+    await withDeadline(this.#services.clock, WATCH_WAIT_MS, ready, undefined);
+    this.#quoteWaits.delete(check);
   }
 
   #checkWaits(): void {
-    if (this.#quoteWaits.size === 0) return;
-    this.#refreshMargins();
+    this.#margins.askForWanted(this.#feed);
     for (const check of this.#quoteWaits) check();
   }
 

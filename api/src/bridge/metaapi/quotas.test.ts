@@ -162,3 +162,24 @@ test('probes stop long before reads do, and the stream is not taken for dead for
   expect((await link.read(0)).positions).toHaveLength(1);
   expect(listener.losses).toEqual([]);
 });
+
+test('a close repeated while the quota is short takes the first one’s answer', async () => {
+  const world = await providerWorld();
+  const [{ api, closes, terminal }] = await holders(world, 1, 2);
+  let answerFirst;
+  world.standIn.intercept(
+    TRADE,
+    (_call, usual) => new Promise((resolve) => (answerFirst = () => resolve(usual()))),
+  );
+  const first = api.send(closes[0]);
+  await until(() => expect(world.trades()).toHaveLength(1));
+  world.standIn.intercept(TRADE, () => tooManyRequests('perAccount', 1));
+  const other = api.send(closes[1]);
+  await until(() => expect(world.trades()).toHaveLength(2));
+  await world.bridge.deploy(terminal.id);
+  const repeat = api.send(closes[0]);
+  answerFirst();
+  expect(await repeat).toEqual(await first);
+  expect(await world.awaited(other)).toMatchObject(DONE);
+  expect(world.trades()).toHaveLength(3);
+});

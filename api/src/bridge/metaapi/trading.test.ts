@@ -141,17 +141,18 @@ test('margin is asked for once, rises with the price, and is asked for again aft
   const asked = () => world.calls.filter(({ path }) => path.endsWith('calculate-margin')).length;
   const margin = () => listener.quotes.get('EURUSD')?.marginPerLot;
   expect(margin()).toBeUndefined();
-  await link.watch(['EURUSD']);
+  await link.loadMargin('EURUSD');
   expect(margin()).toBe('1100');
   price('1.375');
   await until(() => expect(margin()).toBe('1375'));
   await world.clock.advanceBy(2000);
-  await link.watch(['EURUSD']);
+  await link.loadMargin('EURUSD');
   expect(asked()).toBe(2);
 
   world.standIn.intercept(/calculate-margin/, () => ok({ margin: 4000 }), 2);
   world.standIn.intercept(TRADE, () => ok({ numericCode: 10019 }));
   await link.send(BUY);
+  await link.loadMargin('EURUSD');
   await world.eventually(() => expect(margin()).toBe('4000'));
 });
 
@@ -159,7 +160,9 @@ test('a symbol is quoted although its margin cannot be had, which is then tried 
   const world = await providerWorld();
   const { link, listener } = await world.holding();
   world.standIn.intercept(/calculate-margin/, () => ({ status: 500 }), 2);
-  await link.watch(['XAUUSD']);
+  await Promise.all([link.watch(['XAUUSD']), link.loadMargin('XAUUSD')]);
   expect(listener.quotes.get('XAUUSD')).toMatchObject({ bid: '2400', marginPerLot: undefined });
-  await world.eventually(() => expect(listener.quotes.get('XAUUSD')?.marginPerLot).toBe('4800.4'), 1000);
+  await world.pass(31_000);
+  await link.loadMargin('XAUUSD');
+  expect(listener.quotes.get('XAUUSD')?.marginPerLot).toBe('4800.4');
 });

@@ -191,6 +191,7 @@ export function describeBridgeContract(name: string, world: () => BridgeWorld | 
     test('a watched quote carries its margin, a reading the margin in use, and a symbol its swap', async () => {
       const { link, listener, held } = await connected();
       await link.watch(['EURUSD']);
+      await link.loadMargin?.('EURUSD');
       await until(() => expect(listener.quotes.get('EURUSD')?.marginPerLot).toEqual(decimal(1100)));
       await link.send({ ...BUY, volume: '2' });
       await held(1);

@@ -24,14 +24,19 @@ async function startConnecting(body: ConnectionRequest): Promise<void> {
   router.replace('/connection');
 }
 
-/** With `replaces` in its address, it corrects that failed account, and `server` is the name to try next. */
+/** With `replaces` in its address, it corrects that failed account, and `server` is the name to try next. `firmId` presets the firm. */
 export function ConnectScreen(): ReactElement {
-  const { replaces, server } = useLocalSearchParams<{ replaces?: string; server?: string }>();
+  const { replaces, server, firmId } = useLocalSearchParams<{
+    replaces?: string;
+    server?: string;
+    firmId?: string;
+  }>();
   const failed = useAccountList().data?.find(({ id }) => id === replaces);
-  const [firm, setFirm] = useState<FirmChoice | undefined>(
+  const [firm, setFirm] = useState<FirmChoice | undefined>(() => {
     // The firm's rule was acknowledged for the attempt that failed.
-    failed && { firmId: failed.firm?.id ?? null, acknowledgesHostedAccess: true },
-  );
+    if (failed) return { firmId: failed.firm?.id ?? null, acknowledgesHostedAccess: true };
+    return firmId === undefined ? undefined : { firmId, acknowledgesHostedAccess: false };
+  });
   const [step, setStep] = useState(failed ? 'login' : 'firm');
   const connect = useMutation({ mutationFn: startConnecting });
 

@@ -97,10 +97,9 @@ export class ExitQueue implements ExitSender {
     if (key !== null) this.#unsent.set(key, queued);
     const place = this.#waiting.findIndex((other) => other.exit.urgency >= exit.urgency);
     this.#waiting.splice(place < 0 ? this.#waiting.length : place, 0, queued);
-    queued.cancelExpiry = this.#clock.after(endsAtMs - LEAST_ANSWER_MS - this.#clock.stopwatchMs(), () => {
-      this.#waiting.splice(this.#waiting.indexOf(queued), 1);
-      this.#finish(queued, heldBack(0));
-    });
+    queued.cancelExpiry = this.#clock.after(endsAtMs - LEAST_ANSWER_MS - this.#clock.stopwatchMs(), () =>
+      this.#withdraw(queued, heldBack(0)),
+    );
   }
 
   #pump(): void {
@@ -159,8 +158,20 @@ export class ExitQueue implements ExitSender {
     this.#inFlight -= 1;
     this.#connecting.delete(queued);
     if (result.status === 429) this.#throttled(queued, clientId, result);
-    else this.#finish(queued, result);
+    else this.#answered(queued, result);
     this.#pump();
+  }
+
+  /** A repeat that is still waiting gets the same answer, so that a short quota is not spent on it. */
+  #answered(queued: Queued, result: Answer | NoAnswer): void {
+    this.#finish(queued, result);
+    const repeat = queued.key !== null && this.#unsent.get(queued.key);
+    if (repeat && result.status === 200 && !this.#connecting.has(repeat)) this.#withdraw(repeat, result);
+  }
+
+  #withdraw(queued: Queued, result: Answer | NoAnswer): void {
+    this.#waiting.splice(this.#waiting.indexOf(queued), 1);
+    this.#finish(queued, result);
   }
 
   #throttled(queued: Queued, clientId: string, answer: Answer): void {
