@@ -73,7 +73,7 @@ export function PresetReview({
     if (doubts.length > 0 && !(await confirm(question))) return;
     const { firm, programme, phase, size } = choice;
     const summary = `${firm.name} ${programme.name}, ${phase.name}, ${formatMoney(size, currency, { whole: true })}`;
-    const outcome = await save(edit, { summary, isOnScreen: preview.isSuccess });
+    const outcome = await save(edit, { summary, isOnScreen: true });
     if (outcome.isSaved) onApplied();
     else setFailure(outcome.problem);
   };
