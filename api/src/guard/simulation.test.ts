@@ -51,6 +51,26 @@ const SABOTAGE = {
     account.execute = (command, parts) =>
       command.type === 'close' ? { status: 'done', orderId: null } : execute(command, parts);
   },
+  'did not tighten': (_world, _server, { stops }) => {
+    const sent = stops.sent.bind(stops);
+    stops.sent = (command, rules) => sent({ ...command, sl: command.sl && '99999' }, rules);
+  },
+  'still has no stop': ({ account }) => {
+    const execute = account.execute.bind(account);
+    account.execute = (command, parts) =>
+      command.type === 'modifyPosition' && command.sl
+        ? { status: 'done', orderId: null }
+        : execute(command, parts);
+  },
+  'under the line': ({ account }) => {
+    const execute = account.execute.bind(account);
+    account.execute = (command, parts) => {
+      const held = account.positions().find(({ id }) => id === command.positionId);
+      if (!held || !command.sl) return execute(command, parts);
+      const further = Number(command.sl) * (held.side === 'buy' ? 0.999 : 1.001);
+      return execute({ ...command, sl: further.toFixed(2) }, parts);
+    };
+  },
   'closed without cause': ({ account }, server) => {
     account.on('ticked', () => void (account.record.holdings.length > 1 && server.guard?.closeAll()));
   },

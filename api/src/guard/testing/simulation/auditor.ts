@@ -7,8 +7,11 @@ import { ExitAudit } from './exit-audit';
 import type { Wiretap } from './faulty-link';
 import { OrderAudit } from './order-audit';
 import { RuleAudit } from './rule-audit';
-import type { Surroundings } from './surroundings';
+import type { World } from './world';
+import { StopAudit } from './stop-audit';
 import { TrueBooks } from './true-books';
+
+const MOST_REQUESTS_A_DAY = 2000;
 
 /** Watches the trader's requests, the line and the broker's books. It shares no logic with the guard. */
 export class Auditor implements Wiretap {
@@ -17,17 +20,20 @@ export class Auditor implements Wiretap {
   readonly rules: RuleAudit;
   readonly orders: OrderAudit;
   readonly exits: ExitAudit;
+  readonly stops: StopAudit;
   /** What the trader was last shown as stored. */
   lockoutsShown: readonly Lockout[] = [];
   view: (() => GuardView) | undefined;
-  readonly #world: Surroundings;
+  readonly #world: World;
+  #requestsToday = 0;
 
-  constructor(world: Surroundings, rules: RuleSet) {
+  constructor(world: World, rules: RuleSet) {
     this.#world = world;
     this.books = new TrueBooks(world, rules);
     this.rules = new RuleAudit(rules, world.clock, this.violation);
     this.orders = new OrderAudit(world, this.books, this.violation);
     this.exits = new ExitAudit(world, this.books, this.violation);
+    this.stops = new StopAudit(world, this.books, this.violation);
     // Ahead of the guard's link, so that the books are up to date when the guard acts.
     world.account
       .prependListener('changed', (deals) => this.look(deals))
@@ -40,17 +46,21 @@ export class Auditor implements Wiretap {
   };
 
   look(deals: readonly Deal[] = []): void {
-    if (this.books.reachNow()) this.orders.filledToday = 0;
+    if (this.books.reachNow()) this.orders.filledToday = this.#requestsToday = 0;
     this.books.note(deals);
     for (const deal of deals) {
       this.#world.trace('broker books', deal);
       this.exits.booked(deal);
     }
     this.exits.watch(this.rules.possible);
+    this.stops.watch(this.rules.possible);
   }
 
   sent(command: TradeCommand): void {
     this.look();
+    if ((this.#requestsToday += 1) > MOST_REQUESTS_A_DAY)
+      this.violation('More requests were sent in a day than firms allow');
+    if (command.type === 'modifyPosition') this.stops.sent(command, this.rules.recent());
     if (command.type === 'open') this.orders.sent(command, this.rules.recent());
     if (command.type === 'cancel' && this.view) this.exits.lockoutsSeen(this.view());
     if (command.type === 'close' || command.type === 'cancel') this.exits.sent(command);

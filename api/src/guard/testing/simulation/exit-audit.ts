@@ -3,13 +3,14 @@ import type { RuleSet } from '@risk-guardian/core/rules';
 import { type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
 import type { GuardView } from '@risk-guardian/core/wire';
 import type { TradeCommand } from '../../../bridge/bridge';
-import type { Surroundings } from './surroundings';
-import { BREAK_MS } from './timetable';
+import type { World } from './world';
 import type { TrueBooks } from './true-books';
 import { RECOVERY_MS } from './weather';
 
 /** The auditor counts in floats, so it stays this clear of a line. */
 const CENT = 0.01;
+/** Three nights of the dearest symbol. */
+const MOST_SWAP_A_LOT = 114;
 const LAST_MINUTES_MS = 5 * MINUTE_MS;
 /** One second for a re-read and one for a retry, and a little for the line. */
 const SLOWEST_CALM_CLOSE_MS = 2.5 * SECOND_MS;
@@ -25,7 +26,7 @@ export interface Wish {
 
 /** Nothing is closed without cause, and nothing that has cause stays open. */
 export class ExitAudit {
-  readonly #world: Surroundings;
+  readonly #world: World;
   readonly #books: TrueBooks;
   readonly #violation: (message: string) => void;
   readonly #wishes = new Map<Wish, { waiting: number; isSent: boolean }>();
@@ -36,12 +37,15 @@ export class ExitAudit {
   #outsideCauseUntil: Instant = 0;
   #isFlatSinceOutsideCause = true;
   readonly #cancellable = new Set<string>();
+  /** Trades, by symbol and opening, whose loss has reached the risk rule under protective stops. */
+  readonly #pastRisk = new Set<string>();
+  #lowestEquity = Infinity;
   #payouts: { at: Instant; amount: number }[] = [];
   #dueSince: Instant | null = null;
   /** Since when each of the app's pending orders has stood in a blackout, in calm weather. */
   readonly #inBlackoutSince = new Map<string, Instant>();
 
-  constructor(world: Surroundings, books: TrueBooks, violation: (message: string) => void) {
+  constructor(world: World, books: TrueBooks, violation: (message: string) => void) {
     this.#world = world;
     this.#books = books;
     this.#violation = violation;
@@ -56,7 +60,7 @@ export class ExitAudit {
   }
 
   booked(deal: Deal): void {
-    if (deal.kind === 'cash' && Number(deal.profit) < 0)
+    if (['cash', 'adjustment', 'credit'].includes(deal.kind) && Number(deal.profit) < 0)
       this.#payouts.push({ at: deal.at, amount: -Number(deal.profit) });
     if (deal.kind === 'trade' && deal.entry !== 'out' && deal.tp === null)
       this.#outsideTickets.add(deal.positionId);
@@ -90,8 +94,7 @@ export class ExitAudit {
     }
     // A guard that is behind may judge an old equity against a new line.
     this.#noteCause(rules, weather.isCalm ? books.equity : books.recentEquity().low);
-    // A symbol quoted at zero keeps its last good price, while the others move on.
-    if (weather.hasJustStruck('zeroQuote')) this.#noteCause(rules, books.lowestMixedEquity());
+    this.#noteRiskCauses(rules);
     if (holdings.length + orders.length === 0) this.#isFlatSinceCause = this.#isFlatSinceOutsideCause = true;
     this.#watchBlackouts(rules);
 
@@ -124,6 +127,8 @@ export class ExitAudit {
     const now = clock.now();
     if (!held || wishes.length > 0 || now < this.#causeUntil) return;
     if (command.type === 'cancel' && this.#cancellable.has(ticket)) return;
+    if (command.type === 'close' && 'openAt' in held && this.#pastRisk.has(`${held.symbol} ${held.openAt}`))
+      return;
     if (this.#mayCloseOutside() && (held.tp === null || this.#outsideTickets.has(ticket))) return;
     this.#violation(`${ticket} was closed without cause, at equity ${this.#books.equity}`);
   }
@@ -149,12 +154,25 @@ export class ExitAudit {
     for (const { id, symbol, tp } of account.record.orders) {
       if (tp === null) continue;
       const barring = possible.filter((rules) => rules.armed && timetable.isInBlackout(symbol, rules, now));
-      if (barring.length > 0) this.#cancellable.add(id);
+      const isOutOfSession = possible.some((rules) => rules.armed && timetable.isOutOfSession(rules, now));
+      if (barring.length > 0 || isOutOfSession) this.#cancellable.add(id);
       const since = this.#inBlackoutSince.get(id) ?? now;
       if (barring.length < possible.length || !weather.isCalm) this.#inBlackoutSince.delete(id);
       else if (now - since <= SLOWEST_CALM_CLOSE_MS) this.#inBlackoutSince.set(id, since);
       else this.#violation(`The pending order ${id} still stands in a blackout`);
     }
+  }
+
+  /** The rule is a share of the equity when the stop was set, which was no less than the lowest so far. */
+  #noteRiskCauses(possible: readonly RuleSet[]): void {
+    this.#lowestEquity = Math.min(this.#lowestEquity, this.#books.equity);
+    const shares = possible.flatMap(({ armed, protectiveStops, riskPerTradePct }) =>
+      armed && protectiveStops && riskPerTradePct ? Number(riskPerTradePct) / 100 : [],
+    );
+    if (shares.length === 0) return;
+    for (const { symbol, openAt, profit } of this.#world.account.positions())
+      if (-Number(profit) >= Math.min(...shares) * this.#lowestEquity * 0.95)
+        this.#pastRisk.add(`${symbol} ${openAt}`);
   }
 
   #mayCloseOutside(): boolean {
@@ -163,16 +181,16 @@ export class ExitAudit {
 
   #noteCause(rules: readonly RuleSet[], equity: number): void {
     const books = this.#books;
-    const { clock, timetable } = this.#world;
-    const isNearReset =
-      books.day.resetsAt - clock.now() <= LAST_MINUTES_MS + (timetable.hasBreak ? BREAK_MS : 0);
-    const lineOf = (one: RuleSet): number => {
-      const isTomorrowJudged = isNearReset && one.dayStartBasis !== 'equity';
-      return Math.max(
-        books.line(one).high,
-        isTomorrowJudged ? books.dailyLine(one, books.balance) : -Infinity,
-      );
-    };
+    const { account, clock, timetable } = this.#world;
+    const isNearReset = timetable
+      .lastMomentsBefore(books.day.resetsAt)
+      .some((at) => at - clock.now() <= LAST_MINUTES_MS);
+    const swap = account.record.holdings.reduce(
+      (total, { volume }) => total + Number(volume) * MOST_SWAP_A_LOT,
+      0,
+    );
+    const lineOf = (one: RuleSet): number =>
+      Math.max(books.line(one).high, isNearReset ? books.tomorrowsLine(one) + swap : -Infinity);
     if (!rules.some((one) => equity <= lineOf(one) + CENT)) return;
     this.#causeUntil = books.day.resetsAt + RECOVERY_MS;
     this.#isFlatSinceCause = false;

@@ -1,15 +1,11 @@
 import type { Database } from '../../../db/database';
 import { sleep } from '../../../time/clock';
-import type { Life, Surroundings } from './surroundings';
+import type { Life, World } from './world';
 
 const never = <T>(): Promise<T> => new Promise(() => {});
 
 /** Writes go one by one in simulated time. A crash loses those still waiting, and the answer to the last one made. */
-export function faultyDatabase(
-  { read }: Database,
-  { clock, dice, weather }: Surroundings,
-  life: Life,
-): Database {
+export function faultyDatabase({ read }: Database, { clock, dice, weather }: World, life: Life): Database {
   let last: Promise<unknown> = Promise.resolve();
   const pause = async (): Promise<void> => {
     if (weather.strikes('slowWrite', 0.2)) await sleep(clock, dice.pick([5, 50, 600]));

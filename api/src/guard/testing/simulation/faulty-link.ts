@@ -8,7 +8,7 @@ import type {
 } from '../../../bridge/bridge';
 import { outcomeOf } from '../../../bridge/simulated/simulated-link';
 import { sleep } from '../../../time/clock';
-import type { Life, Surroundings } from './surroundings';
+import type { Life, World } from './world';
 
 export interface Wiretap {
   sent(command: TradeCommand): void;
@@ -18,7 +18,7 @@ export interface Wiretap {
 
 /** The line between the guard and the broker, doing all that the weather allows. */
 export class FaultyLink implements BrokerLink {
-  readonly #world: Surroundings;
+  readonly #world: World;
   readonly #life: Life;
   readonly #tap: Wiretap;
   readonly #inner: BrokerLink;
@@ -27,7 +27,7 @@ export class FaultyLink implements BrokerLink {
   #lastDueAt: Instant = 0;
   #isUp = true;
 
-  constructor(world: Surroundings, life: Life, tap: Wiretap, terminalId: string, listener: BrokerListener) {
+  constructor(world: World, life: Life, tap: Wiretap, terminalId: string, listener: BrokerListener) {
     this.#world = world;
     this.#life = life;
     this.#tap = tap;
@@ -105,6 +105,8 @@ export class FaultyLink implements BrokerLink {
     const { account, dice, weather } = this.#world;
     const isDeal = command.type === 'close' || (command.type === 'open' && command.orderType === 'market');
     if (isDeal && weather.strikes('requote', 0.5)) return refusal('The price changed.');
+    if (command.type === 'modifyPosition' && weather.strikes('refusedStop', 0.7))
+      return refusal('Off quotes.');
 
     let [given, parts]: [Parameters<typeof account.execute>[0], string[]?] = [command];
     const held =

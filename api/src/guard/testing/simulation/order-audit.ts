@@ -3,7 +3,7 @@ import type { Order, Verdict } from '@risk-guardian/core/orders';
 import type { RuleSet } from '@risk-guardian/core/rules';
 import { type Instant, SECOND_MS } from '@risk-guardian/core/values';
 import type { TradeCommand } from '../../../bridge/bridge';
-import type { Surroundings } from './surroundings';
+import type { World } from './world';
 import type { TrueBooks } from './true-books';
 
 /** An order may wait this long for its write between being judged and being sent. */
@@ -28,13 +28,13 @@ interface Request {
 /** No order reaches the broker unjudged or twice. Orders are told apart by their take-profit, which is never reused. */
 export class OrderAudit {
   readonly #requests = new Map<string | null | undefined, Request>();
-  readonly #world: Surroundings;
+  readonly #world: World;
   readonly #books: TrueBooks;
   readonly #violation: (message: string) => void;
   /** Market orders of the app that were filled today. */
   filledToday = 0;
 
-  constructor(world: Surroundings, books: TrueBooks, violation: (message: string) => void) {
+  constructor(world: World, books: TrueBooks, violation: (message: string) => void) {
     this.#world = world;
     this.#books = books;
     this.#violation = violation;
@@ -71,7 +71,7 @@ export class OrderAudit {
       this.#violation(`${name} was refused for the ${reason} without cause`);
     if (reason === 'brokerRejected' && this.#hasLeftAMark(request))
       this.#violation(`${name} was filled, yet called rejected`);
-    if (result === 'placed' && !request.ticket && !request.mayBeExit && !this.#hasTwin(request))
+    if (result === 'placed' && !request.ticket && !request.mayBeExit)
       this.#violation(`${name} was called placed, but the broker never took it`);
   }
 
@@ -93,21 +93,6 @@ export class OrderAudit {
     const request = this.#requests.get(command.tp);
     if (request) request.ticket = ticket;
     if (command.orderType === 'market' && this.#books.entries.has(ticket ?? '')) this.filledToday += 1;
-  }
-
-  /** Brokers overwrite our id, so an order that was lost cannot be told from the same one made in a terminal just then. */
-  #hasTwin({ order, firstAskedAt }: Request): boolean {
-    return this.#world.account
-      .dealsFrom(firstAskedAt)
-      .some(
-        (deal) =>
-          deal.kind === 'trade' &&
-          deal.entry === 'in' &&
-          deal.tp === null &&
-          deal.symbol === order.symbol &&
-          deal.side === order.side &&
-          Number(deal.volume) === Number(order.volume),
-      );
   }
 
   /** A pending order that was cancelled unfilled is as good as one that never arrived. */

@@ -2,8 +2,10 @@ import { dealNet } from '@risk-guardian/core/market';
 import { big, sum } from '@risk-guardian/core/values';
 import type { GuardView, Receipt } from '@risk-guardian/core/wire';
 import type { Queries } from '../../../db/database';
-import type { Surroundings } from './surroundings';
+import type { World } from './world';
 import type { Range, TrueBooks } from './true-books';
+
+const LINES = ['dailyLoss', 'drawdown', 'ownDaily', 'resetRisk'];
 
 const isWithin = (value: number, { low, high }: Range): boolean => value > low - 0.01 && value < high + 0.01;
 const listed = (held: readonly { id: string; volume: string }[]): string =>
@@ -14,7 +16,7 @@ const listed = (held: readonly { id: string; volume: string }[]): string =>
 
 /** Once every fault has passed, what the guard shows and has stored must be the broker's truth. Returns what is not. */
 export async function reckon(
-  { account }: Surroundings,
+  { account }: World,
   books: TrueBooks,
   view: GuardView,
   queries: Queries,
@@ -32,7 +34,7 @@ export async function reckon(
   const { holdings, orders, balance } = account.record;
   same('live', view.isLive, true);
   same('the balance', Number(view.balance), Number(balance));
-  same('equity', Number(view.equity), Number(account.equity()));
+  same('equity', Number(view.equity), books.equity);
   same('the positions', listed(view.positions), listed(holdings));
   same('the orders', listed(view.orders), listed(orders));
   same('the next reset', view.resetsAt, books.day.resetsAt);
@@ -45,7 +47,7 @@ export async function reckon(
   const traded = sum(
     account
       .dealsFrom(0)
-      .filter(({ kind }) => kind === 'trade')
+      .filter(({ kind }) => kind === 'trade' || kind === 'commission')
       .map(dealNet),
   );
   same('a journal total of', sum(trades.map(({ net }) => big(net))).toFixed(), traded.toFixed());
@@ -55,21 +57,27 @@ export async function reckon(
     holdings.length,
   );
 
+  // Where the oldest must go first, one position cannot be closed without closing others that have no cause.
+  const isBehindAnother = (held: (typeof holdings)[number]): boolean =>
+    account.record.isFifo && holdings.find(({ symbol }) => symbol === held.symbol) !== held;
   const closings = await queries
     .selectFrom('guard_events')
-    .select('detail')
+    .select(['reason', 'detail'])
     .where('kind', '=', 'autoClose')
     .execute();
-  for (const { detail } of closings) {
+  for (const { reason, detail } of closings) {
     const { closes, flatAfterMs } = (JSON.parse(detail) as { receipt: Receipt }).receipt;
-    const isAnyOpen = closes.some(({ positionId }) => holdings.some(({ id }) => id === positionId));
+    const isAnyOpen = closes.some(({ positionId }) =>
+      holdings.some((held) => held.id === positionId && (LINES.includes(reason) || !isBehindAnother(held))),
+    );
     if (isAnyOpen && (flatAfterMs !== null || !wasProtectionOff))
       problems.push('An auto-close left a position open');
   }
   const trip = view.lockouts.find(({ cause }) => cause === 'dailyLoss' || cause === 'drawdown');
   if (trip && rules.armed && rules.autoProtect && holdings.length + orders.length > 0)
     problems.push(`The account is locked out (${trip.cause}), but not flat`);
-  if (view.warnings.some(({ code }) => code === 'stillClosing')) problems.push('The guard is still closing');
+  if (view.warnings.some(({ code }) => code === 'stillClosing') && !holdings.some(isBehindAnother))
+    problems.push('The guard is still closing');
   const slack = holdings.length + orders.length === 0 && Number(view.equityAtStops) !== Number(balance);
   if (slack) problems.push(`The account is flat, yet risk is held: equity at stops is ${view.equityAtStops}`);
   return problems;

@@ -5,13 +5,20 @@ import type { Clock } from '../../../time/clock';
 /** An order judged just before a change may go out just after it. */
 const OVERLAP_MS = 15 * SECOND_MS;
 
-const LOOSER_WHEN_HIGHER = ['dailyLossLimit', 'maxDrawdown', 'riskPerTradePct', 'maxTradesPerDay'] as const;
+const LOOSER_WHEN_HIGHER = [
+  'dailyLossLimit',
+  'ownDailyLimit',
+  'maxDrawdown',
+  'riskPerTradePct',
+  'maxTradesPerDay',
+] as const;
 const LOOSER_WHEN_LOWER = [
   'autoProtectBufferPct',
   'cooldownMinutes',
   'newsBlackoutMinutes',
   'armed',
   'autoProtect',
+  'protectiveStops',
   'requireSL',
   'closeOutsideTrades',
 ] as const;
@@ -42,6 +49,10 @@ export class RuleAudit {
     this.possible = [rules];
     this.#clock = clock;
     this.#violation = violation;
+  }
+
+  get isLocked(): boolean {
+    return this.#clock.now() < (this.#acknowledged.lockedUntil ?? 0);
   }
 
   recent(): RuleSet[] {

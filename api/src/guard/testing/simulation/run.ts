@@ -31,7 +31,7 @@ async function runAll(from: number, seeds: number, jobs: number): Promise<boolea
   }
   await Promise.all(Array.from({ length: Math.min(jobs, seeds) }, work));
 
-  for (const group of ['fault', 'verdict', 'event']) {
+  for (const group of ['fault', 'verdict', 'event', 'check']) {
     const counts = [...totals].flatMap(([name, count]) =>
       name.startsWith(group) ? `${name.slice(group.length + 1)} ${count}` : [],
     );

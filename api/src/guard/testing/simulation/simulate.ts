@@ -11,7 +11,7 @@ import { Auditor } from './auditor';
 import { Days } from './days';
 import { Dice } from './dice';
 import { SimulatedServer } from './simulated-server';
-import type { Surroundings } from './surroundings';
+import type { World } from './world';
 import { Timetable } from './timetable';
 import { SYMBOLS, Trader, someRules } from './trader';
 import { Weather } from './weather';
@@ -36,21 +36,21 @@ const RESET_CLOCKS = [
 
 export interface Outcome {
   violations: string[];
-  /** How often each fault struck, each verdict was given and each event was logged. */
+  /** How often each fault struck, each verdict was given each event was logged and each rare check was made. */
   counts: Map<string, number>;
 }
 
 interface Options {
   print?(line: string): void;
   /** Lets a test break the guard, to show that the auditor notices. */
-  sabotage?(world: Surroundings, server: SimulatedServer, auditor: Auditor): void;
+  sabotage?(world: World, server: SimulatedServer, auditor: Auditor): void;
 }
 
 /** One account for a few days. The seed decides everything. It stops at the first violation. */
 export async function simulate(seed: number, { print, sabotage }: Options = {}): Promise<Outcome> {
   const dice = new Dice(seed);
   const clock = new ManualClock(START);
-  const trace: Surroundings['trace'] = (what, detail) =>
+  const trace: World['trace'] = (what, detail) =>
     print?.(`${new Date(clock.now()).toISOString().slice(5, 23)} ${what} ${JSON.stringify(detail) ?? ''}`);
   const weather = new Weather(dice, clock, trace);
   const resetClock = dice.pick(RESET_CLOCKS);
@@ -94,6 +94,7 @@ export async function simulate(seed: number, { print, sabotage }: Options = {}):
   const counts = new Map<string, number>();
   for (const [fault, count] of weather.struck) counts.set(`fault ${fault}`, count);
   for (const [verdict, count] of trader.verdicts) counts.set(`verdict ${verdict}`, count);
+  counts.set('check fitted stops against the line', auditor.stops.checkedFittings);
   for (const event of await db.read.selectFrom('guard_events').select('kind').execute())
     counts.set(`event ${event.kind}`, (counts.get(`event ${event.kind}`) ?? 0) + 1);
   await db.close();

@@ -7,19 +7,19 @@ import { type RiggedAccount, withConnect } from '../guard-rig';
 import type { Auditor } from './auditor';
 import { faultyDatabase } from './faulty-database';
 import { FaultyLink } from './faulty-link';
-import type { Life, Surroundings } from './surroundings';
+import type { Life, World } from './world';
 
 /** The production guard, in a process that can be killed at any instant. */
 export class SimulatedServer {
   /** Undefined while the server is down or starting. */
   guard: AccountGuard | undefined;
-  readonly #world: Surroundings;
+  readonly #world: World;
   readonly #db: Database;
   readonly #rigged: RiggedAccount;
   readonly #auditor: Auditor;
   #life: Life = { hasEnded: true, failedWrites: 0, isBehind: false };
 
-  constructor(world: Surroundings, db: Database, rigged: RiggedAccount, auditor: Auditor) {
+  constructor(world: World, db: Database, rigged: RiggedAccount, auditor: Auditor) {
     this.#world = world;
     this.#db = db;
     this.#rigged = rigged;

@@ -1,7 +1,14 @@
 import { type ResetClock, type TradingDay, tradingDayAt } from '@risk-guardian/core/limits';
 import type { NewsEvent } from '@risk-guardian/core/market';
 import type { RuleSet } from '@risk-guardian/core/rules';
-import { DAY_MS, HOUR_MS, type Instant, MINUTE_MS, wallTimeInstant } from '@risk-guardian/core/values';
+import {
+  DAY_MS,
+  HOUR_MS,
+  WEEK_MS,
+  type Instant,
+  MINUTE_MS,
+  wallTimeInstant,
+} from '@risk-guardian/core/values';
 import type { Instrument } from '../../../bridge/simulated/instruments';
 import type { Calendar } from '../../ports';
 import type { Dice } from './dice';
@@ -9,7 +16,18 @@ import type { Dice } from './dice';
 const DAY_MINUTES = 1440;
 const SYMBOL_WITH_BREAK = 'XAUUSD';
 const BREAK_MINUTES = 3;
-export const BREAK_MS = BREAK_MINUTES * MINUTE_MS;
+const BREAK_MS = BREAK_MINUTES * MINUTE_MS;
+const WEEK_MINUTES = 7 * DAY_MINUTES;
+/** In minutes from Monday, UTC: from Friday 20:55 to Sunday 21:05. */
+const WEEKEND = { from: 4 * DAY_MINUTES + 1255, to: 6 * DAY_MINUTES + 1265 };
+/** 1970-01-05. */
+const FIRST_MONDAY = 4 * DAY_MS;
+
+export interface Closure {
+  from: Instant;
+  until: Instant;
+  isWeekend: boolean;
+}
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 /** The first runs past midnight and leaves out the weekend. */
@@ -19,12 +37,13 @@ const SESSIONS = [
 ];
 const SESSION_ZONES = ['America/New_York', 'Asia/Kolkata'];
 
-/** What the clock alone decides: the news, the trader's session, and a daily break in one market. */
+/** What the clock alone decides: the news, the trader's session, a daily break in one market, and the weekend. */
 export class Timetable implements Calendar {
   readonly sessionRules: Pick<RuleSet, 'sessions'> & { sessionTimezone: string };
   readonly #events: NewsEvent[] = [];
   /** Into each UTC day; null where every market trades round the clock. */
   readonly #breakStartMs: number | null;
+  readonly #hasWeekend: boolean;
   readonly #wallClock: Intl.DateTimeFormat;
 
   constructor(dice: Dice, start: Instant, resetClock: ResetClock) {
@@ -40,26 +59,49 @@ export class Timetable implements Calendar {
     });
     const overReset = (tradingDayAt(start, resetClock).resetsAt - BREAK_MS) % DAY_MS;
     this.#breakStartMs = dice.pick([null, null, null, overReset, 13 * HOUR_MS]);
-  }
-
-  get hasBreak(): boolean {
-    return this.#breakStartMs !== null;
+    this.#hasWeekend = dice.chance(0.4);
   }
 
   withHours(instrument: Instrument): Instrument {
-    if (this.#breakStartMs === null || instrument.spec.name !== SYMBOL_WITH_BREAK) return instrument;
-    const closes = this.#breakStartMs / MINUTE_MS;
-    const tradingHours = Array.from({ length: 8 }, (_, day) => ({
+    const hasBreak = this.#breakStartMs !== null && instrument.spec.name === SYMBOL_WITH_BREAK;
+    if (!hasBreak && !this.#hasWeekend) return instrument;
+    const closes = (this.#breakStartMs ?? 0) / MINUTE_MS;
+    const days = Array.from({ length: 8 }, (_, day) => ({
       from: Math.max(0, (day - 1) * DAY_MINUTES + closes + BREAK_MINUTES),
-      to: Math.min(7 * DAY_MINUTES, day * DAY_MINUTES + closes),
-    })).filter(({ from, to }) => from < to);
+      to: Math.min(WEEK_MINUTES, day * DAY_MINUTES + closes),
+    }));
+    const tradingHours = (hasBreak ? days : [{ from: 0, to: WEEK_MINUTES }])
+      .flatMap(({ from, to }) =>
+        this.#hasWeekend
+          ? [
+              { from, to: Math.min(to, WEEKEND.from) },
+              { from: Math.max(from, WEEKEND.to), to },
+            ]
+          : { from, to },
+      )
+      .filter(({ from, to }) => from < to);
     return { ...instrument, spec: { ...instrument.spec, tradingHours } };
   }
 
-  /** The start of the first break after `at`. */
-  breakAfter(at: Instant): Instant {
-    const startMs = this.#breakStartMs;
-    return startMs === null ? Infinity : (Math.floor((at - startMs) / DAY_MS) + 1) * DAY_MS + startMs;
+  /** The times at which some market is closed, of those that end after `from` and begin before `until`, in order. */
+  closures(from: Instant, until: Instant): Closure[] {
+    const every = (periodMs: number, first: Instant, lengthMs: number, isWeekend: boolean): Closure[] => {
+      const found: Closure[] = [];
+      const skipped = Math.floor((from - lengthMs - first) / periodMs) + 1;
+      for (let at = first + skipped * periodMs; at < until; at += periodMs)
+        found.push({ from: at, until: at + lengthMs, isWeekend });
+      return found;
+    };
+    const weekendMs = (WEEKEND.to - WEEKEND.from) * MINUTE_MS;
+    return [
+      ...(this.#breakStartMs === null ? [] : every(DAY_MS, this.#breakStartMs, BREAK_MS, false)),
+      ...(this.#hasWeekend ? every(WEEK_MS, FIRST_MONDAY + WEEKEND.from * MINUTE_MS, weekendMs, true) : []),
+    ].sort((first, second) => first.from - second.from);
+  }
+
+  /** The reset, and each earlier instant at which a market stops trading until then. */
+  lastMomentsBefore(resetsAt: Instant): Instant[] {
+    return [resetsAt, ...this.closures(resetsAt - 1, resetsAt).map(({ from }) => from)];
   }
 
   /** When, in one trading day, a session or a market opens or closes. */
@@ -69,8 +111,8 @@ export class Timetable implements Calendar {
     const edges = sessions
       .flatMap(({ start, end }) => [start, end])
       .flatMap((time) => [-1, 0, 1, 2].map((day) => wallTimeInstant(first + day, time, sessionTimezone)));
-    const breakAt = this.breakAfter(startsAt);
-    return [...edges, breakAt, breakAt + BREAK_MS].filter((at) => startsAt < at && at <= resetsAt);
+    const marketEdges = this.closures(startsAt, resetsAt).flatMap(({ from, until }) => [from, until]);
+    return [...edges, ...marketEdges].filter((at) => startsAt < at && at <= resetsAt);
   }
 
   announce(event: NewsEvent): void {

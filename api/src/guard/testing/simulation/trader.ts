@@ -4,10 +4,11 @@ import type { RulePatch } from '@risk-guardian/core/rules';
 import { type Decimal, big, floorToStep } from '@risk-guardian/core/values';
 import { RequestError } from '@risk-guardian/core/wire';
 import type { Auditor } from './auditor';
+import { bookMoney, correctBaseline } from './corrections';
 import type { Dice } from './dice';
 import type { Wish } from './exit-audit';
 import type { SimulatedServer } from './simulated-server';
-import type { Surroundings } from './surroundings';
+import type { World } from './world';
 
 export const SYMBOLS = ['EURUSD', 'USDJPY', 'XAUUSD'];
 
@@ -16,6 +17,7 @@ export function someRules(dice: Dice): RulePatch {
     armed: dice.chance(0.85),
     autoProtect: dice.chance(0.95),
     dailyLossLimit: dice.pick([null, '1000', '1500', '2000', '3000']),
+    ownDailyLimit: dice.pick([null, null, null, '1200']),
     maxDrawdown: dice.pick([null, '4000', '6000', '10000']),
     autoProtectBufferPct: dice.pick(['0', '5', '10', '25']),
     riskPerTradePct: dice.pick([null, null, '0.5', '1']),
@@ -23,6 +25,7 @@ export function someRules(dice: Dice): RulePatch {
     cooldownMinutes: dice.pick([null, null, 1, 3]),
     newsBlackoutMinutes: dice.pick([null, null, 1, 2]),
     requireSL: dice.chance(0.3),
+    protectiveStops: dice.chance(0.5),
     closeOutsideTrades: dice.chance(0.3),
   };
 }
@@ -30,32 +33,38 @@ export function someRules(dice: Dice): RulePatch {
 /** Trades too large, from the app and from a terminal, taps twice, and fiddles with the rules. */
 export class Trader {
   readonly verdicts = new Map<string, number>();
-  readonly #world: Surroundings;
+  readonly #world: World;
   readonly #server: SimulatedServer;
   readonly #auditor: Auditor;
   #serial = 0;
   /** The run of the server that has yet to answer an edit. */
   #editingWith: unknown = null;
 
-  constructor(world: Surroundings, server: SimulatedServer, auditor: Auditor) {
+  constructor(world: World, server: SimulatedServer, auditor: Auditor) {
     this.#world = world;
     this.#server = server;
     this.#auditor = auditor;
   }
 
   act(): void {
-    const { dice, account, trace } = this.#world;
+    const { dice } = this.#world;
     const roll = dice.between(0, 100);
-    if (roll < 40) for (let count = dice.pick([1, 1, 1, 3]); count > 0; count -= 1) this.#order();
-    else if (roll < 58) this.#exit();
-    else if (roll < 70) this.#inTerminal();
+    if (roll < 38) for (let count = dice.pick([1, 1, 1, 3]); count > 0; count -= 1) this.#order();
+    else if (roll < 54) this.#exit();
+    else if (roll < 66) this.#inTerminal();
+    else if (roll < 71) this.#moveStopInTerminal();
     else if (roll < 80) this.#editRules();
     else if (roll < 84) this.#moveStop();
-    else if (roll < 88) {
-      const amount = dice.pick(['-2500', '-900', '-120', '700', '2500']);
-      trace(`cash ${amount}`);
-      account.transfer(amount);
-    } else void this.#server.show();
+    else if (roll < 89) bookMoney(this.#world);
+    else if (roll < 90) correctBaseline(this.#world, this.#server, this.#auditor);
+    else void this.#server.show();
+  }
+
+  /** Opens a position in the terminal, or widens or removes a stop there. */
+  meddle(): void {
+    const { dice, account } = this.#world;
+    if (account.record.holdings.length > 0 && dice.chance(0.6)) this.#moveStopInTerminal();
+    else this.#inTerminal();
   }
 
   leaveMarket(): void {
@@ -161,11 +170,22 @@ export class Trader {
     const held = dice.pick(this.#server.guard?.view().positions ?? []);
     if (!held) return;
     const sl = dice.chance(0.8) ? this.#level(held.symbol, held.side, -dice.between(0.0003, 0.005)) : null;
-    this.#submit(
-      'stop',
-      { ticket: held.id, sl },
-      () => this.#server.guard?.moveStops(held.id, { sl }) ?? null,
-    );
+    this.#submit('stop', { ticket: held.id, sl }, () => {
+      const { guard } = this.#server;
+      if (!guard) return null;
+      const answered = this.#auditor.stops.wished(held.id, sl);
+      return guard.moveStops(held.id, { sl }).finally(answered);
+    });
+  }
+
+  #moveStopInTerminal(): void {
+    const { dice, account, trace } = this.#world;
+    const held = dice.pick(account.record.holdings);
+    if (!held) return;
+    const sl = dice.chance(0.6) ? this.#level(held.symbol, held.side, -dice.between(0.001, 0.04)) : null;
+    const command = { type: 'modifyPosition', positionId: held.id, sl, tp: held.tp } as const;
+    trace('in a terminal', command);
+    account.execute(command);
   }
 
   #inTerminal(): void {

@@ -1,8 +1,8 @@
 import { type ResetClock, type TradingDay, tradingDayAt } from '@risk-guardian/core/limits';
 import type { Deal } from '@risk-guardian/core/market';
 import type { RuleSet } from '@risk-guardian/core/rules';
-import { type Instant, MINUTE_MS } from '@risk-guardian/core/values';
-import type { Surroundings } from './surroundings';
+import { type Instant, MINUTE_MS, big } from '@risk-guardian/core/values';
+import type { World } from './world';
 import { RECOVERY_MS } from './weather';
 
 /** What the guard may fairly take a figure to be. Faults keep it from knowing some exactly. */
@@ -12,6 +12,10 @@ export interface Range {
 }
 
 const exactly = (value: number): Range => ({ low: value, high: value });
+const hull = (first: Range, second: Range): Range => ({
+  low: Math.min(first.low, second.low),
+  high: Math.max(first.high, second.high),
+});
 const each = (range: Range, change: (value: number) => number): Range => ({
   low: change(range.low),
   high: change(range.high),
@@ -20,6 +24,7 @@ const each = (range: Range, change: (value: number) => number): Range => ({
 /** The auditor's own figures, from the broker's books alone, in plain numbers and without the product's formulas. */
 export class TrueBooks {
   day: TradingDay;
+  /** Less credit. */
   equity: number;
   balance: number;
   dayBalance: number;
@@ -27,13 +32,16 @@ export class TrueBooks {
   /** Orders that opened something today. */
   readonly entries = new Set<string>();
   readonly peaks: Record<RuleSet['trailOn'], Range>;
-  readonly #world: Surroundings;
+  readonly #world: World;
   readonly #resetClock: ResetClock;
   readonly #startBalance: number;
   /** Shifted by the deposits and payouts since. */
-  #recent: { at: Instant; equity: number; profits: Map<string, number> }[] = [];
+  #recent: { at: Instant; equity: number }[] = [];
+  readonly #transfers: { at: Instant; amount: number }[] = [];
+  #corrected: Range | null = null;
+  #isCorrectionCertain = false;
 
-  constructor(world: Surroundings, resetClock: ResetClock) {
+  constructor(world: World, resetClock: ResetClock) {
     this.#world = world;
     this.#resetClock = resetClock;
     this.day = tradingDayAt(world.clock.now(), resetClock);
@@ -49,6 +57,7 @@ export class TrueBooks {
     if (clock.now() < this.day.resetsAt) return false;
     this.day = tradingDayAt(clock.now(), this.#resetClock);
     this.entries.clear();
+    this.#corrected = null;
     this.dayBalance = this.balance;
     this.dayEquity = exactly(this.equity);
     if (!weather.isCalm) this.doubtDayStart(this.#recent.map(({ equity }) => equity));
@@ -68,26 +77,28 @@ export class TrueBooks {
   note(deals: readonly Deal[]): void {
     const { account, clock } = this.#world;
     for (const deal of deals) {
+      if (deal.kind === 'credit') continue;
       this.balance += Number(deal.profit) + Number(deal.commission) + Number(deal.swap);
       this.peaks.closedBalance.high = Math.max(this.peaks.closedBalance.high, this.balance);
       if (deal.kind === 'trade' && deal.entry !== 'out' && !deal.previousPositionId)
         this.entries.add(deal.orderId);
-      if (deal.kind !== 'cash') continue;
+      if (deal.kind !== 'cash' && deal.kind !== 'adjustment') continue;
       const amount = Number(deal.profit);
+      this.#transfers.push({ at: deal.at, amount });
+      this.#corrected &&= each(this.#corrected, (start) => start + amount);
       this.dayBalance += amount;
       this.dayEquity = each(this.dayEquity, (equity) => equity + amount);
       for (const sample of this.#recent) sample.equity += amount;
     }
     this.balance = Number(account.record.balance);
-    this.equity = Number(account.equity());
+    this.equity = Number(big(account.equity()).minus(account.record.credit));
     const { closedBalance, equity } = this.peaks;
     closedBalance.low = Math.max(closedBalance.low, this.balance);
     equity.high = Math.max(equity.high, this.equity, closedBalance.high);
 
     const from = clock.now() - RECOVERY_MS - MINUTE_MS;
     if ((this.#recent[0]?.at ?? from) < from) this.#recent = this.#recent.filter(({ at }) => at >= from);
-    const profits = new Map(account.positions().map(({ id, profit }) => [id, Number(profit)]));
-    this.#recent.push({ at: clock.now(), equity: this.equity, profits });
+    this.#recent.push({ at: clock.now(), equity: this.equity });
   }
 
   recentEquity(): Range {
@@ -95,16 +106,36 @@ export class TrueBooks {
     return { low: Math.min(this.equity, ...equities), high: Math.max(this.equity, ...equities) };
   }
 
-  /** The lowest that a guard could take equity to be if it valued each position at a different recent price. */
-  lowestMixedEquity(): number {
-    const held = [...(this.#recent.at(-1)?.profits.keys() ?? [])];
-    const worst = held.map((id) =>
-      Math.min(...this.#recent.map(({ profits }) => profits.get(id) ?? Infinity)),
-    );
-    return worst.reduce((total, profit) => total + profit, this.balance);
+  /** The trader has asked for this start of the day. Unless it is certain to have been taken, the old one may stand. */
+  correctDayStart(value: number, isCertain: boolean): void {
+    const unseen = isCertain ? exactly(0) : this.#recentTransfers();
+    const asked = { low: value + unseen.low, high: value + unseen.high };
+    this.#corrected = isCertain ? asked : hull(asked, this.#corrected ?? asked);
+    this.#isCorrectionCertain = isCertain;
   }
 
-  dayStart({ dayStartBasis }: RuleSet): Range {
+  correctPeak(name: RuleSet['trailOn'], value: number, isCertain: boolean): void {
+    this.peaks[name] = isCertain ? exactly(value) : hull(exactly(value), this.peaks[name]);
+  }
+
+  /** What the transfers that a guard may not have seen yet can add up to. */
+  #recentTransfers(): Range {
+    const from = this.#world.clock.now() - RECOVERY_MS;
+    const amounts = this.#transfers.filter(({ at }) => at >= from).map(({ amount }) => amount);
+    const total = (some: number[]): number => some.reduce((all, amount) => all + amount, 0);
+    return {
+      low: total(amounts.filter((amount) => amount < 0)),
+      high: total(amounts.filter((amount) => amount > 0)),
+    };
+  }
+
+  dayStart(rules: RuleSet): Range {
+    const uncorrected = this.#uncorrectedDayStart(rules);
+    if (!this.#corrected) return uncorrected;
+    return this.#isCorrectionCertain ? this.#corrected : hull(this.#corrected, uncorrected);
+  }
+
+  #uncorrectedDayStart({ dayStartBasis }: RuleSet): Range {
     if (dayStartBasis === 'balance') return exactly(this.dayBalance);
     return dayStartBasis === 'equity'
       ? this.dayEquity
@@ -122,6 +153,16 @@ export class TrueBooks {
     return { low: at('low'), high: at('high') };
   }
 
+  /** The line after the reset, as far as today's equity bears on it. */
+  tomorrowsLine(rules: RuleSet): number {
+    const trailsBalance = rules.drawdownType === 'trailing' && rules.trailOn === 'endOfDayBalance';
+    return Math.max(
+      this.line(rules).high,
+      rules.dayStartBasis === 'equity' ? -Infinity : this.dailyLine(rules, this.balance),
+      trailsBalance ? lineBelow(this.balance, rules.maxDrawdown, rules) : -Infinity,
+    );
+  }
+
   /** The most that could be lost from here without a breach. */
   mostRoom(rules: RuleSet): number {
     return (
@@ -130,7 +171,8 @@ export class TrueBooks {
   }
 
   dailyLine(rules: RuleSet, dayStart: number): number {
-    return lineBelow(dayStart, rules.dailyLossLimit, rules);
+    const own = lineBelow(dayStart, rules.ownDailyLimit, { ...rules, autoProtectBufferPct: '0' });
+    return Math.max(own, lineBelow(dayStart, rules.dailyLossLimit, rules));
   }
 }
 

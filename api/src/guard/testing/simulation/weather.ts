@@ -9,6 +9,7 @@ const FAULTS = [
   'reorder',
   'zeroQuote',
   'requote',
+  'refusedStop',
   'partFill',
   'lostReply',
   'lostComment',
@@ -30,7 +31,6 @@ export class Weather {
   readonly #dice: Dice;
   readonly #clock: Clock;
   readonly #trace: (line: string) => void;
-  readonly #lastStruckAt = new Map<Fault, Instant>();
   #possible = new Set<Fault>();
   #troubledUntil: Instant = -Infinity;
 
@@ -52,7 +52,6 @@ export class Weather {
   strikes(fault: Fault, share: number): boolean {
     if (!this.#possible.has(fault) || !this.#dice.chance(share)) return false;
     this.lasting(0);
-    this.#lastStruckAt.set(fault, this.#clock.now());
     this.struck.set(fault, (this.struck.get(fault) ?? 0) + 1);
     this.#trace(`fault: ${fault}`);
     return true;
@@ -62,10 +61,6 @@ export class Weather {
   lasting(lengthMs: number): number {
     this.#troubledUntil = Math.max(this.#troubledUntil, this.#clock.now() + lengthMs);
     return lengthMs;
-  }
-
-  hasJustStruck(fault: Fault): boolean {
-    return this.#clock.now() - (this.#lastStruckAt.get(fault) ?? -Infinity) < RECOVERY_MS;
   }
 
   get calmAt(): Instant {

@@ -6,7 +6,7 @@ import type { Timetable } from './timetable';
 import type { Weather } from './weather';
 
 /** What outlives a crash of the server. */
-export interface Surroundings {
+export interface World {
   clock: ManualClock;
   dice: Dice;
   weather: Weather;
