@@ -9,6 +9,7 @@ import { Feed } from './account/feed';
 import { followPhase, reviewPassing } from './account/passing';
 import { PastDays } from './account/past-days';
 import { recordOpenGap } from './account/unwatched';
+import { Intake } from './intake';
 import { missedDaysReader } from './limits/missed-days';
 import { checkLinkHealth } from './protect/link-health';
 import { meteredLink } from './protect/metered-link';
@@ -33,6 +34,7 @@ const NO_SYMBOLS: readonly string[] = [];
 
 /** The guard's loop. Whatever happens, be it a reading, a reply or a timer, it reconciles the whole account and sets one timer. */
 export class Reconciler implements BrokerListener {
+  readonly #intake: Intake;
   readonly #feed: Feed;
   readonly #protector: Protector;
   readonly #pastDays: PastDays;
@@ -48,10 +50,15 @@ export class Reconciler implements BrokerListener {
     private readonly account: Account,
     private readonly announce: Announce,
   ) {
-    this.#feed = new Feed(account, this.reconcile);
-    this.#pastDays = new PastDays(account, this.reconcile);
-    this.#protector = new Protector(account, this.#feed, {
+    this.#intake = new Intake(account.services.clock, {
+      take: (reading) => void this.#attempt(() => this.#take(reading)),
       reconcile: this.reconcile,
+    });
+    const { reconcileSoon } = this.#intake;
+    this.#feed = new Feed(account, reconcileSoon);
+    this.#pastDays = new PastDays(account, reconcileSoon);
+    this.#protector = new Protector(account, this.#feed, {
+      reconcile: reconcileSoon,
       onClosesSent: (afterMs) => announce('closesSent', afterMs),
       onError: (error) => this.#fail(error),
     });
@@ -82,6 +89,7 @@ export class Reconciler implements BrokerListener {
 
   synced(snapshot: Snapshot): void {
     const { account } = this;
+    this.#intake.takeAll();
     const wasLive = account.isLive;
     const isFirst = account.state.day.opening === null;
     this.#passReset();
@@ -98,12 +106,9 @@ export class Reconciler implements BrokerListener {
   }
 
   updated(reading: AccountReading): void {
-    const startedMs = this.account.services.clock.stopwatchMs();
-    this.#attempt(() => {
-      this.#passReset();
-      this.#feed.update(reading);
-    });
-    this.#reconcileSince(startedMs);
+    this.#intake.add(reading);
+    if (Number(reading.equity) - Number(reading.credit) <= this.#protector.wakeBelow) this.reconcile();
+    else this.#intake.reconcileSoon();
   }
 
   /**
@@ -114,7 +119,8 @@ export class Reconciler implements BrokerListener {
     const { account } = this;
     const { wakeBelow, wakeAbove } = this.#protector;
     const now = account.now();
-    let needsReconcile = now >= account.today.resetsAt && this.#passReset();
+    const { startsAt, resetsAt } = account.today;
+    let needsReconcile = (now >= resetsAt || now < startsAt) && this.#passReset();
     if (this.#feed.tick(tick, now) && account.broker) {
       const equity = Number(account.broker.equity);
       if (equity <= wakeBelow) needsReconcile = true;
@@ -129,27 +135,28 @@ export class Reconciler implements BrokerListener {
   }
 
   lost(failure: ConnectionFailure | null): void {
+    this.#intake.takeAll();
     this.#passReset();
     this.#feed.lose();
     this.reconcile();
     this.announce('lost', failure);
   }
 
-  readonly reconcile = (): void => this.#reconcileSince(this.account.services.clock.stopwatchMs());
-
   /** A bridge may answer from inside a call of ours, so a pass asked for during another runs after it. */
-  #reconcileSince(startedMs: number): void {
+  readonly reconcile = (): void => {
+    const startedMs = this.account.services.clock.stopwatchMs();
     this.#isReconcileDue = true;
     if (this.#isReconciling || this.#isStopped) return;
     this.#isReconciling = true;
     while (this.#isReconcileDue && !this.#isStopped) {
       this.#isReconcileDue = false;
+      this.#intake.takeAll();
       this.#reconcileAt = this.#runSteps(startedMs);
     }
     this.#isReconciling = false;
     this.#checkHealth();
     this.announce('changed');
-  }
+  };
 
   /** Returns when to do so again. */
   #runSteps(startedMs: number): Instant {
@@ -197,7 +204,13 @@ export class Reconciler implements BrokerListener {
     this.#wakeAt = Infinity;
     // Most wakings only find that prices are still coming.
     if (this.account.now() < this.#reconcileAt) this.#checkHealth();
-    if (this.#wakeAt === Infinity || state.protection.isUnprotected !== wasUnprotected) this.reconcile();
+    if (this.#wakeAt === Infinity || state.protection.isUnprotected !== wasUnprotected)
+      this.#intake.reconcileSoon();
+  }
+
+  #take(reading: AccountReading): void {
+    this.#passReset();
+    this.#feed.update(reading);
   }
 
   #passReset(): boolean {
@@ -222,6 +235,7 @@ export class Reconciler implements BrokerListener {
 
   #drop(): void {
     const { account } = this;
+    this.#intake.discard();
     account.link?.close();
     account.link = null;
     account.watchlist.forget();

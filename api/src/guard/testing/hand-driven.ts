@@ -82,28 +82,42 @@ function snapshotAt(now) {
 }
 
 /** Production guards with no broker behind them: the caller plays the bridge, through each account's `listener`. */
-export function handDrivenGuards({ clock, db, link, onAlert = () => {} }) {
+export function handDrivenGuards({
+  clock,
+  db,
+  link,
+  linkFor = () => link,
+  onAlert = () => {},
+  onUnstored = () => {},
+  logLevel = 'error',
+}) {
   let listener;
   const bridge = {
-    connect(_terminalId, given) {
+    connect(terminalId, given) {
       listener = given;
-      return link;
+      return linkFor(terminalId);
     },
   };
-  const outbox = { addAlert: async (_queries, alert) => onAlert(alert), sendUnstored() {}, wake() {} };
-  const guards = new Guards({ clock, db, bridge, calendar: NO_NEWS, outbox, log: pino({ level: 'error' }) });
+  const outbox = { addAlert: async (_queries, alert) => onAlert(alert), sendUnstored: onUnstored, wake() {} };
+  const guards = new Guards({ clock, db, bridge, calendar: NO_NEWS, outbox, log: pino({ level: logLevel }) });
 
-  async function open(id, rules) {
-    await insertAccountRows(db, id);
+  /** `reshape` changes the snapshot that the guard is synced with. */
+  async function resume(id, reshape = (snapshot) => snapshot) {
     const guard = await guards.open({ id, userId: id, label: id }, 'UTC');
     guard.attach(id);
-    const opened = { guard, listener, snapshot: snapshotAt(clock.now()) };
+    const opened = { guard, listener, snapshot: reshape(snapshotAt(clock.now())) };
     listener.historyFrom();
     listener.synced(opened.snapshot);
-    await guard.editRules({ armed: true, ...rules });
     return opened;
   }
-  return { guards, open };
+
+  async function open(id, rules, reshape) {
+    await insertAccountRows(db, id);
+    const opened = await resume(id, reshape);
+    await opened.guard.editRules({ armed: true, ...rules });
+    return opened;
+  }
+  return { guards, open, resume };
 }
 
 export const IDLE_LINK = {
