@@ -157,3 +157,43 @@ test('while a payout is in doubt, a new position is not valued at a price from b
   await wait(2 * SECOND_MS);
   expect(guard.view()).toMatchObject({ dayStart: '98000', lockouts: [], positions: [{ profit: '0' }] });
 });
+
+test.each([
+  ['balance', false],
+  ['equity', false],
+  ['equity', true],
+])(
+  'a payout booked before the reset and seen after it closes nothing (day from %s; a tick overtook it: %s)',
+  async (dayStartBasis, isOvertaken) => {
+    const { guard, account, open, price, holdBack, wait } = await laggingGuard({
+      dailyLossLimit: '2000',
+      dayStartBasis,
+    });
+    open();
+    price('1.098');
+    await wait(MINUTE_MS - 10);
+    const [update] = holdBack(() => account.transfer('-2500'));
+    if (isOvertaken) price('1.098');
+    await wait(15);
+    update();
+    await wait(3 * SECOND_MS);
+    expect(guard.view()).toMatchObject({
+      dayStart: dayStartBasis === 'balance' ? '97500' : '97300',
+      lockouts: [],
+    });
+    expect(account.record.holdings).toHaveLength(1);
+  },
+);
+
+test('a day that opens while a held symbol is quoted at zero starts from the broker’s last equity', async () => {
+  const { guard, open, price, wait } = await laggingGuard({ dailyLossLimit: '2000' });
+  open();
+  open({ symbol: 'XAUUSD' });
+  await wait(MINUTE_MS - 5 * SECOND_MS);
+  price('1.101');
+  price('0');
+  price('2501', 'XAUUSD');
+  await wait(6 * SECOND_MS);
+  expect(guard.view().dayStart).toBe('100100');
+  expect(guard.view().warnings.map(({ code }) => code)).toContain('dayStartEstimated');
+});

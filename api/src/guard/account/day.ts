@@ -157,7 +157,7 @@ export function nextResetAt({ clock, today }: Account): Instant {
   return clock.whenBothReach(today.resetsAt);
 }
 
-/** Starts the next trading day if the reset has come. With the link down, its opening is left for the next sync. */
+/** Starts the trading day that it now is, if that is another. With the link down, its opening is left for the next sync. */
 export function passReset(account: Account): boolean {
   const { state, broker, today } = account;
   const now = account.now();
@@ -167,5 +167,5 @@ export function passReset(account: Account): boolean {
   state.lockouts.dropEnded(now);
   if (broker && account.isLive && !hasGoneBack) openDay(account, broker, now);
   refreshLimits(account);
-  return !hasGoneBack;
+  return true;
 }

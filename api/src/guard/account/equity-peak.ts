@@ -9,14 +9,15 @@ export function noteEquityPeak(account: Account, broker: BrokerState): boolean {
   const { rules, state, prices } = account;
   // Without a price for each position, equity is our own guess from older quotes.
   if (Number(broker.equity) <= state.peaks.equityToBeat || prices.hasZeroFor(broker.positions)) return false;
-  if (!isTrailing(rules) || rules.trailOn !== 'equity') {
-    state.peaks.noteEquityHigh(broker.equity);
-    return false;
-  }
-  // A spike in a bad reading must not lift a trailing floor for good.
+  // A spike in a bad reading, or credit that we have not heard of, must not lift a peak for good.
   const own = ownEquity(prices, broker);
   const reported = big(broker.equity);
-  state.peaks.raise('equity', reported.minus(own.equity).lte(own.tolerance) ? reported : own.equity);
-  refreshLimits(account);
-  return true;
+  const equity = reported.minus(own.equity).lte(own.tolerance) ? reported : own.equity;
+  const isTrailed = isTrailing(rules) && rules.trailOn === 'equity';
+  if (!isTrailed) state.peaks.noteEquityHigh(equity.toFixed());
+  else {
+    state.peaks.raise('equity', equity);
+    refreshLimits(account);
+  }
+  return isTrailed;
 }

@@ -22,6 +22,8 @@ const ROUNDING = 1;
 /** Work that pauses at each `yield`, unless the history is short enough to need no pause. */
 export type SlicedWork<Result> = Generator<void, Result>;
 
+type Deals = Pick<AccountReading, 'deals' | 'balance'>;
+
 /** Sees each slice of a sync's history while the ledger still holds it. */
 export type HistoryReader = (deals: readonly Deal[], balanceBefore: Big) => void;
 
@@ -62,7 +64,7 @@ export function isWholeHistory(openingBalance: Big): boolean {
 
 /** Follows the balance from `from` to `now`, backing its start out of the reading. */
 export function* walkBalance(
-  reading: AccountReading,
+  reading: Deals,
   from: Instant,
   now: Instant,
   clock: ResetClock | null,
@@ -93,17 +95,27 @@ function takeOutCredit({ state }: Account, { credit, deals }: Snapshot): void {
   state.peaks.set({ equity: greatest(big(closedBalance), big(equity).minus(credit)).toFixed() });
 }
 
-function* noteEndOfDayPeaks(account: Account, snapshot: Snapshot, from: Instant): SlicedWork<void> {
+/** The rule editor reads the overall one when it begins to matter. This one is kept up, whatever is trailed. */
+export function* noteEndOfDayPeakSincePayout(
+  account: Account,
+  known: Deals,
+  from: Instant,
+): SlicedWork<void> {
   const { peaks } = account.state;
-  const highestFrom = function* (at: Instant): SlicedWork<Big | null> {
-    return (yield* walkBalance(snapshot, Math.max(from, at), account.now(), account.rules)).highestAtReset;
-  };
-  // Deals at the very instant of a correction were already there to be corrected.
-  const overall = yield* highestFrom(peaks.current.since + 1);
-  if (overall) peaks.raiseOverall('endOfDayBalance', overall);
   const payout = peaks.lastPayout;
-  const sincePayout = payout && (yield* highestFrom(Math.max(payout.at, payout.peaks.since) + 1));
-  if (sincePayout) peaks.raiseSincePayout('endOfDayBalance', sincePayout);
+  if (!payout) return;
+  const start = Math.max(from, payout.at + 1, payout.peaks.since + 1);
+  const { highestAtReset } = yield* walkBalance(known, start, account.now(), account.rules);
+  const isSamePayout = peaks.lastPayout?.dealId === payout.dealId;
+  if (highestAtReset && isSamePayout) peaks.raiseSincePayout('endOfDayBalance', highestAtReset);
+}
+
+function* noteEndOfDayPeak(account: Account, known: Deals, from: Instant): SlicedWork<void> {
+  const { peaks } = account.state;
+  // Deals at the very instant of a correction were already there to be corrected.
+  const start = Math.max(from, peaks.current.since + 1);
+  const { highestAtReset } = yield* walkBalance(known, start, account.now(), account.rules);
+  if (highestAtReset) peaks.raiseOverall('endOfDayBalance', highestAtReset);
 }
 
 /** Takes in a sync's history, which starts at `from`: the start balance, the peaks, the payouts and the trades. */
@@ -135,6 +147,7 @@ export function* takeHistory(
     passed += slice.length;
     ledger.retire(Math.min(now, slice.at(-1)?.at ?? now));
   });
-  if (trailsEndOfDay(account.rules)) yield* noteEndOfDayPeaks(account, snapshot, from);
+  if (trailsEndOfDay(account.rules)) yield* noteEndOfDayPeak(account, snapshot, from);
+  yield* noteEndOfDayPeakSincePayout(account, snapshot, from);
   ledger.retire(now);
 }

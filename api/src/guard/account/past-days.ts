@@ -3,7 +3,14 @@ import { type AccountHistory, withDeals } from '@risk-guardian/core/progress';
 import { type Instant, MINUTE_MS } from '@risk-guardian/core/values';
 import type { AccountReading } from '../../bridge/bridge';
 import type { Account } from './account';
-import { type SlicedWork, balanceBefore, inSlices, isWholeHistory, runInSlices } from './history';
+import {
+  type SlicedWork,
+  balanceBefore,
+  inSlices,
+  isWholeHistory,
+  noteEndOfDayPeakSincePayout,
+  runInSlices,
+} from './history';
 
 const RETRY_MS = 5 * MINUTE_MS;
 
@@ -67,6 +74,7 @@ export class PastDays {
     const clock = { resetTimezone: rules.resetTimezone, resetTime: rules.resetTime };
     const reading = history.days.length > 0 ? await link.read(0) : null;
     const days = reading ? await runInSlices(daysUnder(clock, history, reading, current.through)) : [];
+    if (reading) await runInSlices(noteEndOfDayPeakSincePayout(this.account, reading, 0));
     // If the archive has moved on meanwhile, the next review starts again.
     if (state.archive.history === history) state.archive.amendHistory({ clock, days });
   }

@@ -15,8 +15,8 @@ import { NO_NEWS, rigAccount, withConnect } from './guard-rig';
 export const BUY = { symbol: 'EURUSD', side: 'buy', volume: '1' };
 
 /** A guard a minute before its reset, whose updates can be held back, and whose trades take 100 ms. */
-export async function laggingGuard(rules, terms = {}) {
-  const clock = new ManualClock(Date.parse('2027-01-12T23:59:00Z'));
+export async function laggingGuard(rules, { startAt = '2027-01-12T23:59:00Z', aheadMs = 0, ...terms } = {}) {
+  const clock = new ManualClock(Date.parse(startAt));
   const market = new Market(clock, [EURUSD, GOLD].map(scriptedInstrument));
   const bridge = new SimulatedBridge(clock, new Broker(clock, market), { tradeMs: 100 });
   const db = await openDatabase(':memory:');
@@ -32,7 +32,11 @@ export async function laggingGuard(rules, terms = {}) {
     });
   const outbox = { async addAlert() {}, sendUnstored() {}, wake() {} };
   const guards = new Guards({
-    clock,
+    clock: {
+      now: () => clock.now() + aheadMs,
+      stopwatchMs: () => clock.stopwatchMs(),
+      after: (delayMs, run) => clock.after(delayMs, run),
+    },
     db,
     outbox,
     bridge: withConnect(bridge, connect),
@@ -57,6 +61,8 @@ export async function laggingGuard(rules, terms = {}) {
     price: (bid, symbol = 'EURUSD') => market.setPrices([{ symbol, bid, ask: bid }]),
     open: (fields) => account.execute(marketBuy({ ...BUY, ...fields })).orderId,
     close: (positionId) => account.execute({ type: 'close', positionId, volume: null }),
+    /** Moves the server's clock, and not the broker's. */
+    setClockAhead: (byMs) => (aheadMs = byMs),
     setFaults: (faults) => bridge.setFaults('1', faults),
     /** Gives the updates that `work` causes, undelivered. Its ticks are lost. */
     holdBack(work) {
