@@ -165,6 +165,7 @@ test('on a first-in-first-out account, a close behind a position that stays is n
   const newer = { ...older, id: '50000000', openPrice: '1.002', openAt: clock.now() };
   tick(1, '100100', { EURUSD: '1.001' });
   listener.updated({ ...snapshot, sequence: 2, equity: '100000', positions: [older, newer], deals: [] });
+  await guard.flush();
   await clock.advanceBy(20_000);
   expect(closes).toEqual(['50000000']);
   expect(guard.view().protectionReasons.map(({ code }) => code)).toContain('closeFailing');
