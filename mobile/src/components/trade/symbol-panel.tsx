@@ -17,7 +17,14 @@ import { useChartChoices } from '@/storage/chart-choices';
 
 import { GuardLine } from './guard-line';
 import { TicketSheet } from './ticket/ticket-sheet';
-import { clearLevels, closeTicket, openTicket, resetTicket, useTicket } from './ticket/ticket-state';
+import {
+  clearLevels,
+  closeTicket,
+  noteMarket,
+  openTicket,
+  resetTicket,
+  useTicket,
+} from './ticket/ticket-state';
 import { UnderTicket } from './ticket/under-ticket';
 import { ChartOrPlaceholder } from './trade-chart';
 
@@ -60,7 +67,7 @@ export function SymbolPanel({ account, symbol, picker }: SymbolPanelProps): Reac
     return closeTicket;
   }, [symbol]);
   useEffect(() => {
-    useTicket.setState({ market: { account, context, candles: candles.data, error } });
+    noteMarket({ account, context, candles: candles.data, error });
   }, [account, context, candles.data, error]);
   // An alert can lead to another screen, and this one then stops following the account.
   useEffect(() => {

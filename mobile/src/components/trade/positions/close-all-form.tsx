@@ -36,7 +36,7 @@ export function CloseAllForm({ account, host }: { account: KnownAccount; host: F
             pnl
             variant="strong"
             currency={currency}
-            amount={sum(positions.map(({ profit }) => profit)).toFixed()}
+            amount={account.isLive ? sum(positions.map(({ profit }) => profit)).toFixed() : null}
           />
         </Detail>
       )}

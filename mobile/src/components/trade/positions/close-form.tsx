@@ -89,7 +89,11 @@ export function CloseForm({ account, position, host }: CloseFormProps): ReactEle
           pnl
           variant="strong"
           currency={account.currency}
-          amount={volume && big(position.profit).times(volume).dividedBy(position.volume).toFixed()}
+          amount={
+            account.isLive && volume
+              ? big(position.profit).times(volume).dividedBy(position.volume).toFixed()
+              : null
+          }
         />
       </Detail>
       <CloseWarnings account={account} positionId={position.id} />

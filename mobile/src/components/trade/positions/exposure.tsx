@@ -21,7 +21,8 @@ interface ExposureProps {
 
 /** All that is open, as one. */
 export function Exposure({ account, onCloseAll }: ExposureProps): ReactElement {
-  const { id: accountId, positions, orders, currency, equityAtStops } = account;
+  const { id: accountId, positions, orders, currency, isLive } = account;
+  const equityAtStops = isLive ? account.equityAtStops : null;
   const isClosing = useIsUnderWay({ accountId, kind: 'closeAll' });
   const holdings = [...positions, ...orders];
 
@@ -39,7 +40,7 @@ export function Exposure({ account, onCloseAll }: ExposureProps): ReactElement {
   const lineText = line ? formatMoney(line, currency) : '';
   const isPastLine = line !== undefined && equityAtStops !== null && big(equityAtStops).lt(line);
   const lacksStop = holdings.some(({ sl }) => sl === null);
-  const cap = positions.length > 0 && capsOf(account.rules).floatingLoss;
+  const cap = isLive && positions.length > 0 && capsOf(account.rules).floatingLoss;
   const canAct = account.mode !== 'monitor';
   return (
     <Card label={t`Positions`}>
@@ -48,7 +49,7 @@ export function Exposure({ account, onCloseAll }: ExposureProps): ReactElement {
           <Money
             pnl
             variant="figure"
-            amount={sum(positions.map(({ profit }) => profit)).toFixed()}
+            amount={isLive ? sum(positions.map(({ profit }) => profit)).toFixed() : null}
             currency={currency}
           />
         </Stat>
@@ -61,6 +62,9 @@ export function Exposure({ account, onCloseAll }: ExposureProps): ReactElement {
           />
         </Stat>
       </View>
+      {!isLive && (
+        <Text variant="caption">{t`As last seen. Prices and results are not known just now.`}</Text>
+      )}
       {lacksStop && (
         <Text
           variant="caption"

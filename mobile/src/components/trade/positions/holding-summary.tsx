@@ -14,14 +14,16 @@ interface SummaryProps {
   held: Position | PendingOrder;
   digits: number | undefined;
   currency: string;
+  /** Without the link, the last price and result that we saw are history. */
+  isLive: boolean;
   /** Shows that a tap leads to its chart. */
   hasChart?: boolean;
 }
 
 /** Which position or order this is, and how it stands. */
-export function HoldingSummary({ held, digits, currency, hasChart }: SummaryProps): ReactElement {
+export function HoldingSummary({ held, digits, currency, isLive, hasChart }: SummaryProps): ReactElement {
   const isPosition = 'openPrice' in held;
-  const prices = isPosition ? [held.openPrice, held.currentPrice] : [held.price];
+  const prices = isPosition ? [held.openPrice, ...(isLive ? [held.currentPrice] : [])] : [held.price];
   return (
     <View className="gap-1">
       <View className="flex-row items-center gap-2">
@@ -30,7 +32,9 @@ export function HoldingSummary({ held, digits, currency, hasChart }: SummaryProp
           <SideBadge side={held.side} type={isPosition ? 'market' : held.type} />
           {hasChart && <Icon icon={ChartCandlestick} tone="accent" size={16} />}
         </View>
-        {isPosition && <Money pnl variant="figure" amount={held.profit} currency={currency} />}
+        {isPosition && (
+          <Money pnl variant="figure" amount={isLive ? held.profit : null} currency={currency} />
+        )}
       </View>
       <Text variant="small" tone="muted" className="tabular-nums">
         {`${formatLots(held.volume)} @ ${prices.map((price) => formatPrice(price, digits)).join(' → ')}`}

@@ -38,7 +38,13 @@ function Frame({ account, closeOnly, onBegin, held, stopNote, children }: FrameP
         onPress={() => onBegin({ kind: 'chart', held })}
         className="gap-1 active:opacity-60"
       >
-        <HoldingSummary held={held} digits={digits} currency={account.currency} hasChart={!closeOnly} />
+        <HoldingSummary
+          held={held}
+          digits={digits}
+          currency={account.currency}
+          isLive={account.isLive}
+          hasChart={!closeOnly}
+        />
         <View className="flex-row flex-wrap gap-x-3">
           <Text variant="small" tone={stop ? 'muted' : 'warning'} className="tabular-nums">
             {stop ? [t`SL ${stop}`, stopNote].filter(Boolean).join(' · ') : t`No stop-loss`}
@@ -64,7 +70,7 @@ export function OpenPosition({
     : undefined;
   return (
     <Frame {...props} held={held} stopNote={stopNote}>
-      {held.sl === null && status && !closeOnly && (
+      {held.sl === null && status && account.isLive && !closeOnly && (
         <MissingStop account={account} position={held} status={status} />
       )}
       {isClosing && <Text variant="caption">{t`A close is on its way to the broker…`}</Text>}

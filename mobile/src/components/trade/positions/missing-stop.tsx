@@ -43,16 +43,13 @@ export function MissingStop({ account, position, status }: MissingStopProps): Re
     getStopContext,
     { params: { accountId } },
     {
-      enabled: account.isLive,
       persist: false,
       staleTime: 0,
       refetchInterval: READ_INTERVAL_MS,
       select: fitStops,
     },
   );
-  const stop = account.isLive
-    ? fitting?.stops.find(({ positionId }) => positionId === position.id)
-    : undefined;
+  const stop = fitting?.stops.find(({ positionId }) => positionId === position.id);
   const isPastRisk = fitting?.pastRisk.includes(position.id) ?? false;
   const isHedged = account.positions.some(
     ({ symbol, side }) => symbol === position.symbol && side !== position.side,

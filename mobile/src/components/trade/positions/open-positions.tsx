@@ -33,7 +33,7 @@ export function OpenPositions({ account, closeOnly = false }: OpenPositionsProps
       <Exposure account={account} onCloseAll={() => onBegin({ kind: 'closeAll' })} />
       {groupByIdea(account.positions, account.ideas).map(({ key, idea, positions }) => (
         <Card key={key}>
-          {idea && <IdeaLoss account={account} idea={idea} />}
+          {idea && account.isLive && <IdeaLoss account={account} idea={idea} />}
           {positions.map((position, index) => (
             <Fragment key={position.id}>
               {index > 0 && <View className="h-px bg-separator" />}

@@ -133,3 +133,10 @@ test('an idea’s positions show together, with their loss against the cap and w
   expect(order).toEqual(['Buy 1.00 EURUSD', 'Buy 2.00 EURUSD', 'Buy 1.00 GBPUSD']);
   expect(within(screen.getByLabelText('Buy 2.00 EURUSD')).getByText(/set by the guard/)).toBeOnTheScreen();
 });
+
+test('without the link, a frozen result is not shown as the present one', async () => {
+  await openTrade(anAccount({ isLive: false, positions: [aPosition({ profit: '-12' })] }));
+  await press('Close');
+  expect(screen.queryByText('-$12.00')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Close 1.00 lots' })).toBeEnabled();
+});

@@ -108,7 +108,12 @@ export function TaskSheet({ task, account, onEnd }: TaskSheetProps): ReactElemen
         <>
           {shown.held && (
             <View className="border-b border-separator pb-3">
-              <HoldingSummary held={shown.held} digits={digits} currency={account.currency} />
+              <HoldingSummary
+                isLive={account.isLive}
+                held={shown.held}
+                digits={digits}
+                currency={account.currency}
+              />
             </View>
           )}
           <Form

@@ -105,8 +105,7 @@ function Plans(): ReactElement {
 /** Drawn in the gaps between keystrokes. */
 function DraftChart({ height }: { height: number }): ReactElement | null {
   const timeframe = useChartChoices((choices) => choices.timeframe);
-  const market = useDeferredValue(useTicket((ticket) => ticket.market));
-  const draft = useDeferredValue(useTicket((ticket) => ticket.drawn));
+  const { draft, market } = useDeferredValue(useTicket((ticket) => ticket.drawn));
   if (!market?.context || !market.candles?.length) return null;
   const { account, context, candles } = market;
   return (

@@ -39,37 +39,54 @@ interface Ticket {
   isOpen: boolean;
   /** Kept when the sheet is put away, so that the trader can look at the chart and come back. */
   draft: Draft;
-  /** The draft as the chart and the slider show it: they do not chase a number that is half typed. */
-  drawn: Draft;
   market: Market | null;
+  /** The two as the chart and the slider show them. These stand still while a number is half typed. */
+  drawn: { draft: Draft; market: Market | null };
   refused: Refused | null;
 }
 
-const UNUSED: Ticket = { isOpen: false, draft: EMPTY_DRAFT, drawn: EMPTY_DRAFT, market: null, refused: null };
+const UNUSED: Ticket = {
+  isOpen: false,
+  draft: EMPTY_DRAFT,
+  market: null,
+  drawn: { draft: EMPTY_DRAFT, market: null },
+  refused: null,
+};
 
 /** A store, so that a keystroke redraws the ticket and not the screen under it. */
 export const useTicket = create<Ticket>(() => UNUSED);
 
-let typingPause: ReturnType<typeof setTimeout> | undefined;
+let typingPause: ReturnType<typeof setTimeout> | null = null;
+let latestMarket: Market | null = null;
+
+function drawNow(draft: Draft, change?: Partial<Ticket>): void {
+  if (typingPause !== null) clearTimeout(typingPause);
+  typingPause = null;
+  useTicket.setState({ ...change, draft, market: latestMarket, drawn: { draft, market: latestMarket } });
+}
 
 /** An empty ticket, in the units last used for the symbol. */
 export function resetTicket(symbol: string): void {
-  clearTimeout(typingPause);
   const blank = (level: Level) => ({ unit: usualUnit(symbol, level), text: '' });
-  const draft = { ...EMPTY_DRAFT, sl: blank('sl'), tp: blank('tp') };
-  useTicket.setState({ ...UNUSED, draft, drawn: draft });
+  latestMarket = null;
+  drawNow({ ...EMPTY_DRAFT, sl: blank('sl'), tp: blank('tp') }, UNUSED);
+}
+
+/** During typing a new price is shown with the next key or the pause, so that no key waits for it to be drawn. */
+export function noteMarket(market: Market): void {
+  latestMarket = market;
+  if (typingPause === null) drawNow(useTicket.getState().draft);
 }
 
 export function editDraft(change: Partial<Draft>): void {
-  const draft = { ...useTicket.getState().draft, ...change };
-  useTicket.setState({ draft, drawn: draft, refused: null });
+  drawNow({ ...useTicket.getState().draft, ...change }, { refused: null });
 }
 
 /** The verdict and the order change at once, and the drawing when the typing pauses. */
 export function typeInDraft(change: Partial<Draft>): void {
-  useTicket.setState(({ draft }) => ({ draft: { ...draft, ...change } }));
-  clearTimeout(typingPause);
-  typingPause = setTimeout(() => useTicket.setState(({ draft }) => ({ drawn: draft })), TYPING_PAUSE_MS);
+  useTicket.setState(({ draft }) => ({ draft: { ...draft, ...change }, market: latestMarket }));
+  if (typingPause !== null) clearTimeout(typingPause);
+  typingPause = setTimeout(() => drawNow(useTicket.getState().draft), TYPING_PAUSE_MS);
 }
 
 export function chooseLots(volume: Decimal): void {

@@ -34,9 +34,10 @@ export function useTicketView<Part>(
   pick: (view: TicketView) => Part,
   version: 'draft' | 'drawn' = 'draft',
 ): Part | undefined {
-  return useTicket(
-    (ticket) => ticket.market?.context && pick(viewOf(ticket[version], ticket.market.context)),
-  );
+  return useTicket((ticket) => {
+    const { draft, market } = version === 'drawn' ? ticket.drawn : ticket;
+    return market?.context && pick(viewOf(draft, market.context));
+  });
 }
 
 /** Words that follow keystrokes and prices without the views around them being drawn again. */
