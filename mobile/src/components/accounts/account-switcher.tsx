@@ -32,7 +32,7 @@ export function AccountSwitcher(): ReactElement | null {
         onPress={() => setOpen(true)}
         className="min-h-11 shrink flex-row items-center gap-1 rounded-full bg-well pr-2.5 pl-3.5 active:opacity-60"
       >
-        <Text variant="small" numberOfLines={1} className="shrink font-semibold">
+        <Text variant="caption" tone="default" numberOfLines={2} className="shrink leading-4 font-semibold">
           {name}
         </Text>
         <Icon icon={ChevronDown} tone="muted" size={16} />

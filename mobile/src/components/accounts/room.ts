@@ -4,7 +4,7 @@ import type { AccountView } from '@risk-guardian/core/wire';
 
 type RoomAccount = Pick<AccountView, 'limits' | 'equity' | 'rules' | 'mode'>;
 
-export interface Room {
+interface Room {
   amount: Decimal;
   /** The limit that falling equity meets first. */
   limit: Limit & { name: LineName };

@@ -23,11 +23,14 @@ export function AccountFigures({ account }: { account: KnownAccount }): ReactEle
         <View className="gap-1.5 border-t border-separator pt-3">
           <Detail label={t`Open positions`}>{String(positions.length)}</Detail>
           <Detail label={t`Equity if every stop is hit`}>
-            {stopless > 0 ? t`No limit` : formatMoney(equityAtStops, currency)}
+            {stopless > 0 ? t`Not known` : formatMoney(equityAtStops, currency)}
           </Detail>
           {stopless > 0 && (
             <Text variant="caption" tone="warning">
-              {plural(stopless, { one: '# trade has no stop.', other: '# trades have no stop.' })}
+              {plural(stopless, {
+                one: '# trade has no stop, so its loss has no limit.',
+                other: '# trades have no stop, so their loss has no limit.',
+              })}
             </Text>
           )}
         </View>

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { big, type Decimal } from '@risk-guardian/core/values';
+import { big, DAY_MS, type Decimal } from '@risk-guardian/core/values';
 import { getBalanceCurve, type BalanceCurve, type CurveRange } from '@risk-guardian/core/wire';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -95,7 +95,7 @@ function Curve({
         floor={floor === null ? null : Number(floor)}
         target={target === null ? null : Number(target)}
         tone={isDown ? 'danger' : 'success'}
-        isOneDay={isOneDay}
+        rampMs={isOneDay ? 0 : DAY_MS}
       />
       <View className="flex-row justify-between">
         <Text variant="caption">{from}</Text>

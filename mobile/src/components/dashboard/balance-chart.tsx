@@ -16,8 +16,8 @@ interface BalanceChartProps {
   floor: number | null;
   target: number | null;
   tone: Tone;
-  /** One day is scaled to its own moves, which a far floor or target would flatten. */
-  isOneDay: boolean;
+  /** The longest that one move may be drawn to take. */
+  rampMs: number;
 }
 
 export function BalanceChart({
@@ -26,7 +26,7 @@ export function BalanceChart({
   floor,
   target,
   tone,
-  isOneDay,
+  rampMs,
 }: BalanceChartProps): ReactElement {
   const [width, setWidth] = useState(0);
   const gradientId = useId();
@@ -38,9 +38,9 @@ export function BalanceChart({
   const [first, ...rest] = points;
   const levels = [floor, target].filter((level) => level !== null);
   const frame = { width, height: CHART_HEIGHT, inset: INSET };
-  const shape = first && width > 0 && curveShape([first, ...rest], isOneDay ? [] : levels, frame, isOneDay);
+  const shape = first && width > 0 && curveShape([first, ...rest], levels, frame, rampMs);
   const levelLine = (level: number | null, stroke: string): ReactElement | null => {
-    const y = shape && level !== null ? shape.heightOf(level) : null;
+    const y = shape && level !== null ? shape.yOf(level) : null;
     return y === null ? null : (
       <Line x2={width} y1={y} y2={y} stroke={stroke} strokeWidth={1.5} strokeDasharray="5 4" />
     );

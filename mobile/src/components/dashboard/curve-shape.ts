@@ -15,18 +15,20 @@ export interface CurveShape {
   /** The line, closed along the bottom. */
   area: string;
   end: { x: number; y: number };
-  /** Null for a level outside the picture. */
-  heightOf: (level: number) => number | null;
+  yOf: (level: number) => number;
 }
 
-/** A balance moves in steps, and `isStepped` draws it so. The scale takes in the points and `levels`. */
+/**
+ * The scale takes in the points and `levels`. The line stays level until `rampMs` before each point, since a slope
+ * across idle days would show a balance that the account never had.
+ */
 export function curveShape(
   points: readonly [CurvePoint, ...CurvePoint[]],
   levels: readonly number[],
   { width, height, inset }: Frame,
-  isStepped: boolean,
+  rampMs: number,
 ): CurveShape {
-  const [first] = points;
+  const [first, ...rest] = points;
   const last = points.at(-1) ?? first;
   const values = [...points.map(({ value }) => value), ...levels];
   const [low, high] = [Math.min(...values), Math.max(...values)];
@@ -36,14 +38,10 @@ export function curveShape(
     round(high === low ? height / 2 : inset + ((high - value) / (high - low)) * (height - 2 * inset));
 
   const end = { x: width - inset, y: yOf(last.value) };
-  const moves = points.map(({ at, value }) =>
-    isStepped ? `H${xOf(at)}V${yOf(value)}` : `L${xOf(at)} ${yOf(value)}`,
-  );
-  const line = `M0 ${yOf(first.value)}${moves.slice(1).join('')}H${end.x}`;
-  return {
-    line,
-    area: `${line}V${height}H0Z`,
-    end,
-    heightOf: (level) => (level < low || level > high ? null : yOf(level)),
-  };
+  const moves = rest.map(({ at, value }, index) => {
+    const rampStart = Math.max(at - rampMs, points[index]?.at ?? first.at);
+    return `H${xOf(rampStart)}L${xOf(at)} ${yOf(value)}`;
+  });
+  const line = `M0 ${yOf(first.value)}${moves.join('')}H${end.x}`;
+  return { line, area: `${line}V${height}H0Z`, end, yOf };
 }

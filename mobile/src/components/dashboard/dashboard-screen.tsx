@@ -49,6 +49,7 @@ function Dashboard({ account }: { account: KnownAccount }): ReactElement {
       {lockouts.length > 0 && <LockoutsCard lockouts={lockouts} isArmed={rules.armed} />}
       <Shortcuts />
       <AccountFigures account={account} />
+      {isPainted && <SandboxEntry account={account} />}
       {isPainted && <Progress account={account} />}
     </>
   );
@@ -77,7 +78,6 @@ function Progress({ account }: { account: KnownAccount }): ReactElement {
         resetsAt={resetsAt}
       />
       <TodayRows account={account} />
-      <SandboxEntry account={account} />
     </>
   );
 }

@@ -26,6 +26,7 @@ interface LimitGaugeProps {
   limit: Limit | null;
   /** The trader's own stop is no floor of the firm's. */
   isOwn: boolean;
+  isStale: boolean;
   equity: Decimal | null;
   currency: string;
   showsLine: boolean;
@@ -35,6 +36,7 @@ export function LimitGauge({
   label,
   limit,
   isOwn,
+  isStale,
   equity,
   currency,
   showsLine,
@@ -55,7 +57,12 @@ export function LimitGauge({
   return (
     <View className="gap-0.5">
       <Ends variant="small" start={label} end={isOwn ? t`${left} to your stop` : t`${left} to the floor`} />
-      <Gauge label={label} share={share} mark={showsLine && !isOwn ? lineShare : null} tone={tone} />
+      <Gauge
+        label={label}
+        share={share}
+        mark={showsLine && !isOwn ? lineShare : null}
+        tone={isStale ? 'muted' : tone}
+      />
       <Ends variant="caption" start={isOwn ? t`Stop ${floor}` : t`Floor ${floor}`} end={t`Limit ${amount}`} />
     </View>
   );

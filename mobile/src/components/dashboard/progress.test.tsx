@@ -50,18 +50,17 @@ describe('the curve’s shape', () => {
   ];
 
   test('takes the floor and the target into its scale', () => {
-    const { line, heightOf } = curveShape(points, [90, 110], frame, false);
-    expect(line).toBe('M0 60L50 35L100 85H100');
-    expect([90, 110].map(heightOf)).toEqual([110, 10]);
+    const { line, yOf } = curveShape(points, [90, 110], frame, 8);
+    expect(line).toBe('M0 60H0L50 35H50L100 85H100');
+    expect([90, 110].map(yOf)).toEqual([110, 10]);
   });
 
-  test('steps through a day, and leaves out a level beyond it', () => {
-    const { line, heightOf } = curveShape(points, [], frame, true);
-    expect([line, heightOf(90)]).toEqual(['M0 60H50V10H100V110H100', null]);
+  test('stays level while nothing happens', () => {
+    expect(curveShape(points, [], frame, 1).line).toBe('M0 60H40L50 10H90L100 110H100');
   });
 
   test('is a level line for a single point', () => {
-    expect(curveShape([points[0]], [], frame, false).line).toBe('M0 60H100');
+    expect(curveShape([points[0]], [], frame, 0).line).toBe('M0 60H100');
   });
 });
 

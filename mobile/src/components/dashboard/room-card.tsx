@@ -1,22 +1,25 @@
 import { t } from '@lingui/core/macro';
 import { capsOf } from '@risk-guardian/core/caps';
-import { blockingLockout } from '@risk-guardian/core/limits';
+import { blockingLockout, type Limits } from '@risk-guardian/core/limits';
 import { whyNoRoom } from '@risk-guardian/core/orders';
+import { big, greatest, type Decimal } from '@risk-guardian/core/values';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { closesAtLines, leftToLose, type KnownAccount, type Room } from '@/components/accounts';
+import { useOnline } from '@/api';
+import { closesAtLines, leftToLose, type KnownAccount } from '@/components/accounts';
 import { Badge, Banner, Card, Detail, IconButton, Money, Text } from '@/components/ui';
-import { formatMoney, formatTime } from '@/lib/format';
+import { formatInstant, formatMoney } from '@/lib/format';
 import { setPreferences, usePreferences } from '@/storage/preferences';
 
 import { gaugeOf, LimitGauge } from './limit-gauge';
 
 export function RoomCard({ account }: { account: KnownAccount }): ReactElement | null {
   const { limits, equity, currency, rules, isLive, lastTickAt } = account;
+  const isOnline = useOnline();
   // By the rules, since a floor is unknown for as long as the link is down over a reset.
   const gauges = [
     { isOn: rules.ownDailyLimit !== null, label: t`Your daily stop`, limit: limits.ownDaily, isOwn: true },
@@ -26,44 +29,67 @@ export function RoomCard({ account }: { account: KnownAccount }): ReactElement |
   if (gauges.length === 0) return null;
 
   const room = gauges.every(({ limit }) => limit) ? leftToLose(account) : null;
-  const tone = room && equity !== null ? gaugeOf(room.limit, equity).tone : 'muted';
+  const isStale = !isLive || !isOnline;
+  const tone = room && equity !== null && !isStale ? gaugeOf(room.limit, equity).tone : 'muted';
   const closes = closesAtLines(account);
   const isLockedOut = rules.armed && blockingLockout(account.lockouts, account.serverTime) !== undefined;
   const noSize = isLockedOut ? null : whyNoSize(account);
-  const asOf = isLive || !room || lastTickAt === null ? null : formatTime(lastTickAt);
-  const badge = asOf ? (
-    <Badge label={t`As of ${asOf}`} />
-  ) : (
-    isLockedOut && <Badge label={t`Locked out`} tone="warning" icon={Lock} />
-  );
+  const asOf = isStale && room ? formatInstant(lastTickAt ?? account.serverTime, 'EEE HH:mm') : null;
   return (
-    <Card
-      label={t`Left to lose today`}
-      accessory={
-        <View className="flex-row items-center gap-1">
-          {badge}
-          <AmountsToggle />
+    <Card label={t`Left to lose today`} accessory={<AmountsToggle />}>
+      <View className="-mt-1.5 gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          <Money
+            variant="hero"
+            testID="left-today"
+            amount={room?.amount ?? null}
+            currency={currency}
+            tone={tone === 'success' ? 'default' : tone}
+          />
+          {asOf !== null && <Badge label={t`As of ${asOf}`} />}
+          {isLockedOut && <Badge label={t`Locked out`} tone="warning" icon={Lock} />}
         </View>
-      }
-    >
-      <View className="-mt-1.5">
-        <Money
-          variant="hero"
-          testID="left-today"
-          amount={room?.amount ?? null}
-          currency={currency}
-          tone={!isLive ? 'muted' : tone === 'success' ? 'default' : tone}
-        />
-        <Text variant="caption">
-          {room ? endOfRoom(room, currency) : t`Not known until the broker link is back.`}
-        </Text>
+        {room ? (
+          <Levels
+            line={room.endsAtLine ? room.limit.line : null}
+            floor={nearestFloor(limits)}
+            currency={currency}
+          />
+        ) : (
+          <Text variant="caption">{t`Not known until the broker link is back.`}</Text>
+        )}
       </View>
       {noSize !== null && <Banner tone="warning" message={noSize} />}
       {gauges.map(({ label, limit, isOwn }) => (
-        <LimitGauge key={label} {...{ label, limit, isOwn, equity, currency }} showsLine={closes} />
+        <LimitGauge key={label} {...{ label, limit, isOwn, isStale, equity, currency }} showsLine={closes} />
       ))}
       {closes && <CapLines rules={rules} currency={currency} />}
     </Card>
+  );
+}
+
+function nearestFloor({ dailyLoss, drawdown }: Limits): Decimal | null {
+  if (!dailyLoss || !drawdown) return (dailyLoss ?? drawdown)?.floor ?? null;
+  return greatest(big(dailyLoss.floor), big(drawdown.floor)).toFixed();
+}
+
+interface LevelsProps {
+  /** Null where auto-protect will not fire. */
+  line: Decimal | null;
+  floor: Decimal | null;
+  currency: string;
+}
+
+function Levels({ line, floor, currency }: LevelsProps): ReactElement {
+  return (
+    <View className="gap-0.5 border-b border-separator pb-3">
+      {line === null ? (
+        <Detail label={t`Auto-protect`}>{t`Closes nothing`}</Detail>
+      ) : (
+        <Detail label={t`Auto-protect closes at`}>{formatMoney(line, currency)}</Detail>
+      )}
+      {floor !== null && <Detail label={t`Firm’s floor`}>{formatMoney(floor, currency)}</Detail>}
+    </View>
   );
 }
 
@@ -86,19 +112,6 @@ function whyNoSize(account: KnownAccount): string | null {
   return judgesOrders && equity !== null && equityAtStops !== null
     ? whyNoRoom({ ...account, equity, equityAtStops })
     : null;
-}
-
-function endOfRoom({ limit, endsAtLine }: Room, currency: string): string {
-  const line = formatMoney(limit.line, currency);
-  if (limit.name === 'ownDaily') {
-    return endsAtLine
-      ? t`Auto-protect closes at your own stop, ${line}.`
-      : t`To your own stop, ${line}. Nothing closes there.`;
-  }
-  const floor = formatMoney(limit.floor, currency);
-  return endsAtLine
-    ? t`Auto-protect closes at ${line} equity. The floor is ${floor}.`
-    : t`To the floor, ${floor}. Nothing closes before it.`;
 }
 
 /** A cap can close a position long before the big number runs out. */
