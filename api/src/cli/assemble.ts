@@ -3,6 +3,7 @@ import { keepHeartbeat } from '../guard/storage/heartbeat';
 import { startPruning } from '../ops/pruning';
 import { startWeeklyJob } from '../partner/weekly-job';
 import type { Repeating } from '../time/repeat';
+import { watchClockSkew } from '../time/skew-watch';
 import { assembleHttp } from './assemble-http';
 import { assembleRecords } from './assemble-records';
 import { assembleServices, type Services, startServices } from './assemble-services';
@@ -23,8 +24,11 @@ export async function assembleServer(
   const app = await assembleHttp(dependencies, services, teardown);
   const partners = assembleRecords(app, dependencies, services);
   await startServices(services);
-  // A scripted clock jumps by days, which would be thousands of beats.
-  if (dependencies.mode !== 'scripted') teardown.closes(keepHeartbeat(dependencies));
+  // A scripted clock jumps by days, which would be thousands of rounds of these.
+  if (dependencies.mode !== 'scripted') {
+    teardown.closes(keepHeartbeat(dependencies));
+    teardown.closes(watchClockSkew(dependencies, () => services.guards.clockSkewMs));
+  }
   const weeklyJob = teardown.closes(startWeeklyJob(partners));
   teardown.closes(startPruning(dependencies));
   return { ...services, app, weeklyJob };
