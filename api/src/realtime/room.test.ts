@@ -38,3 +38,22 @@ test('a thousand ticks in a second become five updates, the last price of each s
   ).toEqual(['1000', '999']);
   expect(figuresOf).toHaveBeenCalledTimes(5);
 });
+
+test('changes that cancel out between two updates still send the account', async () => {
+  const realClock = new ManualClock(0);
+  const view = { positions: [], orders: [], lockouts: [], nextBlackout: null };
+  const room = new Room('account', {
+    realClock,
+    log: pino({ enabled: false }),
+    viewOf: () => view,
+    figuresOf: () => undefined,
+  });
+  const send = vi.spyOn(room, 'send').mockImplementation(() => {});
+  const accountsSentAfter = async (changes) => {
+    send.mockClear();
+    for (let change = 0; change < changes; change++) room.changed();
+    await realClock.advanceBy(1000);
+    return send.mock.calls.filter(([name]) => name === 'account').length;
+  };
+  expect([await accountsSentAfter(1), await accountsSentAfter(2)]).toEqual([0, 1]);
+});

@@ -52,7 +52,7 @@ export class Room {
   #sequence = 0;
   #blackoutEndsAt = Infinity;
   #hasChanged = false;
-  #hasNewcomer = false;
+  #mustSendAccount = false;
   #updatedAtMs = -Infinity;
   #cancelUpdate: Cancel | undefined;
 
@@ -64,7 +64,7 @@ export class Room {
   /** Returns the number of the last event. */
   admit(listener: Listener): number {
     this.listeners.add(listener);
-    this.#hasNewcomer = true;
+    this.#mustSendAccount = true;
     this.changed();
     return this.#sequence;
   }
@@ -76,6 +76,8 @@ export class Room {
   }
 
   changed(): void {
+    // Two changes may cancel out, and a phone may have fetched the account between them.
+    this.#mustSendAccount ||= this.#hasChanged;
     this.#hasChanged = true;
     this.#updateSoon();
   }
@@ -127,7 +129,7 @@ export class Room {
   #sendChanges(view: AccountView): void {
     const outlines = outlinesOf(view);
     const before = this.#outlines ?? outlines;
-    if (this.#hasNewcomer || outlines.account !== before.account) this.send('account', { account: view });
+    if (this.#mustSendAccount || outlines.account !== before.account) this.send('account', { account: view });
     if (outlines.position !== before.position)
       this.send('position', { positions: view.positions, orders: view.orders });
     if (outlines.lockout !== before.lockout) this.send('lockout', { lockouts: view.lockouts });
@@ -135,6 +137,6 @@ export class Room {
     this.#outlines = outlines;
     this.#blackoutEndsAt = view.nextBlackout?.until ?? Infinity;
     this.#hasChanged = false;
-    this.#hasNewcomer = false;
+    this.#mustSendAccount = false;
   }
 }

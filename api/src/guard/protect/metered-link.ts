@@ -30,6 +30,7 @@ export function meteredLink(account: Account, link: BrokerLink, onChange: () => 
       }),
     read: (dealsFrom) => link.read(dealsFrom),
     watch: (symbols) => link.watch(symbols),
+    loadMargin: async (symbol) => link.loadMargin?.(symbol),
     candles: (...range) => link.candles(...range),
     close: () => link.close(),
   };
