@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sampleRules } from '../orders/testing/sample-context';
 import { MINUTE_MS } from '../values';
-import { capsOf, floatingLoss, ideaLoss, ideasOf, riskAtStop } from '.';
+import { ClosedIdeas, capsOf, floatingLoss, ideaLoss, ideasOf, riskAtStop } from '.';
 
 const GOLD = { symbol: 'XAUUSD', side: 'buy' };
 const closed = (openMinute: number, closeMinute: number, net: number, fields = {}) => ({
@@ -53,8 +53,8 @@ test('the other side is another idea, unless the scope is the symbol', () => {
   ];
   const losses = (scope: string) => ideasAt(8, trades, { scope }).map(({ closedLoss }) => closedLoss);
   expect([losses('side'), losses('symbol')]).toEqual([
-    ['9', '50', '300'],
-    ['9', '350'],
+    ['300', '50', '9'],
+    ['350', '9'],
   ]);
 });
 
@@ -79,7 +79,8 @@ test('a stop risks from the open price, nothing at break-even, and the present l
   expect(['2005', '2000', '1990', null].map(risk)).toEqual(['1020', '0', '0', '70']);
 });
 
-test('reading history backwards finds the same idea as joining every pair of trades', () => {
+test('ideas kept from call to call are those found by joining every pair of trades', () => {
+  const known = new ClosedIdeas();
   const trade = fc
     .record({
       open: fc.nat(90),
@@ -104,7 +105,10 @@ test('reading history backwards finds the same idea as joining every pair of tra
         const expected = [...members].reduce((total, { net }) => total + Math.max(0, -Number(net)), 0);
 
         const inOrder = trades.toSorted((first, second) => first.closeAt - second.closeAt);
-        expect(ideasAt(125, inOrder, { positions: [position] })[0].closedLoss).toBe(String(expected));
+        const input = { positions: [position], openTrades: [], scope: 'side', now: 125 * MINUTE_MS };
+        // As when a trade's deal comes late.
+        ideasOf({ ...input, closedTrades: inOrder.filter((_, index) => index !== 3) }, known);
+        expect(ideasOf({ ...input, closedTrades: inOrder }, known)[0].closedLoss).toBe(String(expected));
       },
     ),
     { seed: 15, numRuns: 2000 },

@@ -1,10 +1,15 @@
 import { z } from 'zod';
-import { type Position, type Side, type TracedTrade, side } from '../market';
-import type { RuleSet } from '../rules';
-import { type Big, type Instant, MINUTE_MS, ZERO, big, decimal, greatest, instant, sum } from '../values';
-
-/** Going back in this soon after a losing close continues the idea. */
-export const REENTRY_MS = 10 * MINUTE_MS;
+import { type Position, type Side, side } from '../market';
+import { type Big, type Decimal, type Instant, ZERO, big, decimal, greatest, instant, sum } from '../values';
+import {
+  ClosedIdeas,
+  type IdeaScope,
+  type IdeaTrade,
+  REENTRY_MS,
+  continuedFrom,
+  scopeKey,
+  withLossesOf,
+} from './closed-ideas';
 
 /** Positions in one scope that overlap, or that open within ten minutes of a losing close in it. */
 export const idea = z.object({
@@ -22,26 +27,24 @@ export const idea = z.object({
 });
 export type Idea = z.output<typeof idea>;
 
-type Held = Pick<Position, 'id' | 'symbol' | 'side' | 'openAt'>;
-export type IdeaTrade = Pick<
-  TracedTrade,
-  'symbol' | 'side' | 'openAt' | 'closeAt' | 'net' | 'closes' | 'positionIds'
->;
-
 export interface IdeaInput {
-  positions: readonly Held[];
+  positions: readonly Pick<Position, 'id' | 'symbol' | 'side' | 'openAt'>[];
   /** The trades behind those positions, which hold their commission and their closed parts. */
   openTrades: readonly IdeaTrade[];
-  /** In order of closing. They are read from the end, and only as far back as an idea reaches. */
+  /** In order of closing. */
   closedTrades: readonly IdeaTrade[];
-  scope: RuleSet['ideaScope'];
+  scope: IdeaScope;
   now: Instant;
 }
 
-interface Draft extends Omit<Idea, 'closedLoss'> {
-  closedLoss: Big;
-  /** Trades that did not join by themselves. An earlier loser that does join brings them in with it. */
-  passedOver: IdeaTrade[];
+/** What is open in one scope. */
+interface OpenPart {
+  symbol: string;
+  side: Side;
+  since: Instant;
+  legs: Idea['legs'];
+  /** By its partial closes. */
+  lost: Big;
 }
 
 export function isInIdea(
@@ -56,72 +59,50 @@ export function commissionPaidFor({ closes, net }: Pick<IdeaTrade, 'closes' | 'n
   return greatest(ZERO, sum(closes.map((close) => close.net)).minus(big(net)));
 }
 
-function join(draft: Draft, { openAt, closes }: IdeaTrade): void {
-  draft.since = Math.min(draft.since, openAt);
-  for (const { net } of closes) if (Number(net) < 0) draft.closedLoss = draft.closedLoss.minus(net);
+function openParts({ positions, openTrades, scope, now }: IdeaInput): Map<string, OpenPart> {
+  const byTicket = new Map<string, IdeaTrade>();
+  for (const trade of openTrades) for (const id of trade.positionIds) byTicket.set(id, trade);
+  const parts = new Map<string, OpenPart>();
+  for (const position of positions) {
+    const { id, symbol, side, openAt } = position;
+    const [key, trade] = [scopeKey(scope, position), byTicket.get(id)];
+    const part = parts.get(key) ?? { symbol, side, since: now, legs: [], lost: ZERO };
+    parts.set(key, part);
+    part.legs.push({ positionId: id, commissionPaid: trade ? commissionPaidFor(trade).toFixed() : '0' });
+    part.since = Math.min(part.since, openAt, trade?.openAt ?? Infinity);
+    if (trade) part.lost = withLossesOf(trade, part.lost);
+  }
+  return parts;
 }
 
-function addLeg(draft: Draft, position: Held, trade: IdeaTrade | undefined): void {
-  draft.legs.push({
-    positionId: position.id,
-    commissionPaid: trade ? commissionPaidFor(trade).toFixed() : '0',
-  });
-  draft.since = Math.min(draft.since, position.openAt);
-  if (trade) join(draft, trade);
-}
+/** Every open position's idea, and each idea that a position opened now would continue. `known` only saves work. */
+export function ideasOf(input: IdeaInput, known = new ClosedIdeas()): Idea[] {
+  const { closedTrades, scope, now } = input;
+  const closed = known.latestIn(scope, closedTrades);
+  const parts = openParts(input);
+  for (const [key, { symbol, side, lostAt }] of closed)
+    if (now - lostAt <= REENTRY_MS && !parts.has(key))
+      parts.set(key, { symbol, side, since: now, legs: [], lost: ZERO });
 
-/** Trades come latest close first. */
-function addClosed(draft: Draft, trade: IdeaTrade, closeAt: Instant): void {
-  const lostAt = trade.closes.findLast(({ net }) => Number(net) < 0)?.at ?? -Infinity;
-  draft.passedOver.push(trade);
-  if (closeAt <= draft.since && draft.since - lostAt > REENTRY_MS) return;
-  for (const member of draft.passedOver.splice(0)) join(draft, member);
-  if (draft.legs.length === 0 && lostAt > -Infinity)
-    draft.until = Math.max(draft.until ?? -Infinity, lostAt + REENTRY_MS);
-}
-
-/** Every open position's idea, and each idea that a position opened now would continue. */
-export function ideasOf({ positions, openTrades, closedTrades, scope, now }: IdeaInput): Idea[] {
-  const drafts = new Map<string, Draft>();
-  const draftFor = ({ symbol, side }: { symbol: string; side: Side }): Draft => {
-    const key = scope === 'side' ? `${side} ${symbol}` : symbol;
-    const draft = drafts.get(key) ?? {
+  return [...parts].map(([key, { symbol, side, legs, lost, since: openAt }]) => {
+    const latest = closed.get(key);
+    const { since, lostAt, before } = continuedFrom(openAt, latest);
+    return {
       symbol,
       side: scope === 'side' ? side : null,
-      since: now,
-      legs: [],
-      closedLoss: ZERO,
-      until: null,
-      passedOver: [],
+      since,
+      legs,
+      closedLoss: lost
+        .plus(latest?.lostSoFar ?? ZERO)
+        .minus(before?.lostSoFar ?? ZERO)
+        .toFixed(),
+      until: legs.length > 0 ? null : lostAt + REENTRY_MS,
     };
-    drafts.set(key, draft);
-    return draft;
-  };
-
-  const byTicket = new Map(
-    openTrades.flatMap((trade) => trade.positionIds.map((id) => [id, trade] as const)),
-  );
-  let earliest = now;
-  for (const position of positions) {
-    const draft = draftFor(position);
-    addLeg(draft, position, byTicket.get(position.id));
-    earliest = Math.min(earliest, draft.since);
-  }
-  for (let index = closedTrades.length - 1; index >= 0; index--) {
-    const trade = closedTrades[index] as IdeaTrade;
-    const closeAt = trade.closeAt ?? now;
-    if (earliest - closeAt > REENTRY_MS) break;
-    const draft = draftFor(trade);
-    addClosed(draft, trade, closeAt);
-    earliest = Math.min(earliest, draft.since);
-  }
-  return [...drafts.values()]
-    .filter(({ legs, until }) => legs.length > 0 || until !== null)
-    .map(({ passedOver: _, closedLoss, ...rest }) => ({ closedLoss: closedLoss.toFixed(), ...rest }));
+  });
 }
 
 /** By position, the commission that the balance has already paid for it. */
-export function commissionsPaid(ideas: readonly Idea[]): Map<string, string> {
+export function commissionsPaid(ideas: readonly Idea[]): Map<string, Decimal> {
   return new Map(
     ideas.flatMap(({ legs }) => legs.map(({ positionId, commissionPaid }) => [positionId, commissionPaid])),
   );

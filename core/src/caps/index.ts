@@ -1,4 +1,5 @@
 export * from './caps';
+export { ClosedIdeas, REENTRY_MS } from './closed-ideas';
 export * from './exposure';
 export * from './ideas';
 export * from './losses';

@@ -1,11 +1,12 @@
-import { type Idea, hasCap, ideasOf } from '@risk-guardian/core/caps';
+import { type Idea, hasCap } from '@risk-guardian/core/caps';
 import type { Position } from '@risk-guardian/core/market';
 import { type Refusal, outsideRefusal, widensStop } from '@risk-guardian/core/orders';
 import { type Instant, countWhile, sum } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import { contextFor } from '../orders/context';
+import { ideasUnder } from '../orders/ideas';
 import { type OpenBook, riskOfBook } from '../orders/open-risk';
-import type { OutsideAct } from '../state/conduct';
+import type { ActTerms, OutsideAct } from '../state/conduct';
 import { reportRuleBreak } from './rule-breaks';
 import { type OpenPosition, cameBefore, positionsByTicket } from './tickets';
 
@@ -31,20 +32,22 @@ function bookBefore({ prices }: Account, broker: BrokerState, open: Open, act: O
   };
 }
 
-function ideasBefore({ ledger }: Account, open: Open, book: OpenBook, act: OutsideAct): Idea[] {
+function ideasBefore(
+  account: Account,
+  open: Open,
+  book: OpenBook,
+  act: OutsideAct,
+  { rules }: ActTerms,
+): Idea[] {
   const own = act.kind === 'widened' ? open.get(act.ticket)?.position : undefined;
-  const closed = act.before.rules.maxIdeaLoss === null ? [] : ledger.closedTrades();
-  const closedBefore = closed.slice(
-    0,
-    countWhile(closed, ({ closeAt }) => (closeAt ?? Infinity) <= act.at),
+  const closed = account.ledger.closedTrades();
+  const [earlier, notLater] = [act.at - 1, act.at].map((at) =>
+    countWhile(closed, ({ closeAt }) => (closeAt ?? Infinity) <= at),
   );
-  return ideasOf({
+  const together = closed.slice(earlier, notLater).filter(({ ticket }) => cameBefore(act.at, ticket, act));
+  return ideasUnder(account, rules, {
     positions: own ? [...book.positions, own] : book.positions,
-    openTrades: ledger.openTrades,
-    closedTrades: closedBefore.filter(
-      ({ ticket, closeAt }) => closeAt !== act.at || cameBefore(closeAt, ticket, act),
-    ),
-    scope: act.before.rules.ideaScope,
+    closedTrades: closed.slice(0, earlier).concat(together),
     now: act.at,
   });
 }
@@ -65,15 +68,16 @@ function isExcused({ state, ledger }: Account, { ticket, position, widenedFrom }
 
 function refusalOf(account: Account, broker: BrokerState, open: Open, act: OutsideAct): Refusal | null {
   const spec = account.prices.symbols.get(act.position.symbol);
-  if (!spec || isExcused(account, act)) return null;
-  const { equity, limits, rules } = act.before;
+  const terms = account.state.conduct.termsOf(act);
+  if (!spec || !terms || isExcused(account, act)) return null;
+  const { limits, rules } = terms;
   const book = bookBefore(account, broker, open, act);
-  const ideas = hasCap(rules) ? ideasBefore(account, open, book, act) : null;
+  const ideas = hasCap(rules) ? ideasBefore(account, open, book, act, terms) : null;
   const context = contextFor(account, broker, spec, { book, risk: riskOfBook(account, book), ideas });
   return outsideRefusal(act.kind, act.position, {
     ...context,
     now: act.at,
-    equity,
+    equity: act.before.equity,
     limits,
     rules: { ...context.rules, ...rules },
   });
@@ -91,10 +95,10 @@ export function judgeDueActs(account: Account, broker: BrokerState, now: Instant
   const { conduct } = account.state;
   const due = conduct.outsideActs.filter((act) => act.dueAt <= now).slice(0, JUDGED_AT_ONCE);
   if (due.length > 0) {
-    conduct.setOutsideActs(conduct.outsideActs.filter((act) => !due.includes(act)));
     const open = positionsByTicket(account, broker);
-    for (const act of due) {
-      const refusal = refusalOf(account, broker, open, act);
+    const refusals = due.map((act) => ({ act, refusal: refusalOf(account, broker, open, act) }));
+    conduct.setOutsideActs(conduct.outsideActs.filter((act) => !due.includes(act)));
+    for (const { act, refusal } of refusals) {
       if (!refusal || conduct.positionsSeen[act.ticket]?.brokeRules?.includes(refusal.reason)) continue;
       conduct.noteBrokenRule(act.ticket, refusal.reason);
       reportRuleBreak(account, actText(act), refusal, null);

@@ -10,7 +10,7 @@ import { STOP_GRACE_MS } from '@risk-guardian/core/stops';
 import { type Big, type Decimal, ZERO, big, sum } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import type { OutsideAct } from '../state/conduct';
-import { accountBefore, hasSizeRule, isJudgedSince, ourTime } from './rule-breaks';
+import { hasSizeRule, isJudgedSince, ourTime } from './rule-breaks';
 import { cameBefore, positionsByTicket } from './tickets';
 
 export interface OutsideFill {
@@ -53,6 +53,7 @@ export function noteOpenings(account: Account, broker: BrokerState, fills: reado
     .filter(([, { position }]) => position.openAt >= first.entry.at)
     .map(([ticket, { position }]) => ({ ticket, at: position.openAt, profit: prices.mark(position).profit }));
 
+  const termsId = state.conduct.keepTerms(account.limits, account.rules);
   const acts = judged.map(({ trade, entry }): OutsideAct => {
     const { ticket, symbol, side, sl } = trade;
     const { orderId, volume } = entry;
@@ -70,7 +71,7 @@ export function noteOpenings(account: Account, broker: BrokerState, fills: reado
       dueAt: ourTime(account, entry.at) + STOP_GRACE_MS,
       position: { symbol, side, volume, openPrice: price, sl },
       heldBefore: isAddition ? heldBefore(open.get(ticket)?.position, volume, price) : undefined,
-      before: accountBefore(account, equity.toFixed(), big(broker.balance).minus(booked).toFixed()),
+      before: { equity: equity.toFixed(), balance: big(broker.balance).minus(booked).toFixed(), termsId },
     };
   });
   state.conduct.setOutsideActs([...state.conduct.outsideActs, ...acts]);

@@ -6,7 +6,7 @@ import { type Instant, big, least } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import type { OutsideAct, Seen } from '../state/conduct';
 
-import { accountBefore, hasSizeRule } from './rule-breaks';
+import { hasSizeRule } from './rule-breaks';
 import { type OpenPosition, positionsByTicket } from './tickets';
 
 function isSameSeen(known: Seen | undefined, { side, volume, sl, price }: Seen): known is Seen {
@@ -81,14 +81,20 @@ function wideningOf(
     dueAt: now + STOP_GRACE_MS,
     position: { symbol, side, volume, openPrice, sl },
     widenedFrom: { sl: known.sl, hasGrown: big(volume).gt(known.volume) },
-    before: accountBefore(account, broker.equity, balance),
+    before: { equity: broker.equity, balance, termsId: conduct.keepTerms(account.limits, account.rules) },
   };
 }
 
-function watchPositions(account: Account, broker: BrokerState, now: Instant): void {
+function watchPositions(
+  account: Account,
+  broker: BrokerState,
+  traded: readonly string[],
+  now: Instant,
+): void {
   const { conduct } = account.state;
   const open = positionsByTicket(account, broker);
-  const acts = conduct.outsideActs.map((act) => asItStands(account, broker, act, open.get(act.ticket)));
+  const changed = new Set(traded);
+  const widenings: OutsideAct[] = [];
   const positionsSeen: Record<string, Seen> = {};
   for (const [ticket, held] of open) {
     const known = conduct.positionsSeen[ticket];
@@ -98,7 +104,8 @@ function watchPositions(account: Account, broker: BrokerState, now: Instant): vo
       continue;
     }
     const widening = wideningOf(account, broker, ticket, held, now);
-    if (widening) acts.push(widening);
+    if (widening) widenings.push(widening);
+    changed.add(ticket);
     const earlier = conduct.positionsSeen[ticket];
     positionsSeen[ticket] = {
       side,
@@ -107,6 +114,12 @@ function watchPositions(account: Account, broker: BrokerState, now: Instant): vo
       brokeRules: earlier?.side === side ? earlier.brokeRules : undefined,
     };
   }
+  const acts = [
+    ...conduct.outsideActs.map((act) =>
+      changed.has(act.ticket) ? asItStands(account, broker, act, open.get(act.ticket)) : act,
+    ),
+    ...widenings,
+  ];
   // What was told of a position is needed until its acts are judged, and while an MT4 remainder's deals are on their way.
   const unseen = [...acts, ...account.ledger.openTrades];
   for (const { ticket } of unseen) {
@@ -136,8 +149,13 @@ function watchOwnOrders({ state }: Account, { orders }: BrokerState): void {
   if (!hasSameEntries(ownOrdersSeen, conduct.ownOrdersSeen)) conduct.setSeen({ ownOrdersSeen });
 }
 
-/** Notes stops that were widened or removed in MetaTrader, and keeps the waiting acts up with their positions. */
-export function watchStops(account: Account, broker: BrokerState, now: Instant): void {
-  watchPositions(account, broker, now);
+/** Notes stops that were widened or removed in MetaTrader, and keeps the waiting acts up with their positions. `traded` are the tickets with new deals. */
+export function watchStops(
+  account: Account,
+  broker: BrokerState,
+  traded: readonly string[],
+  now: Instant,
+): void {
+  watchPositions(account, broker, traded, now);
   watchOwnOrders(account, broker);
 }

@@ -1,8 +1,7 @@
 import { hasCap } from '@risk-guardian/core/caps';
 import type { Refusal } from '@risk-guardian/core/orders';
-import { type Decimal, type Instant, SECOND_MS } from '@risk-guardian/core/values';
+import { type Instant, SECOND_MS } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
-import { type OutsideAct, sizeRules } from '../state/conduct';
 
 /** MT4 stamps deals to the second, and no two clocks agree. */
 const CLOCK_SLACK_MS = 2 * SECOND_MS;
@@ -22,14 +21,6 @@ export function hasSizeRule({ rules, limits }: Account): boolean {
   return (
     rules.requireSL || rules.riskPerTradePct !== null || hasCap(rules) || Object.values(limits).some(Boolean)
   );
-}
-
-export function accountBefore(
-  { rules, limits }: Account,
-  equity: Decimal,
-  balance: Decimal,
-): OutsideAct['before'] {
-  return { equity, balance, limits, rules: sizeRules.parse(rules) };
 }
 
 export function reportRuleBreak(

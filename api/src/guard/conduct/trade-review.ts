@@ -56,7 +56,7 @@ function countEarlier({ ledger, state }: Account, from: Instant, { at }: Entry):
   const [before, through] = [ledger.countEntries(0, at), ledger.countEntries(0, at + 1)];
   const together = ledger.entries
     .slice(before, through)
-    .filter(({ orderId }) => state.conduct.isJudged(entryKey(orderId)));
+    .filter(({ orderId }) => state.conduct.isJudged(entryKey(orderId), at));
   return ledger.countEntries(from, at) + together.length;
 }
 
@@ -146,6 +146,11 @@ export function reviewTrades(account: Account, now: Instant): Instant {
   );
 
   noteOpenings(account, broker, outsideFills);
-  watchStops(account, broker, now);
+  watchStops(
+    account,
+    broker,
+    events.map(({ trade }) => trade.ticket),
+    now,
+  );
   return judgeDueActs(account, broker, now);
 }

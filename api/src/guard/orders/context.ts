@@ -12,16 +12,9 @@ import { type Decimal, big } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import { challengeNow, phaseProfit } from '../account/progress';
 import { coolOffTriggers } from './cool-off';
+import { ideasNow } from './ideas';
 import { nettedPosition, slotsHeld, usedMargin } from './in-flight';
-import {
-  type OpenBook,
-  type OpenRisk,
-  commissionPerLot,
-  ideasNow,
-  openBook,
-  riskOfBook,
-  stakesOf,
-} from './open-risk';
+import { type OpenBook, type OpenRisk, commissionPerLot, openBook, riskOfBook, stakesOf } from './open-risk';
 import { timingContext } from './timing';
 
 function targetBalance(account: Account, { balance }: BrokerState): Decimal | undefined {
@@ -105,10 +98,13 @@ export function orderContext(
   return contextFor(account, broker, spec, { book, risk, ideas }, exceptOrderId);
 }
 
-/** Has the link quote the symbol, and returns something to wait for if its first quote is still to come. */
-export function quoteSymbol(account: Account, symbol: string | null): Promise<void> | null {
+/** Has the link quote the symbol, and returns something to wait for if its first quote or its margin is still to come. */
+export function quoteSymbol(account: Account, symbol: string | null): Promise<unknown> | null {
   const { link, broker, watchlist, prices } = account;
   if (!link || !broker || !account.isLive) return null;
-  if (symbol !== null && prices.symbols.has(symbol)) watchlist.view(symbol);
-  return watchlist.update(link, broker.positions, broker.orders);
+  const isListed = symbol !== null && prices.symbols.has(symbol);
+  if (isListed) watchlist.view(symbol);
+  const quoted = watchlist.update(link, broker.positions, broker.orders);
+  const margin = isListed && link.loadMargin?.(symbol);
+  return margin ? Promise.all([quoted, margin]) : quoted;
 }

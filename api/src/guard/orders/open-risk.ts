@@ -1,4 +1,4 @@
-import { type Idea, type Stake, commissionsPaid, ideasOf, riskAtStop } from '@risk-guardian/core/caps';
+import { type Idea, type Stake, commissionsPaid, riskAtStop } from '@risk-guardian/core/caps';
 import { type PendingOrder, type Position, openingPrice } from '@risk-guardian/core/market';
 import { type NettedOrder, furthestStop } from '@risk-guardian/core/orders';
 import { type Big, type Decimal, ZERO, big, greatest, least } from '@risk-guardian/core/values';
@@ -24,24 +24,10 @@ export interface OpenRisk {
   netted: Map<string, NettedOrder[]> | undefined;
 }
 
+export { ideasNow } from './ideas';
+
 export function commissionPerLot({ ledger }: Account, symbol: string): Decimal {
   return ledger.habits.bySymbol[symbol]?.commissionPerLot ?? '0';
-}
-
-/** Closed trades are looked at only while ideas are capped. */
-export function ideasNow(
-  account: Account,
-  { positions }: Pick<BrokerState, 'positions'>,
-  rules = account.rules,
-): Idea[] {
-  const { ledger } = account;
-  return ideasOf({
-    positions,
-    openTrades: ledger.openTrades,
-    closedTrades: rules.maxIdeaLoss === null ? [] : ledger.closedTrades(),
-    scope: rules.ideaScope,
-    now: account.now(),
-  });
 }
 
 export function openBook({ state }: Account, broker: BrokerState, exceptOrderId?: string): OpenBook {

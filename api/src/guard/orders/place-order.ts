@@ -54,7 +54,7 @@ export function placeOrder(
 ): Promise<Verdict> {
   const { account, reconcile } = dependencies;
   return once(dependencies, id, async () => {
-    // A way out waits neither for a slow database nor for a quote.
+    // A way out waits neither for a slow database nor for a quote, unless its position goes meanwhile.
     const wasExit = isExitOrder(account, request);
     let earlier = wasExit ? await earlierExit(account, id) : null;
     if (!earlier && !(wasExit && isExitOrder(account, request))) {

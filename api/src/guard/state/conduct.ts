@@ -1,12 +1,13 @@
-import { limits } from '@risk-guardian/core/limits';
+import { isDeepStrictEqual } from 'node:util';
+import { type Limits, limits } from '@risk-guardian/core/limits';
 import { type TracedTrade, side } from '@risk-guardian/core/market';
-import { ruleSet } from '@risk-guardian/core/rules';
+import { type RuleSet, ruleSet } from '@risk-guardian/core/rules';
 import { DAY_MS, type Instant, decimal } from '@risk-guardian/core/values';
 import { z } from 'zod';
 import { StatePart } from './part';
 
 /** So many are stored by name, which keeps a write small however long the day. What is older counts as judged after a restart. */
-const JUDGED_STORED = 200;
+const JUDGED_STORED = 50;
 /** No rule reaches back further than the longest cooldown or trading day. */
 const JUDGED_REMEMBERED_MS = 2 * DAY_MS;
 /** Replies may be lost, so any of the last few changes may be the one that the broker shows. */
@@ -27,7 +28,7 @@ const seen = z.object({
 export type Seen = Readonly<z.output<typeof seen>>;
 
 /** The rules that a trade made elsewhere is sized by. */
-export const sizeRules = ruleSet.pick({
+const sizeRules = ruleSet.pick({
   requireSL: true,
   riskPerTradePct: true,
   keepBuffer: true,
@@ -39,6 +40,10 @@ export const sizeRules = ruleSet.pick({
   ideaScope: true,
   maxOpenLots: true,
 });
+
+/** The limits and rules that acts are held to. Most acts share them, so they are stored once. */
+const actTerms = z.object({ id: z.number(), limits, rules: sizeRules });
+export type ActTerms = Readonly<z.output<typeof actTerms>>;
 
 /** Something done in MetaTrader, waiting out the time that it takes to add a stop. */
 const outsideAct = z.object({
@@ -63,7 +68,7 @@ const outsideAct = z.object({
   /** The stop before it was widened, and whether the position grew in the same step. */
   widenedFrom: z.object({ sl: decimal, hasGrown: z.boolean() }).optional(),
   /** The account just before the act, which later trades, edits and resets must not change. */
-  before: z.object({ equity: decimal, balance: decimal, limits, rules: sizeRules }),
+  before: z.object({ equity: decimal, balance: decimal, termsId: z.number() }),
 });
 export type OutsideAct = Readonly<z.output<typeof outsideAct>>;
 
@@ -83,6 +88,7 @@ export const conductFields = z.object({
   /** Pending orders of ours whose risk was raised in MetaTrader. */
   alteredOrderIds: z.array(z.string()).default([]),
   outsideActs: z.array(outsideAct).default([]),
+  actTerms: z.array(actTerms).default([]),
 });
 type Fields = z.output<typeof conductFields>;
 
@@ -191,8 +197,24 @@ export class ConductState extends StatePart<Fields> {
     this.save({ alteredOrderIds: [...others, orderId] });
   }
 
+  termsOf({ before }: OutsideAct): ActTerms | undefined {
+    return this.stored.actTerms.find(({ id }) => id === before.termsId);
+  }
+
+  /** Gives the id for an act that is about to be added. */
+  keepTerms(limits: Limits, allRules: RuleSet): number {
+    const { actTerms } = this.stored;
+    const last = actTerms.at(-1);
+    const rules = sizeRules.parse(allRules);
+    if (last && isDeepStrictEqual(last, { id: last.id, limits, rules })) return last.id;
+    const id = (last?.id ?? 0) + 1;
+    this.saveLater({ actTerms: [...actTerms, { id, limits, rules }] });
+    return id;
+  }
+
   setOutsideActs(outsideActs: OutsideAct[]): void {
-    this.save({ outsideActs });
+    const inUse = new Set(outsideActs.map(({ before }) => before.termsId));
+    this.save({ outsideActs, actTerms: this.stored.actTerms.filter(({ id }) => inUse.has(id)) });
   }
 
   #forgetThrough(through: Instant): void {
