@@ -62,6 +62,7 @@ export class Auditor implements Wiretap {
       this.violation('More requests were sent in a day than firms allow');
     if (command.type === 'modifyPosition') this.stops.sent(command, this.rules.recent());
     if (command.type === 'open') this.orders.sent(command, this.rules.recent());
+    if (command.type === 'close') this.stops.closing(command.positionId);
     if (command.type === 'cancel' && this.view) this.exits.lockoutsSeen(this.view());
     if (command.type === 'close' || command.type === 'cancel') this.exits.sent(command);
   }
@@ -76,7 +77,8 @@ export class Auditor implements Wiretap {
 
   /** The trader has been shown this after it was stored, so no crash may lose it. */
   shown({ lockouts, baseline }: GuardView): void {
-    this.lockoutsShown = lockouts;
+    // One that an edit or a payout caused ends as soon as its cause does.
+    this.lockoutsShown = lockouts.filter(({ causedBy }) => !causedBy);
     const { equity } = this.books.peaks;
     equity.low = Math.max(equity.low, Number(baseline?.peaks.equity ?? 0));
   }

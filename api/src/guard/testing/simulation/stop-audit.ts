@@ -36,6 +36,9 @@ export class StopAudit {
   readonly #wishes = new Set<{ ticket: string; sl: string | null }>();
   readonly #fitted = new Map<string, string[]>();
   readonly #undone = new Map<string, number>();
+  readonly #closing = new Set<string>();
+  /** The stops of the fitting that has just gone out. */
+  readonly #awaited = new Map<string, string>();
   #requests = { dayStartsAt: 0, count: 0 };
   /** When a position or a stop last changed by any hand but the guard's. */
   #touchedAt: Instant = 0;
@@ -53,6 +56,11 @@ export class StopAudit {
     const wish = { ticket, sl };
     this.#wishes.add(wish);
     return () => this.#wishes.delete(wish);
+  }
+
+  /** A position that the guard is closing needs no stop, though the broker may make it wait for an older one. */
+  closing(ticket: string): void {
+    if (this.world.account.record.isFifo) this.#closing.add(ticket);
   }
 
   sent({ positionId: ticket, sl, tp }: Modify, rules: readonly RuleSet[]): void {
@@ -76,6 +84,7 @@ export class StopAudit {
     if (!known.some((was) => isSame(was.tp, tp))) this.violation(`Fitting moved the target of ${ticket}`);
     if (!weather.isCalm) return;
     const line = Math.min(...rules.map((one) => this.books.line(one).low));
+    this.#awaited.set(ticket, sl);
     clock.after(FITTED_AFTER_MS, () => this.#checkFitted(line));
   }
 
@@ -131,7 +140,8 @@ export class StopAudit {
   #canFit(rules: readonly RuleSet[]): boolean {
     const { account, weather } = this.world;
     const { holdings } = account.record;
-    const isFittable = ({ symbol, side }: (typeof holdings)[number]): boolean =>
+    const isFittable = ({ id, symbol, side }: (typeof holdings)[number]): boolean =>
+      !this.#closing.has(id) &&
       account.market.isOpen(symbol) &&
       (this.#undone.get(symbol) ?? 0) < UNDONE_TIMES &&
       !holdings.some((other) => other.symbol === symbol && other.side !== side);
@@ -159,6 +169,12 @@ export class StopAudit {
 
   #checkFitted(line: number): void {
     const { account, clock } = this.world;
+    const awaited = [...this.#awaited];
+    this.#awaited.clear();
+    // The price may have come too near while the request was on its way; the guard then tries again.
+    const isTaken = ([ticket, stop]: [string, string]): boolean =>
+      account.record.holdings.some(({ id, sl }) => id === ticket && isSame(sl, stop));
+    if (awaited.length === 0 || !awaited.every(isTaken)) return;
     // A stop that the trader has just touched is still theirs to mend.
     const isAnyInGrace = clock.now() - this.#touchedAt < 30 * SECOND_MS - FITTED_AFTER_MS;
     if (isAnyInGrace || !this.#canFit([]) || account.record.holdings.some(({ sl }) => sl === null)) return;
