@@ -83,12 +83,7 @@ export class MetaApiLink implements BrokerLink {
     const feed = this.#feed;
     this.#watched = symbols;
     this.#session?.subscribe();
-    for (const name of symbols) this.#margins.want(name);
-    return this.#waitUntil(() =>
-      symbols.every(
-        (name) => (feed.priceOf(name) && !this.#margins.isAwaited(name)) || !feed.symbols.has(name),
-      ),
-    );
+    return this.#waitUntil(() => symbols.every((name) => feed.priceOf(name) || !feed.symbols.has(name)));
   }
 
   async loadMargin(symbol: string): Promise<void> {

@@ -140,7 +140,8 @@ test('margin is asked for once, rises with the price, and is asked for again aft
   const { link, listener, price } = await world.holding();
   const asked = () => world.calls.filter(({ path }) => path.endsWith('calculate-margin')).length;
   const margin = () => listener.quotes.get('EURUSD')?.marginPerLot;
-  expect(margin()).toBeUndefined();
+  await link.watch(['EURUSD']);
+  expect([margin(), asked()]).toEqual([undefined, 0]);
   await link.loadMargin('EURUSD');
   expect(margin()).toBe('1100');
   price('1.375');
