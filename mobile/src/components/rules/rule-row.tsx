@@ -4,9 +4,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
-import { Icon, Switch, TapTarget, Text, type Tone } from '@/components/ui';
+import { Icon, Switch, TapTarget, Text, useColor, type Tone } from '@/components/ui';
 
 interface RuleRowProps {
   title: string;
@@ -15,6 +15,11 @@ interface RuleRowProps {
   queued?: string;
   /** Why the row cannot be used. */
   barred?: string | null;
+  isSaving?: boolean;
+}
+
+function Saving(): ReactElement {
+  return <ActivityIndicator aria-label={t`Saving`} size={18} color={useColor('accent')} />;
 }
 
 function Note({ icon, tone, text }: { icon: LucideIcon; tone: Tone; text: string }): ReactElement {
@@ -40,15 +45,8 @@ function Notes({ explanation, queued, barred }: Omit<RuleRowProps, 'title'>): Re
 
 type ValueRowProps = RuleRowProps & { value: string; isOff: boolean; onPress: () => void };
 
-export function RuleRow({
-  title,
-  value,
-  isOff,
-  onPress,
-  explanation,
-  queued,
-  barred,
-}: ValueRowProps): ReactElement {
+export function RuleRow({ title, value, isOff, isSaving, onPress, ...notes }: ValueRowProps): ReactElement {
+  const { barred } = notes;
   return (
     <TapTarget
       role="button"
@@ -65,10 +63,11 @@ export function RuleRow({
         >
           {value}
         </Text>
-        {barred ? <View className="w-0" /> : <Icon icon={ChevronRight} tone="muted" size={18} />}
+        {isSaving && <Saving />}
+        {!isSaving && !barred && <Icon icon={ChevronRight} tone="muted" size={18} />}
       </View>
       <View className="pr-5">
-        <Notes explanation={explanation} queued={queued} barred={barred} />
+        <Notes {...notes} />
       </View>
     </TapTarget>
   );
@@ -76,21 +75,26 @@ export function RuleRow({
 
 type SwitchRowProps = RuleRowProps & { value: boolean; onChange: (value: boolean) => unknown };
 
-export function SwitchRow({
-  title,
-  value,
-  onChange,
-  explanation,
-  queued,
-  barred,
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ title, value, isSaving, onChange, ...notes }: SwitchRowProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3 px-4 py-2">
+    <View className="flex-row items-center gap-3 px-4 py-2.5">
       <View className="flex-1 gap-0.5">
         <Text>{title}</Text>
-        <Notes explanation={explanation} queued={queued} barred={barred} />
+        <Notes {...notes} />
       </View>
-      <Switch label={title} value={value} disabled={Boolean(barred)} onChange={onChange} />
+      <View>
+        <Switch
+          label={title}
+          value={value}
+          disabled={Boolean(notes.barred) || isSaving}
+          onChange={onChange}
+        />
+        {isSaving && (
+          <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
+            <Saving />
+          </View>
+        )}
+      </View>
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { ChoiceSheet, Sheet, ZoneSheet } from '@/components/ui';
 import { choicesFor } from '@/lib/rules/fields';
 
 import { DrawdownTypeEditor } from './drawdown-type-editor';
-import { toastUnlessSaved, useRuleEditing } from './use-rule-editing';
+import { useRuleEditing } from './use-rule-editing';
 import { NumberEditor, ResetTimeEditor } from './value-editors';
 
 interface RuleSheetProps {
@@ -21,18 +21,19 @@ interface RuleSheetProps {
   field: RuleField;
   open: boolean;
   onClose: () => void;
+  /** For a list, whose sheet closes as soon as one is picked. */
+  onPick: (patch: RulePatch) => void;
 }
 
 /** The editor that suits a rule's unit. */
-export function RuleSheet({ account, field, open, onClose }: RuleSheetProps): ReactElement {
-  const { draft, whyNot, save } = useRuleEditing(account);
+export function RuleSheet({ account, field, open, onClose, onPick }: RuleSheetProps): ReactElement {
+  const { draft, whyNot } = useRuleEditing(account);
   const sheet = { title: RULES[field].label, open, onClose };
   const editor = { account, onDone: onClose };
-  const saveNow = (patch: RulePatch): void => void save(patch).then(toastUnlessSaved);
 
   if (field === 'resetTimezone') {
     const move = (resetTimezone: string): void =>
-      saveNow(keepingSessionHours(account.rules, { resetTimezone }));
+      onPick(keepingSessionHours(account.rules, { resetTimezone }));
     return <ZoneSheet {...sheet} value={draft.resetTimezone} onChange={move} />;
   }
   if (isChoiceField(field) && field !== 'drawdownType') {
@@ -45,7 +46,7 @@ export function RuleSheet({ account, field, open, onClose }: RuleSheetProps): Re
         {...sheet}
         value={draft[field]}
         options={options}
-        onChange={(value) => saveNow({ [field]: value })}
+        onChange={(value) => onPick({ [field]: value })}
       />
     );
   }

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { RULES, type RuleField } from '@risk-guardian/core/rules';
+import { RULES, type RuleField, type RulePatch } from '@risk-guardian/core/rules';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -23,22 +23,29 @@ interface RuleRows {
 
 export function useRuleRows(account: KnownAccount): RuleRows {
   const { rules, currency } = account;
-  const { draft, isLocked, isSaving, restriction, whyNot, save } = useRuleEditing(account);
+  const { draft, isLocked, restriction, whyNot, save } = useRuleEditing(account);
   // The field outlasts `isOpen`, so that its sheet keeps its content while it slides away.
   const [edited, setEdited] = useState<{ field: RuleField; isOpen: boolean } | null>(null);
+  const [saving, setSaving] = useState<RuleField | null>(null);
   const barred =
     isLocked && !rules.lockDaily ? t`Locked until the reset` : isLocked ? t`Locked` : t`Needs a connection`;
 
-  const toggle = async (field: RuleField, isOn: boolean): Promise<void> => {
-    if (isSaving || (field === 'lockDaily' && isOn && !(await confirmDailyLock(account)))) return;
-    toastUnlessSaved(await save({ [field]: isOn }));
+  const saveRow = async (field: RuleField, patch: RulePatch): Promise<void> => {
+    if (saving || (patch.lockDaily && !(await confirmDailyLock(account)))) return;
+    setSaving(field);
+    toastUnlessSaved(await save(patch));
+    setSaving(null);
   };
 
   const row = (field: RuleField): ReactElement => {
     const { label, looserWhen } = RULES[field];
     const [value, drafted] = [rules[field], draft[field]];
     const [text, draftText] = [ruleValue(field, rules, currency), ruleValue(field, draft, currency)];
-    const shared = { title: label, queued: draftText === text ? undefined : draftText };
+    const shared = {
+      title: label,
+      isSaving: saving === field,
+      queued: draftText === text ? undefined : draftText,
+    };
     if (typeof drafted === 'boolean') {
       const refusal = whyNot({ [field]: !drafted });
       return (
@@ -48,7 +55,7 @@ export function useRuleRows(account: KnownAccount): RuleRows {
           explanation={explainRule(field, rules, account)}
           value={drafted}
           barred={refusal && (field === 'lockDaily' ? t`Needs a connection` : barred)}
-          onChange={(isOn) => toggle(field, isOn)}
+          onChange={(isOn) => saveRow(field, { [field]: isOn })}
         />
       );
     }
@@ -81,6 +88,7 @@ export function useRuleRows(account: KnownAccount): RuleRows {
         account={account}
         field={edited.field}
         open={edited.isOpen}
+        onPick={(patch) => void saveRow(edited.field, patch)}
         onClose={() =>
           setEdited((last) => (last?.field === edited.field ? { ...last, isOpen: false } : last))
         }
