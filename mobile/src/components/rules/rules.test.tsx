@@ -16,7 +16,7 @@ import { deviceStorage } from '@/storage';
 import { fakeServer } from '@/testing/fake-server';
 import { fakeSocket } from '@/testing/fake-socket';
 import { anAccount } from '@/testing/fixtures';
-import { renderApp, settle } from '@/testing/render-app';
+import { renderApp, settle, tap } from '@/testing/render-app';
 import { acceptRuleEdits } from '@/testing/rule-fixtures';
 
 const { rules, resetsAt } = anAccount();
@@ -173,7 +173,7 @@ describe.each(['unlocked', 'locked', 'offline'])('%s', (state) => {
     const unseen = new Set(RULE_FIELDS.filter((field) => !RULES[field].partOf && field !== 'sessions'));
     await open('/rules', anAccount({ rules: everyRule }));
     if (state === 'offline') act(() => fakeSocket().disconnect());
-    const tapEach = () => {
+    const tapEach = async () => {
       for (const field of unseen) {
         const [row] = screen.queryAllByText(RULES[field].label);
         if (!row) continue;
@@ -186,12 +186,13 @@ describe.each(['unlocked', 'locked', 'offline'])('%s', (state) => {
           isBarred ? 0 : 1,
         ]);
         expect(screen.queryByText('Go back')).toBeNull();
+        if (!isBarred) fireEvent.press(screen.getByLabelText('Dismiss'));
       }
     };
-    tapEach();
+    await tapEach();
     fireEvent.press(screen.getByText('All firm rules'));
     await settle();
-    tapEach();
+    await tapEach();
     expect([...unseen]).toEqual([]);
   });
 });
@@ -201,10 +202,9 @@ test('offline, going back to the value in force takes the waiting edit back', as
   act(() => fakeSocket().disconnect());
   await queueDailyLimit('400');
   await queueDailyLimit('500');
-  for (const _ of ['on', 'off']) {
-    fireEvent.press(screen.getByRole('switch', { name: 'Protective stops' }));
-    await settle();
-  }
+  await tap('Protective stops', 'switch');
+  expect(screen.getByText('Not yet in force: On')).toBeOnTheScreen();
+  await tap('Protective stops', 'switch');
   act(() => fakeSocket().connect());
   await settle();
   expect(edits()).toEqual([]);

@@ -68,7 +68,10 @@ test('a size or currency that does not fit is questioned, and one that fits is n
   expect(presetDoubts(ftmo(10000), anAccount({ currency: 'EUR' }))).toEqual([
     expect.stringContaining('in EUR'),
   ]);
-  expect(presetDoubts(ftmo(9000), account)).toEqual([expect.stringContaining('does not sell')]);
+  expect(presetDoubts(ftmo(9500), account)).toEqual([expect.stringContaining('does not sell')]);
+  expect(presetDoubts(ftmo(10000), anAccount({ balance: '11000' }))).toEqual([
+    expect.stringContaining('already meets'),
+  ]);
 });
 
 test('a preset lists what it changes, with the daily limit’s unit in the limit’s own line', () => {
