@@ -170,3 +170,21 @@ test('on a first-in-first-out account, a close behind a position that stays is n
   expect(closes).toEqual(['50000000']);
   expect(guard.view().protectionReasons.map(({ code }) => code)).toContain('closeFailing');
 });
+
+test('a stop in a symbol that has no price yet is judged at its first tick', async () => {
+  const { clock, guard, listener, snapshot, closes, tick } = await guarded({
+    maxOpenRisk: '2500',
+    protectiveStops: true,
+    dailyLossLimit: null,
+  });
+  const symbols = new Map([...snapshot.symbols, ['NEW', { ...snapshot.symbols.get('EURUSD'), name: 'NEW' }]]);
+  const wide = { ...snapshot.positions[0], id: '50000000', symbol: 'NEW', sl: '0.9', openAt: clock.now() };
+  listener.synced({ ...snapshot, sequence: 1, symbols, positions: [...snapshot.positions, wide] });
+  await guard.flush();
+  const prices = Object.fromEntries([...symbols.keys()].map((symbol) => [symbol, '1']));
+  for (const sequence of [2, 3]) {
+    tick(sequence, '100000', prices);
+    await clock.advanceBy(15_000);
+  }
+  expect(closes).toEqual(['50000000']);
+});

@@ -1,4 +1,4 @@
-import { LOCKOUT_REASONS, activeLockouts, type Lockout, remainingDD } from '../limits';
+import { LOCKOUT_REASONS, type LimitName, type Lockout, activeLockouts, remainingDD } from '../limits';
 import type { Action, Close, Line, Situation } from './policy';
 
 export const LINE_WORDS: Record<Line['name'], string> = {
@@ -17,10 +17,11 @@ export function lineLockout({
   return null;
 }
 
-/** The spread on a few trades opened in a lockout can use up what is left. */
-function leftToFloorText(situation: Situation): string {
+/** The spread on a few trades opened in a lockout, or inside the drawdown buffer, can use up what is left. */
+function leftToFloorText(situation: Situation, cause: LimitName): string {
   const { limits, equity } = situation;
-  const left = equity && lineLockout(situation) && remainingDD({ ...limits, ownDaily: null }, equity);
+  const isAtRisk = cause === 'drawdown' || lineLockout(situation) !== null;
+  const left = equity && isAtRisk && remainingDD({ ...limits, ownDaily: null }, equity);
   return left
     ? ` ${situation.money(left)} is left to your firm’s floor, and each new trade’s spread takes from it.`
     : '';
@@ -38,7 +39,7 @@ export function endDay(situation: Situation, close: Pick<Close, 'reason' | 'why'
       positions,
       isAtLine,
       endsDay: cause,
-      why: close.why + leftToFloorText(situation),
+      why: close.why + leftToFloorText(situation, cause),
     },
     { type: 'cancel', orders, reason: cause, why: LOCKOUT_REASONS[cause], isAtLine },
   ];

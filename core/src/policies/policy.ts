@@ -101,6 +101,10 @@ export interface PriceTrigger {
   price: number;
 }
 
+export function atNextTick({ symbol }: { symbol: string }): PriceTrigger {
+  return { symbol, side: 'buy', price: Infinity };
+}
+
 /** What to do, and when to be asked again. Triggers are plain numbers, since ticks compare them. */
 export interface Decision {
   actions?: readonly Action[];

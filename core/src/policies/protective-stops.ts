@@ -1,5 +1,5 @@
 import { fitStops } from '../stops';
-import { type Action, NOTHING, type Policy, type PriceTrigger, nextAfter } from './policy';
+import { type Action, NOTHING, type Policy, atNextTick, nextAfter } from './policy';
 
 /** A stop at the broker is the only protection that outlasts an outage. */
 export const protectiveStops: Policy = (situation) => {
@@ -14,6 +14,5 @@ export const protectiveStops: Policy = (situation) => {
   const positions = situation.positions.filter(({ id }) => pastRisk.includes(id));
   const why = `A position had no stop within your ${rules.riskPerTradePct}% risk per trade, and had already lost more than that.`;
   actions.push({ type: 'close', reason: 'risk', why, positions, isAtLine: false });
-  const anyTick = unquoted.map(({ symbol }): PriceTrigger => ({ symbol, side: 'buy', price: Infinity }));
-  return { actions, askAt, askAtPrices: anyTick };
+  return { actions, askAt, askAtPrices: unquoted.map(atNextTick) };
 };

@@ -24,8 +24,6 @@ export interface OpenRisk {
   netted: Map<string, NettedOrder[]> | undefined;
 }
 
-export { ideasNow } from './ideas';
-
 export function commissionPerLot({ ledger }: Account, symbol: string): Decimal {
   return ledger.habits.bySymbol[symbol]?.commissionPerLot ?? '0';
 }

@@ -7,6 +7,7 @@ import {
   type PriceTrigger,
   RULE_POLICIES,
   type Situation,
+  atNextTick,
   sparingBlackouts,
   worstLosses,
 } from '@risk-guardian/core/policies';
@@ -84,7 +85,9 @@ export class Protector {
     const present = situation.equity?.toNumber();
     this.wakeBelow =
       present === undefined ? Infinity : Math.max(...levels.filter((level) => level < present));
-    this.#askedAtPrices = [];
+    this.#askedAtPrices = broker.positions
+      .filter(({ symbol }) => !account.prices.latest(symbol))
+      .map(atNextTick);
 
     const askAt = this.#ask(LINE_POLICIES, situation, startedMs);
     if (!situation.equity) return recheckAt;

@@ -3,7 +3,7 @@ import type { NewsEvent, PendingOrder, Position, SymbolSpec } from '@risk-guardi
 import type { Situation, StopSituation, Terms } from '@risk-guardian/core/policies';
 import { type Big, DAY_MS, type Decimal, type Instant, big } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
-import { ideasNow } from '../orders/open-risk';
+import { ideasNow } from '../orders/ideas';
 import { positionFinder } from './lineage';
 import { stopSituationOf } from './stop-situation';
 

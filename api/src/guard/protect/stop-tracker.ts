@@ -135,7 +135,9 @@ export function trackStops(account: Account, situation: AccountSituation): Insta
       changes[id] = { ...before, sl, fitted, requested, fault: undefined };
     } else if (!before || Number(volume) > Number(before.volume) || !isSame(before.sl, sl)) {
       const isOpening = !before || Number(volume) > Number(before.volume);
-      acts.push({ position: situation.marked(position), before, isOpening });
+      // A stop is judged once its symbol has a price.
+      if (account.prices.latest(position.symbol))
+        acts.push({ position: situation.marked(position), before, isOpening });
     } else if (wasCheckedOnEntry(account, position, before)) changes[id] = { ...before, fault: undefined };
     else if (volume !== before.volume) changes[id] = { ...before, volume };
   }
@@ -149,7 +151,7 @@ export function trackStops(account: Account, situation: AccountSituation): Insta
 
   const isTooWide =
     rules.protectiveStops &&
-    account.state.liquidations.all.length === 0 &&
+    account.state.liquidations.all.every(({ until }) => until === null) &&
     held.length > 0 &&
     areStopsTooWide(stopContextOf(account, situation));
   stops.setTooWideSince(isTooWide ? (stops.tooWideSince ?? now) : null);
