@@ -86,3 +86,12 @@ test('a close inside a blackout warns, before it is sent and after', async () =>
   expect(await account.close({ volume: '0.5' })).toMatchObject({ result: 'placed', warnings });
   expect(await closeAll(account)).toMatchObject({ result: 'placed', warnings });
 });
+
+test('orders that close all cancels are not put down to the cooldown that it starts', async () => {
+  const account = await guardedAccount({ cooldownMinutes: 5 });
+  await account.order();
+  await account.order({ type: 'limit', price: '1.05' });
+  await account.quote('1.099');
+  await closeAll(account, { cancelOrders: true });
+  expect([await account.lockoutCauses(), await account.logged('orderCancelled')]).toEqual([['cooldown'], []]);
+});

@@ -72,9 +72,10 @@ export function closeAll(
     const warnings = warningsForClosing(account, open.positions);
     // Some brokers take closes only oldest first.
     const oldestFirst = open.positions.toSorted((first, second) => first.openAt - second.openAt);
-    const [closes, cancels] = await Promise.all([
-      Promise.all(oldestFirst.map((position) => close(account, link, position))),
+    // Cancels go first: a losing close starts a cooldown, which would cancel the orders in the guard's name.
+    const [cancels, closes] = await Promise.all([
       Promise.all(orders.map((order) => cancel(link, order))),
+      Promise.all(oldestFirst.map((position) => close(account, link, position))),
     ]);
     const verdict = { ...summaryOf(closes, cancels, isCurrent), warnings };
     recordVerdict(account, { id: id ?? null, sentAt: account.now(), request: { type: 'closeAll' } }, verdict);
