@@ -83,3 +83,18 @@ test('after a gap the breach comes first, and is still shown the next morning un
   await page.getByRole('button', { name: 'Dismiss it' }).tap();
   await expect(page.getByRole('heading', { name: 'Protected', exact: true })).toBeVisible();
 });
+
+test('tapping an alert opens the list, where those still waiting are seen', async ({ page, world }) => {
+  await world.trader({ rules });
+  await world.order();
+  await world.open();
+  await expect(page.getByRole('heading', { name: 'Protected', exact: true })).toBeVisible();
+  await world.quote('1.0925');
+  await page
+    .getByRole('status')
+    .filter({ hasText: /breached/ })
+    .tap();
+  await expect(page.getByText('Auto-protect fired')).toBeVisible();
+  await expect(page.getByRole('status')).toHaveCount(0);
+  await expect.poll(async () => (await world.request('GET', '/notifications')).unseenCount).toBe(0);
+});

@@ -24,6 +24,8 @@ test('a challenge is followed on the Dashboard until it is passed', async ({ pag
   await world.quote('1.10100');
   await expect(page.getByRole('heading', { name: 'Passed, by our count' })).toBeVisible();
   await expect(page.getByTestId('challenge-profit')).toHaveText('+$1,000.00');
+  await page.getByRole('button', { name: 'Start the next phase' }).tap();
+  await expect(page).toHaveURL('/rules/presets/next');
 });
 
 test('on a small phone, protection and the room show without scrolling', async ({ page, world }) => {
@@ -38,6 +40,9 @@ test('on a small phone, protection and the room show without scrolling', async (
   const { y, height } = await room.boundingBox();
   expect(y + height).toBeLessThan((await tabs.boundingBox()).y);
 
+  await page.getByRole('button', { name: 'Review changes' }).tap();
+  await expect(page).toHaveURL('/rules/presets/update');
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
   await page.getByRole('button', { name: 'Hide amounts' }).tap();
   await expect(page.getByText(/\$\d/)).toHaveCount(0);
   await Promise.all([page.waitForResponse(/\/accounts$/), pullDown(page)]);

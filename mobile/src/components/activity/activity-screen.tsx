@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
-import { eventKind, listEvents, type EventKind } from '@risk-guardian/core/wire';
+import { eventKind, type EventKind } from '@risk-guardian/core/wire';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactElement } from 'react';
 
-import { usePages } from '@/api';
 import { AccountSwitcher, WithAccount } from '@/components/accounts';
 import { Chip, ChipBar, EmptyStateCard, IconButton, ChoiceSheet, Screen } from '@/components/ui';
 
+import { useEventPages } from './event-pages';
 import { EventSheet } from './event-sheet';
 import { describeKind } from './kinds';
 import { Timeline, TimelineEntry } from './timeline';
@@ -71,7 +71,7 @@ interface EventsProps {
 function Events({ accountId, currency, filter }: EventsProps): ReactElement {
   const [shown, setShown] = useState({ id: '', open: false });
   const kind = filter === 'all' ? undefined : filter;
-  const pages = usePages(listEvents, { params: { accountId }, query: { kind } });
+  const pages = useEventPages(accountId, kind);
   const events = pages.data?.pages.flatMap((page) => page.events);
   // Looked up on each render, so that an open receipt fills in as its closes land.
   const event = events?.find(({ id }) => id === shown.id);

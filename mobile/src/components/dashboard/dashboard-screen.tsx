@@ -4,6 +4,7 @@ import { getBalanceCurve, listAccounts } from '@risk-guardian/core/wire';
 import { useDeferredValue, type ReactElement } from 'react';
 
 import { AccountSwitcher, WithAccount, type KnownAccount } from '@/components/accounts';
+import { ActivityReadAhead } from '@/components/activity/event-pages';
 import { SandboxEntry } from '@/components/sandbox';
 import { Banner, Screen } from '@/components/ui';
 
@@ -78,6 +79,7 @@ function Progress({ account }: { account: KnownAccount }): ReactElement {
         resetsAt={resetsAt}
       />
       <TodayRows account={account} />
+      <ActivityReadAhead accountId={id} />
     </>
   );
 }

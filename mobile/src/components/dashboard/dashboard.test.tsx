@@ -152,6 +152,11 @@ describe('the room', () => {
     expect(screen.getByRole('progressbar', { name: 'Daily loss' })).toBeTruthy();
   });
 
+  test('names a cap’s line, also with no other limit', async () => {
+    await open({ rules: { ...rules, dailyLossLimit: null, maxDrawdown: null, maxIdeaLoss: '200' } });
+    expect(screen.getByText('-$180.00')).toBeTruthy();
+  });
+
   test('says why no size is allowed, and that a position without a stop has no limit', async () => {
     const position = aPosition({ sl: null });
     await open({ equityAtStops: '9500', positions: [position] });

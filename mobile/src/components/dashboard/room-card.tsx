@@ -26,12 +26,13 @@ export function RoomCard({ account }: { account: KnownAccount }): ReactElement |
     { isOn: rules.dailyLossLimit !== null, label: t`Daily loss`, limit: limits.dailyLoss, isOwn: false },
     { isOn: rules.maxDrawdown !== null, label: t`Drawdown`, limit: limits.drawdown, isOwn: false },
   ].filter(({ isOn }) => isOn);
-  if (gauges.length === 0) return null;
+  const closes = closesAtLines(account);
+  const caps = closes ? capLines(rules, currency) : [];
+  if (gauges.length === 0) return caps.length > 0 ? <Card label={t`Caps`}>{caps}</Card> : null;
 
   const room = gauges.every(({ limit }) => limit) ? leftToLose(account) : null;
   const isStale = !isLive || !isOnline;
   const tone = room && equity !== null && !isStale ? gaugeOf(room.limit, equity).tone : 'muted';
-  const closes = closesAtLines(account);
   const isLockedOut = rules.armed && blockingLockout(account.lockouts, account.serverTime) !== undefined;
   const noSize = isLockedOut ? null : whyNoSize(account);
   const asOf = isStale && room ? formatInstant(lastTickAt ?? account.serverTime, 'EEE HH:mm') : null;
@@ -63,7 +64,7 @@ export function RoomCard({ account }: { account: KnownAccount }): ReactElement |
       {gauges.map(({ label, limit, isOwn }) => (
         <LimitGauge key={label} {...{ label, limit, isOwn, isStale, equity, currency }} showsLine={closes} />
       ))}
-      {closes && <CapLines rules={rules} currency={currency} />}
+      {caps.length > 0 && <View className="gap-1.5 border-t border-separator pt-3">{caps}</View>}
     </Card>
   );
 }
@@ -115,15 +116,22 @@ function whyNoSize(account: KnownAccount): string | null {
 }
 
 /** A cap can close a position long before the big number runs out. */
-function CapLines({ rules, currency }: Pick<KnownAccount, 'rules' | 'currency'>): ReactElement | null {
+function capLines(rules: KnownAccount['rules'], currency: string): ReactElement[] {
   const { ideaLoss, floatingLoss } = capsOf(rules);
-  if (!ideaLoss && !floatingLoss) return null;
-  const ideaLabel = rules.ideaScope === 'symbol' ? t`One symbol is closed at` : t`One idea is closed at`;
-  const loss = (line: string): string => formatMoney(`-${line}`, currency);
-  return (
-    <View className="gap-1.5 border-t border-separator pt-3">
-      {ideaLoss && <Detail label={ideaLabel}>{loss(ideaLoss.line)}</Detail>}
-      {floatingLoss && <Detail label={t`Losing positions are closed at`}>{loss(floatingLoss.line)}</Detail>}
-    </View>
+  const caps = [
+    {
+      cap: ideaLoss,
+      label: rules.ideaScope === 'symbol' ? t`One symbol is closed at` : t`One idea is closed at`,
+    },
+    { cap: floatingLoss, label: t`Losing positions are closed at` },
+  ];
+  return caps.flatMap(({ cap, label }) =>
+    cap ? (
+      <Detail key={label} label={label}>
+        {formatMoney(big(cap.line).negated().toFixed(), currency)}
+      </Detail>
+    ) : (
+      []
+    ),
   );
 }
