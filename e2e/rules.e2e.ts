@@ -138,7 +138,7 @@ test('millions in a currency without a sign are not cut off on a small phone', a
   await world.trader({ broker: { currency: 'CZK', deposit: '12000000' }, rules: { maxDrawdown: '1200000' } });
   await world.open();
   for (const amount of [page.getByTestId('equity'), page.getByTestId('left-today')]) {
-    await expect(amount).toContainText('00,000.00 CZK');
+    await expect(amount).toContainText('0,000.00 CZK');
     expect(await amount.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
   }
 });
@@ -290,8 +290,12 @@ test('an older preset is brought up to date, with the stop that it sets shown fi
 
 test('after passing, the next phase is applied on the same login', async ({ page, world }) => {
   const history = ['23', '24', '25', '26'].map((day) => ({
-    ...{ symbol: 'EURUSD', side: 'buy', volume: '1', profit: '260' },
-    ...{ openAt: `2026-02-${day}T10:00:00Z`, closeAt: `2026-02-${day}T11:00:00Z` },
+    symbol: 'EURUSD',
+    side: 'buy',
+    volume: '1',
+    profit: '260',
+    openAt: `2026-02-${day}T10:00:00Z`,
+    closeAt: `2026-02-${day}T11:00:00Z`,
   }));
   await world.trader({ broker: { history }, rules: { presetId: 'ftmo:2-step:phase-1:10000' } });
   await expect

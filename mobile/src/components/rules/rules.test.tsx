@@ -164,14 +164,14 @@ describe('with a catalogue cached by an earlier release, which assumed a reset',
 describe.each(['unlocked', 'locked', 'offline'])('%s', (state) => {
   const everyRule = {
     ...rules,
-    ...{
-      dailyLossLimit: '5',
-      dailyLossBasis: 'percent',
-      dailyPercentOf: 'dayStart',
-      drawdownType: 'trailing',
-      maxIdeaLoss: '200',
-    },
-    ...{ newsBlackoutMinutes: 1, phaseTarget: '800', minTradingDays: 3 },
+    dailyLossLimit: '5',
+    dailyLossBasis: 'percent',
+    dailyPercentOf: 'dayStart',
+    drawdownType: 'trailing',
+    maxIdeaLoss: '200',
+    newsBlackoutMinutes: 1,
+    phaseTarget: '800',
+    minTradingDays: 3,
     lockedUntil: state === 'locked' ? resetsAt : null,
   };
 
