@@ -197,3 +197,17 @@ test('a day that opens while a held symbol is quoted at zero starts from the bro
   expect(guard.view().dayStart).toBe('100100');
   expect(guard.view().warnings.map(({ code }) => code)).toContain('dayStartEstimated');
 });
+
+test('the stored state is no larger after 240 trades of a day than after 120', async () => {
+  const rules = { armed: true, dailyLossLimit: '5000', requireSL: true, maxIdeaLoss: '900' };
+  const { db, open, close, price, wait } = await laggingGuard(rules, { startAt: '2027-01-12T01:00:00Z' });
+  const sizes = [];
+  for (let count = 1; count <= 240; count += 1) {
+    price('1.1');
+    close(open());
+    await wait(20 * SECOND_MS);
+    if (count % 120 === 0)
+      sizes.push((await db.read.selectFrom('guards').select('state').executeTakeFirst()).state.length);
+  }
+  expect(sizes[1]).toBeLessThan(sizes[0] * 1.05);
+});

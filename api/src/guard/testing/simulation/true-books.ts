@@ -75,7 +75,7 @@ export class TrueBooks {
   }
 
   note(deals: readonly Deal[]): void {
-    const { account, clock } = this.#world;
+    const { account, clock, timetable } = this.#world;
     for (const deal of deals) {
       if (deal.kind === 'credit') continue;
       this.balance += Number(deal.profit) + Number(deal.commission) + Number(deal.swap);
@@ -96,7 +96,9 @@ export class TrueBooks {
     closedBalance.low = Math.max(closedBalance.low, this.balance);
     equity.high = Math.max(equity.high, this.equity, closedBalance.high);
 
-    const from = clock.now() - RECOVERY_MS - MINUTE_MS;
+    // A tick that was lost just before the weekend is not made good until its end.
+    const weekend = timetable.closures(clock.now(), clock.now() + 1).find(({ isWeekend }) => isWeekend);
+    const from = (weekend?.from ?? clock.now()) - RECOVERY_MS - MINUTE_MS;
     if ((this.#recent[0]?.at ?? from) < from) this.#recent = this.#recent.filter(({ at }) => at >= from);
     this.#recent.push({ at: clock.now(), equity: this.equity });
   }
