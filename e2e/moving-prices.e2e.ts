@@ -21,7 +21,7 @@ test('after a relaunch, on moving prices, each oversized order is refused once a
   const tab = (name: string) => page.getByRole('tab', { name });
   const lookAtLists = async (rows: number) => {
     await tab('Journal').tap();
-    if (rows === 0) await expect(page.getByText(/^No trades/)).toBeVisible();
+    if (rows === 0) await expect(page.getByText('No closed trades yet')).toBeVisible();
     else await expect(page.getByText(`${rows} trades`).first()).toBeVisible();
     await tab('Dashboard').tap();
     await button(page, 'Activity').tap();

@@ -8,7 +8,7 @@ import { formatPrice } from '@/lib/trade/levels';
 
 import { PriceTag, TAG_HEIGHT, tagWidth } from './price-tag';
 
-/** Where tags compete for room, these get it first. */
+/** Tags get room in this order, after what is being typed and before the lines that are out of view. */
 const PRECEDENCE: PriceLine['kind'][] = ['autoProtect', 'sl', 'entry', 'tp'];
 
 interface ChartLinesProps {
@@ -34,15 +34,17 @@ export function ChartLines({ lines, range, plot, digits }: ChartLinesProps): Rea
   };
   const surface = useColor('surface');
 
-  const rank = ({ kind, stage }: PriceLine): number => (stage === 'typed' ? -1 : PRECEDENCE.indexOf(kind));
-  const placed = [...lines]
-    .sort((one, other) => rank(one) - rank(other))
+  const placed = lines
     .map((line) => {
       const y = yOf(Number(line.price), range, plot.height);
-      const name = `${y < 0 ? '↑ ' : y > plot.height ? '↓ ' : ''}${line.label}`;
+      const arrow = y < 0 ? '↑ ' : y > plot.height ? '↓ ' : '';
+      const name = arrow + line.label;
       const wordings = [`${name} ${formatPrice(line.price, digits)}`, name.replace(/ @$/, '')];
-      return { ...line, y, wordings, widths: wordings.map(tagWidth) };
-    });
+      const rank =
+        line.stage === 'typed' ? -1 : PRECEDENCE.indexOf(line.kind) + (arrow ? PRECEDENCE.length : 0);
+      return { ...line, y, rank, wordings, widths: wordings.map(tagWidth) };
+    })
+    .sort((one, other) => one.rank - other.rank);
   const places = placeTags(placed, TAG_HEIGHT, plot);
 
   return (

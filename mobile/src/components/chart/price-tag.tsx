@@ -5,7 +5,7 @@ export const TAG_HEIGHT = 17;
 export const FONT_SIZE = 11;
 const LETTER_WIDTH = 7;
 const NARROW_LETTERS = /[ .\-ilrt]/g;
-const PADDING = 8;
+const PADDING = 10;
 
 /** SVG text cannot be measured, so this is an estimate, on the wide side. */
 export function tagWidth(text: string): number {
@@ -38,7 +38,7 @@ export function PriceTag({ text, x, centreY, ground, ink }: PriceTagProps): Reac
         y={centreY + 4}
         textAnchor="middle"
         fontSize={FONT_SIZE}
-        fontWeight="600"
+        fontWeight="500"
         fill={ink}
       >
         {text}

@@ -14,11 +14,18 @@ interface TradeChartProps extends Series {
   context: OrderContext;
   draft: Draft | null;
   height: number;
+  /** Draws this position or pending order, and no other. */
+  onlyId?: string;
 }
 
 /** The candles with lines for what is held and what is being typed. */
-export function TradeChart({ account, context, draft, ...chart }: TradeChartProps): ReactElement {
-  const lines = priceLines(account, draft && hasLevels(draft) ? readDraft(draft, context) : null, context);
+export function TradeChart({ account, context, draft, onlyId, ...chart }: TradeChartProps): ReactElement {
+  const lines = priceLines(
+    account,
+    draft && hasLevels(draft) ? readDraft(draft, context) : null,
+    context,
+    onlyId,
+  );
   return <CandleChart key={chart.timeframe} {...chart} symbol={context.symbol} lines={lines} />;
 }
 

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { activeLockouts, LOCKOUT_REASONS } from '@risk-guardian/core/limits';
+import { activeLockouts, lockoutReason } from '@risk-guardian/core/limits';
 import type { AccountView } from '@risk-guardian/core/wire';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
@@ -37,7 +37,7 @@ export function TradeNotices({ account }: { account: AccountView }): ReactElemen
         />
       )}
       {longest && account.rules.armed && (
-        <Banner tone="warning" icon={Timer} title={LOCKOUT_REASONS[longest.cause]}>
+        <Banner tone="warning" icon={Timer} title={lockoutReason(longest)}>
           <EndsIn until={longest.until} />
         </Banner>
       )}

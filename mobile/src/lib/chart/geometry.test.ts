@@ -48,7 +48,7 @@ test('a candle is a wick and a body in the path of its direction', () => {
 
 test('a tag stays on its line: it moves aside, then shortens, then gives way', () => {
   const tags = [50, 52, 55, 51, 80, -30].map((y) => ({ y, widths: [80, 20] }));
-  expect(placeTags(tags, 10, { width: 200, height: 100 })).toEqual([
+  expect(placeTags(tags, 10, { width: 250, height: 100 })).toEqual([
     { x: 0, centreY: 50, wording: 0 },
     { x: 82, centreY: 52, wording: 0 },
     { x: 164, centreY: 55, wording: 1 },

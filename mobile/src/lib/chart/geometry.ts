@@ -28,6 +28,8 @@ export interface PlacedCandle {
 
 const RIGHT_MARGIN = 10;
 const TAG_GAP = 2;
+/** The newest candles, right of this share of the width, stay in sight. */
+const TAG_REACH = 0.8;
 const BODY_SHARE = 0.68;
 const PADDING_SHARE = 0.1;
 /** A line further off than this many times the candles' own range would flatten them, so it is tagged at the edge. */
@@ -135,7 +137,7 @@ export function placeTags(tags: readonly TagRequest[], tagHeight: number, plot: 
     const centreY = clamp(y, tagHeight / 2, plot.height - tagHeight / 2);
     const inTheWay = taken.filter((other) => Math.abs(other.centreY - centreY) < tagHeight);
     const x = Math.max(0, ...inTheWay.map(({ right }) => right + TAG_GAP));
-    const width = widths.find((wanted) => x + wanted <= plot.width);
+    const width = widths.find((wanted) => x + wanted <= plot.width * TAG_REACH);
     if (width === undefined) return null;
     taken.push({ centreY, right: x + width });
     return { x, centreY, wording: widths.indexOf(width) };

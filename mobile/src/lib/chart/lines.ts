@@ -36,8 +36,10 @@ export function priceLines(
   { positions, orders }: Held,
   draft: DraftReading | null,
   context: OrderContext,
+  onlyId?: string,
 ): PriceLine[] {
-  const isHere = ({ symbol }: { symbol: string }): boolean => symbol === context.symbol.name;
+  const isHere = ({ id, symbol }: Position | PendingOrder): boolean =>
+    symbol === context.symbol.name && id === (onlyId ?? id);
   const lines = [
     ...positions
       .filter(isHere)

@@ -16,7 +16,7 @@ export interface LevelNote {
 /** A space keeps the line's height. */
 const BLANK: LevelNote = { hint: ' ' };
 
-function distanceText(move: Big, symbol: SymbolSpec): string {
+export function distanceText(move: Big, symbol: SymbolSpec): string {
   const pip = pipSize(symbol);
   if (!pip) {
     const distance = move.abs().decimalPlaces(symbol.digits).toFixed();

@@ -10,6 +10,7 @@ import { isOutcomeUnknown } from '@/api/errors';
 import { toast } from '@/components/ui';
 import { haptics } from '@/lib/haptics';
 import { reasonLabel } from '@/lib/trade/labels';
+import { formatLots } from '@/lib/trade/levels';
 
 /** One kind of request about one holding. */
 export interface Subject {
@@ -48,24 +49,31 @@ onSessionEnd(() => useProgress.setState({}, true));
 
 const keyOf = ({ accountId, kind, holdingId = '' }: Subject): string => `${accountId} ${kind} ${holdingId}`;
 
-function notDone(kind: Subject['kind']): string {
-  if (kind === 'cancel') return t`Not cancelled`;
-  return kind === 'close' || kind === 'closeAll' ? t`Not closed` : t`Not changed`;
+function titlesOf(kind: Subject['kind']): { failed: string; unknown: string } {
+  if (kind === 'cancel') return { failed: t`Not cancelled`, unknown: t`Cancelling not confirmed` };
+  if (kind === 'close' || kind === 'closeAll')
+    return { failed: t`Not closed`, unknown: t`Close not confirmed` };
+  return { failed: t`Not changed`, unknown: t`Change not confirmed` };
+}
+
+function noAnswerText(partial: PartialClose | undefined): string {
+  if (!partial) return t`No answer came, so it may or may not have gone through. Trying again does no harm.`;
+  const lots = formatLots(partial.volume);
+  return t`No answer came, so ${lots} lots may or may not have been closed. “Ask again”, under Close, cannot close them twice.`;
 }
 
 async function failureOf({ send, partial }: Attempt, kind: Subject['kind']): Promise<Failure | null> {
-  const unknown = { title: t`Not confirmed`, isUnknown: true, partial };
+  const { failed, unknown } = titlesOf(kind);
   try {
     const verdict = await send();
     const { reason, message } = verdict;
     if (reason === null) return null;
-    if (reason === 'unconfirmed') return { ...unknown, message };
-    return { title: `${notDone(kind)} · ${reasonLabel(verdict)}`, message, isUnknown: false };
+    if (reason === 'unconfirmed') return { title: unknown, message, isUnknown: true, partial };
+    return { title: `${failed} · ${reasonLabel(verdict)}`, message, isUnknown: false };
   } catch (error) {
-    const message = failureMessage(error);
-    return isOutcomeUnknown(error)
-      ? { ...unknown, message }
-      : { title: notDone(kind), message, isUnknown: false };
+    if (isOutcomeUnknown(error))
+      return { title: unknown, message: noAnswerText(partial), isUnknown: true, partial };
+    return { title: failed, message: failureMessage(error), isUnknown: false };
   }
 }
 

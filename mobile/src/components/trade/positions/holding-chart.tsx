@@ -1,3 +1,4 @@
+import type { PendingOrder, Position } from '@risk-guardian/core/market';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -9,8 +10,13 @@ import { useChartChoices } from '@/storage/chart-choices';
 
 import { ChartOrPlaceholder } from '../trade-chart';
 
+interface HoldingChartProps {
+  account: KnownAccount;
+  held: Position | PendingOrder;
+}
+
 /** The chart of something held, whichever symbol the Trade screen shows. */
-export function HoldingChart({ account, symbol }: { account: KnownAccount; symbol: string }): ReactElement {
+export function HoldingChart({ account, held: { id, symbol } }: HoldingChartProps): ReactElement {
   const timeframe = useChartChoices((choices) => choices.timeframe);
   const context = useLiveContext(account, symbol, true);
   const candles = useCandles(account.id, symbol, timeframe, true);
@@ -22,6 +28,7 @@ export function HoldingChart({ account, symbol }: { account: KnownAccount; symbo
         context={context}
         candles={candles}
         draft={null}
+        onlyId={id}
         timeframe={timeframe}
         height={height}
       />

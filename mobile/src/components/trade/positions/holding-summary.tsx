@@ -1,10 +1,11 @@
 import type { PendingOrder, Position } from '@risk-guardian/core/market';
+import { HOUR_MS } from '@risk-guardian/core/values';
 import { listSymbols } from '@risk-guardian/core/wire';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useRead } from '@/api';
+import { useEntitled, useRead } from '@/api';
 import { Icon, Money, Text } from '@/components/ui';
 import { formatLots, formatPrice } from '@/lib/trade/levels';
 
@@ -43,8 +44,12 @@ export function HoldingSummary({ held, digits, currency, isLive, hasChart }: Sum
   );
 }
 
-/** How many decimals a symbol's prices have, once the Trade screen has read the symbols. */
+/** How many decimals a symbol's prices have, once that is known. */
 export function useDigits(accountId: string, symbol: string | undefined): number | undefined {
-  const symbols = useRead(listSymbols, { params: { accountId } }, { enabled: false }).data?.symbols;
+  const symbols = useRead(
+    listSymbols,
+    { params: { accountId } },
+    { enabled: useEntitled(), staleTime: HOUR_MS },
+  ).data?.symbols;
   return symbols?.find(({ name }) => name === symbol)?.digits;
 }

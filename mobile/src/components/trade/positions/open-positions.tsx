@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { capsOf, ideaLoss, type Idea } from '@risk-guardian/core/caps';
 import { big } from '@risk-guardian/core/values';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { KnownAccount } from '@/components/accounts';
-import { Card, Text } from '@/components/ui';
+import { Card, pauseTaps, Text } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
 import { groupByIdea } from '@/lib/trade/ideas';
 import { sideLabel } from '@/lib/trade/labels';
@@ -21,12 +21,24 @@ interface OpenPositionsProps {
   closeOnly?: boolean;
 }
 
+/** One tap cancels an order, so none lands just as a fill moves another order's button under the finger. */
+function usePauseOnShift({ positions, orders }: KnownAccount, isCovered: boolean): void {
+  const rows = [...positions, ...orders].map(({ id }) => id).join();
+  const drawnRows = useRef(rows);
+  const canCancel = orders.length > 0 && !isCovered;
+  useEffect(() => {
+    if (canCancel && rows !== drawnRows.current) pauseTaps();
+    drawnRows.current = rows;
+  }, [rows, canCancel]);
+}
+
 /** Positions and pending orders, wherever they were opened. Only monitor mode takes away the ways out. */
 export function OpenPositions({ account, closeOnly = false }: OpenPositionsProps): ReactElement {
   const [task, setTask] = useState<OpenTask | null>(null);
   const onBegin = (chosen: Task): void =>
     setTask((last) => ({ ...chosen, opening: (last?.opening ?? 0) + 1, stage: 'open' }));
   const holding = { account, closeOnly, onBegin };
+  usePauseOnShift(account, task?.stage === 'open');
 
   return (
     <>

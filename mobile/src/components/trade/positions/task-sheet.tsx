@@ -75,7 +75,7 @@ function Gone({
 function Form({ task, account, host }: { task: Task; account: KnownAccount; host: FormHost }): ReactElement {
   const { kind, held } = task;
   if (kind === 'closeAll') return <CloseAllForm account={account} host={host} />;
-  if (kind === 'chart') return <HoldingChart account={account} symbol={held.symbol} />;
+  if (kind === 'chart') return <HoldingChart account={account} held={held} />;
   if (kind === 'close') return <CloseForm account={account} position={held} host={host} />;
   return <LevelsForm account={account} held={held} host={host} />;
 }

@@ -29,10 +29,10 @@ export function SizeFields({ disabled }: SizeProps): ReactElement {
         <LargestChip disabled={disabled} />
       </View>
       <Text variant="caption" className="tabular-nums">
-        <LiveWords of={sizeLimitText} />
+        <LiveWords of={marginText} />
       </Text>
       <Text variant="caption" className="tabular-nums">
-        <LiveWords of={marginText} />
+        <LiveWords of={sizeLimitText} />
       </Text>
     </View>
   );

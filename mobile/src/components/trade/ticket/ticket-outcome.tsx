@@ -1,7 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { plansFor } from '@risk-guardian/core/coach';
 import { isBlock, type OrderRequest } from '@risk-guardian/core/orders';
+import { big, type Decimal } from '@risk-guardian/core/values';
 import { listIfThenPlans } from '@risk-guardian/core/wire';
+import { router } from 'expo-router';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Compass from 'lucide-react-native/icons/compass';
 import ShieldX from 'lucide-react-native/icons/shield-x';
@@ -20,10 +22,12 @@ import {
   IconDisc,
   pauseTaps,
   Text,
+  toast,
 } from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
 import { useServerNow } from '@/lib/server-clock';
 import { orderLabel, reasonLabel } from '@/lib/trade/labels';
+import { distanceText } from '@/lib/trade/level-note';
 import { formatPrice } from '@/lib/trade/levels';
 import { sizeOnOffer } from '@/lib/trade/size';
 
@@ -59,22 +63,24 @@ function Outcome({ picture, title, order, message, badge }: OutcomeProps): React
 /** The numbers that were judged. Without a stop there are none. */
 function Receipt({ order, verdict }: Refused): ReactElement | null {
   const currency = useTicketView(({ context }) => context.currency);
-  const digits = useTicketView(({ context }) => context.symbol.digits);
-  if (!verdict.risk || !currency) return null;
+  const symbol = useTicketView(({ context }) => context.symbol);
+  if (!verdict.risk || !currency || symbol?.name !== order.symbol) return null;
+  const textOf = (price?: Decimal | null, distance?: Decimal | null): string | undefined =>
+    price ? formatPrice(price, symbol.digits) : distance ? distanceText(big(distance), symbol) : undefined;
   const levels = [
-    { label: t`Entry price`, price: order.price },
-    { label: t`Stop-loss`, price: order.sl },
-    { label: t`Take-profit`, price: order.tp },
+    { label: t`Entry price`, text: textOf(order.price) },
+    { label: t`Stop-loss`, text: textOf(order.sl, order.slDistance) },
+    { label: t`Take-profit`, text: textOf(order.tp, order.tpDistance) },
   ];
   return (
     <View className="gap-2 rounded-card bg-background p-4">
       <VerdictFigures verdict={verdict} currency={currency} />
       <View className="my-1 h-px bg-separator" />
       {levels.map(
-        ({ label, price }) =>
-          price && (
+        ({ label, text }) =>
+          text && (
             <Detail key={label} label={label}>
-              {formatPrice(price, digits)}
+              {text}
             </Detail>
           ),
       )}
@@ -93,6 +99,7 @@ export function Refusal(refused: Refused): ReactElement {
     if (!isOver) return;
     pauseTaps();
     editDraft({});
+    toast({ tone: 'accent', title: t`The wait is over. Your order has not been sent.` });
   }, [isOver]);
   return (
     <>
@@ -136,6 +143,14 @@ interface RefusalFooterProps {
 export function RefusalFooter({ refused, canSend, ...sending }: RefusalFooterProps): ReactElement {
   const { verdict, draft, order } = refused;
   if (verdict.until !== undefined) return <Button label={t`Done`} onPress={closeTicket} />;
+  if (verdict.reason === 'passed') {
+    return (
+      <>
+        <Button label={t`Pick the next phase`} onPress={() => router.push('/rules/presets/next')} />
+        <Button label={t`Done`} variant="secondary" onPress={closeTicket} />
+      </>
+    );
+  }
   const hasOffer = canSend && draft !== null && sizeOnOffer(verdict) !== null;
   return (
     <>
