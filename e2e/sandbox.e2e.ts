@@ -8,7 +8,7 @@ test('a newcomer trades as in MetaTrader, and sees auto-protect close it', async
   await button(page, 'Buy').tap();
   await button(page, 'Lose about $226').tap();
   await expect(page.getByText('-$226.00')).toBeVisible();
-  await button(page, 'Move it to auto-protect’s line').tap();
+  await button(page, 'Move it to auto-protect').tap();
   await expect(page.getByText('Nothing is open at the broker')).toBeVisible();
   const { balance } = await world.brokerView();
   expect(Number(balance)).toBeGreaterThan(9500);

@@ -45,7 +45,7 @@ function noticeOfPass({ isWithinRules, message, warnings }: Verdict, isArmed: bo
     return {
       tone: 'warning',
       icon: ShieldOff,
-      title: t`Disarmed: your rules are not checked`,
+      title: t`Disarmed: no rule is checked`,
       message: warned,
     };
   if (!warned) return { tone: 'muted', message };

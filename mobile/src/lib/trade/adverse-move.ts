@@ -1,6 +1,6 @@
-import { capsOf, floatingLoss, ideaLoss } from '@risk-guardian/core/caps';
+import { capsOf, floatingLoss, isInIdea } from '@risk-guardian/core/caps';
 import { firstLine } from '@risk-guardian/core/limits';
-import { favourableMove, valuePerLot } from '@risk-guardian/core/market';
+import { favourableMove, valuePerLot, type Position } from '@risk-guardian/core/market';
 import { big, floorToStep, least, percentOf, sum, type Big, type Decimal } from '@risk-guardian/core/values';
 import type { AccountView, Simulation } from '@risk-guardian/core/wire';
 
@@ -28,16 +28,21 @@ type Watched = Pick<AccountView, 'rules' | 'limits' | 'ideas'>;
 function lossesToLines(
   { rules, limits, ideas }: Watched,
   { equity, positions }: Simulation,
-  symbol: string,
+  { symbol, side }: Pick<Position, 'symbol' | 'side'>,
 ): Big[] {
   if (!rules.autoProtect) return [];
   const caps = capsOf(rules);
   const line = firstLine(limits)?.line;
-  const idea = ideas.find((each) => each.symbol === symbol && each.legs.length > 0);
+  // The guard may not have heard of the newest position yet, so the idea's open part is the broker's.
+  const held = positions.filter((position) => position.symbol === symbol);
+  const closedLosses = ideas
+    .filter((idea) => isInIdea(idea, { symbol, side }))
+    .map(({ closedLoss }) => closedLoss);
+  const ideaLoss = sum([floatingLoss(ideas, held), ...closedLosses]);
   return [
     line && big(equity).minus(line),
     caps.floatingLoss && big(caps.floatingLoss.line).minus(floatingLoss(ideas, positions)),
-    caps.ideaLoss && idea && big(caps.ideaLoss.line).minus(ideaLoss(idea, positions)),
+    caps.ideaLoss && big(caps.ideaLoss.line).minus(ideaLoss),
   ].flatMap((loss) => loss || []);
 }
 
@@ -63,7 +68,9 @@ export function adverseMoves(
   const toStops = held.flatMap(({ side: own, sl, currentPrice }) =>
     own === side && sl ? favourableMove(side, sl, currentPrice) : [],
   );
-  const toLines = lossesToLines(account, simulation, symbol.name).map((loss) => loss.dividedBy(lossPerPoint));
+  const toLines = lossesToLines(account, simulation, { symbol: symbol.name, side }).map((loss) =>
+    loss.dividedBy(lossPerPoint),
+  );
   const ahead = [...toStops, ...toLines].filter((distance) => distance.gt(0));
   if (ahead.length === 0) {
     return {

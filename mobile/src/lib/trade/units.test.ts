@@ -64,4 +64,9 @@ test('the sandbox moves a price no further than where something first acts', () 
     reaches: 'guard',
   });
   expect(moves(aPosition(), aPosition({ side: 'sell' }))).toBeNull();
+  const capped = anAccount({
+    rules: { ...anAccount().rules, maxIdeaLoss: '100', autoProtectBufferPct: '10' },
+  });
+  const { allTheWay } = adverseMoves(capped, { equity: '10000', positions: [aPosition()] }, PAIR);
+  expect(allTheWay).toMatchObject({ loss: '91', reaches: 'guard' });
 });
