@@ -22,9 +22,10 @@ export const PLACED = plainVerdict('placed', null, 'Placed.');
 
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
+/** Waits out a pause in typing, after which a price must have been drawn. */
 export async function stream(price) {
   act(() => fakeSocket().deliver('quotes', { accountId: 'account-1', quotes: [aQuote(price, NOW + 1)] }));
-  await settle(4);
+  await settle(260);
 }
 
 export async function openTrade(account = anAccount(), context = {}) {

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { PendingOrder, Position } from '@risk-guardian/core/market';
 import { cancelOrder } from '@risk-guardian/core/wire';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { call } from '@/api';
@@ -57,6 +57,17 @@ function Frame({ account, closeOnly, onBegin, held, stopNote, children }: FrameP
   );
 }
 
+type Action = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'loading'>;
+
+function Buttons({ edit, exit }: { edit: Action | false; exit: Action }): ReactElement {
+  return (
+    <View className="flex-row gap-2">
+      {edit && <Button small className="flex-1" variant="secondary" {...edit} />}
+      <Button small className="flex-1" variant="secondary" {...exit} />
+    </View>
+  );
+}
+
 export function OpenPosition({
   position: held,
   ...props
@@ -76,24 +87,10 @@ export function OpenPosition({
       {isClosing && <Text variant="caption">{t`A close is on its way to the broker…`}</Text>}
       <StandingFailure {...subject} kind="close" />
       <StandingFailure {...subject} kind="moveStops" />
-      <View className="flex-row gap-2">
-        {!closeOnly && (
-          <Button
-            small
-            className="flex-1"
-            variant="secondary"
-            label={t`Move SL/TP`}
-            onPress={() => onBegin({ kind: 'moveStops', held })}
-          />
-        )}
-        <Button
-          small
-          className="flex-1"
-          variant="secondary"
-          label={t`Close`}
-          onPress={() => onBegin({ kind: 'close', held })}
-        />
-      </View>
+      <Buttons
+        edit={!closeOnly && { label: t`Move SL/TP`, onPress: () => onBegin({ kind: 'moveStops', held }) }}
+        exit={{ label: t`Close`, onPress: () => onBegin({ kind: 'close', held }) }}
+      />
     </Frame>
   );
 }
@@ -115,25 +112,10 @@ export function WaitingOrder({
     <Frame {...props} held={held}>
       <StandingFailure {...subject} kind="cancel" />
       <StandingFailure {...subject} kind="editOrder" />
-      <View className="flex-row gap-2">
-        {!closeOnly && (
-          <Button
-            small
-            className="flex-1"
-            variant="secondary"
-            label={t`Edit`}
-            onPress={() => onBegin({ kind: 'editOrder', held })}
-          />
-        )}
-        <Button
-          small
-          className="flex-1"
-          variant="secondary"
-          label={t`Cancel order`}
-          loading={isBusy}
-          onPress={cancel}
-        />
-      </View>
+      <Buttons
+        edit={!closeOnly && { label: t`Edit`, onPress: () => onBegin({ kind: 'editOrder', held }) }}
+        exit={{ label: t`Cancel order`, loading: isBusy, onPress: cancel }}
+      />
     </Frame>
   );
 }
