@@ -60,7 +60,11 @@ describe('after a 429', () => {
     const [first, second] = await holders(world, 2, 1);
     world.standIn.intercept(TRADE, () => tooManyRequests('perUser', 1800));
     expect(await first.api.send(first.closes[0])).toMatchObject(RATE_LIMITED);
-    for (const { api, closes } of [second, first]) expect(await api.send(closes[0])).toMatchObject(DONE);
+    const retried = first.api.send(first.closes[0]);
+    expect(await second.api.send(second.closes[0])).toMatchObject(DONE);
+    expect(world.trades()).toHaveLength(2);
+    await world.clock.advanceBy(1000);
+    expect(await retried).toMatchObject(DONE);
     expect(await second.api.send(BUY)).toMatchObject(RATE_LIMITED);
     await world.clock.advanceBy(31 * MINUTE_MS, { settle: async () => {} });
     expect(await second.api.send(BUY)).toMatchObject(DONE);

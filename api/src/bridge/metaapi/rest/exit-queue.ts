@@ -5,8 +5,10 @@ import { CLIENT_IDS, clientIdOf } from './client-ids';
 import { Holds } from './rate-limits';
 import { type Answer, type Call, EXIT_CONNECTIONS, type NoAnswer, type Sender } from './transport';
 
-/** A longer wait holds no close back, since the quota may have been raised or miscounted. */
+/** A longer wait holds no close back untried, since the quota may have been raised or miscounted. */
 const LONGEST_HOLD_MS = 2 * SECOND_MS;
+/** During a longer wait, the closes that it turned away are tried this often. */
+const RETRY_EVERY_MS = SECOND_MS;
 /** A close is not sent with less time than this for its answer. */
 const LEAST_ANSWER_MS = SECOND_MS;
 /** A close that waits for a handshake is overtaken by less urgent ones, which matters once the quota is short. */
@@ -34,6 +36,7 @@ interface Queued {
   exit: Exit;
   /** Null for one that must not be joined. */
   key: string | null;
+  wasTurnedAway: boolean;
   /** By the stopwatch. */
   endsAtMs: number;
   result: Promise<Answer | NoAnswer>;
@@ -41,6 +44,8 @@ interface Queued {
   onThrottled(answer: Answer): void;
   cancelExpiry: Cancel | null;
 }
+
+const requestOf = ({ path, body }: Exit): string => path + JSON.stringify(body);
 
 /** Sends closes at once while it can. When connections or the provider's quota run short, the most urgent go first. */
 export class ExitQueue implements ExitSender {
@@ -54,6 +59,9 @@ export class ExitQueue implements ExitSender {
   readonly #holds: Holds;
   /** By client id: front servers whose quota is used up for longer. */
   readonly #spent: Holds;
+  /** By request: the closes that a longer wait has turned away. */
+  readonly #turnedAway: Holds;
+  #retryAtMs = -Infinity;
   /** Those in flight that have no connection yet. */
   readonly #connecting = new Set<Queued>();
   #inFlight = 0;
@@ -65,17 +73,19 @@ export class ExitQueue implements ExitSender {
     this.#clock = clock;
     this.#holds = new Holds(clock);
     this.#spent = new Holds(clock);
+    this.#turnedAway = new Holds(clock);
   }
 
   /** One repeated while the first has yet to leave joins it, so that retries cannot lengthen the queue. */
   send(exit: Exit, onThrottled: (answer: Answer) => void): Promise<Answer | NoAnswer> {
-    const key = exit.isRepeatable ? exit.path + JSON.stringify(exit.body) : null;
+    const key = exit.isRepeatable ? requestOf(exit) : null;
     const same = key !== null && this.#unsent.get(key);
     if (same) return same.result;
     let settle!: Queued['settle'];
     const result = new Promise<Answer | NoAnswer>((resolve) => (settle = resolve));
     const endsAtMs = this.#clock.stopwatchMs() + exit.deadlineMs;
-    this.#enqueue({ exit, key, endsAtMs, result, settle, onThrottled, cancelExpiry: null });
+    const wasTurnedAway = this.#turnedAway.leftMs(requestOf(exit)) > 0;
+    this.#enqueue({ exit, key, wasTurnedAway, endsAtMs, result, settle, onThrottled, cancelExpiry: null });
     this.#pump();
     return result;
   }
@@ -103,9 +113,11 @@ export class ExitQueue implements ExitSender {
   }
 
   #pump(): void {
-    let wakeInMs = Infinity;
+    const retryInMs = this.#retryAtMs - this.#clock.stopwatchMs();
+    let wakeInMs = retryInMs > 0 ? retryInMs : Infinity;
     for (let index = this.#waiting.length - 1; index >= 0 && this.#hasRoom(); index--) {
       const queued = this.#waiting[index]!;
+      if (queued.wasTurnedAway && retryInMs > 0) continue;
       const clientId = this.#bestClientId(queued.exit);
       const sharedMs = Math.max(this.#holds.leftMs(EVERY_TERMINAL), this.#holds.leftMs(clientId));
       const heldMs = Math.max(sharedMs, this.#holds.leftMs(queued.exit.terminalId));
@@ -187,8 +199,14 @@ export class ExitQueue implements ExitSender {
     const hasOtherServer = scope === 'server' && CLIENT_IDS.some((id) => this.#spent.leftMs(id) === 0);
     const hasTime = endsAtMs - this.#clock.stopwatchMs() > LEAST_ANSWER_MS;
     const isRepeated = key !== null && this.#unsent.has(key);
-    if ((isShort || hasOtherServer) && hasTime && !isRepeated) this.#enqueue(queued);
-    else this.#finish(queued, answer);
+    if ((isShort || hasOtherServer) && hasTime && !isRepeated) return this.#enqueue(queued);
+    if (!isShort) {
+      this.#turnedAway.add(requestOf(exit), answer.waitMs);
+      // Not put off again by each refusal, or a steady stream of them would hold every retry back.
+      const nowMs = this.#clock.stopwatchMs();
+      if (nowMs >= this.#retryAtMs) this.#retryAtMs = nowMs + RETRY_EVERY_MS;
+    }
+    this.#finish(queued, answer);
   }
 
   #markSent(queued: Queued): void {

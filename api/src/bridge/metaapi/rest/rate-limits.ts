@@ -17,7 +17,13 @@ export class Holds {
 
   /** A hold is never shortened. */
   add(key: string, waitMs: number): void {
-    if (waitMs > this.leftMs(key)) this.#endsAt.set(key, this.#clock.stopwatchMs() + waitMs);
+    if (waitMs <= this.leftMs(key)) return;
+    this.#endsAt.delete(key);
+    this.#endsAt.set(key, this.#clock.stopwatchMs() + waitMs);
+    for (const oldest of this.#endsAt.keys()) {
+      if (this.leftMs(oldest) > 0) break;
+      this.#endsAt.delete(oldest);
+    }
   }
 
   leftMs(key: string): number {
