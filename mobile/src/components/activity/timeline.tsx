@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Pages } from '@/api';
 import { IconDisc, PagedList, TapTarget, Text, type Tone } from '@/components/ui';
 import { formatDay, formatTime } from '@/lib/format';
+
+const FIRST_SCREENFUL = 6;
 
 interface TimelineProps<Entry> {
   /** Newest first; undefined until the first page is in. */
@@ -23,6 +25,33 @@ export function Timeline<Entry extends { id: string; at: number }>({
   onShown,
   ...list
 }: TimelineProps<Entry>): ReactElement {
+  const isPainted = useDeferredValue(true, false);
+
+  const renderRow = ({ item, index }: { item: Entry; index: number }): ReactElement => {
+    const day = formatDay(item.at);
+    const newer = entries?.[index - 1];
+    return (
+      <View className="gap-2 pb-2">
+        {(!newer || formatDay(newer.at) !== day) && (
+          <Text variant="label" role="heading" className="px-1 pt-3">
+            {day}
+          </Text>
+        )}
+        {renderEntry(item)}
+      </View>
+    );
+  };
+
+  // The list measures itself several times before it shows a row, so plain rows stand in for the first frame.
+  if (!isPainted && entries?.length) {
+    return (
+      <View className="flex-1 overflow-hidden px-4">
+        {entries.slice(0, FIRST_SCREENFUL).map((item, index) => (
+          <Fragment key={item.id}>{renderRow({ item, index })}</Fragment>
+        ))}
+      </View>
+    );
+  }
   return (
     <PagedList
       {...list}
@@ -31,20 +60,7 @@ export function Timeline<Entry extends { id: string; at: number }>({
       onViewableItemsChanged={
         onShown && (({ viewableItems }) => onShown(viewableItems.map(({ item }) => item)))
       }
-      renderItem={({ item, index }) => {
-        const day = formatDay(item.at);
-        const newer = entries?.[index - 1];
-        return (
-          <View className="gap-2 pb-2">
-            {(!newer || formatDay(newer.at) !== day) && (
-              <Text variant="label" role="heading" className="px-1 pt-3">
-                {day}
-              </Text>
-            )}
-            {renderEntry(item)}
-          </View>
-        );
-      }}
+      renderItem={renderRow}
     />
   );
 }
