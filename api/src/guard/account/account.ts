@@ -14,7 +14,7 @@ import type { Alert, GuardServices, GuardedAccount } from '../ports';
 import type { Gap } from '../storage/queries';
 import { Recorder } from '../storage/recorder';
 import { GuardState, type StoredState } from '../state/guard-state';
-import { AccountClock } from './account-clock';
+import { SteadyClock } from '../../time/steady-clock';
 import { Amendments } from './amendments';
 import { Ledger } from './ledger';
 import { Prices } from './prices';
@@ -51,7 +51,7 @@ export class Account {
   readonly recorder: Recorder;
   readonly state: GuardState;
   readonly ledger: Ledger;
-  readonly clock: AccountClock;
+  readonly clock: SteadyClock;
   readonly prices: Prices;
   readonly watchlist: Watchlist;
   readonly amendments = new Amendments();
@@ -75,7 +75,7 @@ export class Account {
     stored: StoredState,
     onLogged: (event: GuardEvent) => void,
   ) {
-    this.clock = new AccountClock(services.clock);
+    this.clock = SteadyClock.of(services.clock);
     this.prices = new Prices(this.clock);
     this.watchlist = new Watchlist(this.prices);
     this.recorder = new Recorder(services, identity.id, stored, onLogged);

@@ -11,7 +11,7 @@ import {
   valuePerLot,
 } from '@risk-guardian/core/market';
 import { type Big, type Decimal, type Instant, SECOND_MS, big, sum } from '@risk-guardian/core/values';
-import { type AccountClock, CLOCK_SLACK_MS } from './account-clock';
+import { type SteadyClock, CLOCK_SLACK_MS } from '../../time/steady-clock';
 
 export const STALE_AFTER_MS = 30 * SECOND_MS;
 
@@ -32,7 +32,7 @@ export class Prices {
   #zeroed: Set<string> | null = null;
   #conversions = new Map<string, SymbolSpec | null>();
 
-  constructor(private readonly clock: AccountClock) {}
+  constructor(private readonly clock: SteadyClock) {}
 
   describe(symbols: ReadonlyMap<string, SymbolSpec>, currency: string): void {
     this.symbols = symbols;

@@ -7,12 +7,14 @@ import {
 } from '@risk-guardian/core/market';
 import { byBooking } from './deal-log';
 
-/** What is known under one position's ticket. */
+const NONE: readonly never[] = [];
+
+/** What is known under one position's ticket. Lists grow by `concat`, as `push` would leave room for 16 more in each. */
 interface Ticket {
-  fills: TradeDeal[];
-  commissions: CommissionShare[];
+  fills: readonly TradeDeal[];
+  commissions: readonly CommissionShare[];
   /** On MT4, the tickets that it replaced and that replaced it. */
-  relatives: string[];
+  relatives: readonly string[];
   trades: readonly TracedTrade[];
 }
 
@@ -42,10 +44,11 @@ export class TradeTracer {
     }
     const { positionId, previousPositionId } = fill;
     const ticket = this.#touch(positionId);
-    ticket.fills.push(fill);
+    ticket.fills = ticket.fills.concat(fill).sort(byBooking);
     if (previousPositionId === null || ticket.relatives.includes(previousPositionId)) return;
-    ticket.relatives.push(previousPositionId);
-    this.#touch(previousPositionId).relatives.push(positionId);
+    const previous = this.#touch(previousPositionId);
+    ticket.relatives = ticket.relatives.concat(previousPositionId);
+    previous.relatives = previous.relatives.concat(positionId);
   }
 
   /** Takes all the shares of one deal, in place of those it had. */
@@ -54,7 +57,10 @@ export class TradeTracer {
       const ticket = this.#touch(positionId);
       ticket.commissions = ticket.commissions.filter((share) => share.dealId !== dealId);
     }
-    for (const share of shares) this.#touch(share.positionId).commissions.push(share);
+    for (const share of shares) {
+      const ticket = this.#touch(share.positionId);
+      ticket.commissions = ticket.commissions.concat(share);
+    }
   }
 
   /** The trades of every ticket touched since the last call, as they were and as they are now. */
@@ -66,10 +72,10 @@ export class TradeTracer {
       const tickets = Array.from(family, (id) => this.#touch(id));
       const before = [...new Set(tickets.flatMap(({ trades }) => trades))];
       const fills = tickets.flatMap((ticket) =>
-        withCommissions(ticket.fills.sort(byBooking), ticket.commissions),
+        withCommissions(ticket.fills, ticket.commissions),
       );
       const after = tradesFromDeals(fills.sort(byBooking));
-      for (const ticket of tickets) ticket.trades = after;
+      for (const ticket of tickets) ticket.trades = after.slice();
       for (const id of family) this.#touched.delete(id);
       results.push({ before, after });
     }
@@ -84,7 +90,7 @@ export class TradeTracer {
   }
 
   #touch(positionId: string): Ticket {
-    const ticket = this.#tickets.get(positionId) ?? { fills: [], commissions: [], relatives: [], trades: [] };
+    const ticket = this.#tickets.get(positionId) ?? { fills: NONE, commissions: NONE, relatives: NONE, trades: NONE };
     this.#tickets.set(positionId, ticket);
     this.#touched.add(positionId);
     return ticket;

@@ -1,5 +1,5 @@
 import { type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
-import type { Clock } from '../../time/clock';
+import type { Clock } from './clock';
 
 /** Two clocks this near each other agree: quotes take time to come, and MT4 stamps them to the second. */
 export const CLOCK_SLACK_MS = 2 * SECOND_MS;
@@ -10,15 +10,17 @@ const CONFIRMED_AFTER_MS = 5 * SECOND_MS;
 const UNCONFIRMED_AFTER_MS = 5 * MINUTE_MS;
 /** A step back of up to this is made up by running at half speed, so that no wait stands still. */
 const LONGEST_SLEW_MS = 5 * MINUTE_MS;
-/** The broker's time is judged by the least delayed quote of this window and the last. */
+/** The brokers' time is judged by the quote, of this window and the last, that is nearest to ours. */
 const WINDOW_MS = MINUTE_MS;
 const SILENT_AFTER_MS = 30 * SECOND_MS;
 
+const steadyClocks = new WeakMap<Clock, SteadyClock>();
+
 /**
- * The time as one account's guard counts it. It runs on the stopwatch, so a step of the system's clock changes no age,
- * wait or lockout until the broker's quotes confirm it. Every offset here is a clock's reading less the stopwatch's.
+ * The time as the guards count it. It runs on the stopwatch, so a step of the system's clock changes no age,
+ * wait or lockout until brokers' quotes confirm it. Every offset here is a clock's reading less the stopwatch's.
  */
-export class AccountClock {
+export class SteadyClock {
   readonly #clock: Clock;
   #stopwatchMs: number;
   #offset: number;
@@ -29,7 +31,14 @@ export class AccountClock {
   #windowAtMs = -Infinity;
   #heardAtMs = -Infinity;
 
-  constructor(clock: Clock) {
+  /** All guards share one, so that an account without quotes has the benefit of the others'. */
+  static of(clock: Clock): SteadyClock {
+    const steady = steadyClocks.get(clock) ?? new SteadyClock(clock);
+    steadyClocks.set(clock, steady);
+    return steady;
+  }
+
+  private constructor(clock: Clock) {
     this.#clock = clock;
     this.#stopwatchMs = clock.stopwatchMs();
     this.#offset = this.#systemOffset = clock.now() - this.#stopwatchMs;
@@ -55,7 +64,7 @@ export class AccountClock {
       this.#earlierBrokerOffset = this.#brokerOffset;
       this.#brokerOffset = -Infinity;
     }
-    this.#brokerOffset = Math.max(this.#brokerOffset, stampedAt - this.#stopwatchMs);
+    this.#brokerOffset = this.#nearer(this.#brokerOffset, stampedAt - this.#stopwatchMs);
   }
 
   /** How far `now` is ahead of the broker's clock; 0 when they agree, or nothing is known. */
@@ -77,15 +86,24 @@ export class AccountClock {
     return this.#stopwatchMs - this.#heardAtMs < SILENT_AFTER_MS;
   }
 
+  /** One broker that agrees with us shows that the others' quotes are late or wrongly stamped. */
+  #nearer(first: number, second: number): number {
+    return Math.abs(first - this.#offset) <= Math.abs(second - this.#offset) ? first : second;
+  }
+
   #leadOf(offset: number): number {
-    const leadMs = offset - Math.max(this.#brokerOffset, this.#earlierBrokerOffset);
+    const leadMs = offset - this.#nearer(this.#brokerOffset, this.#earlierBrokerOffset);
     return Number.isFinite(leadMs) && Math.abs(leadMs) > CLOCK_SLACK_MS ? Math.round(leadMs) : 0;
   }
 
   #afterStep(systemOffset: number, elapsedMs: number): Instant {
     if (Math.abs(systemOffset - this.#systemOffset) > DRIFT_MS) this.#steppedAtMs = null;
     this.#systemOffset = systemOffset;
-    this.#steppedAtMs ??= this.#stopwatchMs;
+    if (this.#steppedAtMs === null) {
+      // Only quotes from now on can tell which of the two is right.
+      this.#steppedAtMs = this.#stopwatchMs;
+      this.#brokerOffset = this.#earlierBrokerOffset = this.#heardAtMs = -Infinity;
+    }
     const lastedMs = this.#stopwatchMs - this.#steppedAtMs;
     const isBelieved =
       this.#heardAtMs >= this.#steppedAtMs
