@@ -1,5 +1,5 @@
-import { type Deal, dealNet, isPnl } from '../market';
-import { type Big, type Instant, ZERO, greatest, sum } from '../values';
+import { type Deal, dealNet } from '../market';
+import { type Big, type Instant, ZERO, greatest } from '../values';
 import { type ResetClock, tradingDayAt } from './trading-day';
 
 /** Credit moves equity alone. */
@@ -9,11 +9,6 @@ export function balanceChange(deals: readonly Deal[]): Big {
 
 export function netOfKind(kind: Deal['kind'], deals: readonly Deal[]): Big {
   return deals.reduce((total, deal) => (deal.kind === kind ? total.plus(dealNet(deal)) : total), ZERO);
-}
-
-/** What deals gained or lost: deposits, payouts, adjustments and credit are not in it. */
-export function closedPnl(deals: readonly Deal[]): Big {
-  return sum(deals.filter(isPnl).map(dealNet));
 }
 
 export function dealsSince(from: Instant, deals: readonly Deal[]): Deal[] {

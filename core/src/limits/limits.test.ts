@@ -66,6 +66,7 @@ test.each([
   [{ ...trailing, afterPayout: 'floorToStart' }, '20400'],
   [{ ...trailing, afterPayout: 'floorToStart', trailOn: 'endOfDayBalance' }, '20000'],
   [{ ...trailing, afterPayout: 'trailRestarts' }, '19100'],
+  [{ ...trailing, afterPayout: 'trailRestarts', startBalance: '21000' }, '19100'],
   [{ ...trailing, afterPayout: 'trailRestarts', trailOn: 'equity' }, '19500'],
 ])('after a payout, the drawdown floor under %j is %s', (rules, floor) => {
   expect(limitsOf(sampleRules(rules), { ...baseline, ...paidOut }).drawdown.floor).toBe(floor);

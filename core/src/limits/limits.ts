@@ -82,7 +82,10 @@ function drawdownLimit(rules: RuleSet, from: Baseline): Limit | null {
   if (rules.maxDrawdown === null) return null;
   const amount = big(rules.maxDrawdown);
   const start = big(rules.startBalance ?? from.dayBalance);
-  let top = rules.drawdownType === 'trailing' ? greatest(start, big(trailingPeakOf(rules, from))) : start;
+  const peak = big(trailingPeakOf(rules, from));
+  // Only a payout can start a peak again from under the start balance.
+  const trailed = trailedPeaksOf(rules, from) === 'peaks' ? greatest(start, peak) : peak;
+  let top = rules.drawdownType === 'trailing' ? trailed : start;
   if (rules.trailStopsAtStart) top = least(top, start.plus(amount));
   if (rules.afterPayout === 'floorToStart' && from.peaksSincePayout) top = greatest(top, start.plus(amount));
   return limitBelow(top, amount, rules.autoProtectBufferPct);

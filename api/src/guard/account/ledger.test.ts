@@ -1,5 +1,5 @@
 import { NO_HABITS, withClosedTrades, withEntries } from '@risk-guardian/core/coach';
-import { closedPnl } from '@risk-guardian/core/limits';
+import { balanceChange } from '@risk-guardian/core/limits';
 import { tradesFromDeals } from '@risk-guardian/core/market';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@risk-guardian/core/values';
 import fc from 'fast-check';
@@ -91,7 +91,7 @@ test('deals taken in one by one, in any order and twice, give what working them 
         ),
       );
       const later = deals.filter(({ at }) => at >= START + HOUR_MS);
-      expect(ledger.closedPnl(START + HOUR_MS).toFixed()).toBe(closedPnl(later).toFixed());
+      expect(ledger.closedPnl(START + HOUR_MS).toFixed()).toBe(balanceChange(later).toFixed());
     }),
     { seed: 12, numRuns: 40 },
   );
