@@ -16,10 +16,10 @@ interface Quoted {
 }
 
 type MarginPerLot = (price: ProviderPrice) => Decimal | undefined;
-type Holdings = Pick<AccountReading, 'positions' | 'orders'>;
+type PositionsAndOrders = Pick<AccountReading, 'positions' | 'orders'>;
 
 /** Everything about the holdings that a price cannot change. */
-function termsOf({ positions, orders }: Holdings): string {
+function termsOf({ positions, orders }: PositionsAndOrders): string {
   const held = positions.map(({ id, volume, openPrice, sl, tp, costs }) => [
     id,
     volume,
@@ -46,7 +46,7 @@ function termsOf({ positions, orders }: Holdings): string {
 export class AccountFeed {
   leader: Replica | null = null;
   symbols: ReadonlyMap<string, SymbolSpec> = new Map();
-  holdings: Holdings = { positions: [], orders: [] };
+  holdings: PositionsAndOrders = { positions: [], orders: [] };
   /** As of the last snapshot. */
   announced: Pick<AccountState, 'mode'> & { symbols: unknown } = { mode: 'monitor', symbols: null };
 
@@ -95,7 +95,7 @@ export class AccountFeed {
     this.#quoted.delete(symbol);
   }
 
-  withoutGone({ positions, orders }: Holdings): Holdings {
+  withoutGone({ positions, orders }: PositionsAndOrders): PositionsAndOrders {
     return {
       positions: positions.filter(({ id }) => !this.#closedPositions.has(id)),
       orders: orders.filter(({ id }) => !this.#endedOrders.has(id)),
@@ -224,7 +224,7 @@ export class AccountFeed {
     return deals;
   }
 
-  #holdingsOf(replica: Replica): Holdings {
+  #holdingsOf(replica: Replica): PositionsAndOrders {
     return this.withoutGone({ positions: replica.positions(this.symbols), orders: replica.orders() });
   }
 

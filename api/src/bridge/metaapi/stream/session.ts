@@ -54,7 +54,7 @@ export class Session {
     const { feed, api } = this.#owner;
     if (!this.watchdog.round(() => this.#expectsTicks())) return false;
     if (!feed.leader) return true;
-    this.stream.subscriptions.round();
+    this.stream.streamed.round();
     if ((this.#rounds += 1) % CLOCK_CHECK_ROUNDS === 0) {
       for (const price of feed.leader.prices.values()) this.#server.observe(price);
       void this.#server.checkOffset(() => api.serverTime());
@@ -69,7 +69,7 @@ export class Session {
     if (!feed.leader) return;
     const held = [...feed.holdings.positions, ...feed.holdings.orders].map(({ symbol }) => symbol);
     const wanted = [...held, ...this.#owner.watched()].filter((symbol) => feed.symbols.has(symbol));
-    for (const symbol of this.stream.subscriptions.set(new Set(wanted))) feed.forgetQuote(symbol);
+    for (const symbol of this.stream.streamed.set(new Set(wanted))) feed.forgetQuote(symbol);
   }
 
   #events(): ReplicaEvents {
@@ -95,7 +95,7 @@ export class Session {
           { symbol },
           `The bridge provider ${isDropped ? 'stopped' : 'slowed'} quotes: over its quota`,
         );
-        this.stream.subscriptions.downgraded(symbol);
+        this.stream.streamed.downgraded(symbol);
       },
       failed,
     };
@@ -111,7 +111,7 @@ export class Session {
   #expectsTicks(): boolean {
     const { feed, clock } = this.#owner;
     const now = clock.now();
-    return [...this.stream.subscriptions.symbols()].some((name) => {
+    return [...this.stream.streamed.symbols()].some((name) => {
       const symbol = feed.symbols.get(name);
       return symbol && (tradingSpanFrom(now, symbol)?.from ?? Infinity) <= now;
     });

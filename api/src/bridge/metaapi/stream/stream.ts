@@ -4,7 +4,7 @@ import type { Replica } from './replica';
 import { type ReplicaEvents, ReplicaSet } from './replica-set';
 import type { SdkModule } from './sdk';
 import type { Lease } from './sdk-pool';
-import { Subscriptions } from './subscriptions';
+import { StreamedSymbols } from './streamed-symbols';
 
 export const RAISED_BY_SDK =
   /^(MetaApi (websocket client|connection)|Timed out waiting for MetaApi|This connection)/;
@@ -16,7 +16,7 @@ interface SdkInternals {
 /** One SDK connection to one terminal. It is never mended: the link closes it and opens another. */
 export class Stream {
   readonly lease: Lease;
-  readonly subscriptions: Subscriptions;
+  readonly streamed: StreamedSymbols;
   readonly #replicas: ReplicaSet;
   readonly #connection: StreamingMetaApiConnectionInstance;
 
@@ -30,7 +30,7 @@ export class Stream {
     connection.removeSynchronizationListener(connection.terminalState);
     connection.removeSynchronizationListener(connection.healthMonitor);
     this.#connection = connection;
-    this.subscriptions = new Subscriptions(connection);
+    this.streamed = new StreamedSymbols(connection);
     connection.connect().catch(events.failed);
   }
 

@@ -16,7 +16,7 @@ interface QuoteSource {
 }
 
 /** The symbols that one connection streams. The SDK repeats them after each sync. */
-export class Subscriptions {
+export class StreamedSymbols {
   readonly #source: QuoteSource;
   /** Rounds until it is asked for again; Infinity once it has been. */
   readonly #wanted = new Map<string, number>();
