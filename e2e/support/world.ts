@@ -92,10 +92,14 @@ export class World {
     await this.request('PUT', '/sandbox/clock', { now });
   }
 
+  async seeAlerts(): Promise<void> {
+    const [newest] = (await this.request('GET', '/notifications')).notifications;
+    if (newest) await this.request('POST', '/notifications/seen', { upToId: newest.id });
+  }
+
   /** Opens the app at `path`, signed in as the trader, with earlier alerts seen unless told. */
   async open(path = '/', { missedAlerts = false } = {}): Promise<void> {
-    const [newest] = (await this.request('GET', '/notifications')).notifications;
-    if (newest && !missedAlerts) await this.request('POST', '/notifications/seen', { upToId: newest.id });
+    if (!missedAlerts) await this.seeAlerts();
     await this.page.goto(`${this.url}/healthz`);
     await this.page.evaluate(
       (token) => localStorage.setItem('risk-guardian\\session-token', token),

@@ -75,6 +75,8 @@ export function PagedList<Item>({
         contentContainerStyle={{ paddingHorizontal: 16 }}
         // A new row must appear at the top, not above it.
         maintainVisibleContentPosition={{ disabled: true }}
+        // The first screenful in a few passes: each one lays the page out again.
+        overrideProps={{ initialDrawBatchSize: 10 }}
         onEndReachedThreshold={2}
         onEndReached={onEndReached}
         ListEmptyComponent={empty}
