@@ -58,6 +58,7 @@ describe('reads', () => {
     expect(monthOf(csv('03/04/2027,9:00,USD,A,Low', '13/04/2027,9:00,USD,B,Low'))).toBe(4);
     expect(monthOf(timed('03/04/2027', '9:00'), { dateOrder: 'mdy' })).toBe(3);
     expect(monthOf('Id,Start,Name,Impact,Currency\na7,03/04/2027 09:00:00,A,LOW,USD')).toBe(3);
+    expect(monthOf('Start,Currency,Name,Impact,Id,Note,\n03/04/2027 09:00,USD,A,LOW,a7,Mine,')).toBe(3);
   });
 });
 

@@ -35,7 +35,7 @@ export interface CalendarRow extends Record<Exclude<Field, 'time'>, string> {
   place: string;
 }
 
-const FXSTREET_HEADINGS = 'id,start,name,impact,currency';
+const FXSTREET_HEADINGS = ['id', 'start', 'name', 'impact', 'currency'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const MOST_TITLE_LINES = 30;
 
@@ -64,7 +64,7 @@ function rowReader(
   const otherDates = HEADINGS.date
     .map((name) => keys.indexOf(name))
     .filter((column) => ![-1, date, time].includes(column));
-  const isMonthFirst = keys.join() === FXSTREET_HEADINGS;
+  const isMonthFirst = FXSTREET_HEADINGS.every((heading) => keys.includes(heading));
   const zone = keys[date!] === 'timeutc' ? 'UTC' : fileZone;
   return (cells, place) => {
     const cell = (column = -1): string => tidy(cells[column] ?? '');

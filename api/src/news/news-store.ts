@@ -73,12 +73,10 @@ export async function storeNews(db: Database, changes: readonly NewsChange[]): P
         .insertInto('news_events')
         .values(slice.map(({ event: { sourceId = null, ...event } }) => ({ ...event, source_id: sourceId })))
         .onConflict((conflict) =>
-          conflict
-            .columns(['at', 'currency', 'title'])
-            .doUpdateSet((row) => ({
-              impact: row.ref('excluded.impact'),
-              source_id: row.fn.coalesce('excluded.source_id', 'news_events.source_id'),
-            })),
+          conflict.columns(['at', 'currency', 'title']).doUpdateSet((row) => ({
+            impact: row.ref('excluded.impact'),
+            source_id: row.fn.coalesce('excluded.source_id', 'news_events.source_id'),
+          })),
         )
         .execute();
       for (const { movedFrom } of slice) {
