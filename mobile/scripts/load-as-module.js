@@ -4,5 +4,6 @@ const { readFileSync, writeFileSync } = require('node:fs');
 
 const [page] = process.argv.slice(2);
 const html = readFileSync(page, 'utf8');
-if (!html.includes('.js" defer>')) throw new Error(`${page} has no deferred script. Has Expo's export changed?`);
+if (!html.includes('.js" defer>'))
+  throw new Error(`${page} has no deferred script. Has Expo's export changed?`);
 writeFileSync(page, html.replaceAll('.js" defer>', '.js" type="module">'));

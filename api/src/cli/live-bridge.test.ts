@@ -2,49 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { OUTSIDE_BUY, PASSWORD, openProvider, until } from '../bridge/metaapi/testing/provider-world';
 import { STAND_IN_TOKEN } from '../bridge/metaapi/testing/stand-in';
-import { openTestDatabase } from '../db/testing/test-database';
-import { MemoryMailer } from '../notify/mailer';
-import { ApiClient } from '../testing/api-client';
 import { START } from '../testing/test-server';
 import { systemClock } from '../time/clock';
-import { assembleServer } from './assemble';
-import { readSettings } from './settings';
-import { Teardown } from './teardown';
+import { bridgedServer } from './testing/bridged-server';
 
-/** The whole server on the real adapter. Time runs as usual, but from a Tuesday morning, far from any reset. */
-async function bridgedServer() {
+/** Time runs as usual, but from a Tuesday morning, far from any reset. */
+async function setUp() {
   const aheadMs = START - Date.now();
-  const clock = { ...systemClock, now: () => Date.now() + aheadMs };
-  const provider = await openProvider(clock);
-  const [db, mailer, teardown] = [await openTestDatabase(), new MemoryMailer(), new Teardown()];
-  onTestFinished(() => teardown.run().finally(provider.close));
-
-  async function start() {
-    const settings = readSettings({ TRG_WEB_DIR: '/no-web-app' });
-    const bridge = teardown.closes(provider.newBridge());
-    const rest = { mode: 'sandbox', stores: {}, hasRateLimits: false, publicUrl: () => '' };
-    const { app } = await assembleServer(
-      { settings, log: provider.log, clock, db, bridge, mailer, ...rest },
-      teardown,
-    );
-    return app.listen({ host: '127.0.0.1', port: 0 });
-  }
-
-  const codeFor = (email) =>
-    mailer
-      .messagesTo(email)
-      .at(-1)
-      ?.text.match(/\b\d{6}\b/)?.[0];
-  const trader = await new ApiClient(await start()).signUpWith(codeFor);
-  async function restart() {
-    await teardown.run();
-    trader.url = await start();
-  }
-  return { ...provider, ...provider.openAccount({ deposit: '10000' }), trader, restart };
+  const provider = await openProvider({ ...systemClock, now: () => Date.now() + aheadMs });
+  onTestFinished(provider.close);
+  return { ...provider, ...provider.openAccount({ deposit: '10000' }), ...(await bridgedServer(provider)) };
 }
 
 test('a trader connects, has an order refused before it reaches the provider, and places one', async () => {
-  const { trader, credentials, account, calls, logLines } = await bridgedServer();
+  const { trader, credentials, account, calls, logLines } = await setUp();
   const path = `/accounts/${await trader.connectTo(credentials)}`;
   await trader.ok('PATCH', `${path}/rules`, { armed: true, dailyLossLimit: '500' });
   const order = (volume) =>
@@ -66,7 +37,7 @@ test('a trader connects, has an order refused before it reaches the provider, an
 });
 
 test('a floating loss of 451 against a limit of 500 closes everything, locks out, logs and alerts', async () => {
-  const { trader, credentials, account, price } = await bridgedServer();
+  const { trader, credentials, account, price } = await setUp();
   const path = `/accounts/${await trader.connectTo(credentials)}`;
   await trader.ok('PATCH', `${path}/rules`, {
     armed: true,
@@ -94,8 +65,31 @@ test('a floating loss of 451 against a limit of 500 closes everything, locks out
   });
 });
 
+test.each([
+  ['typo', 'badCredentials'],
+  ['investor', 'investorPassword'],
+])(
+  '"%s" as the new master password is refused, and the terminal that guards is untouched',
+  async (password, code) => {
+    const { trader, credentials, standIn, calls } = await setUp();
+    const path = `/accounts/${await trader.connectTo(credentials)}`;
+    await trader.ok('PATCH', `${path}/rules`, { dailyLossLimit: '500' });
+    const terminalIds = [...standIn.terminals.keys()];
+
+    await trader.ok('PUT', `${path}/password`, { password, kind: 'master' });
+    await until(async () =>
+      expect(await trader.ok('GET', path)).toMatchObject({
+        protection: 'protected',
+        newPassword: { status: 'refused', failure: { code } },
+      }),
+    );
+    await until(() => expect([...standIn.terminals.keys()]).toEqual(terminalIds));
+    expect(calls.filter(({ method }) => method === 'PUT')).toEqual([]);
+  },
+);
+
 test('a restart during provisioning makes no second terminal, and removing the account removes it', async () => {
-  const { trader, credentials, standIn, restart } = await bridgedServer();
+  const { trader, credentials, standIn, restart } = await setUp();
   standIn.intercept(/^POST \/users\/current\/accounts$/, (_call, usual) => usual() && new Promise(() => {}));
   const { id } = await trader.ok('POST', '/accounts', credentials);
   await until(() => expect(standIn.terminals.size).toBe(1));

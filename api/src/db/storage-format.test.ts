@@ -2,7 +2,7 @@ import { copyFileSync, existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { expect, it, onTestFinished } from 'vitest';
-import { ApiClient, eventually, PASSWORD } from '../testing/api-client';
+import { ApiClient, codeIn, eventually, PASSWORD } from '../testing/api-client';
 import { busyTrader } from '../testing/busy-trader';
 import { scratchFolder } from '../testing/scratch-folder';
 import { ServerProcess } from '../testing/server-process';
@@ -66,7 +66,7 @@ it(
     });
     onTestFinished(() => server.stop('SIGKILL'));
     await server.ok('POST', '/auth/login', { email, password: PASSWORD });
-    const code = await eventually('the code', () => /code is (\d{6})/.exec(server.output)?.[1]);
+    const code = await eventually('the code', () => codeIn(server.output));
     const trader = new ApiClient(
       server.url,
       (await server.ok('POST', '/auth/verify', { email, code })).token,

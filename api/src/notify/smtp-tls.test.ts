@@ -1,11 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
 import { scratchFolder } from '../testing/scratch-folder';
 import { smtpMailer, Undeliverable } from './mailer';
+import { smtpInbox } from './testing/smtp-inbox';
 
 function selfSigned() {
   const [key, cert] = ['key.pem', 'cert.pem'].map((name) => join(scratchFolder(), name));
@@ -19,26 +18,18 @@ function selfSigned() {
 async function send(scheme, serverOptions, { password = 'secret', isTrusted = true } = {}) {
   const certificate = selfSigned();
   let wasSecure;
-  const smtp = new SMTPServer({
+  const { host } = await smtpInbox({
     ...certificate,
     ...serverOptions,
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
     onAuth(given, { secure }, done) {
       wasSecure = secure;
       done(null, given.password === 'secret' ? { user: given.username } : {});
     },
-    onData: (stream, _session, done) => stream.resume().on('end', done),
   });
-  smtp.on('error', () => {});
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const trust = isTrusted ? `&tls.ca=${encodeURIComponent(certificate.cert)}` : '';
-  const url = `${scheme}://guard:${password}@127.0.0.1:${smtp.server.address().port}?requireTLS=true${trust}`;
+  const url = `${scheme}://guard:${password}@${host}?requireTLS=true${trust}`;
   const mailer = smtpMailer(url, 'guard@example.com');
-  onTestFinished(() => {
-    mailer.close();
-    smtp.close();
-  });
+  onTestFinished(() => mailer.close());
   return mailer.send({ to: 'ana@example.com', subject: 'Hello', text: 'Hello' }).then(
     () => wasSecure,
     (error) => error,

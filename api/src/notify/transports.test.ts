@@ -1,40 +1,27 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { json, text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { json } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { PASSWORD } from '../testing/api-client';
 import { startTestServer } from '../testing/test-server';
 import { smtpMailer, Undeliverable } from './mailer';
+import { smtpInbox } from './testing/smtp-inbox';
 
 describe('SMTP', () => {
   async function setUp() {
-    const [received, hanging] = [[], []];
+    const hanging = [];
     const refusals = { 'gone@example.com': 550, 'busy@example.com': 451 };
-    const smtp = new SMTPServer({
+    const { host, received } = await smtpInbox({
       disabledCommands: ['STARTTLS'],
-      allowInsecureAuth: true,
-      disableReverseLookup: true,
       onAuth: ({ username, password }, _session, done) =>
         done(null, password === 'p@ss' ? { user: username } : {}),
       onRcptTo: ({ address }, _session, done) =>
         address === 'hangs@example.com'
           ? hanging.push(done)
           : done(refusals[address] && Object.assign(new Error('No'), { responseCode: refusals[address] })),
-      async onData(stream, { envelope }, done) {
-        received.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
-        done();
-      },
     });
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
-    const mailer = smtpMailer(
-      `smtp://guard:p%40ss@127.0.0.1:${smtp.server.address().port}`,
-      'Guardian <guard@example.com>',
-    );
-    onTestFinished(() => {
-      mailer.close();
-      smtp.close();
-    });
+    const mailer = smtpMailer(`smtp://guard:p%40ss@${host}`, 'Guardian <guard@example.com>');
+    onTestFinished(() => mailer.close());
     return { mailer, received, hanging };
   }
 

@@ -13,6 +13,8 @@ export async function eventually(what, read, limitMs = 15_000) {
   throw new Error(`Gave up waiting for ${what}`);
 }
 
+export const codeIn = (mail) => mail?.match(/code is (\d{6})/)?.[1];
+
 export function pathOf(endpoint, params = {}) {
   return endpoint.path.replaceAll(/:(\w+)/g, (_match, name) => encodeURIComponent(params[name]));
 }

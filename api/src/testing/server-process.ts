@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { openSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
-import { ApiClient, eventually } from './api-client';
+import { ApiClient, codeIn, eventually } from './api-client';
 
 const FROM_SOURCE = [
   process.execPath,
@@ -12,7 +12,7 @@ const FROM_SOURCE = [
   fileURLToPath(new URL('../cli/main.ts', import.meta.url)),
 ];
 /** `make` names the bundle here, which starts in a third of the time. */
-const COMMAND = process.env.TRG_TEST_CLI ? [process.execPath, process.env.TRG_TEST_CLI] : FROM_SOURCE;
+export const COMMAND = process.env.TRG_TEST_CLI ? [process.execPath, process.env.TRG_TEST_CLI] : FROM_SOURCE;
 const START_LIMIT_MS = 90_000;
 
 /** A developer's own settings could point a test at their database. */
@@ -76,12 +76,7 @@ export class ServerProcess extends ApiClient {
 
   /** For the sandbox, which prints its mail. */
   signUp(options) {
-    const codeFor = (email) =>
-      this.output
-        .split(`Mail to ${email}:`)
-        .slice(1)
-        .at(-1)
-        ?.match(/code is (\d{6})/)?.[1];
+    const codeFor = (email) => codeIn(this.output.split(`Mail to ${email}:`).slice(1).at(-1));
     return this.signUpWith(codeFor, options);
   }
 

@@ -63,7 +63,16 @@ export class TradeIndex {
   replace(before: readonly TracedTrade[], after: readonly TracedTrade[]): void {
     for (const trade of before) this.#list(trade, 'remove');
     for (const trade of after) this.#list(trade, 'add');
-    const entries = after.flatMap((trade) => trade.entries.map(({ orderId, clientId, at, dealId, volume }) => ({ orderId, clientId, at, dealId, volume, trade })));
+    const entries = after.flatMap((trade) =>
+      trade.entries.map(({ orderId, clientId, at, dealId, volume }) => ({
+        orderId,
+        clientId,
+        at,
+        dealId,
+        volume,
+        trade,
+      })),
+    );
     const added = new Map<string, TradeEntry[]>();
     for (const trade of before) for (const { orderId } of trade.entries) added.set(orderId, []);
     for (const entry of entries) added.set(entry.orderId, [...(added.get(entry.orderId) ?? []), entry]);

@@ -71,9 +71,7 @@ export class TradeTracer {
       for (const id of family) for (const relative of this.#touch(id).relatives) family.add(relative);
       const tickets = Array.from(family, (id) => this.#touch(id));
       const before = [...new Set(tickets.flatMap(({ trades }) => trades))];
-      const fills = tickets.flatMap((ticket) =>
-        withCommissions(ticket.fills, ticket.commissions),
-      );
+      const fills = tickets.flatMap((ticket) => withCommissions(ticket.fills, ticket.commissions));
       const after = tradesFromDeals(fills.sort(byBooking));
       for (const ticket of tickets) ticket.trades = after.slice();
       for (const id of family) this.#touched.delete(id);
@@ -90,7 +88,12 @@ export class TradeTracer {
   }
 
   #touch(positionId: string): Ticket {
-    const ticket = this.#tickets.get(positionId) ?? { fills: NONE, commissions: NONE, relatives: NONE, trades: NONE };
+    const ticket = this.#tickets.get(positionId) ?? {
+      fills: NONE,
+      commissions: NONE,
+      relatives: NONE,
+      trades: NONE,
+    };
     this.#tickets.set(positionId, ticket);
     this.#touched.add(positionId);
     return ticket;

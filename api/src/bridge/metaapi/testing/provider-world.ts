@@ -1,9 +1,9 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { setTimeout } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import { expect, onTestFinished, vi } from 'vitest';
 import { bundled } from '../../../testing/bundled';
+import { COMMAND } from '../../../testing/server-process';
 import { type Clock, systemClock } from '../../../time/clock';
 import { ManualClock } from '../../../time/manual-clock';
 import { type AccountTerms, Broker } from '../../simulated/broker';
@@ -164,13 +164,12 @@ export async function providerWorld(sharedFrom?: number) {
   return { ...provider, bridge, pass, eventually, awaited, prepared, holding, trades };
 }
 
-/** How to run `risk-guardian` from source, able to reach nothing but the stand-in. */
+/** How to run `risk-guardian`, able to reach nothing but the stand-in. */
 export async function confinedCommand(standIn: StandIn) {
   // Threads inherit a preload, but not the means to read TypeScript.
   const confinement = await bundled(new URL('confine-process.ts', import.meta.url));
-  const main = fileURLToPath(new URL('../../../cli/main.ts', import.meta.url));
   return {
-    command: [process.execPath, '--import', confinement, '--import', 'tsx', main],
+    command: COMMAND.toSpliced(1, 0, '--import', confinement),
     env: {
       STAND_IN_CERT: certificate.cert,
       TRG_METAAPI_DOMAIN: standIn.domain,
