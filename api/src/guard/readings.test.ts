@@ -92,23 +92,29 @@ test('a tick without equity is priced by the guard', async () => {
 });
 
 describe('a fall that prices cannot explain', () => {
-  test('closes nothing if a fresh read shows a payout', async () => {
-    const { clock, guard, snapshot, closes, reads, tick } = await guarded();
-    tick(1, '97000', { EURUSD: '1' });
-    const payout = {
-      id: 'payout',
-      kind: 'cash',
-      profit: '-3000',
-      commission: '0',
-      swap: '0',
-      at: clock.now(),
-    };
-    reads[0]({ ...snapshot, sequence: 2, balance: '97000', equity: '97000', deals: [payout] });
-    await new Promise(setImmediate);
-    await clock.advanceBy(2000);
-    expect(closes).toEqual([]);
-    expect(guard.view()).toMatchObject({ dayStart: '97000', dailyUsed: '0', lockouts: [] });
-  });
+  test.each(['100000', '99400'])(
+    'closes nothing if a fresh read shows a payout (from %s)',
+    async (before) => {
+      const { clock, guard, snapshot, closes, reads, tick } = await guarded();
+      tick(1, before, { EURUSD: '1' });
+      reads.shift()?.({ ...snapshot, sequence: 2, equity: before, deals: [] });
+      await new Promise(setImmediate);
+      tick(3, '97000', { EURUSD: '1' });
+      const payout = {
+        id: 'payout',
+        kind: 'cash',
+        profit: '-3000',
+        commission: '0',
+        swap: '0',
+        at: clock.now(),
+      };
+      reads[0]({ ...snapshot, sequence: 4, balance: '97000', equity: '97000', deals: [payout] });
+      await new Promise(setImmediate);
+      await clock.advanceBy(2000);
+      expect(closes).toEqual([]);
+      expect(guard.view()).toMatchObject({ dayStart: '97000', dailyUsed: '0', lockouts: [] });
+    },
+  );
 
   test('closes after a second if the broker does not answer', async () => {
     const { clock, closes, tick } = await guarded();

@@ -62,13 +62,12 @@ const SABOTAGE = {
         ? { status: 'done', orderId: null }
         : execute(command, parts);
   },
-  'under the line': ({ account }) => {
-    const execute = account.execute.bind(account);
-    account.execute = (command, parts) => {
-      const held = account.positions().find(({ id }) => id === command.positionId);
-      if (!held || !command.sl) return execute(command, parts);
-      const further = Number(command.sl) * (held.side === 'buy' ? 0.999 : 1.001);
-      return execute({ ...command, sl: further.toFixed(2) }, parts);
+  'under the line': ({ account }, _server, auditor) => {
+    const sent = auditor.sent.bind(auditor);
+    auditor.sent = (command) => {
+      const held = account.positions().find(({ id, sl }) => id === command.positionId && sl === null);
+      if (held && command.sl) command.sl = (command.sl * (held.side === 'buy' ? 0.99 : 1.01)).toFixed(2);
+      sent(command);
     };
   },
   'closed without cause': ({ account }, server) => {

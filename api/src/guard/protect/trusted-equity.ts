@@ -15,6 +15,8 @@ interface Belief {
 /** Decides which equity to act on, when a reading has fallen to a level that would set something off. */
 export class TrustedEquity {
   #doubt: { since: Instant; reads: number; cashMoves: number } | null = null;
+  /** How far under our own figure the last reading was, if that was in doubt and above the line. */
+  #lastGap: Big | null = null;
 
   constructor(
     private readonly account: Account,
@@ -28,6 +30,8 @@ export class TrustedEquity {
     const believed = { equity: reported, recheckAt: Infinity };
     const own = Number(broker.equity) <= level ? ownEquity(prices, broker) : null;
     const hasZero = prices.hasZeroFor(broker.positions);
+    const lastGap = this.#lastGap;
+    this.#lastGap = null;
     if (own && hasZero && own.equity.lte(line)) return this.#withoutAPrice(own.equity, now);
     if (!own || own.equity.minus(reported).lte(own.tolerance)) {
       this.#doubt = null;
@@ -35,7 +39,9 @@ export class TrustedEquity {
     }
     if (reported.isZero() || hasZero) return { ...believed, equity: own.equity };
 
-    // A fall that prices and known deals cannot explain may be a payout.
+    // A fall that prices and known deals cannot explain may be a payout, also on top of a gap that the broker has confirmed.
+    if (reported.gt(line)) this.#lastGap = own.equity.minus(reported);
+    else if (lastGap && own.equity.minus(lastGap).gt(line)) this.#doubt = null;
     const { isAnswered, since } = this.#askAfresh(now);
     const endsAt = since + LONGEST_DOUBT_MS;
     return isAnswered || now >= endsAt ? believed : { equity: own.equity, recheckAt: endsAt };

@@ -125,7 +125,12 @@ export class ExitAudit {
       return;
     }
     const now = clock.now();
-    if (!held || wishes.length > 0 || now < this.#causeUntil) return;
+    if (!held || wishes.length > 0) return;
+    if (now < this.#causeUntil) {
+      // What is opened in the lockout starts another close-all.
+      this.#isFlatSinceCause = false;
+      return;
+    }
     if (command.type === 'cancel' && this.#cancellable.has(ticket)) return;
     if (command.type === 'close' && 'openAt' in held && this.#pastRisk.has(`${held.symbol} ${held.openAt}`))
       return;

@@ -83,7 +83,7 @@ export class StopAudit {
     if (!known.some(tightens))
       this.violation(`Fitting did not tighten the stop of ${ticket}: ${known.at(-1)?.sl} to ${sl}`);
     if (!known.some((was) => isSame(was.tp, tp))) this.violation(`Fitting moved the target of ${ticket}`);
-    if (!weather.isCalm) return;
+    if (!weather.isCalm || !this.#isLineInReach(rules)) return;
     const line = Math.min(...rules.map((one) => this.books.line(one).low));
     this.#awaited.set(ticket, sl);
     clock.after(FITTED_AFTER_MS, () => this.#checkFitted(line));
@@ -147,8 +147,13 @@ export class StopAudit {
       (this.#undone.get(symbol) ?? 0) < UNDONE_TIMES &&
       !holdings.some((other) => other.symbol === symbol && other.side !== side);
     if (holdings.length === 0 || !weather.isCalm || !holdings.every(isFittable)) return false;
+    return this.#requests.count < MOST_A_DAY && this.#isLineInReach(rules);
+  }
+
+  /** Whether the nearest stops that the broker allows would leave equity above the line. */
+  #isLineInReach(rules: readonly RuleSet[]): boolean {
     const atNearest = this.#equityAt((_, nearest) => nearest);
-    return this.#requests.count < MOST_A_DAY && rules.every((one) => atNearest > this.books.line(one).high);
+    return rules.every((one) => atNearest > this.books.line(one).high);
   }
 
   /** `distanceOf` is given how far a position's stop is from the price, 0 without one, and the nearest it could be. */
