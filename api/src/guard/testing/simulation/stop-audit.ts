@@ -86,7 +86,9 @@ export class StopAudit {
     if (!weather.isCalm || !this.#isLineInReach(rules)) return;
     const line = Math.min(...rules.map((one) => this.books.line(one).low));
     this.#awaited.set(ticket, sl);
-    clock.after(FITTED_AFTER_MS, () => this.#checkFitted(line));
+    // The fitting cannot know of what the broker books meanwhile.
+    const { balance } = this.books;
+    clock.after(FITTED_AFTER_MS, () => this.#checkFitted(line + this.books.balance - balance));
   }
 
   /** Call it whenever the account, its rules or the time have moved. */
