@@ -52,6 +52,23 @@ test('a close that a shut market refused waits, and leaves again with that symbo
   expect(closes.slice(5)).toEqual(['40000001']);
 });
 
+test.each([
+  ['every 5 seconds', 5000],
+  ['every 15 seconds', 15_000],
+  ['every minute', 60_000],
+])('a shut market that is still quoted %s is tried about once a minute', async (_, everyMs) => {
+  const { clock, guard, closes, tick } = await guarded({}, refusedFor('marketClosed'));
+  tick(1, '99100', { AUDUSD: '0.991' });
+  for (let step = 1; step * everyMs <= 2 * 3_600_000; step++) {
+    await clock.advanceBy(everyMs);
+    tick(step + 1, '99100', { AUDUSD: step % 2 ? '0.99101' : '0.991' });
+    await guard.flush();
+  }
+  const tries = closes.filter((id) => id === '40000002').length;
+  expect(tries).toBeGreaterThanOrEqual(120);
+  expect(tries).toBeLessThan(150);
+});
+
 test('a broker that keeps refusing is asked once a second at first, and its like refusals set off no further pass', async () => {
   const { clock, guards, closes, tick } = await guarded({}, refusedFor('other'));
   tick(1, '99100', { AUDUSD: '0.991' });

@@ -135,14 +135,15 @@ test('refused stop requests end at 200 a day', async () => {
   expect((await account.atBroker()).requests).toBe(200);
 });
 
-test('a stop waits for a closed market to open', async () => {
+test('a stop waits for a closed market to open, and keeps its requests for then', async () => {
   const account = await guardedAccount(STOPS);
   await account.openElsewhere();
   await account.act('market', { symbol: 'EURUSD', open: false });
-  await account.server.advance(600_000);
+  await account.server.advance(2 * HOUR_MS);
+  expect((await account.atBroker()).requests).toBeLessThan(15);
   await account.act('market', { symbol: 'EURUSD', open: true });
   await account.quote('1.1');
-  await account.server.advance(10_000);
+  await account.server.advance(1000);
   expect(await stopsAtBroker(account)).toEqual(['1.097']);
 });
 

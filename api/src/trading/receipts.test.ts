@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@risk-guardian/core/values';
 import { expect, test } from 'vitest';
 import { EURUSD } from '../testing/scripted-account';
-import { guardedAccount } from './testing/guarded-account';
+import { GOLD, guardedAccount } from './testing/guarded-account';
 
 const DAILY = { dailyLossLimit: '400', autoProtectBufferPct: '25' };
 const lastReceipt = async (account) => (await account.logged('autoClose'))[0].detail.receipt;
@@ -101,6 +101,34 @@ test('refused closes take turns after ten seconds, slow down after an hour, and 
   await account.act('rejectCloses', { count: 0 });
   expect(await sentIn(60_000)).toBe(5);
   expect(await account.heldAtBroker()).toEqual([]);
+});
+
+test('one position tests a closed market, and the rest follow when it opens', async () => {
+  const account = await guardedAccount(DAILY);
+  for (let opened = 0; opened < 5; opened++) await account.openElsewhere();
+  await account.act('market', { symbol: 'EURUSD', open: false });
+  await account.quote('1.0994');
+  await account.server.advance(HOUR_MS);
+  expect(await requestsOf(account)).toBeLessThan(15);
+  await account.act('market', { symbol: 'EURUSD', open: true });
+  await account.act('rejectCloses', { count: 1 });
+  await account.quote('1.0993');
+  await account.server.advance(2000);
+  expect(await account.heldAtBroker()).toEqual([]);
+});
+
+test('the receipt of several positions adds up to the fall in balance', async () => {
+  const symbols = [EURUSD, GOLD].map((symbol) => ({ ...symbol, commissionPerLot: '7' }));
+  const account = await guardedAccount(DAILY, { symbols });
+  await account.order();
+  await account.openElsewhere({ symbol: 'XAUUSD', side: 'sell', volume: '0.3' });
+  await account.quote('1.097');
+  expect(await lastReceipt(account)).toMatchObject({
+    closes: [{ net: '-307' }, { net: '-2.1' }],
+    balanceBefore: '10000',
+    balanceAfter: '9690.9',
+  });
+  expect((await account.atBroker()).balance).toBe('9690.9');
 });
 
 test('a position above the broker’s largest order goes in parts, on one receipt', async () => {

@@ -1,4 +1,4 @@
-import type { Position } from '@risk-guardian/core/market';
+import type { Position, Quote } from '@risk-guardian/core/market';
 import {
   type Action,
   type Close,
@@ -76,9 +76,9 @@ export class Executor {
     );
   }
 
-  takeTick(symbol: string, now: Instant): boolean {
-    const isExitDue = this.#exits.takeTick(symbol, now);
-    return this.#stops.takeTick(symbol, now) || isExitDue;
+  takeQuote(quote: Quote, now: Instant): boolean {
+    const isExitDue = this.#exits.takeQuote(quote, now);
+    return this.#stops.takeQuote(quote, now) || isExitDue;
   }
 
   release(now: Instant): void {

@@ -55,7 +55,7 @@ export class Protector {
 
   /** Whether this quote needs a closer look. It is on the tick's path. */
   takeQuote(quote: Quote, now: Instant): boolean {
-    const isDue = this.#executor.takeTick(quote.symbol, now);
+    const isDue = this.#executor.takeQuote(quote, now);
     return isDue || (this.#priceTriggers !== null && isTriggered(this.#priceTriggers, quote));
   }
 

@@ -1,7 +1,8 @@
-import { tradingSpanFrom } from '@risk-guardian/core/market';
+import { type Quote, tradingSpanFrom } from '@risk-guardian/core/market';
 import { HOUR_MS, type Instant, MINUTE_MS, SECOND_MS } from '@risk-guardian/core/values';
 import type { TradeOutcome } from '../../bridge/bridge';
 import type { Account } from '../account/account';
+import { ClosedMarket } from './closed-market';
 
 const RESEND_MS = SECOND_MS;
 /** The first retries are for requotes. */
@@ -11,9 +12,7 @@ const QUICK_RETRIES = 2;
 const EAGER_MS = 10 * SECOND_MS;
 const TURN_MS = 10 * SECOND_MS;
 const TURN_AFTER_AN_HOUR_MS = MINUTE_MS;
-/** A tick after this long without one says that a market has opened. */
-const SILENCE_MS = 10 * SECOND_MS;
-/** In case a market opens earlier than its hours say. */
+/** In case a market opens with no sign of it, or earlier than its hours say. */
 const CLOSED_MARKET_RECHECK_MS = 15 * MINUTE_MS;
 
 /** Something that the broker must be got to do. It is sent until it is no longer among the jobs. */
@@ -33,14 +32,14 @@ export interface Attempt {
   isAwaited: boolean;
   /** Why the broker last refused. */
   problem: string | null;
-  /** While its market is closed: when that last ticked. */
-  closedTickAt: Instant | null;
 }
 
 /** Sends jobs at once, none waiting for another, and retries them within the firms' limit on requests. */
 export class RetryQueue {
   isOldestFirst = false;
   readonly #attempts = new Map<string, Attempt>();
+  /** By symbol. The probe is the one attempt that is retried while the market is closed. */
+  readonly #closed = new Map<string, { market: ClosedMarket; probe: Attempt }>();
   #lastSentAt: Instant = -Infinity;
 
   constructor(
@@ -65,7 +64,6 @@ export class RetryQueue {
         dueAt: now,
         isAwaited: false,
         problem: null,
-        closedTickAt: null,
       };
       this.#attempts.set(job.key, attempt);
       this.#send(job, attempt, now);
@@ -76,8 +74,11 @@ export class RetryQueue {
   run(jobs: readonly Job[], now: Instant): Instant {
     if (jobs.length + this.#attempts.size === 0) return Infinity;
     const keys = new Set(jobs.map(({ key }) => key));
-    const finished = [...this.#attempts.keys()].filter((key) => !keys.has(key));
-    for (const key of finished) this.#attempts.delete(key);
+    const finished = [...this.#attempts].filter(([key]) => !keys.has(key));
+    for (const [key, { symbol }] of finished) {
+      this.#attempts.delete(key);
+      this.#endWaitForMarket(symbol, now);
+    }
     if (finished.length > 0) this.release(now);
     this.start(jobs, now);
 
@@ -96,30 +97,20 @@ export class RetryQueue {
     for (const attempt of this.#attempts.values()) if (!attempt.isAwaited) attempt.dueAt ??= now;
   }
 
-  /** A tick may show that a closed market has opened. Returns whether that has made something due. */
-  takeTick(symbol: string, now: Instant): boolean {
+  /** A quote may show that a closed market has opened. Returns whether that has brought a retry forward. */
+  takeQuote(quote: Quote, now: Instant): boolean {
     if (this.#attempts.size === 0) return false;
-    let isDue = false;
-    for (const attempt of this.#attempts.values()) {
-      if (attempt.closedTickAt === null || attempt.symbol !== symbol) continue;
-      const wasSilent = now - attempt.closedTickAt >= SILENCE_MS;
-      attempt.closedTickAt = now;
-      if (wasSilent) attempt.firstAt = now;
-      if (now - attempt.firstAt >= EAGER_MS || attempt.isAwaited || this.#opensAt(symbol, now) > now)
-        continue;
-      attempt.dueAt = Math.max(now, attempt.sentAt + RESEND_MS);
-      isDue = true;
-    }
-    return isDue;
+    const closed = this.#closed.get(quote.symbol);
+    if (!closed) return false;
+    const { market, probe } = closed;
+    const dueAt = Math.max(now, probe.sentAt + market.takeQuote(quote, now));
+    if (probe.isAwaited || dueAt >= (probe.dueAt ?? Infinity)) return false;
+    probe.dueAt = dueAt;
+    return true;
   }
 
   #turnAt({ firstAt }: Attempt, now: Instant): Instant {
     return this.#lastSentAt + (now - firstAt < HOUR_MS ? TURN_MS : TURN_AFTER_AN_HOUR_MS);
-  }
-
-  #opensAt(symbol: string, now: Instant): Instant {
-    const spec = this.account.prices.symbols.get(symbol);
-    return (spec && tradingSpanFrom(now, spec)?.from) ?? now;
   }
 
   #send(job: Job, attempt: Attempt, now: Instant): void {
@@ -129,31 +120,50 @@ export class RetryQueue {
     attempt.isAwaited = true;
     attempt.sentAt = this.#lastSentAt = now;
     attempt.dueAt = now - attempt.firstAt < EAGER_MS ? now + RESEND_MS : null;
-    void job.send()?.then((outcome) => this.#takeReply(attempt, outcome));
+    void job.send()?.then((outcome) => {
+      if (this.#attempts.get(job.key) === attempt) this.#takeReply(attempt, outcome);
+    });
   }
 
-  /** Where its hours do not say when it opens, it is tried in turn, and when it ticks. */
+  /** All of a symbol's jobs go when its hours say that it opens. Until then, and without hours, one of them tests it. */
   #waitForMarket(attempt: Attempt, now: Instant): void {
-    const opensAt = this.#opensAt(attempt.symbol, now);
-    attempt.dueAt = opensAt > now ? Math.min(opensAt, now + CLOSED_MARKET_RECHECK_MS) : null;
-    if (opensAt > now) attempt.firstAt = opensAt;
+    const { prices } = this.account;
+    const { symbol } = attempt;
+    const spec = prices.symbols.get(symbol);
+    const opensAt = Math.max(now, (spec && tradingSpanFrom(now, spec)?.from) ?? now);
+    const known = this.#closed.get(symbol);
+    const probe = known?.probe ?? attempt;
+    if (!known || opensAt > now)
+      this.#closed.set(symbol, { probe, market: new ClosedMarket(opensAt, prices.latest(symbol)?.bid) });
+    const recheckAt = attempt === probe ? now + CLOSED_MARKET_RECHECK_MS : Infinity;
+    attempt.dueAt = opensAt > now ? Math.min(opensAt, recheckAt) : recheckAt;
+  }
+
+  /** Starts the symbol's jobs afresh, and returns whether they had been waiting for its market. */
+  #endWaitForMarket(symbol: string, now: Instant): boolean {
+    if (!this.#closed.delete(symbol)) return false;
+    for (const attempt of this.#attempts.values())
+      if (attempt.symbol === symbol)
+        Object.assign(attempt, { firstAt: now, dueAt: Math.max(now, attempt.sentAt + RESEND_MS) });
+    return true;
   }
 
   #takeReply(attempt: Attempt, outcome: TradeOutcome): void {
     const now = this.account.now();
     const { problem, dueAt } = attempt;
+    const refusal = outcome.status === 'refused' && outcome.cause !== 'gone' ? outcome : null;
     attempt.isAwaited = false;
-    if (outcome.status !== 'refused' || outcome.cause === 'gone') {
-      Object.assign(attempt, { problem: null, closedTickAt: null });
-      return;
+    attempt.problem = refusal && refusal.message;
+    this.isOldestFirst ||= refusal?.cause === 'oldestFirst';
+
+    let hasOpened = false;
+    if (refusal?.cause === 'marketClosed') this.#waitForMarket(attempt, now);
+    else {
+      hasOpened = this.#endWaitForMarket(attempt.symbol, now);
+      if (refusal && attempt.count <= QUICK_RETRIES && attempt.dueAt !== null)
+        attempt.dueAt = Math.min(attempt.dueAt, now + AFTER_REQUOTE_MS);
     }
-    attempt.problem = outcome.message;
-    attempt.closedTickAt = outcome.cause === 'marketClosed' ? (attempt.closedTickAt ?? now) : null;
-    this.isOldestFirst ||= outcome.cause === 'oldestFirst';
-    if (outcome.cause === 'marketClosed') this.#waitForMarket(attempt, now);
-    else if (attempt.count <= QUICK_RETRIES && dueAt !== null)
-      attempt.dueAt = Math.min(dueAt, now + AFTER_REQUOTE_MS);
-    // Retries that waited together are refused together, and a pass for each would deepen the jam.
-    if (attempt.problem !== problem || attempt.dueAt !== dueAt) this.onReply();
+    // A refusal that changes nothing needs no reconciling, and many of them may come at once.
+    if (hasOpened || (refusal && (attempt.problem !== problem || attempt.dueAt !== dueAt))) this.onReply();
   }
 }
