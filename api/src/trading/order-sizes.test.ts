@@ -131,3 +131,19 @@ test('a met target warns, and a passed phase refuses without a block until its t
   await account.setRules({ phaseTarget: null });
   expect((await account.order()).result).toBe('placed');
 });
+
+test('the day’s profit lets a stop be widened no further than an order could have it', async () => {
+  const account = await guardedAccount({ dailyLossLimit: '400' }, { history: [pastTrade('300', 2)] });
+  await account.order({ sl: '1.098' });
+  expect(await account.moveStops({ sl: '1.0959' })).toMatchObject({ reason: 'drawdown' });
+  expect(await account.moveStops({ sl: '1.096' })).toMatchObject({ result: 'placed' });
+});
+
+test('a stop’s own risk does not count against its removal', async () => {
+  const account = await guardedAccount({ dailyLossLimit: '400' });
+  await account.order({ sl: '1.096' });
+  expect(await account.moveStops({ sl: null })).toMatchObject({
+    result: 'placed',
+    warnings: [{ code: 'noStop' }],
+  });
+});

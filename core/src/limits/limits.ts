@@ -110,6 +110,16 @@ export function remainingUnder(name: LineName, { floor, amount }: Limit, equity:
   return name === 'drawdown' ? aboveFloor : least(aboveFloor, big(amount));
 }
 
+/** The most that one trade may risk under a limit, however far equity is above it; null where that has no end. */
+export function mostRiskUnder(
+  name: LineName,
+  { amount, floor, line }: Limit,
+  keepsBuffer: boolean,
+): Big | null {
+  if (name === 'drawdown') return null;
+  return keepsBuffer ? big(amount).plus(big(floor)).minus(big(line)) : big(amount);
+}
+
 /** What can still be lost under the nearest limit; null when all are off. */
 export function remainingDD(all: Partial<Limits>, equity: Big): Big | null {
   let nearest: Big | null = null;

@@ -15,6 +15,11 @@ export function favourableMove(side: Side, from: Decimal, to: Decimal): Big {
   return side === 'buy' ? big(to).minus(big(from)) : big(from).minus(big(to));
 }
 
+/** Whether two stops, targets or prices are the same, however they are written. Two missing ones are. */
+export function isSameLevel(first: Decimal | null | undefined, second: Decimal | null | undefined): boolean {
+  return Number(first ?? 0) === Number(second ?? 0);
+}
+
 /** What a price move is worth on one lot. */
 export function valuePerLot(move: Big, tickSize: Decimal, tickValue: Decimal): Big {
   const places = PLACES_OF_STEP.get(tickSize);

@@ -1,12 +1,10 @@
-import type { PendingOrder } from '../market';
-import { type Decimal, big } from '../values';
+import { type PendingOrder, isSameLevel } from '../market';
+import type { Decimal } from '../values';
 import { refusalToRemoveStop } from './checks/stop-loss';
 import { judgeOrder } from './judge-order';
 import { type Stops, widensStop } from './judge-stops';
 import type { Order, OrderContext } from './order';
 import { type Verdict, plainVerdict, refused } from './verdict';
-
-const isSame = (first: Decimal | null, second: Decimal | null): boolean => big(first ?? 0).eq(second ?? 0);
 
 /** A change is no new entry to the coach. */
 function judgeAfresh(order: Order, removesStop: boolean, context: OrderContext): Verdict {
@@ -33,8 +31,8 @@ export function judgeEdit(
       : judgeAfresh({ symbol, side, type, volume, ...levels }, removesStop, context);
   if (verdict.reason === null || verdict.reason === 'invalid') return verdict;
   const onlyTightens =
-    isSame(levels.price, pending.price) &&
-    isSame(levels.tp, pending.tp) &&
+    isSameLevel(levels.price, pending.price) &&
+    isSameLevel(levels.tp, pending.tp) &&
     !widensStop(side, pending.sl, levels.sl);
   if (!onlyTightens) return verdict;
   const { risk, rewardToRisk } = verdict;

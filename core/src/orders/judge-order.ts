@@ -84,7 +84,7 @@ function judgeNettingExit({ volume }: Order, context: OrderContext): Verdict {
 
 function verdictOn(measures: Measures, refusal: Refusal | null, context: OrderContext): Verdict {
   const { volume, risk, cost, stopDistance, targetDistance, largest, margin } = measures;
-  const warnings = orderWarnings(context, cost);
+  const warnings = orderWarnings(context, cost, measures.caps);
   const verdict: Verdict = refusal
     ? { result: 'refused', maxAllowedVolume: null, warnings, ...refusal }
     : allowed(context.rules.armed, warnings);

@@ -1,10 +1,9 @@
 import { type Position, type Side, closingPrice, favourableMove } from '../market';
-import { type Decimal, ZERO, big } from '../values';
+import { type Big, type Decimal, ZERO, big } from '../values';
 import { checkLockout } from './checks/lockout';
 import { refusalToRemoveStop } from './checks/stop-loss';
 import type { OrderContext } from './order';
-import { isInsideDrawdownBuffer, whyNoRoom } from './room';
-import { belowLevel, capRisk, lossAtStop, overBudget, overCap } from './stop-risk';
+import { capRisk, lossAtStop, overBudget, overCap, overRoom, widenedPastRoom } from './stop-risk';
 import { levelProblem } from './validity';
 import {
   MONITOR_ONLY,
@@ -25,21 +24,21 @@ export function widensStop(side: Side, before: Decimal | null, after: Decimal | 
   return before !== null && (after === null || favourableMove(side, before, after).lt(0));
 }
 
-function refusalWithoutRoom(context: OrderContext): Refusal | null {
-  const message = whyNoRoom(context);
-  return message ? { reason: 'drawdown', message } : null;
+/** What the context counts the position as losing, and the context without it. */
+function takenOut(position: Position, context: OrderContext): { counted: Big; rest: OrderContext } {
+  const counted =
+    position.sl === null ? big(position.profit).negated() : lossAtStop(position, position.sl, context);
+  return { counted, rest: { ...context, equityAtStops: counted.plus(context.equityAtStops).toFixed() } };
 }
 
-/** Steps 9 to 11 for a stop in place of the position's own, which the context counts. */
+/** Steps 9 to 11 for a stop in place of the position's own. */
 function refusalOfStop(position: Position, sl: Decimal, context: OrderContext): Refusal | null {
   const loss = lossAtStop(position, sl, context);
-  const before =
-    position.sl === null ? big(position.profit).negated() : lossAtStop(position, position.sl, context);
-  const risk = capRisk(position, loss, context).minus(capRisk(position, before, context));
+  const { counted, rest } = takenOut(position, context);
+  const risk = capRisk(position, loss, context).minus(capRisk(position, counted, context));
   return (
     overBudget('That stop', loss, context) ??
-    (isInsideDrawdownBuffer(context) ? refusalWithoutRoom(context) : null) ??
-    belowLevel(big(context.equityAtStops).plus(before).minus(loss), context) ??
+    widenedPastRoom('That stop', loss, rest) ??
     overCap('With that stop', position.side, { risk, lots: ZERO }, context)
   );
 }
@@ -50,7 +49,7 @@ function judgeWiderStop(position: Position, sl: Decimal | null, context: OrderCo
     armed &&
     (checkLockout(context) ??
       (sl === null
-        ? (refusalToRemoveStop(context) ?? refusalWithoutRoom(context))
+        ? (refusalToRemoveStop(context) ?? overRoom('It', null, takenOut(position, context).rest))
         : refusalOfStop(position, sl, context)));
   return refusal ? refused(refusal) : allowed(armed, sl === null ? [NO_STOP] : []);
 }

@@ -82,6 +82,23 @@ describe('caps', () => {
     expect([largest(NOW), largest(NOW + 1)]).toEqual(['2.6', '3.2']);
   });
 
+  test('a stop beyond a loss cap’s line passes and warns; open risk has no line', () => {
+    const codes = (cap, volume) =>
+      judge({ volume }, { [cap]: '1000', autoProtectBufferPct: '10' }).warnings.map(({ code }) => code);
+    expect([codes('maxIdeaLoss', '3.6'), codes('maxOpenRisk', '4')]).toEqual([[], []]);
+    for (const cap of ['maxIdeaLoss', 'maxFloatingLoss'])
+      expect(codes(cap, '3.61')).toEqual(['autoProtectFirst']);
+  });
+
+  test('a reversal is held to the lots that it leaves open', () => {
+    const fields = {
+      exposure: { ...NO_EXPOSURE, lots: '2' },
+      netted: { side: 'sell', volume: '2', openPrice: '1.25', sl: null },
+    };
+    const reasons = ['5', '5.01'].map((volume) => judge({ volume }, { maxOpenLots: '3' }, fields).reason);
+    expect(reasons).toEqual([null, 'cap']);
+  });
+
   test('a cap on money needs a stop; one on lots does not, and still refuses', () => {
     expect(judge({ sl: null }, { maxFloatingLoss: '1000' }).reason).toBe('stopLoss');
     expect([

@@ -1,6 +1,16 @@
 import { type CapUse, NO_EXPOSURE, capUses, hasCap, leftUnder } from '../caps';
 import { type Quote, favourableMove, openingPrice, valuePerLot } from '../market';
-import { type Big, type Decimal, ZERO, big, floorToStep, greatest, percentOf, wholeSteps } from '../values';
+import {
+  type Big,
+  type Decimal,
+  ZERO,
+  big,
+  floorToStep,
+  greatest,
+  percentOf,
+  sum,
+  wholeSteps,
+} from '../values';
 import { furthestStop, wideningBy } from './netting';
 import type { Order, OrderContext } from './order';
 import { roomOf } from './room';
@@ -96,31 +106,38 @@ function less(left: Big, spent: Big | undefined): Big {
   return spent ? greatest(ZERO, left.minus(spent)) : left;
 }
 
+/** A reversal's first lots only close what is held, and so make way for as many again. */
+function lotsFreedBy({ side, type }: Order, netted: OrderContext['netted']): Big {
+  return netted && netted.side !== side && type === 'market' ? big(netted.volume).times(2) : ZERO;
+}
+
 function marginFor(
-  { side, type }: Order,
+  order: Order,
   quote: Quote,
   { equity, usedMargin, netted }: OrderContext,
 ): Allowance | null {
   if (usedMargin === undefined || !(Number(quote.marginPerLot) > 0)) return null;
   const perLot = big(quote.marginPerLot ?? '0');
   const free = big(equity).minus(big(usedMargin));
-  // A reversal's first lots need no margin, and free as much again.
-  const isReversal = netted !== null && netted.side !== side && type === 'market';
-  const left = isReversal ? perLot.times(netted.volume).times(2).plus(free) : free;
+  const left = sum([free, perLot.times(lotsFreedBy(order, netted))]);
   return { name: 'margin', left: greatest(ZERO, left), perLot };
 }
 
+function lotsAllowance(use: CapUse): Allowance & CapUse {
+  return { left: leftUnder(use), perLot: ONE, ...use };
+}
+
 function capsFor(
-  { side }: Order,
+  order: Order,
   costPerLot: Big | null,
   spent: Big | undefined,
   context: OrderContext,
 ): Measures['caps'] {
-  const { rules, exposure = NO_EXPOSURE, now } = context;
+  const { rules, exposure = NO_EXPOSURE, now, netted } = context;
   if (!hasCap(rules)) return [];
-  return capUses(rules, exposure, side, now).map((use) =>
+  return capUses(rules, exposure, order.side, now).map((use) =>
     use.name === 'openLots'
-      ? { left: leftUnder(use), perLot: ONE, ...use }
+      ? lotsAllowance({ ...use, used: use.used.minus(lotsFreedBy(order, netted)) })
       : { left: less(leftUnder(use), spent), perLot: costPerLot, ...use },
   );
 }

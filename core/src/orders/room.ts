@@ -1,4 +1,4 @@
-import { LINE_NAMES, type Limit, type LineName } from '../limits';
+import { LINE_NAMES, type Limit, type LineName, mostRiskUnder } from '../limits';
 import { type Big, type Decimal, ZERO, big, greatest, least, moneyText } from '../values';
 import type { OrderContext } from './order';
 
@@ -20,12 +20,9 @@ function lowestAllowed({ floor, line }: Limit, { rules }: RoomContext): Decimal 
 }
 
 function roomUnder(name: LineName, limit: Limit, context: RoomContext): Big {
-  const lowest = big(lowestAllowed(limit, context));
-  const above = greatest(ZERO, big(context.equityAtStops).minus(lowest));
-  if (name === 'drawdown') return above;
-  // The day's profit does not enlarge the day's limit.
-  const whole = big(limit.amount);
-  return least(above, context.rules.keepBuffer ? whole.plus(big(limit.floor)).minus(lowest) : whole);
+  const above = greatest(ZERO, big(context.equityAtStops).minus(big(lowestAllowed(limit, context))));
+  const most = mostRiskUnder(name, limit, context.rules.keepBuffer);
+  return most ? least(above, most) : above;
 }
 
 /** Null while no loss limit is on. */

@@ -5,10 +5,10 @@ import { overCapText } from './checks/cap';
 import { lossPerLotOver, riskBudget } from './measure';
 import { furthestStop } from './netting';
 import type { OrderContext } from './order';
-import { levelCrossed, levelWords } from './room';
+import { isInsideDrawdownBuffer, levelCrossed, levelWords, roomOf, whyNoRoom } from './room';
 import type { Refusal } from './verdict';
 
-/** Steps 9 to 11 for the stop of a position that is already open, whether it is moved here or was set elsewhere. */
+/** An open position whose stop is being judged, whether it is moved here or was set elsewhere. */
 export interface Held {
   side: Side;
   volume: Decimal;
@@ -35,12 +35,29 @@ export function overBudget(subject: string, loss: Big, context: OrderContext): R
   return { reason: 'risk', message };
 }
 
-export function belowLevel(equityLeft: Big, context: OrderContext): Refusal | null {
+function belowLevel(equityLeft: Big, context: OrderContext): Refusal | null {
   const crossed = levelCrossed(equityLeft, context);
   if (!crossed) return null;
   const [left, level] = [equityLeft, crossed.level].map((amount) => moneyText(amount, context.currency));
   const message = `With that stop, equity could fall to ${left}, below ${levelWords(crossed.name, context)} at ${level}.`;
   return { reason: 'drawdown', message };
+}
+
+/** Step 10 for what a position could cost; null is one without a stop. `context` is the account without it. */
+export function overRoom(subject: string, cost: Big | null, context: OrderContext): Refusal | null {
+  const room = roomOf(context)?.amount;
+  if (!room || (cost ? cost.lte(room) : room.gt(ZERO))) return null;
+  const { currency } = context;
+  const message = cost
+    ? `${subject} risks ${moneyText(cost, currency)}; the room for it is ${moneyText(room, currency)}.`
+    : (whyNoRoom(context) ?? '');
+  return { reason: 'drawdown', message };
+}
+
+/** Step 10 for a wider stop. Even one past break-even may give back a gain that other stops have counted on. */
+export function widenedPastRoom(subject: string, loss: Big, context: OrderContext): Refusal | null {
+  if (isInsideDrawdownBuffer(context)) return overRoom(subject, null, context);
+  return belowLevel(big(context.equityAtStops).minus(loss), context) ?? overRoom(subject, loss, context);
 }
 
 /** `added` is what the context's exposure does not count yet. */

@@ -1,7 +1,9 @@
+import { type CapUse, capsOf } from '../caps';
 import { firstLine } from '../limits';
 import { blackoutAt, eventsText } from '../schedule';
 import { type Big, big, moneyText } from '../values';
 import type { OrderContext } from './order';
+import { SIZE_LIMIT_WORDS } from './size-advice';
 import type { Warning } from './verdict';
 
 export const NEWS_UNKNOWN: Warning = {
@@ -25,8 +27,22 @@ const TARGET_AT_RISK: Warning = {
     'Your profit target is met, and this order could lose it. Check whether a smaller trade would count for the days that are left.',
 };
 
+/** Such as "an equity of $9,550.00": the line that comes before the order's stop, if one does. */
+function lineBeforeStop(context: OrderContext, cost: Big, caps: readonly CapUse[]): string | null {
+  const { rules, limits, equityAtStops, currency } = context;
+  const first = firstLine(limits);
+  if (first && big(equityAtStops).minus(cost).lt(big(first.line)))
+    return `an equity of ${moneyText(first.line, currency)}`;
+  for (const { name, used } of caps) {
+    const line = (name === 'ideaLoss' || name === 'floatingLoss') && capsOf(rules)[name]?.line;
+    if (line && used.plus(cost).gt(big(line)))
+      return `a loss of ${moneyText(line, currency)}, near ${SIZE_LIMIT_WORDS[name]}`;
+  }
+  return null;
+}
+
 /** `cost` is the order's loss at its stop, with commission; null without a stop. */
-export function orderWarnings(context: OrderContext, cost: Big | null): Warning[] {
+export function orderWarnings(context: OrderContext, cost: Big | null, caps: readonly CapUse[]): Warning[] {
   const { rules, currency, targetBalance } = context;
   const warnings: Warning[] = [];
   if (context.isTickValueDerived) {
@@ -36,14 +52,13 @@ export function orderWarnings(context: OrderContext, cost: Big | null): Warning[
   if (context.hasPositionWithoutStop) warnings.push(POSITION_WITHOUT_STOP);
   if (rules.newsBlackoutMinutes !== null && !context.isCalendarKnown) warnings.push(NEWS_UNKNOWN);
 
-  const equityLeft = cost && big(context.equityAtStops).minus(cost);
-  if (targetBalance !== undefined && (!equityLeft || equityLeft.lt(big(targetBalance))))
+  if (targetBalance !== undefined && (!cost || big(context.equityAtStops).minus(cost).lt(targetBalance)))
     warnings.push(TARGET_AT_RISK);
-  if (!equityLeft) return [...warnings, NO_STOP];
+  if (!cost) return [...warnings, NO_STOP];
 
-  const first = rules.autoProtect ? firstLine(context.limits) : null;
-  if (first && equityLeft.lt(big(first.line))) {
-    const message = `Auto-protect would close this before its stop, at an equity of ${moneyText(first.line, currency)}.`;
+  const line = rules.autoProtect && lineBeforeStop(context, cost, caps);
+  if (line) {
+    const message = `Auto-protect would close this before its stop, at ${line}.`;
     warnings.push({ code: 'autoProtectFirst', message });
   }
   return warnings;

@@ -5,7 +5,7 @@ import type { Account, BrokerState } from '../account/account';
 import type { Feed } from '../account/feed';
 import type { EntryIntent, ExitIntent, Intent } from '../state/intents';
 import { findAtBroker, hasLookAlike } from './matching';
-import { UNCONFIRMED, verdictOf } from './outcomes';
+import { unconfirmed, verdictOf } from './outcomes';
 import { recordVerdict } from './requests';
 
 const FIRST_READ_AFTER_MS = SECOND_MS;
@@ -23,7 +23,7 @@ const ONLY_A_LOOK_ALIKE = plainVerdict(
 /** From now until it is closed, the intent holds its slot and risk, and its id answers "unconfirmed". */
 export function openIntent(account: Account, intent: Intent): void {
   account.state.intents.add(intent);
-  recordVerdict(account, intent, UNCONFIRMED);
+  recordVerdict(account, intent, unconfirmed(intent.placed));
 }
 
 export function closeIntent(account: Account, intent: Intent, verdict: Verdict): Verdict {
@@ -44,7 +44,7 @@ export function takeReply(account: Account, intent: Intent, outcome: TradeOutcom
       recordVerdict(account, intent, intent.placed);
     }
   }
-  return intent.reply === 'done' ? intent.placed : UNCONFIRMED;
+  return intent.reply === 'done' ? intent.placed : unconfirmed(intent.placed);
 }
 
 /** Claims what the stream shows of an order, and tells whether that is all of it. */

@@ -1,4 +1,4 @@
-import type { Side } from '@risk-guardian/core/market';
+import { type Side, isSameLevel } from '@risk-guardian/core/market';
 import { type Decimal, type Instant, SECOND_MS, big } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import type { EntryIntent } from '../state/intents';
@@ -21,9 +21,6 @@ export interface BrokerOrder {
   levels?: { sl: Decimal | null; tp: Decimal | null };
 }
 
-const isSame = (first: Decimal | null | undefined, second: Decimal | null | undefined): boolean =>
-  big(first ?? '0').eq(second ?? '0');
-
 /** Whether nothing rules out that it is the intent's order with our id overwritten, and perhaps its stops stripped. */
 function resembles(account: Account, { request, sentAt, orderId }: EntryIntent, shown: BrokerOrder): boolean {
   return (
@@ -33,8 +30,8 @@ function resembles(account: Account, { request, sentAt, orderId }: EntryIntent, 
     shown.side === request.side &&
     shown.at >= account.brokerTime(sentAt) - CLOCK_SLACK_MS &&
     big(shown.volume).lte(request.volume) &&
-    (!shown.levels?.sl || isSame(shown.levels.sl, request.sl)) &&
-    (shown.price === undefined || (request.type !== 'market' && isSame(shown.price, request.price)))
+    (!shown.levels?.sl || isSameLevel(shown.levels.sl, request.sl)) &&
+    (shown.price === undefined || (request.type !== 'market' && isSameLevel(shown.price, request.price)))
   );
 }
 
@@ -46,7 +43,7 @@ function isTwin(
 ): boolean {
   const isSameSize = big(volume).eq(request.volume);
   if (!levels) return isSameSize && at >= account.brokerTime(sentAt);
-  const hasSameLevels = isSame(levels.sl, request.sl) && isSame(levels.tp, request.tp);
+  const hasSameLevels = isSameLevel(levels.sl, request.sl) && isSameLevel(levels.tp, request.tp);
   return hasSameLevels && (isSameSize || Boolean(request.sl ?? request.tp));
 }
 
@@ -104,7 +101,7 @@ function unclaimedLookAlikes(
 /** Of two like orders in flight, one without our id is left for the order whose reply may yet name it, or whose size it has. */
 function hasBetterOwner(account: Account, intent: EntryIntent, order: BrokerOrder): boolean {
   const fits = (owner: EntryIntent): number =>
-    Number(isTwin(account, owner, order)) + Number(isSame(owner.request.volume, order.volume));
+    Number(isTwin(account, owner, order)) + Number(big(owner.request.volume).eq(order.volume));
   return account.state.intents.entries.some(
     (other) =>
       other !== intent &&

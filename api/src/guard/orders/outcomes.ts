@@ -2,11 +2,15 @@ import { MONITOR_ONLY, type Verdict, guardUnavailable, plainVerdict } from '@ris
 import type { BrokerLink, TradeOutcome } from '../../bridge/bridge';
 import type { Account } from '../account/account';
 
-export const UNCONFIRMED = plainVerdict(
+const UNCONFIRMED = plainVerdict(
   'error',
   'unconfirmed',
   'The broker has not confirmed this yet. It will not be sent again; the guard is checking whether it went through.',
 );
+
+export function unconfirmed({ maxAllowedVolume }: Verdict): Verdict {
+  return { ...UNCONFIRMED, maxAllowedVolume };
+}
 
 export function placed(message: string): Verdict {
   return plainVerdict('placed', null, message);
@@ -25,7 +29,7 @@ export function linkForExit({ link, broker }: Account): BrokerLink | Verdict {
 /** The trader's answer for the broker's reply. Only what the broker itself turned down is called rejected. */
 export function verdictOf(outcome: TradeOutcome, onSuccess: Verdict): Verdict {
   if (outcome.status === 'done') return onSuccess;
-  if (outcome.status === 'unknown') return UNCONFIRMED;
+  if (outcome.status === 'unknown') return unconfirmed(onSuccess);
   if (outcome.cause === 'unreachable')
     return guardUnavailable('the link to your broker is down, so this did not reach it. Use MetaTrader.');
   if (outcome.cause === 'rateLimited')
