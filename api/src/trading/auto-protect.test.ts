@@ -166,3 +166,13 @@ test('an investor password is warned once and closes nothing', async () => {
   expect(await account.alerts()).toEqual(['limitNear']);
   expect(await account.heldAtBroker()).toHaveLength(1);
 });
+
+test('with an investor password, the warning of the reset promises no close, even in the last minutes', async () => {
+  const broker = { asInvestor: true, history: [pastTrade('300', 2)] };
+  const account = await guardedAccount({ ...DAILY, dayStartBasis: 'balance' }, broker);
+  await account.server.moveTo('2027-01-12T23:57:00Z');
+  await account.openElsewhere();
+  await account.quote('1.096');
+  const { notifications } = await account.trader.ok('GET', '/notifications');
+  expect(notifications).toMatchObject([{ kind: 'resetRisk', body: expect.not.stringContaining('closes') }]);
+});

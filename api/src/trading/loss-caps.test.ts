@@ -46,3 +46,10 @@ test('a cap set under the present loss asks first, and is no breach', async () =
   await account.setRules({ ...IDEA, confirmClose: true });
   expect([await account.heldAtBroker(), await account.logged('breach')]).toEqual([[], []]);
 });
+
+test('with an investor password, reaching a cap’s line is told once', async () => {
+  const account = await guardedAccount(IDEA, { asInvestor: true });
+  await account.openElsewhere();
+  for (const price of ['1.0982', '1.0981']) await account.quote(price);
+  expect(await account.alerts()).toEqual(['limitNear']);
+});

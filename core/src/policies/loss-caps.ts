@@ -17,36 +17,32 @@ interface Capped {
   closing: readonly Position[];
 }
 
-function cappedLosses(situation: Situation): Capped[] {
-  const caps = capsOf(situation.rules);
-  const all: Capped[] = [];
-  if (!caps.ideaLoss && !caps.floatingLoss) return all;
-  const { ideas, positions } = situation;
-  if (caps.floatingLoss) {
-    const losers = losingPositions(ideas, positions);
-    all.push({
-      reason: 'floatingLoss',
-      what: 'Your losing positions were down',
-      cap: caps.floatingLoss,
-      loss: sum(losers.map(({ loss }) => loss)),
-      held: positions,
-      closing: losers.map(({ position }) => position),
-    });
-  }
-  for (const idea of ideas) {
-    if (!caps.ideaLoss) break;
+function cappedIdeas({ ideas, positions }: Situation, cap: Cap): Capped[] {
+  return ideas.map((idea) => {
     const held = positionsOf(idea, positions);
     const what = `Your idea in ${idea.symbol} had lost`;
-    all.push({
-      reason: 'ideaLoss',
-      what,
-      cap: caps.ideaLoss,
-      loss: ideaLoss(idea, held),
-      held,
-      closing: held,
-    });
-  }
-  return all.reverse();
+    return { reason: 'ideaLoss', what, cap, loss: ideaLoss(idea, held), held, closing: held };
+  });
+}
+
+function cappedLosers({ ideas, positions }: Situation, cap: Cap): Capped {
+  const losers = losingPositions(ideas, positions);
+  return {
+    reason: 'floatingLoss',
+    what: 'Your losing positions were down',
+    cap,
+    loss: sum(losers.map(({ loss }) => loss)),
+    held: positions,
+    closing: losers.map(({ position }) => position),
+  };
+}
+
+function cappedLosses(situation: Situation): Capped[] {
+  const caps = capsOf(situation.rules);
+  return [
+    ...(caps.ideaLoss ? cappedIdeas(situation, caps.ideaLoss) : []),
+    ...(caps.floatingLoss ? [cappedLosers(situation, caps.floatingLoss)] : []),
+  ];
 }
 
 /** The largest loss that each cap holds now. */
@@ -69,6 +65,17 @@ function triggersWithin(situation: Situation, held: readonly Position[], left: B
   });
 }
 
+function capNear({ today }: Situation, reason: Capped['reason'], why: string): Action {
+  return {
+    type: 'notify',
+    kind: 'limitNear',
+    topic: `limitNear ${reason}`,
+    until: today.resetsAt,
+    title: 'You are near a cap',
+    body: `${why} With an investor password the guard cannot close anything.`,
+  };
+}
+
 /** An idea's loss, or the floating loss, has reached its line. */
 export const lossCaps: Policy = (situation) => {
   if (!situation.equity) return NOTHING;
@@ -79,7 +86,8 @@ export const lossCaps: Policy = (situation) => {
     if (next) askAtPrices.push(...triggersWithin(situation, held, big(next).minus(loss)));
     if (loss.lt(cap.line) || !situation.rules.autoProtect) continue;
     const why = `${what} ${situation.money(loss)}, which reached the auto-protect line of ${situation.money(cap.line)}; the cap is ${situation.money(cap.amount)}.`;
-    actions.push({ type: 'close', reason, why, positions: closing, isAtLine: true });
+    if (situation.canClose) actions.push({ type: 'close', reason, why, positions: closing, isAtLine: true });
+    else if (closing.length > 0) actions.push(capNear(situation, reason, why));
   }
   return { actions, askAtPrices };
 };

@@ -84,7 +84,7 @@ export interface MoveStop extends FittedStop {
 
 export interface Notify {
   type: 'notify';
-  kind: 'flatSoon' | 'notFlat' | 'resetRisk';
+  kind: 'flatSoon' | 'notFlat' | 'resetRisk' | 'limitNear';
   title: string;
   body: string;
   /** A topic is told once until then. */

@@ -28,6 +28,7 @@ function decide(time, equity, { balance = '10000', symbol = {}, ...changed } = {
     baseline,
     balance,
     now: at(time),
+    canClose: true,
     equity: big(equity),
     limits: limitsOf(rules, baseline),
     today: tradingDayAt(at(time), rules),

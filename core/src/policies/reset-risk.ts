@@ -58,10 +58,11 @@ function swapText({ money }: Situation, { swap }: ResetRisk): string {
 }
 
 export function resetRiskText(situation: Situation, risk: ResetRisk): string {
-  const { money, rules } = situation;
-  const outcome = rules.autoProtect
-    ? ' Auto-protect closes your positions in the last five minutes of trading unless it recovers.'
-    : '';
+  const { money, rules, canClose } = situation;
+  const outcome =
+    rules.autoProtect && canClose
+      ? ' Auto-protect closes your positions in the last five minutes of trading unless it recovers.'
+      : '';
   return `At the reset your floor will be ${money(risk.line.floor)}, and equity${swapText(situation, risk)} is at or below ${money(risk.line.line)}.${outcome}`;
 }
 
@@ -73,7 +74,8 @@ export const resetRisk: Policy = (situation) => {
   if (equity.gt(risk.level)) return { askAtEquity: risk.level.toNumber() };
 
   const { line, lastChances } = risk;
-  if (rules.autoProtect && lastChances.some(({ from, until }) => from <= now && now < until)) {
+  const isLastChance = lastChances.some(({ from, until }) => from <= now && now < until);
+  if (rules.autoProtect && situation.canClose && isLastChance) {
     const why = `Equity of ${money(equity)}${swapText(situation, risk)} reached tomorrow’s auto-protect line of ${money(line.line)}; the ${LINE_WORDS[line.name]} floor is ${money(line.floor)}.`;
     return {
       actions: endDay(situation, {
