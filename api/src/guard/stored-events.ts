@@ -2,11 +2,11 @@ import { type GuardEvent, guardEvent } from '@risk-guardian/core/wire';
 import { z } from 'zod';
 import type { Tables } from '../db/tables';
 
-type EventRow = Tables['guard_events'];
+type StoredEvent = Tables['guard_events'];
 
 const storedDetail = guardEvent.shape.detail.extend({ until: z.number().optional() });
 
-export function eventFromRow({ serial, kind, reason, message, detail, at }: EventRow): GuardEvent {
+export function eventFromRow({ serial, kind, reason, message, detail, at }: StoredEvent): GuardEvent {
   return {
     id: String(serial),
     kind,
@@ -20,7 +20,7 @@ export function eventFromRow({ serial, kind, reason, message, detail, at }: Even
 export function rowOfEvent(
   accountId: string,
   { id, kind, reason, message, detail, at }: GuardEvent,
-): EventRow {
+): StoredEvent {
   return {
     account_id: accountId,
     serial: Number(id),

@@ -1,9 +1,9 @@
 import type { Trade } from '@risk-guardian/core/market';
 import type { Tables } from '../db/tables';
 
-type TradeRow = Tables['trades'];
+type StoredTrade = Tables['trades'];
 
-export function tradeFromRow(row: TradeRow): Trade {
+export function tradeFromRow(row: StoredTrade): Trade {
   const { id, ticket, symbol, side, volume, sl, tp, profit, commission, swap, net } = row;
   const times = {
     openAt: row.open_at,
@@ -14,7 +14,7 @@ export function tradeFromRow(row: TradeRow): Trade {
   return { id, ticket, symbol, side, volume, ...times, sl, tp, profit, commission, swap, net };
 }
 
-export function rowOfTrade(accountId: string, trade: Trade): TradeRow {
+export function rowOfTrade(accountId: string, trade: Trade): StoredTrade {
   const { id, ticket, symbol, side, volume, sl, tp, profit, commission, swap, net } = trade;
   const times = {
     open_at: trade.openAt,

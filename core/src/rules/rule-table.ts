@@ -84,7 +84,7 @@ const TABLE = {
     choices: { endOfDayBalance: 'end-of-day balance', closedBalance: 'closed balance', equity: 'equity' },
     partOf: 'drawdownType',
     mattersWhen: isTrailing },
-  trailStopsAtStart: { label: 'Trailing stops at the start balance', unit: 'switch', looserWhen: 'floorCouldFall', group: 'account', isTiming: false,
+  trailStopsAtStart: { label: 'Floor stops at the start balance', unit: 'switch', looserWhen: 'floorCouldFall', group: 'account', isTiming: false,
     partOf: 'drawdownType',
     mattersWhen: isTrailing },
   afterPayout: { label: 'After a payout', unit: 'choice', looserWhen: 'changed', group: 'account', isTiming: false,

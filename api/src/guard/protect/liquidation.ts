@@ -105,7 +105,8 @@ export function stillOpenText(account: Account, liquidation: Liquidation): strin
   const positions = liquidation.receipt.closes
     .filter(isOpen)
     .map(
-      ({ side, volume, symbol, problem }) => `${side} ${volume} ${symbol}${problem ? ` (${problem})` : ''}`,
+      ({ side, volume, symbol, problem }) =>
+        `${side} ${volume} ${symbol}${problem ? ` (${problem.replace(/\.$/, '')})` : ''}`,
     );
   return [...positions, ...ordersOf(account, liquidation).map((order) => `the ${order}`)].join('; ');
 }
