@@ -104,3 +104,23 @@ test('a pending order from the app ends with its session', async () => {
     { reason: 'session', at: '2027-01-12T11:00:00.000Z' },
   ]);
 });
+
+test('in a blackout a missing stop is set on the line, and the risk rule waits for the end', async () => {
+  const account = await beforeNews({ protectiveStops: true, riskPerTradePct: '1' });
+  await account.at('13:29:00');
+  await account.openElsewhere();
+  await account.quote('1.0985');
+  await account.at('13:32:00');
+  expect((await account.atBroker()).positions).toMatchObject([{ sl: '1.097' }]);
+  await account.at('13:32:01');
+  expect(await account.logged('autoClose')).toMatchObject([{ reason: 'risk' }]);
+});
+
+test('a trade made elsewhere in a blackout is said to be closed after it, and is', async () => {
+  const account = await beforeNews({ closeOutsideTrades: true });
+  await account.at('13:29:00');
+  await account.openElsewhere();
+  expect((await account.logged('ruleBreak'))[0].message).toContain('will close it after the blackout');
+  await account.at('13:32:01');
+  expect(await account.heldAtBroker()).toEqual([]);
+});

@@ -161,3 +161,19 @@ test('a stop that the guard fits does not excuse the missing one, nor a far one 
   expect(await breaksAfterTheWait(account)).toEqual(['risk', 'stopLoss']);
   expect((await account.atBroker()).positions).toMatchObject([{ sl: '1.099' }, { sl: '2499' }]);
 });
+
+test('a limit order from the terminal that risks exactly the budget is no break when it fills', async () => {
+  const account = await guardedAccount({ riskPerTradePct: '1' });
+  const order = {
+    symbol: 'EURUSD',
+    side: 'buy',
+    volume: '1',
+    orderType: 'limit',
+    price: '1.099',
+    sl: '1.098',
+  };
+  await account.act('pend', order);
+  await account.quote('1.099');
+  await account.server.advance(31_000);
+  expect([await account.heldAtBroker(), await account.logged('ruleBreak')]).toEqual([['1 EURUSD'], []]);
+});

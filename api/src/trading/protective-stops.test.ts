@@ -192,3 +192,67 @@ test('a hedge gets no stops, and its swings do not have the other stops fitted a
   await account.server.advance(2 * GRACE_MS);
   expect(await stopsAtBroker(account)).toEqual(['1.097', null, null]);
 });
+
+test('a copier that puts back a stop just above the floor has undone the fitted one too', async () => {
+  const account = await withFittedStop();
+  for (let undone = 0; undone < 3; undone++) {
+    await account.act('modify', { id: account.positionId, sl: '1.0961' });
+    await account.server.advance(GRACE_MS);
+  }
+  expect(await account.atBroker()).toMatchObject({ positions: [{ sl: '1.0961' }], requests: 3 });
+  expect(await account.alerts()).toContain('stopOverridden');
+});
+
+test('adding to a netted position without a stop is no undoing, however often', async () => {
+  const account = await withFittedStop({}, { netting: true });
+  for (let added = 0; added < 4; added++) {
+    await account.openElsewhere();
+    await account.server.advance(GRACE_MS);
+  }
+  expect(await stopsAtBroker(account)).toEqual(['1.0994']);
+});
+
+test('an addition to a netted position has its stop moved only if it fails the risk rule itself', async () => {
+  const account = await guardedAccount({ ...STOPS, riskPerTradePct: '1' }, { netting: true });
+  const stopAfterAdding = async (volume) => {
+    await account.openElsewhere({ volume, sl: '1.099' });
+    await account.server.advance(GRACE_MS);
+    return (await stopsAtBroker(account))[0];
+  };
+  expect([await stopAfterAdding('0.7'), await stopAfterAdding('0.7')]).toEqual(['1.099', '1.099']);
+  expect(await stopAfterAdding('1.1')).toBe('1.0996');
+});
+
+test.each([
+  ['before it fills', (widen, fill) => widen().then(fill)],
+  [
+    'unseen after it fills',
+    (widen, fill, link) =>
+      link(false)
+        .then(fill)
+        .then(widen)
+        .then(() => link(true)),
+  ],
+])(
+  'an order from the app whose stop is widened in the terminal %s is held to the risk rule',
+  async (_, play) => {
+    const account = await guardedAccount({ ...STOPS, riskPerTradePct: '1' });
+    await account.order({ type: 'limit', price: '1.099', sl: '1.0985' });
+    const [{ id }] = (await account.atBroker()).orders;
+    await play(
+      () => account.act('modify', { id, sl: '1.097' }),
+      () => account.quote('1.099'),
+      (up) => account.act('link', { up }),
+    );
+    await account.server.advance(GRACE_MS);
+    expect(await stopsAtBroker(account)).toEqual(['1.098']);
+  },
+);
+
+test('on a day in profit, a stop that risks more than the daily limit shares the room', async () => {
+  const account = await guardedAccount(STOPS, { history: [pastTrade('200', 2)] });
+  await account.openElsewhere({ sl: '1.0955' });
+  await account.openElsewhere({ symbol: 'XAUUSD' });
+  await account.server.advance(GRACE_MS);
+  expect(await stopsAtBroker(account)).toEqual(['1.0975', '2497.5']);
+});

@@ -1,4 +1,5 @@
 import { type Cap, capsOf, isInIdea } from '../caps';
+import { LINE_NAMES, type Limits, mostRiskUnder } from '../limits';
 import { favourableMove, valuePerLot } from '../market';
 import { type Big, type Decimal, ZERO, big, greatest, sum } from '../values';
 import type { FitReason, StopContext, StopLeg } from './stop-context';
@@ -34,12 +35,16 @@ function isAtBreakEven({ side, sl, openPrice }: StopLeg): boolean {
   return sl !== null && favourableMove(side, openPrice, sl).gte(ZERO);
 }
 
+/** At the present price, with all its commission; negative for a gain. */
+function lossFromOpening({ profit, commissionPaid, commissionDue }: StopLeg): Big {
+  return sum([commissionPaid, commissionDue]).minus(profit);
+}
+
 function capBound(reason: FitReason, cap: Cap, spent: Decimal, covers: (leg: StopLeg) => boolean): Bound {
   return {
     reason,
     covers: (leg) => covers(leg) && !isAtBreakEven(leg),
-    takenNow: ({ profit, commissionPaid, commissionDue }) =>
-      sum([commissionPaid, commissionDue]).minus(profit),
+    takenNow: lossFromOpening,
     isCap: true,
     toLine: big(cap.line).minus(spent),
     toEnd: big(cap.amount).minus(spent),
@@ -56,7 +61,7 @@ export function boundsOf({ rules, limits, equity, ideas }: StopContext): Bound[]
   const ofAll = (['floatingLoss', 'openRisk'] as const).flatMap((name) =>
     caps[name] ? [capBound(name, caps[name], '0', () => true)] : [],
   );
-  const ofLimits = (['dailyLoss', 'drawdown', 'ownDaily'] as const).flatMap((reason): Bound[] => {
+  const ofLimits = LINE_NAMES.flatMap((reason): Bound[] => {
     const limit = limits[reason];
     if (!limit) return [];
     const [toLine, toEnd] = [big(equity).minus(limit.line), big(equity).minus(limit.floor)];
@@ -90,22 +95,34 @@ export function needsFitting(context: StopContext): boolean {
   );
 }
 
+/** The day's profit lifts equity, but one trade may still risk no more than a daily limit. */
+function risksMoreThanALimit(
+  { leg, slope, distance }: Exposed,
+  limits: Limits,
+  keepsBuffer: boolean,
+): boolean {
+  const loss = slope.times(distance).plus(lossFromOpening(leg));
+  return LINE_NAMES.some((name) => limits[name] && mostRiskUnder(name, limits[name], keepsBuffer)?.lt(loss));
+}
+
 /** Of stops that the trader has just set, taken in turn, those that the room and the caps would have let through. */
 export function stopsWithinRoom(
   context: StopContext,
   ids: readonly string[],
   keepsBuffer: boolean,
 ): Set<string> {
-  const positions = new Map(context.legs.map((leg) => [leg.id, exposed(leg)]));
-  const earlier = [...positions.values()].filter(({ leg }) => !ids.includes(leg.id));
+  const positions = context.legs.map(exposed);
+  const earlier = positions.filter(({ leg }) => !ids.includes(leg.id));
+  const added = ids.flatMap((id) => positions.find(({ leg }) => leg.id === id) ?? []);
   const within = new Set(ids);
+  for (const position of added)
+    if (risksMoreThanALimit(position, context.limits, keepsBuffer)) within.delete(position.leg.id);
   for (const bound of boundsOf(context)) {
     let left = (keepsBuffer ? bound.toLine : bound.toEnd).minus(takenAtStops(bound, earlier));
-    for (const id of ids) {
-      const position = positions.get(id);
-      const taken = position ? takenAtStop(bound, position) : ZERO;
+    for (const position of added) {
+      const taken = takenAtStop(bound, position);
       left = left.minus(taken);
-      if (taken.gt(ZERO) && left.lt(ZERO)) within.delete(id);
+      if (taken.gt(ZERO) && left.lt(ZERO)) within.delete(position.leg.id);
     }
   }
   return within;

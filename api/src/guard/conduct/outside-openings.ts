@@ -9,6 +9,7 @@ import {
 import { STOP_GRACE_MS } from '@risk-guardian/core/stops';
 import { type Big, type Decimal, ZERO, big, sum } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
+import { ownEquity } from '../account/equity';
 import type { OutsideAct } from '../state/conduct';
 import { hasSizeRule, isJudgedSince, ourTime } from './rule-breaks';
 import { cameBefore, positionsByTicket } from './tickets';
@@ -53,6 +54,8 @@ export function noteOpenings(account: Account, broker: BrokerState, fills: reado
     .filter(([, { position }]) => position.openAt >= first.entry.at)
     .map(([ticket, { position }]) => ({ ticket, at: position.openAt, profit: prices.mark(position).profit }));
 
+  // A fill can arrive before its tick, so the broker's equity may be at other prices than the positions.
+  const equityNow = ownEquity(prices, broker).equity;
   const termsId = state.conduct.keepTerms(account.limits, account.rules);
   const acts = judged.map(({ trade, entry }): OutsideAct => {
     const { ticket, symbol, side, sl } = trade;
@@ -61,7 +64,7 @@ export function noteOpenings(account: Account, broker: BrokerState, fills: reado
     const floating = sum(
       recent.filter((held) => !cameBefore(held.at, held.ticket, entry)).map(({ profit }) => profit),
     );
-    const equity = big(broker.equity).minus(booked).minus(floating);
+    const equity = equityNow.minus(booked).minus(floating);
     const isAddition = trade.entries[0]?.orderId !== orderId;
     return {
       kind: 'opened',

@@ -8,7 +8,7 @@ import { startLockout } from '../limits/lockouts';
 import { coolOffTriggers, startCoolOff } from '../orders/cool-off';
 import { slotsHeld } from '../orders/in-flight';
 import { couldBeOurs } from '../orders/matching';
-import { timingContext } from '../orders/timing';
+import { timingContext, warningsForClosing } from '../orders/timing';
 import { entryKey } from '../state/conduct';
 import { judgeDueActs } from './outside-acts';
 import { type OutsideFill, noteOpenings } from './outside-openings';
@@ -76,6 +76,11 @@ function coachOutsideEntry(account: Account, { symbol }: TracedTrade, entry: Ent
   if (trigger) startCoolOff(account, trigger, entry.volume, at);
 }
 
+function closingText(account: Account, trade: TracedTrade): string {
+  const isHeldByNews = account.rules.flatBeforeNews && warningsForClosing(account, [trade]).length > 0;
+  return isHeldByNews ? 'The guard will close it after the blackout.' : 'The guard is closing it.';
+}
+
 /** Steps 2 to 6, as they stood at the fill. */
 function judgeTiming(account: Account, broker: BrokerState, trade: TracedTrade, entry: Entry): void {
   const { rules, state, today } = account;
@@ -85,15 +90,13 @@ function judgeTiming(account: Account, broker: BrokerState, trade: TracedTrade, 
 
   const trades = rules.maxTradesPerDay === null ? 0 : countEarlier(account, today.startsAt, entry);
   const slotsPending = rules.maxTradesPerDay === null ? 0 : slotsHeld(account);
-  const refusal = timingRefusal({
-    ...timingContext(account, trade.symbol, at, trades + slotsPending),
-    slotsPending,
-  });
+  const context = timingContext(account, trade.symbol, at, trades + slotsPending);
+  const refusal = timingRefusal({ ...context, slotsPending });
   if (!refusal) return;
   const closes = rules.closeOutsideTrades && broker.mode === 'trade' && trade.closeAt === null;
   if (closes) state.conduct.setClosingTradeIds([...state.conduct.closingTradeIds, trade.id]);
   const what = `A ${trade.side} of ${entry.volume} ${trade.symbol} was opened outside the app.`;
-  reportRuleBreak(account, what, refusal, closes ? 'The guard is closing it.' : null);
+  reportRuleBreak(account, what, refusal, closes ? closingText(account, trade) : null);
 }
 
 function judgeClosing(account: Account, { net, symbol }: TracedTrade, at: Instant): void {

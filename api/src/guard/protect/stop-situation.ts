@@ -2,7 +2,7 @@ import { commissionsPaid } from '@risk-guardian/core/caps';
 import type { Position } from '@risk-guardian/core/market';
 import type { Situation, StopSituation } from '@risk-guardian/core/policies';
 import { STOP_GRACE_MS, type StopContext, type StopLeg, hedgedSymbols } from '@risk-guardian/core/stops';
-import { type Instant, ZERO, big, greatest, percentOf } from '@risk-guardian/core/values';
+import { type Decimal, type Instant, ZERO, big, greatest, percentOf } from '@risk-guardian/core/values';
 import type { StopStatus } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 import { commissionPerLot } from '../orders/open-risk';
@@ -18,17 +18,26 @@ export function isLeftAlone(record: StopRecord | undefined, now: Instant): boole
   return now < (record?.leftAloneUntil ?? 0);
 }
 
-function graceEndOf(record: StopRecord | undefined): Instant | null {
+export function graceEndOf(record: StopRecord | undefined): Instant | null {
   return record?.fault ? record.fault.since + STOP_GRACE_MS : null;
 }
 
 /** Whether the stop is missing, or failed the risk rule when it was set: faults that are mended whatever the room. */
-function isAlwaysFitted({ sl }: Position, record: StopRecord | undefined): boolean {
+function isAlwaysFitted(sl: Decimal | null, record: StopRecord | undefined): boolean {
   return sl === null || Boolean(record?.fault?.failsRisk);
 }
 
+/** The risk per trade that fitting holds this stop to; null where the rule does not bind it. */
+export function riskPctFor(
+  { rules }: Situation,
+  sl: Decimal | null,
+  record: StopRecord | undefined,
+): Decimal | null {
+  return rules.armed && isAlwaysFitted(sl, record) ? rules.riskPerTradePct : null;
+}
+
 function legOf(account: Account, situation: Situation, position: Position, paid: string): StopLeg | null {
-  const { rules, now } = situation;
+  const { now } = situation;
   const { id, symbol, side, volume, openPrice, currentPrice, profit, sl } = position;
   const spec = situation.symbol(symbol);
   const tickValue = spec && situation.tickValue(spec);
@@ -36,7 +45,7 @@ function legOf(account: Account, situation: Situation, position: Position, paid:
   const record = account.state.stops.all[id];
   const isFixed = isLeftAlone(record, now) || !account.prices.live(symbol, now);
   const isOwn = sl !== null && !record?.fault && !record?.fitted;
-  const riskPct = rules.armed && isAlwaysFitted(position, record) ? rules.riskPerTradePct : null;
+  const riskPct = riskPctFor(situation, sl, record);
   // Swap and an MT4 commission are in `costs`, and so in equity, already.
   const unpaid = big(commissionPerLot(account, symbol)).times(volume).minus(paid).plus(position.costs);
   return {
@@ -59,8 +68,12 @@ function legOf(account: Account, situation: Situation, position: Position, paid:
 }
 
 /** What fitting would go by, were every stop's 30 seconds over. */
-export function stopContextOf(account: Account, situation: Situation): StopContext {
-  const { rules, limits, ideas, equity, balance } = situation;
+export function stopContextOf(
+  account: Account,
+  situation: Situation,
+  equity = situation.equity,
+): StopContext {
+  const { rules, limits, ideas, balance } = situation;
   const paid = commissionsPaid(ideas);
   return {
     rules,
@@ -88,7 +101,7 @@ export function stopSituationOf(account: Account, situation: Situation): StopSit
   const dueAt = positions.flatMap((position) => {
     const record = stops.all[position.id];
     const isMovable = !hedged.has(position.symbol) && !isLeftAlone(record, now);
-    return isMovable && isAlwaysFitted(position, record) ? (graceEndOf(record) ?? []) : [];
+    return isMovable && isAlwaysFitted(position.sl, record) ? (graceEndOf(record) ?? []) : [];
   });
   if (stops.tooWideSince !== null) dueAt.push(stops.tooWideSince + STOP_GRACE_MS);
   /** A stop in its 30 seconds is left to the trader, and until then its position counts as it stands. */
