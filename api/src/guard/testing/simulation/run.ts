@@ -1,35 +1,22 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { bundled } from '../../../testing/bundled';
+import { runSeeds } from '../../../testing/seed-workers';
 import { DAYS_A_SEED, type Outcome, simulate } from './simulate';
 
 const USAGE =
   'Usage: run.ts [--days COUNT] [--from FIRST_SEED] [--jobs COUNT], or --seed SEED to print all that happens in one';
 
-/** Hands each seed to the next free process. */
 async function runAll(from: number, seeds: number, jobs: number): Promise<boolean> {
-  const worker = await bundled(new URL('seed-worker.ts', import.meta.url));
+  const worker = new URL('seed-worker.ts', import.meta.url);
   const totals = new Map<string, number>();
   const startedMs = performance.now();
-  let [next, failures] = [from, 0];
-  async function work(): Promise<void> {
-    const child = fork(worker, { execArgv: [], serialization: 'advanced' });
-    const died = once(child, 'exit').then(() => [null]);
-    while (next < from + seeds) {
-      const seed = next++;
-      child.send(seed);
-      const [outcome] = (await Promise.race([once(child, 'message'), died])) as [Outcome | null];
-      if (!outcome) throw new Error(`Seed ${seed} ended its process`);
-      for (const [name, count] of outcome.counts) totals.set(name, (totals.get(name) ?? 0) + count);
-      if (outcome.violations.length === 0) continue;
-      failures += 1;
-      console.log(`Seed ${seed}: ${outcome.violations[0]}`);
-    }
-    child.disconnect();
-  }
-  await Promise.all(Array.from({ length: Math.min(jobs, seeds) }, work));
+  let failures = 0;
+  await runSeeds<Outcome>(worker, { from, count: seeds, jobs }, ({ counts, violations }, seed) => {
+    for (const [name, count] of counts) totals.set(name, (totals.get(name) ?? 0) + count);
+    if (violations.length === 0) return;
+    failures += 1;
+    console.log(`Seed ${seed}: ${violations[0]}`);
+  });
 
   for (const group of ['fault', 'verdict', 'event', 'check']) {
     const counts = [...totals].flatMap(([name, count]) =>
