@@ -136,14 +136,14 @@ export class Entitlements {
     if (lapse || subscriptions.length === 0) return membership;
 
     const at = this.#services.clock.now();
-    const remedy = subscriptions.some(isOnHold) ? 'Mend the payment or resume it in the store' : 'Renew';
+    const remedy = subscriptions.some(isOnHold) ? 'Fix the payment or resume it in the store' : 'Renew';
     await queries.insertInto('lapses').values({ user_id: userId, at }).execute();
     await this.#services.outbox.addAlert(queries, {
       userId,
       accountId: null,
       kind: 'entitlementLapsed',
       title: 'Your subscription has lapsed',
-      body: `Each account stays protected until its first daily reset with nothing open, and for ${PROTECTED_DAYS_AFTER_LAPSE} days at most. Until then you can still close positions in the app. ${remedy} to keep your protection.`,
+      body: `The guard leaves each account at its first daily reset with nothing open, and in ${PROTECTED_DAYS_AFTER_LAPSE} days at the latest. ${remedy} to keep the guard.`,
       at,
       isUrgent: true,
     });
