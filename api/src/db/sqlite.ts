@@ -10,6 +10,7 @@ import {
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
+  type SqliteStatement,
 } from 'kysely';
 
 export const IN_MEMORY = ':memory:';
@@ -42,8 +43,27 @@ export function openFile(path: string, options: Sqlite.Options): Sqlite.Database
   return new Sqlite(path, options);
 }
 
+/** Rows are made here from arrays, in about half the time that the binding takes to make them. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+    all(parameters) {
+      const rows = statement.raw().all(parameters) as unknown[][];
+      const names = rows.length > 0 ? statement.columns().map(({ name }) => name) : [];
+      return rows.map((values) => {
+        const row: Record<string, unknown> = {};
+        names.forEach((name, column) => (row[name] = values[column]));
+        return row;
+      });
+    },
+  };
+}
+
 function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, SqliteStatement>();
   return {
     get inTransaction() {
       return connection.inTransaction;
@@ -53,7 +73,7 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
       let statement = statements.get(sql);
       if (!statement) {
         if (statements.size >= MOST_STATEMENTS) statements.clear();
-        statement = connection.prepare(sql.replaceAll(POSTGRES_PLACEHOLDER, '?'));
+        statement = withQuickRows(connection.prepare(sql.replaceAll(POSTGRES_PLACEHOLDER, '?')));
         statements.set(sql, statement);
       }
       return statement;
