@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { Queries } from '../db/database';
 import { deleteAccountRecords } from '../db/slices';
 import { nameAmong } from './account-name';
+import { deleteRemoved, markRemoved, updateRow } from './account-queries';
 import type { AccountRow } from './account-row';
 import type { AccountAlert, AccountServices } from './ports';
 import { Retries } from './retries';
@@ -17,8 +18,6 @@ export interface Effects {
 
 export type AccountEvents = EventEmitter<{ changed: [accountId: string]; removed: [accountId: string] }>;
 
-const REMOVED = { phase: 'removed', claim: null, sealed_password: null, attempt_hash: null } as const;
-
 const erasureKey = ({ id }: AccountRow): string => `erase ${id}`;
 
 /** Every account's row, held in memory and written through. */
@@ -32,6 +31,7 @@ export class AccountStore {
   readonly #byClaim = new Map<string, AccountRow>();
   /** By account, the effects of the changes that the database has refused so far. */
   readonly #unwritten = new Map<string, Effects[]>();
+  #isClosed = false;
 
   constructor(services: AccountServices, chores: TerminalChores) {
     this.#services = services;
@@ -106,8 +106,7 @@ export class AccountStore {
     const stored = await this.#services.db.write(async (queries) => {
       const chores = rows.flatMap((row) => removalOf(row) ?? []);
       for (const chore of chores) await storeChore(queries, chore);
-      for (const { id } of rows)
-        await queries.updateTable('accounts').set(REMOVED).where('id', '=', id).execute();
+      for (const row of rows) await markRemoved(queries, row);
       return chores;
     });
     for (const chore of stored) this.#chores.begin(chore);
@@ -124,9 +123,10 @@ export class AccountStore {
     const { db, log } = this.#services;
     try {
       await deleteAccountRecords(db, row.id);
-      await db.write((queries) => queries.deleteFrom('accounts').where('id', '=', row.id).execute());
+      await db.write((queries) => deleteRemoved(queries, row));
       this.#retries.forget(erasureKey(row));
     } catch (error) {
+      if (this.#isClosed) return;
       log.error({ err: error, accountId: row.id }, 'A removed account’s records were not deleted yet');
       this.#eraseLater(row);
     }
@@ -141,6 +141,7 @@ export class AccountStore {
   }
 
   close(): void {
+    this.#isClosed = true;
     this.#retries.close();
   }
 
@@ -200,32 +201,4 @@ export class AccountStore {
 export function removalOf(row: AccountRow): Chore | undefined {
   const terminalId = row.terminal_id ?? row.transaction_id;
   return terminalId === null ? undefined : { terminal_id: terminalId, chore: 'remove' };
-}
-
-/** Answers whether the account still exists. */
-async function updateRow(queries: Queries, row: AccountRow): Promise<boolean> {
-  const { id, user_id: _owner, ...columns } = row;
-  if (columns.claim !== null) {
-    // The displaced holder's own write may still be waiting.
-    await queries
-      .updateTable('accounts')
-      .set({ claim: null })
-      .where('claim', '=', columns.claim)
-      .where('id', '!=', id)
-      .execute();
-  }
-  if (columns.terminal_id !== null && columns.phase !== 'suspended') {
-    await queries
-      .deleteFrom('terminal_chores')
-      .where('terminal_id', '=', columns.terminal_id)
-      .where('chore', '=', 'undeploy')
-      .execute();
-  }
-  const result = await queries
-    .updateTable('accounts')
-    .set(columns)
-    .where('id', '=', id)
-    .where('phase', '!=', 'removed')
-    .executeTakeFirst();
-  return result.numUpdatedRows > 0n;
 }

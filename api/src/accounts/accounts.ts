@@ -205,7 +205,7 @@ export class Accounts {
   async #delete(rows: readonly AccountRow[]): Promise<void> {
     await this.#store.remove(rows);
     for (const row of rows) this.#services.guards.remove(row.id);
-    for (const row of rows) await this.#store.erase(row);
+    for (const row of rows) void this.#store.erase(row);
   }
 
   #checkReplaceable(row: AccountRow): void {

@@ -82,16 +82,17 @@ test('a long log is deleted in slices, and a removal that a restart cuts short i
   const id = await trader.connectTo(credentials);
   await trader.ok('PATCH', `/accounts/${id}/rules`, { maxTradesPerDay: 3 });
   const [event] = await rowsOf(server, 'guard_events');
-  const copies = Array.from({ length: 1000 }, (_, index) => ({ ...event, serial: 1000 + index }));
+  const copies = Array.from({ length: 3000 }, (_, index) => ({ ...event, serial: 1000 + index }));
   await server.db.write((queries) => queries.insertInto('guard_events').values(copies).execute());
 
   const write = server.db.write.bind(server.db);
   const fault = vi.spyOn(server.db, 'write').mockImplementation(async (work) => {
     const left = await server.db.read.selectFrom('guard_events').select('serial').execute();
-    if (left.length < 1000) throw new Error('the database is down');
+    if (left.length < 3000) throw new Error('the database is down');
     return write(work);
   });
   await trader.ok('DELETE', `/accounts/${id}`);
+  await vi.waitFor(() => expect(server.logLines.map(({ msg }) => msg).join()).toContain('not deleted yet'));
   fault.mockRestore();
   expect((await rowsOf(server, 'guard_events')).length).toBeGreaterThan(500);
 
@@ -101,4 +102,5 @@ test('a long log is deleted in slices, and a removal that a restart cuts short i
   await server.advance(MINUTE_MS);
   await vi.waitFor(async () => expect(await rowsOf(server, 'accounts')).toMatchObject([{ id: again }]));
   expect((await rowsOf(server, 'guard_events')).filter((row) => row.account_id === id)).toEqual([]);
+  expect(await rowsOf(server, 'users')).toMatchObject([{ id: trader.id }]);
 });

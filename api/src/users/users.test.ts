@@ -67,6 +67,7 @@ describe('deleting a user', () => {
     const during = await rowsByTable(server.db);
 
     await trader.ok('POST', '/me/delete', { password: PASSWORD });
+    expect((await rowsByTable(server.db)).users.join()).not.toContain(trader.email);
     await account.quote('1.05');
 
     // A new table has to be filled by `busyTrader`, or be named here.
