@@ -8,16 +8,16 @@ import { ideasUnder } from '../orders/ideas';
 import { type OpenBook, riskOfBook } from '../orders/open-risk';
 import type { ActTerms, OutsideAct } from '../state/conduct';
 import { reportRuleBreak } from './rule-breaks';
-import { type OpenPosition, cameBefore, positionsByTicket } from './tickets';
+import { cameBefore, positionsByTicket } from './tickets';
 
 /** Each values the whole account, so a burst of them is spread out so as to hold up no other account. */
 const JUDGED_AT_ONCE = 2;
 
-type Open = ReadonlyMap<string, OpenPosition>;
+type Open = ReadonlyMap<string, Position>;
 
 /** What was at risk before the act and still is, without the position that is being judged. */
 function bookBefore({ prices }: Account, broker: BrokerState, open: Open, act: OutsideAct): OpenBook {
-  const positions = [...open].flatMap(([ticket, { position }]): Position[] => {
+  const positions = [...open].flatMap(([ticket, position]): Position[] => {
     if (ticket !== act.ticket) return cameBefore(position.openAt, ticket, act) ? [position] : [];
     return act.heldBefore && position.side === act.position.side ? [{ ...position, ...act.heldBefore }] : [];
   });
@@ -39,7 +39,7 @@ function ideasBefore(
   act: OutsideAct,
   { rules }: ActTerms,
 ): Idea[] {
-  const own = act.kind === 'widened' ? open.get(act.ticket)?.position : undefined;
+  const own = act.kind === 'widened' ? open.get(act.ticket) : undefined;
   const closed = account.ledger.closedTrades();
   const [earlier, notLater] = [act.at - 1, act.at].map((at) =>
     countWhile(closed, ({ closeAt }) => (closeAt ?? Infinity) <= at),
@@ -90,6 +90,16 @@ function actText({ kind, position: { side, volume, symbol, sl } }: OutsideAct): 
   return `The stop on your ${position} was ${sl === null ? 'removed' : `moved to ${sl}`} outside the app.`;
 }
 
+function reportOnce(account: Account, act: OutsideAct, refusal: Refusal): void {
+  const { ledger } = account;
+  const { conduct } = account.state;
+  const tradeIdOf = ({ ticket }: { ticket: string }): string => ledger.tradeOf(ticket)?.id ?? ticket;
+  if (conduct.hasBrokenRule(tradeIdOf(act), refusal.reason)) return;
+  const stillNeeded = new Set([...ledger.openTrades, ...conduct.outsideActs].map(tradeIdOf));
+  conduct.noteBrokenRule(tradeIdOf(act), refusal.reason, stillNeeded);
+  reportRuleBreak(account, actText(act), refusal, null);
+}
+
 /** Judges the acts whose time is up by steps 7, 9, 10 and 11, and returns when the next is due. */
 export function judgeDueActs(account: Account, broker: BrokerState, now: Instant): Instant {
   const { conduct } = account.state;
@@ -98,11 +108,7 @@ export function judgeDueActs(account: Account, broker: BrokerState, now: Instant
     const open = positionsByTicket(account, broker);
     const refusals = due.map((act) => ({ act, refusal: refusalOf(account, broker, open, act) }));
     conduct.setOutsideActs(conduct.outsideActs.filter((act) => !due.includes(act)));
-    for (const { act, refusal } of refusals) {
-      if (!refusal || conduct.positionsSeen[act.ticket]?.brokeRules?.includes(refusal.reason)) continue;
-      conduct.noteBrokenRule(act.ticket, refusal.reason);
-      reportRuleBreak(account, actText(act), refusal, null);
-    }
+    for (const { act, refusal } of refusals) if (refusal) reportOnce(account, act, refusal);
   }
   return conduct.outsideActs.reduce((next, act) => Math.min(next, act.dueAt), Infinity);
 }

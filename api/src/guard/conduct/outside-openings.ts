@@ -51,8 +51,8 @@ export function noteOpenings(account: Account, broker: BrokerState, fills: reado
   const deals = bookedFromEach(ledger.dealsSince(first.entry.at));
   const open = positionsByTicket(account, broker);
   const recent = [...open]
-    .filter(([, { position }]) => position.openAt >= first.entry.at)
-    .map(([ticket, { position }]) => ({ ticket, at: position.openAt, profit: prices.mark(position).profit }));
+    .filter(([, position]) => position.openAt >= first.entry.at)
+    .map(([ticket, position]) => ({ ticket, at: position.openAt, profit: prices.mark(position).profit }));
 
   // A fill can arrive before its tick, so the broker's equity may be at other prices than the positions.
   const equityNow = ownEquity(prices, broker).equity;
@@ -73,7 +73,7 @@ export function noteOpenings(account: Account, broker: BrokerState, fills: reado
       at: entry.at,
       dueAt: ourTime(account, entry.at) + STOP_GRACE_MS,
       position: { symbol, side, volume, openPrice: price, sl },
-      heldBefore: isAddition ? heldBefore(open.get(ticket)?.position, volume, price) : undefined,
+      heldBefore: isAddition ? heldBefore(open.get(ticket), volume, price) : undefined,
       before: { equity: equity.toFixed(), balance: big(broker.balance).minus(booked).toFixed(), termsId },
     };
   });

@@ -2,23 +2,16 @@ import type { Position, TracedTrade } from '@risk-guardian/core/market';
 import type { Instant } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 
-export interface OpenPosition {
-  position: Position;
-  /** Missing while its deals have not arrived. */
-  trade: TracedTrade | undefined;
+/** Missing while the position's deals have not arrived. */
+export function openTradeOf({ ledger }: Account, { id }: Position): TracedTrade | undefined {
+  const trade = ledger.tradeOf(id);
+  return trade?.closeAt === null ? trade : undefined;
 }
 
 /** The open positions by their trade's first ticket, under which an MT4 remainder is the same position. */
-export function positionsByTicket(
-  { ledger }: Account,
-  { positions }: BrokerState,
-): Map<string, OpenPosition> {
+export function positionsByTicket(account: Account, { positions }: BrokerState): Map<string, Position> {
   return new Map(
-    positions.map((position) => {
-      const known = ledger.tradeOf(position.id);
-      const trade = known?.closeAt === null ? known : undefined;
-      return [trade?.ticket ?? position.id, { position, trade }];
-    }),
+    positions.map((position) => [openTradeOf(account, position)?.ticket ?? position.id, position]),
   );
 }
 

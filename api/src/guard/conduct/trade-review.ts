@@ -12,7 +12,7 @@ import { timingContext, warningsForClosing } from '../orders/timing';
 import { entryKey } from '../state/conduct';
 import { judgeDueActs } from './outside-acts';
 import { type OutsideFill, noteOpenings } from './outside-openings';
-import { watchStops } from './outside-stops';
+import { followActs, watchOwnOrders } from './outside-stops';
 import { isJudgedSince, reportRuleBreak } from './rule-breaks';
 
 /** An entry or, without one, the trade's closing. */
@@ -149,11 +149,7 @@ export function reviewTrades(account: Account, now: Instant): Instant {
   );
 
   noteOpenings(account, broker, outsideFills);
-  watchStops(
-    account,
-    broker,
-    events.map(({ trade }) => trade.ticket),
-    now,
-  );
+  followActs(account, broker);
+  watchOwnOrders(account, broker);
   return judgeDueActs(account, broker, now);
 }

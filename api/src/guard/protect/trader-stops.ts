@@ -11,6 +11,7 @@ import {
   percentOf,
 } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
+import { noteWidening } from '../conduct/outside-stops';
 import type { StopRecord } from '../state/stops';
 import type { AccountSituation } from './situation';
 
@@ -132,6 +133,8 @@ export function takeTraderMove(
     leftAloneUntil,
     requested,
   };
+  if (before?.sl && isWidened(move))
+    noteWidening(account, position, { sl: before.sl, volume: before.volume });
   // An order added to a netted position replaces its stop, which is no undoing.
   const isUndone = before?.fitted && !isOpening && isWidened(move) && (fault || room.isTooWide);
   return isUndone ? { ...record, ...countUndoing(account, move, situation.now) } : record;

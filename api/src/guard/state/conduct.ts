@@ -17,16 +17,6 @@ const APPROVALS_KEPT = 20;
 const levels = z.object({ sl: decimal.nullable(), price: decimal.optional() });
 export type Levels = z.output<typeof levels>;
 
-/** A position, or a pending order of ours, as it was last seen. */
-const seen = z.object({
-  ...levels.shape,
-  side,
-  volume: decimal,
-  /** The causes for which it has been a rule break, each told once. */
-  brokeRules: z.array(z.string()).optional(),
-});
-export type Seen = Readonly<z.output<typeof seen>>;
-
 /** The rules that a trade made elsewhere is sized by. */
 const sizeRules = ruleSet.pick({
   requireSL: true,
@@ -80,9 +70,10 @@ export const conductFields = z.object({
   judgedThrough: z.number().default(0),
   /** Ids of trades made elsewhere that are being closed. */
   closingTradeIds: z.array(z.string()).default([]),
-  /** By first ticket. */
-  positionsSeen: z.record(z.string(), seen).default({}),
-  ownOrdersSeen: z.record(z.string(), seen).default({}),
+  /** By trade, the causes for which it has been a rule break. Each is told once. */
+  brokenRules: z.record(z.string(), z.array(z.string())).default({}),
+  /** Pending orders of ours, as they were last seen. */
+  ownOrdersSeen: z.record(z.string(), levels).default({}),
   /** Changes that passed in the app, and so are not acts made elsewhere when the broker shows them. */
   approvedLevels: z.array(levels.extend({ ticket: z.string() })).default([]),
   /** Pending orders of ours whose risk was raised in MetaTrader. */
@@ -109,11 +100,7 @@ export class ConductState extends StatePart<Fields> {
     return this.stored.closingTradeIds;
   }
 
-  get positionsSeen(): Readonly<Record<string, Seen>> {
-    return this.stored.positionsSeen;
-  }
-
-  get ownOrdersSeen(): Readonly<Record<string, Seen>> {
+  get ownOrdersSeen(): Readonly<Record<string, Levels>> {
     return this.stored.ownOrdersSeen;
   }
 
@@ -153,15 +140,21 @@ export class ConductState extends StatePart<Fields> {
   }
 
   /** What the broker shows can be seen again, so it waits for the next write. */
-  setSeen(change: Partial<Pick<Fields, 'positionsSeen' | 'ownOrdersSeen'>>): void {
-    this.saveLater(change);
+  setOwnOrdersSeen(ownOrdersSeen: Record<string, Levels>): void {
+    this.saveLater({ ownOrdersSeen });
   }
 
-  noteBrokenRule(ticket: string, reason: string): void {
-    const known = this.positionsSeen[ticket];
-    if (!known) return;
-    const brokeRules = [...(known.brokeRules ?? []), reason];
-    this.save({ positionsSeen: { ...this.positionsSeen, [ticket]: { ...known, brokeRules } } });
+  hasBrokenRule(tradeId: string, reason: string): boolean {
+    return this.stored.brokenRules[tradeId]?.includes(reason) ?? false;
+  }
+
+  /** `stillNeeded` are the trades that may yet be judged again. */
+  noteBrokenRule(tradeId: string, reason: string, stillNeeded: ReadonlySet<string>): void {
+    const { brokenRules } = this.stored;
+    const kept = Object.entries(brokenRules).filter(([id]) => stillNeeded.has(id));
+    this.save({
+      brokenRules: { ...Object.fromEntries(kept), [tradeId]: [...(brokenRules[tradeId] ?? []), reason] },
+    });
   }
 
   approve(ticket: string, { sl, price }: Levels): void {
