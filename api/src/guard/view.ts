@@ -1,7 +1,7 @@
 import { dayStartOf, remainingDD } from '@risk-guardian/core/limits';
 import { protectionOf } from '@risk-guardian/core/protection';
 import { type Blackout, upcomingBlackouts } from '@risk-guardian/core/schedule';
-import { DAY_MS, type Instant, WEEK_MS, ZERO, big, greatest } from '@risk-guardian/core/values';
+import { CENTS, DAY_MS, type Instant, WEEK_MS, ZERO, big, greatest } from '@risk-guardian/core/values';
 import type { Figures, GuardView } from '@risk-guardian/core/wire';
 import type { Account } from './account/account';
 import { challengeNow, safePayoutNow } from './account/progress';
@@ -12,8 +12,6 @@ import { protectionReasons, standingOf } from './protect/status';
 import { stopStatuses } from './protect/stop-situation';
 import { rulesInView } from './rules/rule-edits';
 import { warningsOf } from './warnings';
-
-const CENTS = 2;
 
 export function figuresOf(account: Account): Figures {
   const { broker, baseline, limits, prices, rules, ledger, today } = account;

@@ -1,9 +1,9 @@
+import { LIMIT_WORDS, linesReached } from '@risk-guardian/core/limits';
 import { NEWS_UNKNOWN, POSITION_WITHOUT_STOP, type Warning } from '@risk-guardian/core/orders';
 import type { Situation } from '@risk-guardian/core/policies';
 import type { ProtectionCode, ProtectionReason } from '@risk-guardian/core/protection';
 import type { Account } from './account/account';
 import { estimatedFigures } from './account/progress';
-import { LIMIT_WORDS, linesReached } from './limits/lines';
 import { resetRiskWarnings } from './protect/coming-closes';
 
 function protectionWarnings({ state }: Account, reasons: readonly ProtectionReason[]): Warning[] {

@@ -1,4 +1,5 @@
 export * from './limits';
+export * from './lines';
 export * from './lockout';
 export * from './trading-day';
 export * from './balance-history';

@@ -130,13 +130,3 @@ export function remainingDD(all: Partial<Limits>, equity: Big): Big | null {
   }
   return nearest;
 }
-
-/** The auto-protect line that falling equity meets first. */
-export function firstLine(all: Partial<Limits>): (Limit & { name: LineName }) | null {
-  let first: (Limit & { name: LineName }) | null = null;
-  for (const name of LINE_NAMES) {
-    const one = all[name];
-    if (one && (!first || big(one.line).gt(big(first.line)))) first = { name, ...one };
-  }
-  return first;
-}

@@ -1,7 +1,5 @@
-import { DAY_MS, type Instant, MINUTE_MS, WEEK_MS } from '../values';
+import { FIRST_MONDAY, type Instant, MINUTE_MS, WEEK_MS } from '../values';
 import type { SymbolSpec } from './symbol';
-
-const FIRST_MONDAY = 4 * DAY_MS;
 
 /** `until` is the first instant after it. */
 export interface TimeSpan {

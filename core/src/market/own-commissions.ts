@@ -1,7 +1,5 @@
-import { DAY_MS, type Decimal, type Instant, big, sum } from '../values';
+import { CENTS, DAY_MS, type Decimal, type Instant, big, sum } from '../values';
 import { type Deal, type MoneyDeal, type TradeDeal, dealNet } from './deal';
-
-const CENTS = 2;
 
 /** What one position paid of a commission that the broker booked as a deal of its own. */
 export interface CommissionShare {

@@ -1,11 +1,19 @@
-import { type Big, DAY_MS, type Decimal, type Instant, MINUTE_MS, ZERO, big } from '../values';
+import {
+  type Big,
+  CENTS,
+  DAY_MS,
+  type Decimal,
+  FIRST_MONDAY,
+  type Instant,
+  MINUTE_MS,
+  ZERO,
+  big,
+} from '../values';
 import type { Position } from './position';
 import { valuePerLot } from './pricing';
 import type { SwapTerms, SymbolSpec } from './symbol';
 
-const FIRST_MONDAY = 4 * DAY_MS;
 const BANK_YEAR_DAYS = 360;
-const CENTS = 2;
 const ROUND_FLOOR = 3;
 
 type Held = Pick<Position, 'side' | 'volume' | 'currentPrice'>;

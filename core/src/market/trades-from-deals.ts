@@ -1,11 +1,10 @@
-import { type Big, ZERO, big, least, sum } from '../values';
+import { type Big, CENTS, ZERO, big, least, sum } from '../values';
 import { type Deal, type TradeDeal, dealNet } from './deal';
 import { type Lineage, ticketLineages } from './ticket-lineage';
 import type { Entry, TracedTrade, TradeClose } from './trade';
 
 /** As many as brokers quote, as in 1.10333, 150.123 and 2001.33. */
 const PRICE_DIGITS = 6;
-const CENTS = 2;
 
 /** The part of a deal that belongs to one trade. Only a reversal has two parts. */
 interface Fill {

@@ -3,6 +3,7 @@ import { type Quote, favourableMove, openingPrice, valuePerLot } from '../market
 import {
   type Big,
   type Decimal,
+  ONE,
   ZERO,
   big,
   floorToStep,
@@ -43,8 +44,6 @@ export interface Measures {
   /** Whether this order's stop would replace a nearer one, or be replaced by a further one. */
   sharesStop: boolean;
 }
-
-const ONE = big('1');
 
 export function entryPrice(order: Pick<Order, 'type' | 'side' | 'price'>, quote: Quote): Decimal {
   return order.type !== 'market' && order.price ? order.price : openingPrice(order.side, quote);

@@ -1,4 +1,4 @@
-import { LINE_NAMES, type Limit, type LineName, mostRiskUnder } from '../limits';
+import { LIMIT_WORDS, LINE_NAMES, type Limit, type LineName, mostRiskUnder } from '../limits';
 import { type Big, type Decimal, ZERO, big, greatest, least, moneyText } from '../values';
 import type { OrderContext } from './order';
 
@@ -47,14 +47,12 @@ export function levelCrossed(equity: Big, context: RoomContext): { name: LineNam
   return crossed.sort((first, second) => Number(second.level) - Number(first.level))[0] ?? null;
 }
 
-const FLOOR_WORDS = { dailyLoss: 'daily loss', drawdown: 'drawdown' };
-
 /** Such as "your daily loss floor". */
 export function levelWords(name: LineName, { rules }: Pick<RoomContext, 'rules'>): string {
   if (name === 'ownDaily') return 'your own daily stop';
   return rules.keepBuffer
-    ? `the auto-protect line above your ${FLOOR_WORDS[name]} floor`
-    : `your ${FLOOR_WORDS[name]} floor`;
+    ? `the auto-protect line above your ${LIMIT_WORDS[name]} floor`
+    : `your ${LIMIT_WORDS[name]} floor`;
 }
 
 /** Why no order of any size fits the loss limits; null while there is room. */

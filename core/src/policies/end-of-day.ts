@@ -1,11 +1,5 @@
 import { LOCKOUT_REASONS, type LimitName, type Lockout, activeLockouts, remainingDD } from '../limits';
-import type { Action, Close, Line, Situation } from './policy';
-
-export const LINE_WORDS: Record<Line['name'], string> = {
-  dailyLoss: 'daily loss',
-  drawdown: 'drawdown',
-  ownDaily: 'own daily stop',
-};
+import type { Action, Close, Situation } from './policy';
 
 /** The lockout that a line has started. */
 export function lineLockout({

@@ -1,5 +1,5 @@
-import { firstLine } from '../limits';
-import { LINE_WORDS, endDay } from './end-of-day';
+import { LIMIT_WORDS, firstLine } from '../limits';
+import { endDay } from './end-of-day';
 import { NOTHING, type Policy } from './policy';
 
 /** Equity has reached an auto-protect line, or the trader's own daily stop. */
@@ -12,7 +12,7 @@ export const lossLine: Policy = (situation) => {
   const reached =
     line.name === 'ownDaily'
       ? `your own daily stop at ${situation.money(line.line)}`
-      : `the auto-protect line of ${situation.money(line.line)}; the ${LINE_WORDS[line.name]} floor is ${situation.money(line.floor)}`;
+      : `the auto-protect line of ${situation.money(line.line)}; the ${LIMIT_WORDS[line.name]} floor is ${situation.money(line.floor)}`;
   const why = `Equity of ${situation.money(equity)} reached ${reached}.`;
   return {
     actions: endDay(situation, { reason: line.name, why, endsDayAt: line }),

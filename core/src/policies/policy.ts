@@ -1,11 +1,9 @@
 import type { Idea } from '../caps';
-import type { Baseline, LimitName, Limits, Lockout, TradingDay, firstLine } from '../limits';
+import type { Baseline, LimitName, Limits, LineName, Lockout, NamedLimit, TradingDay } from '../limits';
 import type { NewsEvent, PendingOrder, Position, Side, SymbolSpec } from '../market';
 import type { RuleSet } from '../rules';
 import type { FittedStop, StopContext } from '../stops';
 import type { Big, Decimal, Instant } from '../values';
-
-export type Line = NonNullable<ReturnType<typeof firstLine>>;
 
 /** The rules to judge by: those in force, or those about to be. */
 export interface Terms {
@@ -48,7 +46,7 @@ export interface StopSituation {
 }
 
 export type CloseReason =
-  | Line['name']
+  | LineName
   | 'resetRisk'
   | 'ideaLoss'
   | 'floatingLoss'
@@ -67,7 +65,7 @@ export interface Close {
   /** Where the whole account is closed, with whatever else opens meanwhile: the cause of the day's lockout. */
   endsDay?: LimitName;
   /** The line whose lockout this starts. */
-  endsDayAt?: Line;
+  endsDayAt?: NamedLimit;
 }
 
 export interface Cancel {

@@ -1,13 +1,13 @@
-import { firstLine, limitsOf, tomorrowsBaseline } from '../limits';
+import { LIMIT_WORDS, type NamedLimit, firstLine, limitsOf, tomorrowsBaseline } from '../limits';
 import { lastTradingMoment, swapDue } from '../market';
 import { type Big, type Instant, MINUTE_MS, ZERO, big, greatest, sum } from '../values';
-import { LINE_WORDS, endDay } from './end-of-day';
-import { type Line, NOTHING, type Policy, type Situation, nextAfter, symbolsOf } from './policy';
+import { endDay } from './end-of-day';
+import { NOTHING, type Policy, type Situation, nextAfter, symbolsOf } from './policy';
 
 const CLOSE_BEFORE_MS = 5 * MINUTE_MS;
 
 export interface ResetRisk {
-  line: Line;
+  line: NamedLimit;
   /** The swap that will be charged by the reset, as a cost. */
   swap: Big;
   /** The equity now that would be on `line` then. */
@@ -76,7 +76,7 @@ export const resetRisk: Policy = (situation) => {
   const { line, lastChances } = risk;
   const isLastChance = lastChances.some(({ from, until }) => from <= now && now < until);
   if (rules.autoProtect && situation.canClose && isLastChance) {
-    const why = `Equity of ${money(equity)}${swapText(situation, risk)} reached tomorrow’s auto-protect line of ${money(line.line)}; the ${LINE_WORDS[line.name]} floor is ${money(line.floor)}.`;
+    const why = `Equity of ${money(equity)}${swapText(situation, risk)} reached tomorrow’s auto-protect line of ${money(line.line)}; the ${LIMIT_WORDS[line.name]} floor is ${money(line.floor)}.`;
     return {
       actions: endDay(situation, {
         reason: 'resetRisk',

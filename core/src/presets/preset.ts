@@ -82,7 +82,7 @@ function shareOf(size: Decimal, pct: Decimal | null | undefined): Decimal | null
   return pct ? percentOf(pct, size).toFixed() : null;
 }
 
-function capsOf(
+function capValues(
   { ideaLoss, floatingLoss, openRisk, openLots }: Conduct,
   phase: Phase,
   size: Decimal,
@@ -98,7 +98,7 @@ function capsOf(
   };
 }
 
-function passingOf(
+function passingValues(
   conduct: Conduct,
   { targetPct }: Phase,
   size: Decimal,
@@ -141,11 +141,11 @@ export function presetFor({ firm, programme, phase, size: givenSize }: PresetCho
       requireSL: true,
       keepBuffer: true,
       protectiveStops: true,
-      ...capsOf(conduct, phase, size),
+      ...capValues(conduct, phase, size),
       flatBeforeNews: holdsIn(phase, conduct.flatBeforeNews),
       flatBeforeBreaks: holdsIn(phase, conduct.flatBeforeBreaks),
       afterPayout: (phase.isFunded && conduct.afterPayout) || 'floorStays',
-      ...passingOf(conduct, phase, size),
+      ...passingValues(conduct, phase, size),
     },
   };
 }

@@ -1,15 +1,14 @@
 import { type SymbolSpec, type TimeSpan, tradingSpansAround } from '../market';
-import { DAY_MS, HOUR_MS, type Instant, WEEK_MS, wallTimeInstant } from '../values';
+import { DAY_MS, FIRST_MONDAY, HOUR_MS, type Instant, WEEK_MS, wallTimeInstant } from '../values';
 
 const LONGEST_SHORT_BREAK_MS = 2 * HOUR_MS;
-/** 1970-01-05, from which weeks are counted. No weekend in New York reaches a Monday in UTC. */
-const FIRST_MONDAY = 4 * DAY_MS;
 
 /** Time-zone work is slow, and every account asks about the same two weekends. */
 let known: { week: number; weekends: TimeSpan[] } = { week: NaN, weekends: [] };
 
 /** This week's and next week's, from Friday 17:00 to Sunday 17:00 in New York. */
 function weekendsFrom(at: Instant): TimeSpan[] {
+  // No weekend in New York reaches a Monday in UTC.
   const week = Math.floor((at - FIRST_MONDAY) / WEEK_MS);
   if (week !== known.week) {
     const closeOn = (day: number): Instant => wallTimeInstant(day, '17:00', 'America/New_York');

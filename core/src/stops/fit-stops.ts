@@ -1,5 +1,16 @@
 import { favourableMove } from '../market';
-import { type Big, type Decimal, ZERO, big, floorToStep, greatest, least, percentOf, sum } from '../values';
+import {
+  type Big,
+  type Decimal,
+  ONE,
+  ZERO,
+  big,
+  floorToStep,
+  greatest,
+  least,
+  percentOf,
+  sum,
+} from '../values';
 import { type Ramp, commonLevel } from './common-level';
 import { type Bound, type Exposed, boundsOf, distanceToBudget, exposed, takenAtStops } from './outlook';
 import type { FitReason, StopContext, StopLeg } from './stop-context';
@@ -7,7 +18,6 @@ import type { FitReason, StopContext, StopLeg } from './stop-context';
 const FURTHEST_PCT = '20';
 /** Division rounds far below any tick, but must not cost a whole one. */
 const DISTANCE_PLACES = 12;
-const ONE = big(1);
 
 export interface FittedStop {
   positionId: string;
@@ -16,7 +26,7 @@ export interface FittedStop {
   reason: FitReason;
 }
 
-export interface Fitting {
+export interface FitResult {
   stops: FittedStop[];
   /** Positions whose loss is already past the risk rule, so that no stop can keep to it. */
   pastRisk: string[];
@@ -115,7 +125,7 @@ function stopOf({ leg, distance, reason }: Draft): FittedStop | null {
 }
 
 /** The stops to add or tighten so that, with every stop hit, equity is on the first line and each cap on its own. */
-export function fitStops(context: StopContext): Fitting {
+export function fitStops(context: StopContext): FitResult {
   const hedged = hedgedSymbols(context.legs);
   const pastRisk: string[] = [];
   const drafts = context.legs.map((leg): Draft => {

@@ -6,6 +6,9 @@ export type Decimal = string;
 export type Big = BigNumber;
 
 export const ZERO: Big = new BigNumber(0);
+export const ONE: Big = new BigNumber(1);
+/** The decimal places to which brokers round money. */
+export const CENTS = 2;
 
 /** Parsing costs more than the arithmetic, and the same few limits, steps and prices are parsed again and again. */
 const parsed = new Map<Decimal, Big>();

@@ -8,6 +8,8 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const WEEK_MS = 7 * DAY_MS;
+/** 1970-01-05, from which weeks are counted. */
+export const FIRST_MONDAY: Instant = 4 * DAY_MS;
 
 /** ISO 8601 on the wire, milliseconds in code. */
 export const instant = z.codec(z.iso.datetime({ offset: true }), z.number(), {

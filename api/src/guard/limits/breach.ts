@@ -1,7 +1,6 @@
-import type { LimitName } from '@risk-guardian/core/limits';
+import { LIMIT_WORDS, type LimitName } from '@risk-guardian/core/limits';
 import type { Big } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
-import { LIMIT_WORDS } from './lines';
 
 export type LossCap = 'ideaLoss' | 'floatingLoss';
 

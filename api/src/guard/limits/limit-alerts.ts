@@ -1,7 +1,14 @@
-import { LINE_NAMES } from '@risk-guardian/core/limits';
+import {
+  LIMIT_WORDS,
+  LINE_NAMES,
+  type NamedLimit,
+  firstLine,
+  linesReached,
+  namedLimits,
+} from '@risk-guardian/core/limits';
+import { SIZE_LIMIT_WORDS } from '@risk-guardian/core/orders';
 import { type Big, ZERO, big, greatest, percentOf } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
-import { LIMIT_WORDS, type NamedLimit, linesReached, namedLimits } from './lines';
 
 /** Highest first. */
 const SHARES_TOLD = ['80', '50'] as const;
@@ -60,12 +67,14 @@ export function limitUsedLevels(account: Account): number[] {
 }
 
 function alertLimitUsed(account: Account, limit: NamedLimit, share: string, equity: Big): void {
-  const what = { dailyLoss: 'daily loss limit', drawdown: 'maximum drawdown', ownDaily: 'own daily stop' }[
-    limit.name
-  ];
-  const left = account.money(greatest(ZERO, equity.minus(limit.floor)));
-  const body = `Equity is ${account.money(equity)}, which leaves ${left} of ${account.money(limit.amount)}.`;
-  account.alert('limitUsed', `${share}% of your ${what} is used`, body);
+  const { rules, broker, limits } = account;
+  const leftTo = (level: string): string => account.money(greatest(ZERO, equity.minus(level)));
+  const first = rules.autoProtect && broker?.mode === 'trade' ? firstLine(limits) : null;
+  const left = first
+    ? `${leftTo(first.line)} before auto-protect fires`
+    : `${leftTo(limit.floor)} of ${account.money(limit.amount)}`;
+  const body = `Equity is ${account.money(equity)}, which leaves ${left}.`;
+  account.alert('limitUsed', `${share}% of ${SIZE_LIMIT_WORDS[limit.name]} is used`, body);
 }
 
 /** One fall past both shares is told once, and one past the line is left to the alert of the line. */

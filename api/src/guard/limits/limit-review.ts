@@ -1,10 +1,16 @@
-import { LIMIT_NAMES, type Lockout } from '@risk-guardian/core/limits';
+import {
+  LIMIT_NAMES,
+  type Lockout,
+  type NamedLimit,
+  linesReached,
+  lockoutCauseOf,
+  namedLimits,
+} from '@risk-guardian/core/limits';
 import type { Big } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import { type LossCap, breachTopic, logCapBreach, logFloorBreach } from './breach';
 import { causeOfMeeting, excusePayout, levelMetByTrading, settleExcuse, tradingLevel } from './excuses';
 import { limitUsedLevels, tellOfLimitUsed, tellOfLinesReached, tellOnceADay } from './limit-alerts';
-import { type NamedLimit, linesReached, lockoutCauseOf, namedLimits } from './lines';
 import { hasLockout, imposeLockout, isCovered, startLockout } from './lockouts';
 import { isOnEquity, levelOf } from './thresholds';
 

@@ -1,6 +1,7 @@
 import {
   type Baseline,
   LIMIT_NAMES,
+  LIMIT_WORDS,
   type LimitName,
   type Peaks,
   type TradingDay,
@@ -13,8 +14,7 @@ import { type Deal, dealNet, isPayout, isPnl, isTransfer } from '@risk-guardian/
 import { type Big, type Instant, big, greatest } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import type { HistoryReader } from '../account/history';
-import { breachTopic } from './breach';
-import { LIMIT_WORDS } from './lines';
+import { breachTopic, logBreach } from './breach';
 
 function raisedTo(peaks: Peaks, balance: Big): Peaks {
   const raised = (peak: string): string => greatest(big(peak), balance).toFixed();
@@ -26,9 +26,7 @@ function logMissedBreach(account: Account, name: LimitName, floor: string, balan
   const { date } = tradingDayAt(at, account.rules);
   const numbers = `the balance fell to ${account.money(balance)}, against a ${LIMIT_WORDS[name]} floor of ${account.money(floor)}`;
   const message = `On ${date}, while the guard was not watching, ${numbers}.`;
-  account.recorder.saveEvent({ ...account.newEvent('breach', name, message), at });
-  account.state.protection.noteBreach(message);
-  account.alert('breach', 'A limit was breached', message);
+  logBreach(account, name, message, at);
 }
 
 /**

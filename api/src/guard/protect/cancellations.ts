@@ -3,7 +3,7 @@ import { type Cancel, type Situation, heldByNewsUntil } from '@risk-guardian/cor
 import type { Account } from '../account/account';
 import type { Cancellation } from '../state/liquidations';
 
-export function orderText({ side, type, volume, symbol, price }: PendingOrder): string {
+export function pendingOrderText({ side, type, volume, symbol, price }: PendingOrder): string {
   return `${side} ${type} for ${volume} ${symbol} at ${price}`;
 }
 
@@ -16,7 +16,7 @@ export function startCancelling(account: Account, { orders, reason, why, isAtLin
     })
     .map((order): [string, Cancellation] => [
       order.id,
-      { reason, isAtLine, message: `Your ${orderText(order)} was cancelled. ${why}` },
+      { reason, isAtLine, message: `Your ${pendingOrderText(order)} was cancelled. ${why}` },
     ]);
   if (added.length > 0) liquidations.startCancelling(Object.fromEntries(added));
 }

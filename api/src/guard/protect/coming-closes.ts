@@ -1,5 +1,5 @@
 import type { Warning } from '@risk-guardian/core/orders';
-import { type Situation, resetRiskOf, resetRiskText } from '@risk-guardian/core/policies';
+import { type Situation, resetRiskOf, resetRiskText, symbolsOf } from '@risk-guardian/core/policies';
 import { flatWindows } from '@risk-guardian/core/schedule';
 import type { NextClose } from '@risk-guardian/core/wire';
 
@@ -17,7 +17,7 @@ export function resetRiskWarnings(situation: Situation): Warning[] {
 export function nextCloseOf(situation: Situation): NextClose | null {
   const { rules, now, positions, orders } = situation;
   if (!rules.autoProtect || !situation.canClose) return null;
-  const symbols = [...new Set([...positions, ...orders].map(({ symbol }) => symbol))];
+  const symbols = symbolsOf([...positions, ...orders]);
   const byWindow = symbols.flatMap((name): NextClose[] => {
     const symbol = rules.flatBeforeNews || rules.flatBeforeBreaks ? situation.symbol(name) : undefined;
     const windows = symbol ? flatWindows(rules, symbol, situation.news, now) : [];

@@ -120,9 +120,9 @@ export class Executor {
   }
 
   #notify({ kind, title, body, topic, until }: Notify, now: Instant): void {
-    const { protection } = this.account.state;
-    if (protection.wasTold(topic, now)) return;
-    protection.markTold(topic, until, now);
+    const { notices } = this.account.state;
+    if (notices.isMuted(topic, now)) return;
+    notices.mute(topic, until, now);
     this.account.alert(kind, title, body);
   }
 }

@@ -4,7 +4,7 @@ import { HOUR_MS, ZERO, big, sum } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import type { Step } from '../state/liquidations';
 import type { Fitting, StopRecord } from '../state/stops';
-import { balanceBefore, closingDeals, outcomeOf, saveReceipt, stepFor } from './receipt';
+import { balanceBeforeCloses, closingDeals, outcomeOf, saveReceipt, stepFor } from './receipt';
 
 /** How long a position that is gone is remembered, while the deal that closed it has not come. */
 const DEAL_PATIENCE_MS = HOUR_MS;
@@ -39,7 +39,7 @@ function record(account: Account, fills: readonly Fill[], { balance, equity }: S
     cancelledOrders: 0,
     flatAfterMs: 0,
     gaveUpAfterMs: null,
-    balanceBefore: balanceBefore(closes, balance),
+    balanceBefore: balanceBeforeCloses(closes, balance),
     balanceAfter: balance,
     isFittedStop: true,
   };

@@ -4,10 +4,10 @@ import { type Close, type Situation, heldByNewsUntil } from '@risk-guardian/core
 import { type Instant, SECOND_MS, big, countText, greatest } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 import type { Liquidation, Step } from '../state/liquidations';
-import { orderText } from './cancellations';
+import { pendingOrderText } from './cancellations';
 import { closeKey } from './jobs';
 import { positionFinder } from './lineage';
-import { balanceBefore, closingDeals, outcomeOf, saveReceipt, stepFor } from './receipt';
+import { balanceBeforeCloses, closingDeals, outcomeOf, saveReceipt, stepFor } from './receipt';
 import type { RetryQueue } from './retry-queue';
 
 const TELL_OF_FAILURE_AFTER_MS = 5 * SECOND_MS;
@@ -98,7 +98,7 @@ function ordersOf(account: Account, { until, cause }: Liquidation): string[] {
   const { cancelling } = account.state.liquidations;
   const isOurs = (id: string): boolean =>
     id in cancelling && (until !== null || cancelling[id]?.reason === cause);
-  return (account.broker?.orders ?? []).filter(({ id }) => isOurs(id)).map(orderText);
+  return (account.broker?.orders ?? []).filter(({ id }) => isOurs(id)).map(pendingOrderText);
 }
 
 export function stillOpenText(account: Account, liquidation: Liquidation): string {
@@ -157,7 +157,7 @@ function end(account: Account, liquidation: Liquidation, { balance, now }: Situa
   );
   const isFlat = closes.every(({ isLeft }) => !isLeft);
   const ending = isFlat
-    ? { flatAfterMs: afterMs, balanceBefore: balanceBefore(closes, balance), balanceAfter: balance }
+    ? { flatAfterMs: afterMs, balanceBefore: balanceBeforeCloses(closes, balance), balanceAfter: balance }
     : { gaveUpAfterMs: afterMs };
   saveReceipt(account, { ...liquidation, receipt: { ...liquidation.receipt, ...ending } });
   account.state.liquidations.remove(liquidation.serial);

@@ -1,10 +1,8 @@
 import { type Position, type TracedTrade, type TradeDeal, dealNet } from '@risk-guardian/core/market';
-import { type Big, type Decimal, type Instant, ZERO, big, sum } from '@risk-guardian/core/values';
+import { type Big, CENTS, type Decimal, type Instant, ZERO, big, sum } from '@risk-guardian/core/values';
 import { receipt } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 import type { Liquidation, Step } from '../state/liquidations';
-
-const CENTS = 2;
 
 export function stepFor(
   { id, symbol, side, volume, openAt }: Pick<Position, 'id' | 'symbol' | 'side' | 'volume' | 'openAt'>,
@@ -47,7 +45,7 @@ export function outcomeOf(
 }
 
 /** The balance without what these closes came to; null while one of them is not known. */
-export function balanceBefore(closes: readonly Step[], balanceAfter: Decimal): Decimal | null {
+export function balanceBeforeCloses(closes: readonly Step[], balanceAfter: Decimal): Decimal | null {
   const nets = closes.flatMap(({ net }) => net ?? []);
   return nets.length === closes.length ? big(balanceAfter).minus(sum(nets)).toFixed() : null;
 }

@@ -1,5 +1,6 @@
-import { hasMoneyCap } from '@risk-guardian/core/caps';
-import { LIMIT_NAMES } from '@risk-guardian/core/limits';
+import { hasCap } from '@risk-guardian/core/caps';
+import { LIMIT_NAMES, LIMIT_WORDS } from '@risk-guardian/core/limits';
+import { symbolsOf } from '@risk-guardian/core/policies';
 import { presetStanding } from '@risk-guardian/core/presets';
 import {
   type ProtectionCode,
@@ -10,7 +11,6 @@ import {
 import type { RuleSet } from '@risk-guardian/core/rules';
 import { big } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
-import { LIMIT_WORDS } from '../limits/lines';
 import { feedHealth } from './feed-health';
 import { stillOpenText } from './liquidation';
 import { isLeftAlone, stopStatuses } from './stop-situation';
@@ -28,7 +28,7 @@ export function standingOf(rules: RuleSet): ReturnType<typeof presetStanding> {
 }
 
 function symbolsText(held: readonly { symbol: string }[]): string {
-  return [...new Set(held.map(({ symbol }) => symbol))].join(', ');
+  return symbolsOf(held).join(', ');
 }
 
 function belowFloorText(account: Account): string | null {
@@ -48,8 +48,8 @@ export function stillClosingText(account: Account): string | null {
 }
 
 function hasLimit(rules: RuleSet): boolean {
-  const limits = [rules.dailyLossLimit, rules.maxDrawdown, rules.ownDailyLimit, rules.maxOpenLots];
-  return limits.some((limit) => limit !== null) || hasMoneyCap(rules);
+  const limits = [rules.dailyLossLimit, rules.maxDrawdown, rules.ownDailyLimit];
+  return limits.some((limit) => limit !== null) || hasCap(rules);
 }
 
 /** Every reason why the account is not wholly protected, the worst first. */

@@ -5,7 +5,7 @@ import {
   dayStartOf,
   lockoutsMet,
 } from '@risk-guardian/core/limits';
-import { type Big, ZERO, big, greatest } from '@risk-guardian/core/values';
+import { type Big, ZERO, big, countText, greatest } from '@risk-guardian/core/values';
 import { type DayStanding, type EditEffects, RequestError } from '@risk-guardian/core/wire';
 import type { Account, BrokerState } from '../account/account';
 import { thresholdsMoved } from '../limits/excuses';
@@ -95,8 +95,7 @@ export function effectsOf(account: Account, proposal: Proposal): EditEffects {
   };
 }
 
-const positionsText = (count: number): string =>
-  count === 1 ? '1 open position' : `${count} open positions`;
+const positionsText = (count: number): string => countText(count, 'open position');
 
 /** Refuses an edit that would close a position or move a stop, until the trader has confirmed it. */
 export function requireConfirmation({ closes, stops }: EditEffects, isConfirmed: boolean | undefined): void {

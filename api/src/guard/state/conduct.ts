@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Limits, limits } from '@risk-guardian/core/limits';
-import { type TracedTrade, side } from '@risk-guardian/core/market';
+import { type TracedTrade, isSameLevel, side } from '@risk-guardian/core/market';
 import { type RuleSet, ruleSet } from '@risk-guardian/core/rules';
 import { DAY_MS, type Instant, decimal } from '@risk-guardian/core/values';
 import { z } from 'zod';
@@ -165,17 +165,14 @@ export class ConductState extends StatePart<Fields> {
 
   isApproved(ticket: string, { sl, price }: Levels): boolean {
     return this.stored.approvedLevels.some(
-      (each) =>
-        each.ticket === ticket &&
-        Number(each.sl) === Number(sl) &&
-        Number(each.price ?? 0) === Number(price ?? 0),
+      (each) => each.ticket === ticket && isSameLevel(each.sl, sl) && isSameLevel(each.price, price),
     );
   }
 
   /** An approval covers one change: dragging the stop there again later is a new act. */
   spendApproval(ticket: string, { sl }: Levels): void {
     const approvedLevels = this.stored.approvedLevels.filter(
-      (each) => each.ticket !== ticket || Number(each.sl) !== Number(sl),
+      (each) => each.ticket !== ticket || !isSameLevel(each.sl, sl),
     );
     this.saveLater({ approvedLevels });
   }

@@ -1,4 +1,3 @@
-import type { Instant } from '@risk-guardian/core/values';
 import { z } from 'zod';
 import { StatePart } from './part';
 
@@ -7,8 +6,6 @@ export const protectionFields = z.object({
   isLapsed: z.boolean().default(false),
   breach: z.string().nullable().default(null),
   isAutomationRefused: z.boolean().default(false),
-  /** The policies' topics that have been told, each with when it may be told again. */
-  toldUntil: z.record(z.string(), z.number()).default({}),
 });
 
 /** What the word on protection must remember. */
@@ -29,15 +26,6 @@ export class ProtectionState extends StatePart<z.output<typeof protectionFields>
 
   get isAutomationRefused(): boolean {
     return this.stored.isAutomationRefused;
-  }
-
-  wasTold(topic: string, now: Instant): boolean {
-    return now < (this.stored.toldUntil[topic] ?? 0);
-  }
-
-  markTold(topic: string, until: Instant, now: Instant): void {
-    const running = Object.entries(this.stored.toldUntil).filter(([, end]) => end > now);
-    this.save({ toldUntil: { ...Object.fromEntries(running), [topic]: until } });
   }
 
   setUnprotected(isUnprotected: boolean): void {

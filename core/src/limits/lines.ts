@@ -1,5 +1,5 @@
-import { LINE_NAMES, type Limit, type Limits, type LineName } from '@risk-guardian/core/limits';
-import type { Big } from '@risk-guardian/core/values';
+import { type Big, big } from '../values';
+import { LINE_NAMES, type Limit, type LimitName, type Limits, type LineName } from './limits';
 
 export const LIMIT_WORDS: Record<LineName, string> = {
   dailyLoss: 'daily loss',
@@ -16,6 +16,16 @@ export function namedLimits(limits: Limits): NamedLimit[] {
   });
 }
 
+/** The auto-protect line that falling equity meets first. */
+export function firstLine(limits: Partial<Limits>): NamedLimit | null {
+  let first: NamedLimit | null = null;
+  for (const name of LINE_NAMES) {
+    const limit = limits[name];
+    if (limit && (!first || big(limit.line).gt(big(first.line)))) first = { name, ...limit };
+  }
+  return first;
+}
+
 /** The limits whose auto-protect line equity has reached, the one it met first in front. */
 export function linesReached(limits: Limits, equity: Big): NamedLimit[] {
   return namedLimits(limits)
@@ -24,6 +34,6 @@ export function linesReached(limits: Limits, equity: Big): NamedLimit[] {
 }
 
 /** The trader's own daily stop locks out as the firm's daily limit does. */
-export function lockoutCauseOf(name: LineName): 'dailyLoss' | 'drawdown' {
+export function lockoutCauseOf(name: LineName): LimitName {
   return name === 'drawdown' ? name : 'dailyLoss';
 }
