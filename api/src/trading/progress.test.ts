@@ -197,3 +197,12 @@ describe('with the link down', () => {
     expect(await gaps(account)).toMatchObject([{ from_at: START, until_at: expect.any(Number) }]);
   });
 });
+
+test('the alert of a pass says that a pending order could undo it', async () => {
+  const account = await guardedAccount({ phaseTarget: '500' });
+  await account.order({ type: 'limit', price: '1.05' });
+  await account.order({ tp: '1.105' });
+  await account.quote('1.105');
+  const { notifications } = await account.trader.ok('GET', '/notifications');
+  expect(notifications).toMatchObject([{ kind: 'passed', body: expect.stringContaining('pending order') }]);
+});

@@ -72,9 +72,10 @@ export function reviewPassing(account: Account, broker: BrokerState): void {
   const refusal = rules.armed
     ? ' New orders are refused until you pick the next phase or switch the target off.'
     : ' The guard is disarmed, so it will not stop you trading it away.';
+  const pending = broker.orders.length > 0 ? ' A pending order could still fill and undo it: cancel it.' : '';
   account.alert(
     'passed',
     'You have met this phase’s terms',
-    `${numbers} Your firm decides who has passed.${refusal}`,
+    `${numbers} Your firm decides who has passed.${refusal}${pending}`,
   );
 }
