@@ -1,4 +1,4 @@
-import type { PendingOrder, Position } from '@risk-guardian/core/market';
+import { type PendingOrder, type Position, isSameLevel } from '@risk-guardian/core/market';
 import { type Instant, SECOND_MS } from '@risk-guardian/core/values';
 
 const STREAM_LAG_MS = 10 * SECOND_MS;
@@ -13,9 +13,7 @@ interface Amendment {
 }
 
 function isSame(first: Levels, second: Levels): boolean {
-  return (['sl', 'tp', 'price'] as const).every(
-    (level) => Number(first[level] ?? 0) === Number(second[level] ?? 0),
-  );
+  return (['sl', 'tp', 'price'] as const).every((level) => isSameLevel(first[level], second[level]));
 }
 
 /** Changes to stops and prices that the stream has not shown yet, so that two at once cannot share the same room. */

@@ -159,6 +159,8 @@ export class Feed {
   #apply(broker: BrokerState, reading: AccountReading, isComplete: boolean): void {
     const { account } = this;
     const { fresh, booked } = account.ledger.absorb(reading.deals);
+    for (const deal of fresh)
+      if (deal.kind === 'trade' && deal.entry !== 'out') account.prices.noteFill(deal);
     const isNewest = reading.sequence >= this.#positionsSequence;
     const hasCash = !fresh.every(isPnl) || (isNewest && reading.credit !== broker.credit);
     if (hasCash) this.cashMoves += 1;

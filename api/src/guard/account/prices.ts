@@ -4,6 +4,7 @@ import {
   type Side,
   type SymbolSpec,
   type TickValue,
+  type TradeDeal,
   closingPrice,
   conversionSymbol,
   favourableMove,
@@ -30,6 +31,8 @@ export class Prices {
   readonly #quotes = new Map<string, Quote>();
   /** Symbols whose latest quote was zero. Most accounts never have one. */
   #zeroed: Set<string> | null = null;
+  /** By quote, the positions that were opened or added to after it, though their stamps may not show that. */
+  #filledSince: WeakMap<Quote, Set<string>> | null = null;
   #conversions = new Map<string, SymbolSpec | null>();
 
   constructor(private readonly clock: SteadyClock) {}
@@ -58,6 +61,14 @@ export class Prices {
     }
     if (hasFresh) this.lastTickAt = now;
     return hasFresh && !hasZero;
+  }
+
+  /** A fill can arrive before the tick that set it off, and MT4 stamps it only to the second. */
+  noteFill({ symbol, positionId, at }: TradeDeal): void {
+    const quote = this.#quotes.get(symbol);
+    if (!quote || quote.at >= at + SECOND_MS) return;
+    const filledSince = (this.#filledSince ??= new WeakMap());
+    filledSince.set(quote, (filledSince.get(quote) ?? new Set()).add(positionId));
   }
 
   hasZeroFor(positions: readonly Position[]): boolean {
@@ -110,7 +121,8 @@ export class Prices {
   mark(position: Position): { price: Decimal; profit: Big } {
     const quote = this.#quotes.get(position.symbol);
     // A quote from before the position opened would show a gain or loss that it never had.
-    const price = quote && quote.at >= position.openAt ? closingPrice(position.side, quote) : null;
+    const isLater = quote && quote.at >= position.openAt && !this.#filledSince?.get(quote)?.has(position.id);
+    const price = isLater ? closingPrice(position.side, quote) : null;
     const gain = price ? this.gain(position, position.openPrice, price) : null;
     return price && gain
       ? { price, profit: sum([gain, position.costs]) }

@@ -1,9 +1,8 @@
+import { REENTRY_MS } from '@risk-guardian/core/caps';
 import type { CommissionShare, TracedTrade } from '@risk-guardian/core/market';
-import { type Instant, MINUTE_MS } from '@risk-guardian/core/values';
+import type { Instant } from '@risk-guardian/core/values';
 import type { GuardState } from '../state/guard-state';
 
-/** A position opened this soon after a losing close goes on with the same idea. */
-const IDEA_GAP_MS = 10 * MINUTE_MS;
 /** Their tickets are stored with every write, so a position held for months must not keep all that closed beside it. */
 const MOST_KEPT_FOR_IDEAS = 200;
 
@@ -20,7 +19,7 @@ function partsOfOpenIdeas(trades: Trades, through: Instant): TracedTrade[] {
   for (const trade of [...trades.closedTrades(), ...trades.openTrades].reverse()) {
     const { symbol, openAt, closeAt, closes } = trade;
     const startsAt = startBySymbol.get(symbol) ?? Infinity;
-    if (closeAt !== null && closeAt < startsAt - IDEA_GAP_MS) continue;
+    if (closeAt !== null && closeAt < startsAt - REENTRY_MS) continue;
     startBySymbol.set(symbol, Math.min(startsAt, openAt));
     const counts = openAt < startsAt || closes.some(({ net }) => Number(net) < 0);
     if (counts && closeAt !== null && closeAt < through) parts.push(trade);
