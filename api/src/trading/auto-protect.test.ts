@@ -176,3 +176,11 @@ test('with an investor password, the warning of the reset promises no close, eve
   const { notifications } = await account.trader.ok('GET', '/notifications');
   expect(notifications).toMatchObject([{ kind: 'resetRisk', body: expect.not.stringContaining('closes') }]);
 });
+
+test('the alert at half the limit says what is left before auto-protect fires', async () => {
+  const account = await guardedAccount(DAILY);
+  await account.order();
+  await account.quote('1.098');
+  const { notifications } = await account.trader.ok('GET', '/notifications');
+  expect(notifications[0].body).toBe('Equity is $9,800.00, which leaves $100.00 before auto-protect fires.');
+});

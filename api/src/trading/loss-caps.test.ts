@@ -53,3 +53,28 @@ test('with an investor password, reaching a cap’s line is told once', async ()
   for (const price of ['1.0982', '1.0981']) await account.quote(price);
   expect(await account.alerts()).toEqual(['limitNear']);
 });
+
+test.each([false, true])(
+  'an order that fills far from the last quote has lost nothing yet (netting: %s)',
+  async (netting) => {
+    const account = await guardedAccount(IDEA, { netting });
+    await account.order({ volume: '0.1' });
+    await account.order({ type: 'stop', price: '1.105' });
+    await account.quote('1.105');
+    expect([await account.logged('autoClose'), await account.logged('breach')]).toEqual([[], []]);
+  },
+);
+
+test.each([
+  ['maxFloatingLoss', 'floatingLoss'],
+  ['maxIdeaLoss', 'ideaLoss'],
+])('a stop that filled beyond %s in a long outage is a breach', async (cap, reason) => {
+  const account = await guardedAccount({ [cap]: '200' });
+  await account.server.advance(1000);
+  await account.order({ sl: '1.099' });
+  await account.act('link', { up: false });
+  await account.quote('1.098');
+  await account.server.advance(3_600_000);
+  await account.act('link', { up: true });
+  expect(await account.logged('breach')).toMatchObject([{ reason }]);
+});

@@ -10,6 +10,7 @@ import { slotsHeld } from '../orders/in-flight';
 import { couldBeOurs } from '../orders/matching';
 import { timingContext, warningsForClosing } from '../orders/timing';
 import { entryKey } from '../state/conduct';
+import { lookBackAtCaps } from './closed-losses';
 import { judgeDueActs } from './outside-acts';
 import { type OutsideFill, noteOpenings } from './outside-openings';
 import { followActs, watchOwnOrders } from './outside-stops';
@@ -99,7 +100,8 @@ function judgeTiming(account: Account, broker: BrokerState, trade: TracedTrade, 
   reportRuleBreak(account, what, refusal, closes ? closingText(account, trade) : null);
 }
 
-function judgeClosing(account: Account, { net, symbol }: TracedTrade, at: Instant): void {
+function judgeClosing(account: Account, trade: TracedTrade, at: Instant): void {
+  const { net, symbol } = trade;
   const { cooldownMinutes } = account.rules;
   if (cooldownMinutes && Number(net) < 0) {
     const lockout = {
@@ -111,6 +113,7 @@ function judgeClosing(account: Account, { net, symbol }: TracedTrade, at: Instan
     startLockout(account, lockout, detail);
   }
   lookBackAt(account, at);
+  lookBackAtCaps(account, trade, at);
 }
 
 /** Judges each entry and closing once, in the order they happened, and starts the lockouts that they call for. Returns when to look again. */

@@ -8,7 +8,7 @@ import {
 } from '@risk-guardian/core/limits';
 import type { Big } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
-import { type LossCap, breachTopic, logCapBreach, logFloorBreach } from './breach';
+import { breachTopic, logFloorBreach } from './breach';
 import { causeOfMeeting, excusePayout, levelMetByTrading, settleExcuse, tradingLevel } from './excuses';
 import { limitUsedLevels, tellOfLimitUsed, tellOfLinesReached, tellOnceADay } from './limit-alerts';
 import { hasLockout, imposeLockout, isCovered, startLockout } from './lockouts';
@@ -80,19 +80,6 @@ export function reviewLimits(account: Account, broker: BrokerState, equity: Big)
   tellOfLinesReached(account, broker, equity);
   reviewFloors(account, broker, equity);
   tellOfLimitUsed(account, broker, equity);
-}
-
-const CAP_RULES = { ideaLoss: 'maxIdeaLoss', floatingLoss: 'maxFloatingLoss' } as const;
-
-/** Logs a breach, once a day, of each loss cap that trading has touched. */
-export function reviewCaps(account: Account, losses: Record<LossCap, Big>): void {
-  for (const name of ['ideaLoss', 'floatingLoss'] as const) {
-    settleExcuse(account, CAP_RULES[name], losses[name]);
-    const cap = levelMetByTrading(account, CAP_RULES[name], losses[name]);
-    if (!cap || account.wasToldToday(breachTopic(name))) continue;
-    account.markToldToday(breachTopic(name));
-    logCapBreach(account, name, cap, losses[name]);
-  }
 }
 
 /** Every level of equity at which `reviewLimits` has something to do. A tick that falls to one wakes the guard. */
