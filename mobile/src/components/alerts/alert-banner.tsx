@@ -14,13 +14,14 @@ const SHOWN_FOR_MS = 5000;
 export function AlertBanner(): ReactElement | null {
   const waiting = useAlertQueue((queue) => queue.waiting);
   const [alert] = inShowingOrder(waiting);
-  const finish = useEffectEvent(() => markSeen(settledBy(alert ? [alert] : [], waiting)));
+  const finish = (): void => markSeen(settledBy(alert ? [alert] : [], waiting));
+  const onTimeUp = useEffectEvent(finish);
 
   useEffect(() => {
     if (!alert) return;
     haptics.warning();
     AccessibilityInfo.announceForAccessibility(`${alert.title}. ${alert.body}`);
-    const timer = setTimeout(finish, SHOWN_FOR_MS);
+    const timer = setTimeout(onTimeUp, SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [alert]);
 
@@ -30,5 +31,13 @@ export function AlertBanner(): ReactElement | null {
     putAside(waiting);
     router.navigate('/alerts');
   };
-  return <ToastCard tone={alertTone(alert)} title={alert.title} message={alert.body} onPress={openAlerts} />;
+  return (
+    <ToastCard
+      tone={alertTone(alert)}
+      title={alert.title}
+      message={alert.body}
+      onPress={openAlerts}
+      onDismiss={finish}
+    />
+  );
 }

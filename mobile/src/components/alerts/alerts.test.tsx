@@ -81,6 +81,14 @@ test('a burst is shown one at a time, worst first, each seen only after its turn
   ]);
 });
 
+test('an alert that is put away gives its turn to the next, and leaves the screen as it is', async () => {
+  await renderApp('/');
+  await arrive(anAlert(1, 'autoClose'), anAlert(2, 'breach'));
+  await tap('Put this alert away');
+  expect([shownIds(), seenIds()]).toEqual([['1'], ['2']]);
+  expect(screen.getByTestId('left-today')).toBeOnTheScreen();
+});
+
 test('good news that has been undone never has the last word', async () => {
   unseen = [anAlert(3, 'unprotected'), anAlert(2, 'protectionRestored'), anAlert(1, 'unprotected')];
   await renderApp('/');

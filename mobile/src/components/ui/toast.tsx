@@ -1,9 +1,12 @@
+import { t } from '@lingui/core/macro';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { toneIcon } from './banner';
+import { IconButton } from './button';
 import { IconDisc } from './icon';
 import { TapTarget } from './tap-target';
 import { Text } from './text';
@@ -55,25 +58,43 @@ export function ToastHost({ children }: { children?: ReactNode }): ReactElement 
   );
 }
 
+interface ToastCardProps extends Toast {
+  onPress: () => unknown;
+  /** For a card whose tap leads elsewhere: puts it away and stays here. */
+  onDismiss?: () => unknown;
+}
+
 export function ToastCard({
   title,
   message,
   tone = 'success',
   onPress,
-}: Toast & { onPress: () => unknown }): ReactElement {
+  onDismiss,
+}: ToastCardProps): ReactElement {
   return (
-    <TapTarget
-      role="status"
-      onPress={onPress}
-      className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-3 shadow-lg active:opacity-80"
-    >
-      <IconDisc icon={toneIcon[tone]} tone={tone} size={32} />
-      <View className="flex-1">
-        <Text variant="small" className="font-semibold">
-          {title}
-        </Text>
-        {message !== undefined && <Text variant="caption">{message}</Text>}
-      </View>
-    </TapTarget>
+    <View className="flex-row rounded-card border border-border bg-surface shadow-lg">
+      <TapTarget
+        role="status"
+        onPress={onPress}
+        className="flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
+      >
+        <IconDisc icon={toneIcon[tone]} tone={tone} size={32} />
+        <View className="flex-1">
+          <Text variant="small" className="font-semibold">
+            {title}
+          </Text>
+          {message !== undefined && <Text variant="caption">{message}</Text>}
+        </View>
+      </TapTarget>
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          label={t`Put this alert away`}
+          tone="muted"
+          className="-ml-3 bg-transparent"
+          onPress={onDismiss}
+        />
+      )}
+    </View>
   );
 }
