@@ -79,3 +79,11 @@ test('lines are drawn for this symbol’s positions and for where auto-protect w
     'Auto-protect 1.09550',
   ]);
 });
+
+test('positions opened at one price share a line that gives their volume together', () => {
+  const positions = [aPosition(), aPosition({ id: 'b' }), aPosition({ id: 'c', volume: '0.5' })];
+  const entries = priceLines({ positions, orders: [] }, null, aContext()).filter(
+    ({ kind }) => kind === 'entry',
+  );
+  expect(entries.map(({ label }) => label)).toEqual(['Buy 2.50 @']);
+});

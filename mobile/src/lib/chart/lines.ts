@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { PendingOrder, Position } from '@risk-guardian/core/market';
 import { autoProtectPrice, type OrderContext } from '@risk-guardian/core/orders';
-import type { Decimal } from '@risk-guardian/core/values';
+import { sum, type Decimal } from '@risk-guardian/core/values';
 
 import type { DraftReading } from '../trade/draft';
 import { sideLabel } from '../trade/labels';
@@ -31,6 +31,20 @@ function linesOf(
   });
 }
 
+/** Entries of one kind at one price share a line, so its tag gives their volume together. */
+function heldLines(holdings: readonly (Position | PendingOrder)[]): PriceLine[] {
+  const entries = holdings.map((held) =>
+    'openPrice' in held
+      ? ({ ...held, name: sideLabel(held.side), entry: held.openPrice, stage: 'held' } as const)
+      : ({ ...held, name: sideLabel(held.side, held.type), entry: held.price, stage: 'waiting' } as const),
+  );
+  return entries.flatMap(({ id, name, entry, sl, tp, stage }) => {
+    const alike = entries.filter((other) => other.name === name && other.entry === entry);
+    const lots = formatLots(sum(alike.map(({ volume }) => volume)).toFixed());
+    return linesOf(`${stage}:${id}`, `${name} ${lots} @`, { entry, sl, tp }, stage);
+  });
+}
+
 /** What is drawn across one symbol's chart: what is held, what is being typed, and where auto-protect would fire. */
 export function priceLines(
   { positions, orders }: Held,
@@ -40,23 +54,7 @@ export function priceLines(
 ): PriceLine[] {
   const isHere = ({ id, symbol }: Position | PendingOrder): boolean =>
     symbol === context.symbol.name && id === (onlyId ?? id);
-  const lines = [
-    ...positions
-      .filter(isHere)
-      .flatMap(({ id, side, volume, openPrice, sl, tp }) =>
-        linesOf(id, `${sideLabel(side)} ${formatLots(volume)} @`, { entry: openPrice, sl, tp }, 'held'),
-      ),
-    ...orders
-      .filter(isHere)
-      .flatMap(({ id, side, type, volume, price, sl, tp }) =>
-        linesOf(
-          `order:${id}`,
-          `${sideLabel(side, type)} ${formatLots(volume)} @`,
-          { entry: price, sl, tp },
-          'waiting',
-        ),
-      ),
-  ];
+  const lines = heldLines([...positions, ...orders].filter(isHere));
   if (draft) {
     const { basis, sl, tp } = draft;
     lines.push(...linesOf('draft', t`Entry`, { entry: basis.entry, sl: sl.value, tp: tp.value }, 'typed'));
