@@ -105,7 +105,7 @@ test('a preset with no known reset asks for it, and setting it leaves the sessio
   expect((await world.account()).rules).toMatchObject({ sessions, sessionTimezone: 'UTC' });
 });
 
-test('a preset is found, applied in one tap, and its floor corrected', async ({ page, world }) => {
+testEachLaunch('a preset is found, applied in one tap, and its floor corrected', async ({ page, world }) => {
   await world.trader({ broker: { deposit: '100000' } });
   await world.open('/rules?preset=1');
   await field(page, 'Search').fill('ftm');
@@ -185,7 +185,7 @@ test('sessions, the reset clock and choices are edited', async ({ page, world })
   await row(page, 'All firm rules').tap();
   await row(page, 'Drawdown type').tap();
   await page.getByRole('radio', { name: 'Trailing' }).tap();
-  await page.getByRole('switch', { name: 'Trailing stops at the start balance' }).tap();
+  await page.getByRole('switch', { name: 'Floor stops at the start balance' }).tap();
   await button(page, 'Save').tap();
   await expect(row(page, 'Drawdown type')).toContainText('Trailing');
 
@@ -229,6 +229,11 @@ test('offline, only tightening waits, and each edit is judged again on arrival',
   expect((await world.account()).rules).toMatchObject({ dailyLossLimit: '300', maxTradesPerDay: 5 });
 });
 
+async function breaks(world) {
+  const { events } = await world.request('GET', `/accounts/${world.accountId}/events`);
+  return events.filter(({ kind }) => kind === 'breach' || kind === 'ruleBreak');
+}
+
 async function loseToday(world, price = '1.09600') {
   const { id } = await world.atBroker({ type: 'open', symbol: 'EURUSD', side: 'buy', volume: '1' });
   await world.quote(price);
@@ -254,10 +259,35 @@ testEachLaunch(
     await expect(page.getByText('This ends the lockout that trading did not cause.')).toBeVisible();
     await button(page, 'Save the change').tap();
     await expect.poll(async () => (await world.account()).lockouts).toEqual([]);
-    const { events } = await world.request('GET', `/accounts/${world.accountId}/events`);
-    expect(events.filter(({ kind }) => kind === 'breach' || kind === 'ruleBreak')).toEqual([]);
+    expect(await breaks(world)).toEqual([]);
   },
 );
+
+test('with amounts hidden, a wrong digit in a floor is still shown, and mending it costs nothing', async ({
+  page,
+  world,
+}) => {
+  await world.trader({ rules: { armed: true, dailyLossLimit: '500' } });
+  await world.open('/rules/floors');
+  await button(page, 'Hide amounts').tap();
+  const correctTo = async (floor: string) => {
+    await button(page, 'Correct today’s floor').tap();
+    await field(page, 'The floor on your firm’s dashboard').fill(floor);
+    await button(page, 'Save').tap();
+  };
+  await correctTo('10500');
+  await expect(page.getByRole('dialog', { name: 'Stop trading for today?' })).toContainText(
+    '$9,500.00 → $10,500.00',
+  );
+  await button(page, 'Save and stop trading').tap();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await world.relaunch(() => world.seeAlerts());
+  await correctTo('9500');
+  await button(page, 'Save the change').tap();
+  await expect.poll(async () => (await world.account()).lockouts).toEqual([]);
+  expect(await breaks(world)).toEqual([]);
+});
 
 test('a zone in Settings that would wipe today’s loss says so first', async ({ page, world }) => {
   await world.trader({ rules: { dailyLossLimit: '900' } });

@@ -13,7 +13,7 @@ import { Button, Icon, Sheet, TapTarget, Text } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
 
 import { describeStatus } from './account-status';
-import { useProtectionStatus } from './protection-status';
+import { useIsStale, useProtectionStatus } from './protection-status';
 import { leftToLose } from './room';
 
 /** The socket follows only the selected account. */
@@ -83,12 +83,12 @@ interface AccountChoiceProps {
 }
 
 function AccountChoice({ account, isSelected, onPress }: AccountChoiceProps): ReactElement {
-  const { currency, status, isLive } = account;
+  const { currency, status } = account;
   const protection = useProtectionStatus(account);
   const link = describeStatus(status);
   const { title, tone } = currency === null ? { title: link.label, tone: link.tone } : protection;
   const room = leftToLose(account);
-  const isCurrent = protection.isCurrent && isLive;
+  const isCurrent = !useIsStale(account);
   return (
     <TapTarget
       role="button"

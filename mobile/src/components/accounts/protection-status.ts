@@ -22,10 +22,13 @@ export function reasonsOf({ protectionReasons, isLive, failure }: AccountView): 
   return [...breaches, link, ...others.slice(breaches.length)];
 }
 
-function wordFor(protection: Protection): ProtectionWord {
+function wordFor(protection: Protection, reasons: readonly ProtectionReason[]): ProtectionWord {
   switch (protection) {
-    case 'breached':
-      return { title: t`Limit breached`, tone: 'danger' };
+    case 'breached': {
+      // An edit can put a floor above equity, and that is no breach.
+      const isLogged = reasons.some(({ code }) => code === 'breach');
+      return { title: isLogged ? t`Limit breached` : t`Below a floor`, tone: 'danger' };
+    }
     case 'unprotected':
       return { title: t`Not protected`, tone: 'danger' };
     case 'monitorOnly':
@@ -44,13 +47,19 @@ function wordFor(protection: Protection): ProtectionWord {
 /** How protected the account was when the server last said. Every screen takes its word from here. */
 export function protectionWord(account: AccountView): ProtectionWord {
   const reasons = reasonsOf(account);
-  return wordFor(reasons === account.protectionReasons ? account.protection : protectionOf(reasons));
+  return wordFor(reasons === account.protectionReasons ? account.protection : protectionOf(reasons), reasons);
 }
 
 export function lastKnownProtection(account: AccountView): string {
   const when = formatDateTime(account.serverTime);
   const word = protectionWord(account).title;
   return t`When last seen, ${when}: ${word}.`;
+}
+
+/** Whether the account's figures are only the last ones known, for want of the server or of the broker. */
+export function useIsStale({ isLive }: Pick<AccountView, 'isLive'>): boolean {
+  const hasLinked = useReachability((state) => state.hasLinked);
+  return !(useOnline() && hasLinked && isLive);
 }
 
 interface ProtectionStatus extends ProtectionWord {

@@ -74,7 +74,7 @@ export function PresetDuties({ account, choice, next, limits }: PresetDutiesProp
         <Points heading={t`Your firm also asks`} points={leftTexts(false)} />
         <Text variant="caption">
           {left.length > 0
-            ? t`No guard can keep these for you.`
+            ? t`The guard does not keep these for you.`
             : t`We know of no other rule. Your firm’s own terms are what counts.`}
         </Text>
       </Card>

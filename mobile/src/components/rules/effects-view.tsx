@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { KnownAccount } from '@/components/accounts';
-import { Banner, Text } from '@/components/ui';
+import { AmountsShown, Banner, Text } from '@/components/ui';
 import { effectNotes, figureChanges, type FigureChange } from '@/lib/rules/effect-words';
 
 export function ChangeLine({ label, from, to }: FigureChange): ReactElement {
@@ -30,13 +30,13 @@ interface EffectsViewProps {
   isBrief?: boolean;
 }
 
-/** What an edit does: the figures that it moves, then what it sets off. */
+/** What an edit does: the figures that it moves, then what it sets off. Consent needs them, so they are never hidden. */
 export function EffectsView({ effects, account, isBrief }: EffectsViewProps): ReactElement {
   const { rules, currency, serverTime } = account;
   const changes = figureChanges(effects, currency);
   const notes = effectNotes(effects, rules, currency, isLocked(effects.rules, serverTime));
   return (
-    <>
+    <AmountsShown>
       {changes.length > 0 && (
         <View className="gap-2 rounded-touch bg-well p-3">
           {changes.map((change) => (
@@ -53,6 +53,6 @@ export function EffectsView({ effects, account, isBrief }: EffectsViewProps): Re
           <Banner key={title ?? message} tone={tone} title={title} message={message} />
         ),
       )}
-    </>
+    </AmountsShown>
   );
 }

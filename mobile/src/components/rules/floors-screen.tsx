@@ -6,7 +6,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useOnline } from '@/api';
-import type { KnownAccount } from '@/components/accounts';
+import { AmountsToggle, type KnownAccount } from '@/components/accounts';
 import { UnknownReset } from '@/components/presets/unknown-reset';
 import { usePresetInForce } from '@/components/presets/use-catalogue';
 import { Banner, Button, Card, Detail, Money, Screen, Sheet, Text } from '@/components/ui';
@@ -87,6 +87,7 @@ function Floors({ account }: { account: KnownAccount }): ReactElement {
       back
       title={t`Check your floors`}
       subtitle={t`Equity must stay above these. They should match your firm’s dashboard to the cent.`}
+      actions={<AmountsToggle />}
       footer={
         rules.armed ? (
           <Button label={isUnknown ? t`Back to the rules` : t`They match`} onPress={toRules} />

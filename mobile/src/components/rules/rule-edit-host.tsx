@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { create } from 'zustand';
 
 import { onSessionEnd } from '@/api';
-import { Sheet } from '@/components/ui';
+import { AmountsShown, Sheet } from '@/components/ui';
 
 import { useRuleQueue } from './use-rule-queue';
 
@@ -47,7 +47,7 @@ export function RuleEditHost(): ReactElement {
     <>
       {useQuestions().map(({ id, title, content, isOpen, decline }) => (
         <Sheet key={id} title={title} open={isOpen} onClose={decline}>
-          {content}
+          <AmountsShown>{content}</AmountsShown>
         </Sheet>
       ))}
     </>

@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 
 import type { KnownAccount } from '@/components/accounts';
-import { ChoiceSheet, Sheet, ZoneSheet } from '@/components/ui';
+import { AmountsShown, ChoiceSheet, Sheet, ZoneSheet } from '@/components/ui';
 import { choicesFor } from '@/lib/rules/fields';
 
 import { DrawdownTypeEditor } from './drawdown-type-editor';
@@ -52,9 +52,11 @@ export function RuleSheet({ account, field, open, onClose, onPick }: RuleSheetPr
   }
   return (
     <Sheet {...sheet}>
-      {isNumberField(field) && <NumberEditor field={field} {...editor} />}
-      {field === 'resetTime' && <ResetTimeEditor {...editor} />}
-      {field === 'drawdownType' && <DrawdownTypeEditor {...editor} />}
+      <AmountsShown>
+        {isNumberField(field) && <NumberEditor field={field} {...editor} />}
+        {field === 'resetTime' && <ResetTimeEditor {...editor} />}
+        {field === 'drawdownType' && <DrawdownTypeEditor {...editor} />}
+      </AmountsShown>
     </Sheet>
   );
 }

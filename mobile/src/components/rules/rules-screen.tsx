@@ -33,7 +33,7 @@ function Rules({ account }: { account: KnownAccount }): ReactElement {
   const [armed, ...locks] = rowsOf('guard', rules).fields.map(row);
   return (
     <>
-      <PresetLink account={account} />
+      {isPainted && <PresetLink account={account} />}
       <MonitorBanner />
       <QueueNotices accountId={account.id} />
       {mendable && <Banner tone="warning" message={lockoutReason(mendable)} />}
@@ -62,7 +62,10 @@ function Rules({ account }: { account: KnownAccount }): ReactElement {
   );
 }
 
-/** `/rules?preset=1` goes straight on to the presets, and leaves this screen to come back to. */
+/**
+ * `/rules?preset=1` goes straight on to the presets, and leaves this screen to come back to. It must not be in the
+ * first paint: on a launch from the saved cache, the router is not ready until after that.
+ */
 function PresetLink({ account }: { account: KnownAccount }): null {
   const isAsked = useLocalSearchParams().preset !== undefined;
   const follow = useEffectEvent(() => {

@@ -13,7 +13,7 @@ export interface FigureChange {
 }
 
 /** The figures that an edit moves. */
-export function figureChanges({ figures }: EditEffects, currency: string): FigureChange[] {
+export function figureChanges({ figures, rules }: EditEffects, currency: string): FigureChange[] {
   if (!figures) return [];
   const money = (amount: Decimal | undefined): string =>
     amount === undefined ? t`None` : formatMoney(amount, currency);
@@ -21,7 +21,7 @@ export function figureChanges({ figures }: EditEffects, currency: string): Figur
     [t`Today’s floor`, ({ limits }) => money(limits.dailyLoss?.floor)],
     [t`Overall floor`, ({ limits }) => money(limits.drawdown?.floor)],
     [t`Your own stop`, ({ limits }) => money(limits.ownDaily?.floor)],
-    [t`Closes at`, ({ limits }) => money(firstLine(limits)?.line)],
+    [t`Closes at`, ({ limits }) => money(rules.autoProtect ? firstLine(limits)?.line : undefined)],
     [t`Today’s loss`, ({ dailyUsed }) => money(dailyUsed)],
     [t`Trades today`, ({ tradesToday }) => String(tradesToday)],
     [t`Next reset`, ({ resetsAt }) => formatInstant(resetsAt, 'EEE HH:mm')],
@@ -61,9 +61,9 @@ function lockoutNote(effects: EditEffects, currency: string, isLocked: boolean):
     isLocked
       ? t`Your rules are locked, so you could not take this back.`
       : t`It is no breach, and taking the change back ends the lockout.`,
-    ...(rules.armed ? [] : [t`Orders are refused only once the guard is armed.`]),
   ];
-  return [{ tone: 'danger', title: t`Locks you out until ${end}`, message: sentences.join(' ') }];
+  const title = rules.armed ? t`Locks you out until ${end}` : t`Once armed, locks you out until ${end}`;
+  return [{ tone: 'danger', title, message: sentences.join(' ') }];
 }
 
 const positionText = ({ side, volume, symbol }: EditEffects['closes'][number]): string =>

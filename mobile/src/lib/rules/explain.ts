@@ -20,7 +20,7 @@ export function explainRule(field: RuleField, rules: RuleSet, account: RuleAccou
   switch (field) {
     case 'armed':
       return rules.armed
-        ? t`Refuses orders that break a rule.`
+        ? t`Checks orders placed in this app.`
         : t`Orders pass unchecked. Auto-protect has its own switch.`;
     case 'dailyLossLimit':
     case 'dailyLossBasis': {
@@ -60,8 +60,8 @@ export function explainRule(field: RuleField, rules: RuleSet, account: RuleAccou
       return t`The account’s size, which limits are measured from.`;
     case 'autoProtect':
       return rules.autoProtect
-        ? t`Closes everything before a breach.`
-        : t`Nothing closes your positions before a breach.`;
+        ? t`Closes everything when equity nears a floor.`
+        : t`The guard closes nothing and sets no stop.`;
     case 'autoProtectBufferPct': {
       const first = firstLine({ ...limits, ownDaily: null });
       if (!first) return t`How early it closes, as a share of each limit.`;
@@ -111,7 +111,7 @@ export function explainRule(field: RuleField, rules: RuleSet, account: RuleAccou
     case 'lockDaily':
       return t`Renews the lock at each reset.`;
     case 'keepBuffer':
-      return t`Order sizes leave it untouched.`;
+      return t`Sizes orders so that their stops come before auto-protect.`;
     case 'protectiveStops':
       return t`Sets a stop at the broker behind every position. It outlasts an outage.`;
     case 'ownDailyLimit': {

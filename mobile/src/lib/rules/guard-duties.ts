@@ -21,8 +21,8 @@ export function unaskedActions(rules: RuleSet, limits: Limits, currency: string)
   const floating = maxFloatingLoss && lessBuffer(maxFloatingLoss);
   return lines([
     line
-      ? t`Closes everything if equity falls to its line, today ${line}, and stops you until the reset.`
-      : t`Closes everything shortly before a floor, and stops you until the reset.`,
+      ? t`Closes everything if equity falls to its line, today ${line}.`
+      : t`Closes everything shortly before a floor.`,
     rules.protectiveStops &&
       t`Gives any position a stop after 30 seconds without one, and tightens stops that risk too much.`,
     idea &&
@@ -49,19 +49,20 @@ export function refusedOrders(rules: RuleSet, currency: string): string[] {
   const hasLossCap = rules.maxIdeaLoss !== null || rules.maxFloatingLoss !== null;
   return lines([
     hasLossCap
-      ? t`An order without a stop, or too large for the room left or a cap.`
-      : t`An order without a stop, or too large for the room left.`,
-    risk && t`One that takes the risk at all your stops over ${risk}.`,
+      ? t`Orders without a stop, or too large for the room left or a cap.`
+      : t`Orders without a stop, or too large for the room left.`,
+    rules.autoProtect && t`All orders until the reset, once equity has reached the line.`,
+    risk && t`Orders that take the risk at all your stops over ${risk}.`,
     maxOpenLots &&
       plural(Number(maxOpenLots), {
-        one: 'One that takes you over # lot.',
-        other: 'One that takes you over # lots.',
+        one: 'Orders that take you over # lot.',
+        other: 'Orders that take you over # lots.',
       }),
     newsBlackoutMinutes !== null &&
       plural(newsBlackoutMinutes, {
-        one: 'Any within # minute of big news in its currencies.',
-        other: 'Any within # minutes of big news in its currencies.',
+        one: 'Orders within # minute of big news in its currencies.',
+        other: 'Orders within # minutes of big news in its currencies.',
       }),
-    target && t`Any once you have made ${target} and met the other terms for passing.`,
+    target && t`All orders once you have made ${target} and met the other terms for passing.`,
   ]);
 }
