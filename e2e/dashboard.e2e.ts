@@ -1,4 +1,4 @@
-import { expect, pullDown, test } from './support';
+import { expect, pullDown, test, testEachLaunch } from './support';
 
 const history = ['02-23', '02-24', '02-25'].map((day) => ({
   symbol: 'EURUSD',
@@ -9,7 +9,7 @@ const history = ['02-23', '02-24', '02-25'].map((day) => ({
   profit: '300',
 }));
 
-test('a challenge is followed on the Dashboard until it is passed', async ({ page, world }) => {
+testEachLaunch('a challenge is followed on the Dashboard until it is passed', async ({ page, world }) => {
   await world.trader({ broker: { history }, rules: { armed: true, presetId: 'ftmo:2-step:phase-1:10000' } });
   await world.open();
   await expect(page.getByRole('img', { name: /^Balance from/ })).toBeVisible();

@@ -78,7 +78,7 @@ test('a position is closed while the socket is down', async ({ page, world }) =>
 
   await button(page, 'Close').tap();
   await button(page, 'Close 1.00 lots').tap();
-  await expect(page.getByText('Nothing is open')).toBeVisible();
+  await expect(page.getByText('Nothing was open when last seen')).toBeVisible();
   expect((await world.brokerView()).positions).toEqual([]);
 });
 
@@ -154,7 +154,9 @@ test('a tap on a position shows its own chart, and its sheet says when it closes
   await world.open('/trade');
   await page.getByRole('group', { name: 'Buy 1.00 GBPUSD' }).getByText('GBPUSD').tap();
   const sheet = page.getByRole('dialog', { name: 'Position' });
-  await expect(sheet.getByRole('img')).toHaveAccessibleName('GBPUSD chart, Buy 1.00 @ 1.27000, SL 1.26800');
+  await expect(sheet.getByRole('img', { name: /chart/ })).toHaveAccessibleName(
+    'GBPUSD chart, Buy 1.00 @ 1.27000, SL 1.26800',
+  );
   await world.quote('1.26800', 'GBPUSD');
   await expect(sheet.getByText('This position has closed')).toBeVisible();
 });
@@ -170,4 +172,23 @@ test('a close inside a news blackout is warned of first, and passes', async ({ p
   await expect(page.getByRole('dialog').getByText(/inside the news blackout for CPI/)).toBeVisible();
   await button(page, 'Close 1.00 lots').tap();
   await expect(page.getByText('Nothing is open. Trades')).toBeVisible();
+});
+
+test('with the link down a close says that it did not arrive, and the chart returns with the link', async ({
+  page,
+  world,
+}) => {
+  await world.trader();
+  await world.quote('1.10000');
+  await world.order();
+  await world.atBroker({ type: 'link', up: false });
+  await world.open('/trade');
+  await button(page, 'Close').tap();
+  await button(page, 'Close 1.00 lots').tap();
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('the link to your broker is down');
+  await button(page, 'Dismiss').tap();
+  await expect(page.getByText('Candles cannot be read').first()).toBeVisible();
+
+  await world.atBroker({ type: 'link', up: true });
+  await expect(page.getByRole('img', { name: 'EURUSD chart' })).toBeVisible();
 });

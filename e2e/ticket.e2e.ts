@@ -19,7 +19,7 @@ testEachLaunch(
     await world.open('/trade');
 
     const ticket = await fillTicket(page, { 'Stop-loss': '1.09350', Volume: '0.5' });
-    await expect(ticket.getByText('Would be refused · Remaining drawdown')).toBeVisible();
+    await expect(ticket.getByText('Would be refused · Loss limit')).toBeVisible();
     expect(await blocks(world)).toEqual([]);
 
     await doubleTap(button(ticket, 'Buy 0.50 EURUSD'));

@@ -75,6 +75,11 @@ export function useCandles(
     return () => clearInterval(timer);
   }, [isActive, refetch]);
 
+  // A link that comes back changes the account.
+  useSocketEvent('account', () => {
+    if (isActive && error) void refetch();
+  });
+
   useSocketEvent('quotes', ({ quotes }) => {
     const quote = quotes.find((quoted) => quoted.symbol === symbol);
     if (!quote || !isActive) return;

@@ -18,7 +18,7 @@ function Outcome({ receipt }: { receipt: Receipt }): ReactElement {
   if (flatAfterMs !== null) return <Detail label={t`All closed after`}>{formatDelay(flatAfterMs)}</Detail>;
   if (gaveUpAfterMs !== null)
     return <Detail label={t`Stopped trying after`}>{formatDelay(gaveUpAfterMs)}</Detail>;
-  return <Detail label={t`All closed after`}>{t`Still closing`}</Detail>;
+  return <Detail label={t`Status`}>{t`Still closing`}</Detail>;
 }
 
 export function ReceiptCards({ receipt, currency }: { receipt: Receipt; currency: string }): ReactElement {

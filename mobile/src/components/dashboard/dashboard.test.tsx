@@ -103,10 +103,16 @@ describe('protection', () => {
     expect(screen.getByText('Protected')).toBeTruthy();
   });
 
+  test('a floor that an edit put above equity is not called a breach', async () => {
+    await open({ protection: 'breached', protectionReasons: reasons('belowFloor') });
+    expect(screen.getByText('Below a floor')).toBeTruthy();
+  });
+
   test('a lost link is not protection, even before the server says so', async () => {
     await open({ isLive: false });
     expect(screen.getByText('Not protected')).toBeTruthy();
     expect(screen.getByText('As of Wed 11:00')).toBeTruthy();
+    expect(screen.getByText('Equity, last known')).toBeTruthy();
   });
 
   test('the firm’s rules that no guard can keep are one tap away', async () => {
@@ -157,11 +163,11 @@ describe('the room', () => {
     expect(screen.getByText('-$180.00')).toBeTruthy();
   });
 
-  test('says why no size is allowed, and that a position without a stop has no limit', async () => {
+  test('says why no size is allowed, and which positions have no stop', async () => {
     const position = aPosition({ sl: null });
     await open({ equityAtStops: '9500', positions: [position] });
     expect(screen.getByText(/^No size is allowed: with every stop hit/)).toBeTruthy();
-    expect(screen.getByText(/^1 trade has no stop/)).toBeTruthy();
+    expect(screen.getByText('No stop-loss on 1 position.')).toBeTruthy();
   });
 
   test.each([

@@ -3,23 +3,25 @@ import { capsOf } from '@risk-guardian/core/caps';
 import { blockingLockout, type Limits } from '@risk-guardian/core/limits';
 import { whyNoRoom } from '@risk-guardian/core/orders';
 import { big, greatest, type Decimal } from '@risk-guardian/core/values';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useOnline } from '@/api';
-import { closesAtLines, leftToLose, type KnownAccount } from '@/components/accounts';
-import { Badge, Banner, Card, Detail, IconButton, Money, Text } from '@/components/ui';
+import {
+  AmountsToggle,
+  closesAtLines,
+  leftToLose,
+  useIsStale,
+  type KnownAccount,
+} from '@/components/accounts';
+import { Badge, Banner, Card, Detail, Money, Text } from '@/components/ui';
 import { formatInstant, formatMoney } from '@/lib/format';
-import { setPreferences, usePreferences } from '@/storage/preferences';
 
 import { gaugeOf, LimitGauge } from './limit-gauge';
 
 export function RoomCard({ account }: { account: KnownAccount }): ReactElement | null {
-  const { limits, equity, currency, rules, isLive, lastTickAt } = account;
-  const isOnline = useOnline();
+  const { limits, equity, currency, rules, lastTickAt } = account;
+  const isStale = useIsStale(account);
   // By the rules, since a floor is unknown for as long as the link is down over a reset.
   const gauges = [
     { isOn: rules.ownDailyLimit !== null, label: t`Your daily stop`, limit: limits.ownDaily, isOwn: true },
@@ -31,15 +33,17 @@ export function RoomCard({ account }: { account: KnownAccount }): ReactElement |
   if (gauges.length === 0) return caps.length > 0 ? <Card label={t`Caps`}>{caps}</Card> : null;
 
   const room = gauges.every(({ limit }) => limit) ? leftToLose(account) : null;
-  const isStale = !isLive || !isOnline;
   const tone = room && equity !== null && !isStale ? gaugeOf(room.limit, equity).tone : 'muted';
   const isLockedOut = rules.armed && blockingLockout(account.lockouts, account.serverTime) !== undefined;
   const noSize = isLockedOut ? null : whyNoSize(account);
   const asOf = isStale && room ? formatInstant(lastTickAt ?? account.serverTime, 'EEE HH:mm') : null;
   return (
-    <Card label={t`Left to lose today`} accessory={<AmountsToggle />}>
-      <View className="-mt-1.5 gap-1">
-        <View className="flex-row flex-wrap items-center gap-x-3">
+    <Card
+      label={t`Left to lose today`}
+      accessory={<AmountsToggle className="z-10 -my-3.5 -mr-3 bg-transparent" />}
+    >
+      <View className="-mt-1.5 gap-0.5 border-b border-separator pb-3">
+        <View className="flex-row flex-wrap items-center gap-x-3 pb-0.5">
           <Money
             variant="hero"
             testID="left-today"
@@ -59,12 +63,12 @@ export function RoomCard({ account }: { account: KnownAccount }): ReactElement |
         ) : (
           <Text variant="caption">{t`Not known until the broker link is back.`}</Text>
         )}
+        {caps}
       </View>
       {noSize !== null && <Banner tone="warning" message={noSize} />}
       {gauges.map(({ label, limit, isOwn }) => (
         <LimitGauge key={label} {...{ label, limit, isOwn, isStale, equity, currency }} showsLine={closes} />
       ))}
-      {caps.length > 0 && <View className="gap-1.5 border-t border-separator pt-3">{caps}</View>}
     </Card>
   );
 }
@@ -83,27 +87,14 @@ interface LevelsProps {
 
 function Levels({ line, floor, currency }: LevelsProps): ReactElement {
   return (
-    <View className="gap-0.5 border-b border-separator pb-3">
+    <>
       {line === null ? (
         <Detail label={t`Auto-protect`}>{t`Closes nothing`}</Detail>
       ) : (
         <Detail label={t`Auto-protect closes at`}>{formatMoney(line, currency)}</Detail>
       )}
       {floor !== null && <Detail label={t`Firm’s floor`}>{formatMoney(floor, currency)}</Detail>}
-    </View>
-  );
-}
-
-function AmountsToggle(): ReactElement {
-  const hidesAmounts = usePreferences((preferences) => preferences.hidesAmounts);
-  return (
-    <IconButton
-      icon={hidesAmounts ? EyeOff : Eye}
-      label={hidesAmounts ? t`Show amounts` : t`Hide amounts`}
-      tone="muted"
-      className="z-10 -my-3.5 -mr-3 bg-transparent"
-      onPress={() => setPreferences({ hidesAmounts: !hidesAmounts })}
-    />
+    </>
   );
 }
 
@@ -121,9 +112,9 @@ function capLines(rules: KnownAccount['rules'], currency: string): ReactElement[
   const caps = [
     {
       cap: ideaLoss,
-      label: rules.ideaScope === 'symbol' ? t`One symbol is closed at` : t`One idea is closed at`,
+      label: rules.ideaScope === 'symbol' ? t`One symbol closes at` : t`One idea closes at`,
     },
-    { cap: floatingLoss, label: t`Losing positions are closed at` },
+    { cap: floatingLoss, label: t`Losing positions close at` },
   ];
   return caps.flatMap(({ cap, label }) =>
     cap ? (

@@ -1,4 +1,4 @@
 export { OpenPositions } from './positions/open-positions';
 export { SideBadge } from './side-badge';
-export { HoldingSummary } from './positions/holding-summary';
+export { HoldingLevels, HoldingSummary } from './positions/holding-summary';
 export { MissingStop } from './positions/missing-stop';

@@ -15,7 +15,6 @@ import { hasLevels } from '@/lib/trade/draft';
 import { marketPrice } from '@/lib/trade/levels';
 import { useChartChoices } from '@/storage/chart-choices';
 
-import { GuardLine } from './guard-line';
 import { TicketSheet } from './ticket/ticket-sheet';
 import {
   clearLevels,
@@ -102,7 +101,6 @@ export function SymbolPanel({ account, symbol, picker }: SymbolPanelProps): Reac
           />
         </View>
         <DraftStrip />
-        <GuardLine account={account} />
       </UnderTicket>
       <TicketSheet accountId={account.id} symbol={symbol} />
     </>

@@ -13,13 +13,15 @@ import { orderLabel } from '@/lib/trade/labels';
 import { openTicket } from './ticket/ticket-state';
 import { EndsIn } from './verdict-notice';
 
-/** What stands between the trader and a new order, said before they type one. */
+/** A close that is stuck, and what stands in the way of a new order. */
 export function TradeNotices({ account }: { account: AccountView }): ReactElement {
   const now = Math.max(useServerNow(), account.serverTime);
   const unsettled = useOrderInDoubt(account.id);
   const [longest] = activeLockouts(account.lockouts, now).sort((one, other) => other.until - one.until);
+  const stuck = account.warnings.find(({ code }) => code === 'stillClosing');
   return (
     <>
+      {stuck && <Banner tone="danger" title={t`Close this in MetaTrader now`} message={stuck.message} />}
       <MonitorBanner />
       {unsettled && (
         <Banner

@@ -10,6 +10,7 @@ import { SymbolPicker } from '@/components/chart/symbol-picker';
 import { Card, Screen } from '@/components/ui';
 import { chooseSymbol, useChartChoices } from '@/storage/chart-choices';
 
+import { GuardLine } from './guard-line';
 import { OpenPositions } from './positions/open-positions';
 import { SymbolPanel } from './symbol-panel';
 import { TradeNotices } from './trade-notices';
@@ -63,6 +64,7 @@ function Trading({ account }: { account: KnownAccount }): ReactElement {
       )}
       <UnderTicket>
         <OpenPositions account={account} />
+        <GuardLine account={account} />
       </UnderTicket>
     </>
   );

@@ -32,7 +32,7 @@ export function reasonLabel({ reason }: Pick<Verdict, 'reason'>): string {
     stopLoss: t`Stop-loss rule`,
     rr: t`Reward-to-risk`,
     risk: t`Risk per trade`,
-    drawdown: t`Remaining drawdown`,
+    drawdown: t`Loss limit`,
     cap: t`Cap`,
     margin: t`Free margin`,
     passed: t`Phase passed`,
@@ -40,7 +40,7 @@ export function reasonLabel({ reason }: Pick<Verdict, 'reason'>): string {
     monitorMode: t`Monitor only`,
     guardUnavailable: t`Guard unavailable`,
     invalid: t`Check the numbers`,
-    brokerRejected: t`Rejected by the broker`,
+    brokerRejected: t`Not taken by the broker`,
     unconfirmed: t`Not confirmed yet`,
   };
   return reason ? labels[reason] : '';

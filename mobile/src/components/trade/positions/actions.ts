@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { Verdict } from '@risk-guardian/core/orders';
+import { isBlock, type Verdict } from '@risk-guardian/core/orders';
 import type { Decimal } from '@risk-guardian/core/values';
 import { listAccounts } from '@risk-guardian/core/wire';
 import { useEffect, useRef, useState } from 'react';
@@ -69,7 +69,8 @@ async function failureOf({ send, partial }: Attempt, kind: Subject['kind']): Pro
     const { reason, message } = verdict;
     if (reason === null) return null;
     if (reason === 'unconfirmed') return { title: unknown, message, isUnknown: true, partial };
-    return { title: `${failed} · ${reasonLabel(verdict)}`, message, isUnknown: false };
+    const title = isBlock(reason) ? `${failed} · ${reasonLabel(verdict)}` : failed;
+    return { title, message, isUnknown: false };
   } catch (error) {
     if (isOutcomeUnknown(error))
       return { title: unknown, message: noAnswerText(partial), isUnknown: true, partial };

@@ -5,9 +5,10 @@ import { big, sum } from '@risk-guardian/core/values';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { closesAtLines, type KnownAccount } from '@/components/accounts';
+import { closesAtLines, useIsStale, type KnownAccount } from '@/components/accounts';
 import { Button, Card, Money, Stat, Text } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
+import { stoplessNote } from '@/lib/trade/stopless';
 
 import { useIsUnderWay } from './actions';
 import { CapGauge } from './cap-gauge';
@@ -22,7 +23,9 @@ interface ExposureProps {
 /** All that is open, as one. */
 export function Exposure({ account, onCloseAll }: ExposureProps): ReactElement {
   const { id: accountId, positions, orders, currency, isLive } = account;
-  const equityAtStops = isLive ? account.equityAtStops : null;
+  const isStale = useIsStale(account);
+  const stopless = stoplessNote(account);
+  const equityAtStops = isLive && !stopless ? account.equityAtStops : null;
   const isClosing = useIsUnderWay({ accountId, kind: 'closeAll' });
   const holdings = [...positions, ...orders];
 
@@ -30,7 +33,9 @@ export function Exposure({ account, onCloseAll }: ExposureProps): ReactElement {
     return (
       <Card label={t`Positions`}>
         <Text variant="small" tone="muted">
-          {t`Nothing is open. Trades show here wherever you open them, MetaTrader included.`}
+          {isStale
+            ? t`Nothing was open when last seen.`
+            : t`Nothing is open. Trades show here wherever you open them, MetaTrader included.`}
         </Text>
       </Card>
     );
@@ -39,7 +44,6 @@ export function Exposure({ account, onCloseAll }: ExposureProps): ReactElement {
   const line = closesAtLines(account) ? firstLine(account.limits)?.line : undefined;
   const lineText = line ? formatMoney(line, currency) : '';
   const isPastLine = line !== undefined && equityAtStops !== null && big(equityAtStops).lt(line);
-  const lacksStop = holdings.some(({ sl }) => sl === null);
   const cap = isLive && positions.length > 0 && capsOf(account.rules).floatingLoss;
   const canAct = account.mode !== 'monitor';
   return (
@@ -56,20 +60,19 @@ export function Exposure({ account, onCloseAll }: ExposureProps): ReactElement {
         <Stat label={t`Equity if every stop is hit`} className="flex-auto">
           <Money
             variant="figure"
-            tone={isPastLine || lacksStop ? 'warning' : 'default'}
+            tone={isPastLine ? 'warning' : 'default'}
             amount={equityAtStops}
             currency={currency}
           />
         </Stat>
       </View>
-      {!isLive && (
+      {isStale && (
         <Text variant="caption">{t`As last seen. Prices and results are not known just now.`}</Text>
       )}
-      {lacksStop && (
-        <Text
-          variant="caption"
-          tone="warning"
-        >{t`Not everything has a stop-loss, so the real loss can be larger.`}</Text>
+      {stopless && (
+        <Text variant="caption" tone="warning">
+          {stopless}
+        </Text>
       )}
       {isPastLine && (
         <Text

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { PendingOrder, Position } from '@risk-guardian/core/market';
 import { HOUR_MS } from '@risk-guardian/core/values';
 import { listSymbols } from '@risk-guardian/core/wire';
@@ -40,6 +41,20 @@ export function HoldingSummary({ held, digits, currency, isLive, hasChart }: Sum
       <Text variant="small" tone="muted" className="tabular-nums">
         {`${formatLots(held.volume)} @ ${prices.map((price) => formatPrice(price, digits)).join(' → ')}`}
       </Text>
+    </View>
+  );
+}
+
+type LevelsProps = Pick<SummaryProps, 'held' | 'digits'> & { stopNote?: string };
+
+export function HoldingLevels({ held, digits, stopNote }: LevelsProps): ReactElement {
+  const [stop, target] = [held.sl, held.tp].map((level) => level && formatPrice(level, digits));
+  return (
+    <View className="flex-row flex-wrap gap-x-3">
+      <Text variant="small" tone={stop ? 'muted' : 'warning'} className="tabular-nums">
+        {stop ? [t`SL ${stop}`, stopNote].filter(Boolean).join(' · ') : t`No stop-loss`}
+      </Text>
+      {target && <Text variant="small" tone="muted" className="tabular-nums">{t`TP ${target}`}</Text>}
     </View>
   );
 }

@@ -5,13 +5,12 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { call } from '@/api';
-import type { KnownAccount } from '@/components/accounts';
+import { useIsStale, type KnownAccount } from '@/components/accounts';
 import { Button, TapTarget, Text } from '@/components/ui';
 import { orderLabel } from '@/lib/trade/labels';
-import { formatPrice } from '@/lib/trade/levels';
 
 import { useIsUnderWay, useTradeAction } from './actions';
-import { HoldingSummary, useDigits } from './holding-summary';
+import { HoldingLevels, HoldingSummary, useDigits } from './holding-summary';
 import { MissingStop } from './missing-stop';
 import { StandingFailure } from './standing-failure';
 import type { Task } from './task-sheet';
@@ -27,7 +26,6 @@ type FrameProps = HoldingProps & { held: Position | PendingOrder; stopNote?: str
 
 function Frame({ account, closeOnly, onBegin, held, stopNote, children }: FrameProps): ReactElement {
   const digits = useDigits(account.id, held.symbol);
-  const [stop, target] = [held.sl, held.tp].map((level) => level && formatPrice(level, digits));
   const name = orderLabel(held);
   return (
     <View role="group" aria-label={name} className="gap-3">
@@ -45,12 +43,7 @@ function Frame({ account, closeOnly, onBegin, held, stopNote, children }: FrameP
           isLive={account.isLive}
           hasChart={!closeOnly}
         />
-        <View className="flex-row flex-wrap gap-x-3">
-          <Text variant="small" tone={stop ? 'muted' : 'warning'} className="tabular-nums">
-            {stop ? [t`SL ${stop}`, stopNote].filter(Boolean).join(' · ') : t`No stop-loss`}
-          </Text>
-          {target && <Text variant="small" tone="muted" className="tabular-nums">{t`TP ${target}`}</Text>}
-        </View>
+        <HoldingLevels held={held} digits={digits} stopNote={stopNote} />
       </TapTarget>
       {account.mode !== 'monitor' && children}
     </View>
@@ -75,13 +68,14 @@ export function OpenPosition({
   const { account, closeOnly, onBegin } = props;
   const subject = { accountId: account.id, holdingId: held.id };
   const isClosing = useIsUnderWay({ ...subject, kind: 'close' });
+  const isStale = useIsStale(account);
   const status = account.stops.find(({ positionId }) => positionId === held.id);
   const stopNote = status?.setBy
     ? { trader: t`set by you`, guard: t`set by the guard` }[status.setBy]
     : undefined;
   return (
     <Frame {...props} held={held} stopNote={stopNote}>
-      {held.sl === null && status && account.isLive && !closeOnly && (
+      {held.sl === null && status && !isStale && !closeOnly && (
         <MissingStop account={account} position={held} status={status} />
       )}
       {isClosing && <Text variant="caption">{t`A close is on its way to the broker…`}</Text>}

@@ -46,8 +46,8 @@ test('a first stop far outside the risk rule passes, and is not called within th
 });
 
 test.each([
-  ['Close', () => press('Close 1.00 lots'), 'Not closed · Rejected by the broker'],
-  ['Move SL/TP', () => (type('Stop-loss', '1.099'), press('Save')), 'Not changed · Rejected by the broker'],
+  ['Close', () => press('Close 1.00 lots'), 'Not closed'],
+  ['Move SL/TP', () => (type('Stop-loss', '1.099'), press('Save')), 'Not changed'],
 ])(
   '%s that fails after its sheet is dismissed is told, and stands on the position',
   async (task, send, title) => {
@@ -137,6 +137,27 @@ test('an idea’s positions show together, with their loss against the cap and w
 test('without the link, a frozen result is not shown as the present one', async () => {
   await openTrade(anAccount({ isLive: false, positions: [aPosition({ profit: '-12' })] }));
   await press('Close');
-  expect(screen.queryByText('-$12.00')).toBeNull();
+  expect(screen.queryByText(/-\$12\.00|left before auto-protect/)).toBeNull();
   expect(screen.getByRole('button', { name: 'Close 1.00 lots' })).toBeEnabled();
+});
+
+test('offline, neither the room nor a flat account is stated as a fact', async () => {
+  await openTrade();
+  expect(screen.getByText('$450.00 left before auto-protect')).toBeOnTheScreen();
+  act(() => fakeSocket().disconnect());
+  expect(screen.queryByText(/left before auto-protect|Nothing is open/)).toBeNull();
+  expect(screen.getByText('Nothing was open when last seen.')).toBeOnTheScreen();
+});
+
+test('equity at the stops has no figure while something lacks a stop', async () => {
+  const held = { positions: [aPosition({ sl: null })], orders: [{ ...PENDING, sl: null }] };
+  await openTrade(anAccount({ ...held, equityAtStops: '9988' }));
+  expect(screen.getByText('No stop-loss on 1 position and 1 pending order.')).toBeOnTheScreen();
+  expect(screen.queryByText('$9,988.00')).toBeNull();
+});
+
+test('a close that the guard cannot make is told above the positions', async () => {
+  const warnings = [{ code: 'stillClosing', message: 'Still closing: buy 1 EURUSD.' }];
+  await openTrade(anAccount({ warnings, positions: [aPosition()] }));
+  expect(screen.getByText('Still closing: buy 1 EURUSD.')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ test('typing and streamed prices are judged on the phone', async () => {
   expect(screen.getByText('Within your rules.')).toBeOnTheScreen();
 
   await stream('1.1005');
-  expect(screen.getByText('Would be refused · Remaining drawdown')).toBeOnTheScreen();
+  expect(screen.getByText('Would be refused · Loss limit')).toBeOnTheScreen();
   await press('Use 2.00 lots');
   expect(screen.getByLabelText('Volume')).toHaveDisplayValue('2.00');
   await stream('1.1');
@@ -196,7 +196,7 @@ test('with the keyboard up, a refusal keeps its name and gives up its explanatio
   type('Stop-loss', '1.098');
   type('Volume', '3');
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }));
-  expect(screen.getByText('Would be refused · Remaining drawdown')).toBeOnTheScreen();
+  expect(screen.getByText('Would be refused · Loss limit')).toBeOnTheScreen();
   expect(screen.queryByText(/The largest size allowed/)).toBeNull();
   act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
   expect(screen.getByText(/The largest size allowed/)).toBeOnTheScreen();
