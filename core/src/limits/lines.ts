@@ -9,27 +9,27 @@ export const LIMIT_WORDS: Record<LineName, string> = {
 
 export type NamedLimit = Limit & { name: LineName };
 
-export function namedLimits(limits: Limits): NamedLimit[] {
-  return LINE_NAMES.flatMap((name) => {
+export function namedLimits(limits: Partial<Limits>): NamedLimit[] {
+  const named: NamedLimit[] = [];
+  for (const name of LINE_NAMES) {
     const limit = limits[name];
-    return limit ? [{ name, ...limit }] : [];
-  });
+    if (limit) named.push({ name, amount: limit.amount, floor: limit.floor, line: limit.line });
+  }
+  return named;
 }
 
 /** The auto-protect line that falling equity meets first. */
 export function firstLine(limits: Partial<Limits>): NamedLimit | null {
-  let first: NamedLimit | null = null;
-  for (const name of LINE_NAMES) {
-    const limit = limits[name];
-    if (limit && (!first || big(limit.line).gt(big(first.line)))) first = { name, ...limit };
-  }
-  return first;
+  return namedLimits(limits).reduce<NamedLimit | null>(
+    (first, limit) => (!first || big(limit.line).gt(big(first.line)) ? limit : first),
+    null,
+  );
 }
 
 /** The limits whose auto-protect line equity has reached, the one it met first in front. */
 export function linesReached(limits: Limits, equity: Big): NamedLimit[] {
   return namedLimits(limits)
-    .filter(({ line }) => equity.lte(line))
+    .filter(({ line }) => equity.lte(big(line)))
     .sort((first, second) => Number(second.line) - Number(first.line));
 }
 

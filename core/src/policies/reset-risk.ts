@@ -25,22 +25,25 @@ function swapCost(situation: Situation): Big {
   return greatest(ZERO, sum(swaps).negated());
 }
 
+/** Tomorrow's first line, where the reset sets it from the balance. */
+function lineSetByReset({ rules, baseline, balance }: Situation): NamedLimit | null {
+  const startsFromEquity = rules.dayStartBasis === 'equity';
+  if (!baseline || (startsFromEquity && rules.trailOn !== 'endOfDayBalance')) return null;
+  const { drawdown, dailyLoss } = limitsOf(rules, tomorrowsBaseline(baseline, balance));
+  return firstLine({ drawdown, dailyLoss: startsFromEquity ? null : dailyLoss });
+}
+
 /**
  * A day that starts from the balance can open below its own floor, when a floating loss is carried into it, and swap can
  * take equity there. Null where the reset brings no line nearer than today's.
  */
 export function resetRiskOf(situation: Situation): ResetRisk | null {
-  const { rules, baseline, limits, balance, today } = situation;
+  const { limits, today } = situation;
   const todays = firstLine(limits);
-  if (!baseline || !todays || situation.positions.length === 0) return null;
-  const next = limitsOf(rules, tomorrowsBaseline(baseline, balance));
-  const tomorrows = firstLine({
-    drawdown: next.drawdown,
-    dailyLoss: rules.dayStartBasis === 'equity' ? null : next.dailyLoss,
-    ownDaily: null,
-  });
+  if (!todays || situation.positions.length === 0) return null;
+  const tomorrows = lineSetByReset(situation);
   // Swap may be booked just before the reset, and then counts against today.
-  const line = firstLine({ ...limits, ownDaily: null });
+  const line = limits.ownDaily ? firstLine({ ...limits, ownDaily: null }) : todays;
   const higher = tomorrows && line && big(tomorrows.line).gt(line.line) ? tomorrows : line;
   const swap = swapCost(situation);
   if (!higher || swap.plus(higher.line).lte(todays.line)) return null;

@@ -58,7 +58,7 @@ function nearerLimit({ limits }: Account): NamedLimit | undefined {
 }
 
 function equityWhenUsed({ floor, amount }: NamedLimit, share: string): Big {
-  return big(floor).plus(amount).minus(percentOf(share, amount));
+  return big(floor).plus(big(amount)).minus(percentOf(share, amount));
 }
 
 export function limitUsedLevels(account: Account): number[] {

@@ -24,17 +24,18 @@ export interface ExecutorHooks {
 
 /** Does what the policies decide: it sends, retries and writes the receipt. */
 export class Executor {
-  readonly #exits: RetryQueue;
-  /** Apart, so that no close waits for a stop's turn. */
-  readonly #stops: RetryQueue;
+  /** Two, so that no close waits for a stop's turn. Most accounts never need them, so they are made on first use. */
+  #queues: { exits: RetryQueue; stops: RetryQueue } | null = null;
   #stopMoves: MoveStop[] = [];
 
   constructor(
     private readonly account: Account,
     private readonly hooks: ExecutorHooks,
-  ) {
-    this.#exits = new RetryQueue(account, hooks.onUnconfirmed, hooks.reconcile);
-    this.#stops = new RetryQueue(account, hooks.onUnconfirmed, hooks.reconcile);
+  ) {}
+
+  /** Whether something waits for a closed market, and so for its quotes. */
+  get needsQuotes(): boolean {
+    return this.#queues !== null && (this.#queues.exits.needsQuotes || this.#queues.stops.needsQuotes);
   }
 
   /** Closes leave before this returns, and before anything is recorded. `startedMs` is when the reading came. */
@@ -50,16 +51,20 @@ export class Executor {
   follow(situation: Situation): Instant {
     const { account } = this;
     const { now, canClose } = situation;
-    const running = account.state.liquidations.all.length;
+    const { liquidations } = account.state;
+    const running = liquidations.all.length;
+    const isIdle = running + Object.keys(liquidations.cancelling).length + this.#stopMoves.length === 0;
+    if (isIdle && !this.#queues) return Infinity;
+    const queues = this.#openQueues();
     const orders = followCancellations(account, situation);
     const { positions, recheckAt } = followLiquidations(
       account,
       situation,
-      this.#exits,
+      queues.exits,
       this.hooks.onUnconfirmed,
     );
     // Stops are not fitted during an auto-close, so its end calls for another look.
-    if (account.state.liquidations.all.length < running) this.hooks.reconcile();
+    if (liquidations.all.length < running) this.hooks.reconcile();
     const exits = [
       ...this.#closeJobs(this.#closable(positions, situation)),
       ...orders.map((order) => cancelJob(account, order)),
@@ -71,24 +76,30 @@ export class Executor {
     });
     return Math.min(
       recheckAt,
-      this.#exits.run(canClose ? exits : [], now),
-      this.#stops.run(stops.slice(0, stopRequestsLeft(account)), now),
+      queues.exits.run(canClose ? exits : [], now),
+      queues.stops.run(stops.slice(0, stopRequestsLeft(account)), now),
     );
   }
 
   takeQuote(quote: Quote, now: Instant): boolean {
-    const isExitDue = this.#exits.takeQuote(quote, now);
-    return this.#stops.takeQuote(quote, now) || isExitDue;
+    const isExitDue = this.#queues?.exits.takeQuote(quote, now) ?? false;
+    return this.#queues?.stops.takeQuote(quote, now) || isExitDue;
   }
 
   release(now: Instant): void {
-    this.#exits.release(now);
-    this.#stops.release(now);
+    this.#queues?.exits.release(now);
+    this.#queues?.stops.release(now);
+  }
+
+  #openQueues(): { exits: RetryQueue; stops: RetryQueue } {
+    const open = (): RetryQueue =>
+      new RetryQueue(this.account, this.hooks.onUnconfirmed, this.hooks.reconcile);
+    return (this.#queues ??= { exits: open(), stops: open() });
   }
 
   /** Where the broker closes oldest first, asking for a position behind one that stays would only use up requests. */
   #closable(closing: readonly Position[], { positions }: Situation): readonly Position[] {
-    if (!this.#exits.isOldestFirst) return closing;
+    if (!this.#queues?.exits.isOldestFirst) return closing;
     const staying = positions.filter((position) => !closing.includes(position));
     return closing.filter(
       ({ symbol, openAt }) => !staying.some((older) => older.symbol === symbol && older.openAt < openAt),
@@ -98,7 +109,7 @@ export class Executor {
   /** The largest loser first, or the oldest where the broker demands it. */
   #closeJobs(positions: readonly Position[]): ReturnType<typeof closeJob>[] {
     const rankOf = ({ openAt, profit }: Position): number =>
-      this.#exits.isOldestFirst ? openAt : Number(profit);
+      this.#queues?.exits.isOldestFirst ? openAt : Number(profit);
     return positions
       .toSorted((first, second) => rankOf(first) - rankOf(second))
       .map((position) => closeJob(this.account, position));
@@ -111,7 +122,7 @@ export class Executor {
     const underWay = positionsBeingClosed(account, situation);
     const fresh = positions.filter(({ id }) => !underWay.has(id));
     if (fresh.length > 0) {
-      this.#exits.start(this.#closeJobs(fresh), situation.now);
+      this.#openQueues().exits.start(this.#closeJobs(fresh), situation.now);
       const afterMs = account.services.clock.stopwatchMs() - startedMs;
       beginLiquidation(account, close, fresh, situation, afterMs);
       this.hooks.onClosesSent(afterMs);

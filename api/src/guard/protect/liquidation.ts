@@ -16,15 +16,7 @@ const DEAL_PATIENCE_MS = 10 * SECOND_MS;
 /** MT4 stamps deals to the second, and no two clocks agree. */
 const CLOCK_SLACK_MS = 60 * SECOND_MS;
 
-type Finder = ReturnType<typeof positionFinder>;
-
 const isOpen = ({ closedAfterMs, isLeft }: Step): boolean => closedAfterMs === null && !isLeft;
-const knownBy = ({ positionId, symbol, side, openAt }: Step): Parameters<Finder>[0] => ({
-  id: positionId,
-  symbol,
-  side,
-  openAt,
-});
 
 function takesIn({ until }: Liquidation, { openAt }: Position, now: Instant): boolean {
   return until !== null && (now < until || openAt < until);
@@ -38,7 +30,7 @@ export function positionsBeingClosed(
   if (all.length === 0) return new Set();
   const find = positionFinder(account, positions);
   const named = all.flatMap(({ receipt }) =>
-    receipt.closes.filter(isOpen).flatMap((step) => find(knownBy(step)) ?? []),
+    receipt.closes.filter(isOpen).flatMap((step) => find(step.positionId, step) ?? []),
   );
   const takenIn = positions.filter((position) => all.some((one) => takesIn(one, position, now)));
   return new Set([...named, ...takenIn].map(({ id }) => id));
@@ -212,7 +204,7 @@ export function followLiquidations(
 
   const advanced = liquidations.all.map((one) => {
     const closes = one.receipt.closes.map((step) => {
-      const position = isOpen(step) ? find(knownBy(step)) : undefined;
+      const position = isOpen(step) ? find(step.positionId, step) : undefined;
       if (!position) return step.isLeft || step.net !== null ? step : closedStep(account, one, step, now);
       if (mustLeave(situation, one, step.symbol)) return { ...step, isLeft: true };
       closing.add(position);

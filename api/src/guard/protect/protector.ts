@@ -36,6 +36,8 @@ export class Protector {
   wakeAbove = Infinity;
   #recoveryLevel = Infinity;
   #priceTriggers: PriceTriggers | null = null;
+  /** A copy of the executor's, so that most ticks touch no object but this one. */
+  #executorNeedsQuotes = false;
   #askedAtPrices: PriceTrigger[] = [];
   #equity: Big | null = null;
   readonly #executor: Executor;
@@ -56,7 +58,7 @@ export class Protector {
 
   /** Whether this quote needs a closer look. It is on the tick's path. */
   takeQuote(quote: Quote, now: Instant): boolean {
-    const isDue = this.#executor.takeQuote(quote, now);
+    const isDue = this.#executorNeedsQuotes && this.#executor.takeQuote(quote, now);
     return isDue || (this.#priceTriggers !== null && isTriggered(this.#priceTriggers, quote));
   }
 
@@ -106,7 +108,9 @@ export class Protector {
     const situation = new AccountSituation(account, broker, account.isLive ? this.#equity : null);
     const askAt = this.#ask(RULE_POLICIES, situation, startedMs);
     this.#priceTriggers = priceTriggersOf(this.#askedAtPrices.splice(0));
-    return Math.min(askAt, this.#executor.follow(situation));
+    const followAt = this.#executor.follow(situation);
+    this.#executorNeedsQuotes = this.#executor.needsQuotes;
+    return Math.min(askAt, followAt);
   }
 
   #ask(policies: readonly Policy[], situation: Situation, startedMs: number): Instant {

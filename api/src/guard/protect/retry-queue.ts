@@ -48,6 +48,10 @@ export class RetryQueue {
     private readonly onReply: () => void,
   ) {}
 
+  get needsQuotes(): boolean {
+    return this.#closed.size > 0;
+  }
+
   attemptFor(key: string): Readonly<Attempt> | undefined {
     return this.#attempts.get(key);
   }
@@ -99,7 +103,6 @@ export class RetryQueue {
 
   /** A quote may show that a closed market has opened. Returns whether that has brought a retry forward. */
   takeQuote(quote: Quote, now: Instant): boolean {
-    if (this.#attempts.size === 0) return false;
     const closed = this.#closed.get(quote.symbol);
     if (!closed) return false;
     const { market, probe } = closed;

@@ -72,7 +72,7 @@ export class AccountSituation implements Situation {
     const find = positionFinder(this.account, this.positions);
     return ledger.openTrades
       .filter(({ id }) => closingTradeIds.includes(id))
-      .flatMap((trade) => find({ ...trade, id: trade.positionIds.at(-1) ?? '' }) ?? []);
+      .flatMap((trade) => find(trade.positionIds.at(-1) ?? '', trade) ?? []);
   }
 
   get stops(): StopSituation {

@@ -33,7 +33,7 @@ function carryOver(account: Account, situation: AccountSituation, changes: Chang
   const open = new Map<string, StopRecord>();
   const gone: [string, StopRecord][] = [];
   for (const [id, record] of Object.entries(account.state.stops.all)) {
-    const position = find({ id, ...record });
+    const position = find(id, record);
     if (position) open.set(position.id, record);
     else gone.push([id, record]);
     if (position && position.id !== id) Object.assign(changes, { [id]: undefined, [position.id]: record });
