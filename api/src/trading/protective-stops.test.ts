@@ -256,3 +256,12 @@ test('on a day in profit, a stop that risks more than the daily limit shares the
   await account.server.advance(GRACE_MS);
   expect(await stopsAtBroker(account)).toEqual(['1.0975', '2497.5']);
 });
+
+test('when a gap stops out one side of a hedge, the other’s stop is fitted to what is left', async () => {
+  const account = await guardedAccount(STOPS);
+  await account.order({ sl: '1.0985' });
+  await account.order({ side: 'sell', sl: '1.101' });
+  await account.quote('1.1025');
+  await account.server.advance(GRACE_MS);
+  expect(await stopsAtBroker(account)).toEqual(['1.0995']);
+});

@@ -1,7 +1,7 @@
 import type { Idea } from '@risk-guardian/core/caps';
 import type { NewsEvent, PendingOrder, Position, SymbolSpec } from '@risk-guardian/core/market';
 import type { Situation, StopSituation, Terms } from '@risk-guardian/core/policies';
-import { type Big, DAY_MS, type Decimal, type Instant, big, sum } from '@risk-guardian/core/values';
+import { type Big, DAY_MS, type Decimal, type Instant, big } from '@risk-guardian/core/values';
 import type { Account, BrokerState } from '../account/account';
 import { ideasNow } from '../orders/ideas';
 import { positionFinder } from './lineage';
@@ -47,11 +47,6 @@ export class AccountSituation implements Situation {
 
   get positions(): readonly Position[] {
     return (this.#positions ??= this.broker.positions.map((position) => this.marked(position)));
-  }
-
-  /** Equity at the prices of `positions`. A fill can arrive before its tick, and `equity` is then ahead of them. */
-  get markedEquity(): Big {
-    return sum([this.balance, ...this.positions.map(({ profit }) => profit)]);
   }
 
   get ideas(): readonly Idea[] {

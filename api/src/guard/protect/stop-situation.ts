@@ -2,7 +2,16 @@ import { commissionsPaid } from '@risk-guardian/core/caps';
 import type { Position } from '@risk-guardian/core/market';
 import type { Situation, StopSituation } from '@risk-guardian/core/policies';
 import { STOP_GRACE_MS, type StopContext, type StopLeg, hedgedSymbols } from '@risk-guardian/core/stops';
-import { type Decimal, type Instant, ZERO, big, greatest, percentOf } from '@risk-guardian/core/values';
+import {
+  type Big,
+  type Decimal,
+  type Instant,
+  ZERO,
+  big,
+  greatest,
+  percentOf,
+  sum,
+} from '@risk-guardian/core/values';
 import type { StopStatus } from '@risk-guardian/core/wire';
 import type { Account } from '../account/account';
 import { commissionPerLot } from '../orders/open-risk';
@@ -67,18 +76,19 @@ function legOf(account: Account, situation: Situation, position: Position, paid:
   };
 }
 
+/** Equity at the positions' prices. A fill can arrive before its tick, and the broker's equity is then ahead of them. */
+export function markedEquity({ balance, positions }: Situation): Big {
+  return sum([balance, ...positions.map(({ profit }) => profit)]);
+}
+
 /** What fitting would go by, were every stop's 30 seconds over. */
-export function stopContextOf(
-  account: Account,
-  situation: Situation,
-  equity = situation.equity,
-): StopContext {
-  const { rules, limits, ideas, balance } = situation;
+export function stopContextOf(account: Account, situation: Situation): StopContext {
+  const { rules, limits, ideas } = situation;
   const paid = commissionsPaid(ideas);
   return {
     rules,
     limits,
-    equity: equity?.toFixed() ?? balance,
+    equity: markedEquity(situation).toFixed(),
     ideas: [...ideas],
     legs: situation.positions.flatMap(
       (position) => legOf(account, situation, position, paid.get(position.id) ?? '0') ?? [],

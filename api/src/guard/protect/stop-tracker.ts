@@ -73,7 +73,7 @@ function stopRoomOf(account: Account, situation: AccountSituation, moves: readon
       areStopsTooWide(stopContextOf(account, situation)),
     holds(positionId) {
       within ??= stopsWithinRoom(
-        stopContextOf(account, situation, situation.markedEquity),
+        stopContextOf(account, situation),
         moves.map(({ position }) => position.id),
         keepBuffer,
       );

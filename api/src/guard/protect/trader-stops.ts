@@ -1,5 +1,6 @@
 import { type Position, favourableMove, isSameLevel } from '@risk-guardian/core/market';
 import { widensStop } from '@risk-guardian/core/orders';
+import type { Situation } from '@risk-guardian/core/policies';
 import { STOP_GRACE_MS } from '@risk-guardian/core/stops';
 import {
   type Decimal,
@@ -13,7 +14,7 @@ import {
 import type { Account } from '../account/account';
 import { noteWidening } from '../conduct/outside-stops';
 import type { StopRecord } from '../state/stops';
-import type { AccountSituation } from './situation';
+import { markedEquity } from './stop-situation';
 
 const UNDONE_TIMES = 3;
 /** No two clocks agree, and the trader's 30 seconds must not be cut short. */
@@ -79,11 +80,11 @@ function countUndoing(account: Account, { position, before }: TraderMove, now: I
   return { undoneAt: [], leftAloneUntil: account.today.resetsAt };
 }
 
-function equityBeforeMove({ ledger }: Account, move: TraderMove, situation: AccountSituation): Decimal {
+function equityBeforeMove({ ledger }: Account, move: TraderMove, situation: Situation): Decimal {
   const { position, before, isOpening } = move;
-  if (before) return isOpening || isWidened(move) ? situation.markedEquity.toFixed() : before.equityBefore;
+  if (before) return isOpening || isWidened(move) ? markedEquity(situation).toFixed() : before.equityBefore;
   const commission = ledger.tradeOf(position.id)?.commission ?? 0;
-  return situation.markedEquity.minus(position.profit).minus(commission).toFixed();
+  return markedEquity(situation).minus(position.profit).minus(commission).toFixed();
 }
 
 /** Why the stop would have been refused, and since when; undefined for one that passes. */
@@ -112,7 +113,7 @@ export function takeTraderMove(
   account: Account,
   move: TraderMove,
   room: StopRoom,
-  situation: AccountSituation,
+  situation: Situation,
 ): StopRecord {
   const { position, before, isOpening } = move;
   const { symbol, side, openAt, volume, sl } = position;
