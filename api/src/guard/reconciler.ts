@@ -18,6 +18,7 @@ import { excuseHistory, reviewTrades } from './conduct/trade-review';
 import { quoteSymbol } from './orders/context';
 import { settleIntents } from './orders/intents';
 import { Protector } from './protect/protector';
+import { isOutsideDay } from './protect/tick-levels';
 
 export interface ReconcilerEvents {
   ticked: [quotes: readonly Quote[]];
@@ -117,15 +118,10 @@ export class Reconciler implements BrokerListener {
    */
   ticked(tick: Tick): void {
     const { account } = this;
-    const { wakeBelow, wakeAbove } = this.#protector;
     const now = account.now();
-    const { startsAt, resetsAt } = account.today;
-    let needsReconcile = (now >= resetsAt || now < startsAt) && this.#passReset();
-    if (this.#feed.tick(tick, now) && account.broker) {
-      const equity = Number(account.broker.equity);
-      if (equity <= wakeBelow) needsReconcile = true;
-      else if (equity > wakeAbove && this.#protector.takeRise(account.broker)) needsReconcile = true;
-    }
+    let needsReconcile = isOutsideDay(this.#protector.tickLevels, now) && this.#passReset();
+    if (this.#feed.tick(tick, now) && account.broker && this.#protector.takeEquity(account.broker))
+      needsReconcile = true;
     for (const quote of tick.quotes) {
       if (this.#protector.takeQuote(quote, now) || this.#silentSymbols.includes(quote.symbol))
         needsReconcile = true;
@@ -152,6 +148,7 @@ export class Reconciler implements BrokerListener {
       this.#isReconcileDue = false;
       this.#intake.takeAll();
       this.#reconcileAt = this.#runSteps(startedMs);
+      this.#protector.refreshTickLevels();
     }
     this.#isReconciling = false;
     this.#checkHealth();

@@ -18,9 +18,16 @@ import type { Feed } from '../account/feed';
 import { reviewCaps } from '../limits/cap-review';
 import { recoveryLevel, reviewLimits, watchedLevels } from '../limits/limit-review';
 import { Executor } from './executor';
-import { type PriceTriggers, isTriggered, priceTriggersOf } from './price-triggers';
 import { AccountSituation } from './situation';
 import { trackStops } from './stop-tracker';
+import {
+  type TickLevels,
+  hasFallenTo,
+  hasRisenPast,
+  reachesPrice,
+  tickLevelsOf,
+  withEquityAbove,
+} from './tick-levels';
 import { TrustedEquity } from './trusted-equity';
 
 export interface ProtectorHooks {
@@ -31,11 +38,10 @@ export interface ProtectorHooks {
 
 /** Asks the policies, has the executor act, and keeps the plain numbers that tell a tick whether to ask again. */
 export class Protector {
-  /** A tick needs a closer look when its equity is at or under `wakeBelow`, or over `wakeAbove`. */
+  /** A reading needs a closer look when its equity is at or under this. */
   wakeBelow = -Infinity;
-  wakeAbove = Infinity;
+  tickLevels: TickLevels;
   #recoveryLevel = Infinity;
-  #priceTriggers: PriceTriggers | null = null;
   /** A copy of the executor's, so that most ticks touch no object but this one. */
   #executorNeedsQuotes = false;
   #askedAtPrices: PriceTrigger[] = [];
@@ -54,20 +60,30 @@ export class Protector {
       onClosesSent: hooks.onClosesSent,
     });
     this.#trusted = new TrustedEquity(account, feed);
+    this.tickLevels = tickLevelsOf(account.today, -Infinity, Infinity, []);
   }
 
   /** Whether this quote needs a closer look. It is on the tick's path. */
   takeQuote(quote: Quote, now: Instant): boolean {
     const isDue = this.#executorNeedsQuotes && this.#executor.takeQuote(quote, now);
-    return isDue || (this.#priceTriggers !== null && isTriggered(this.#priceTriggers, quote));
+    return isDue || reachesPrice(this.tickLevels, quote);
   }
 
-  /** Takes a tick's equity over `wakeAbove`, and returns whether that needs a closer look. */
-  takeRise(broker: BrokerState): boolean {
-    const { account } = this;
-    const isTrailed = noteEquityPeak(account, broker);
-    this.wakeAbove = Math.min(account.state.peaks.equityToBeat, this.#recoveryLevel);
-    return isTrailed || Number(broker.equity) > this.#recoveryLevel;
+  /** Whether the equity that a tick has given needs a closer look. */
+  takeEquity(broker: BrokerState): boolean {
+    const equity = Number(broker.equity);
+    if (hasFallenTo(this.tickLevels, equity)) return true;
+    if (!hasRisenPast(this.tickLevels, equity)) return false;
+    const isTrailed = noteEquityPeak(this.account, broker);
+    this.tickLevels = withEquityAbove(this.tickLevels, this.#wakeAbove);
+    return isTrailed || equity > this.#recoveryLevel;
+  }
+
+  /** Call it once the policies have been asked. */
+  refreshTickLevels(): void {
+    const triggers = this.#askedAtPrices;
+    this.#askedAtPrices = [];
+    this.tickLevels = tickLevelsOf(this.account.today, this.wakeBelow, this.#wakeAbove, triggers);
   }
 
   /** After a sync, nothing need wait for its turn. */
@@ -97,7 +113,6 @@ export class Protector {
     const trackAt = this.#attempt(() => trackStops(account, situation));
     reviewLimits(account, broker, situation.equity);
     this.#recoveryLevel = recoveryLevel(account);
-    this.wakeAbove = Math.min(account.state.peaks.equityToBeat, this.#recoveryLevel);
     if (hasMoneyCap(account.rules)) reviewCaps(account, worstLosses(situation));
     return Math.min(recheckAt, askAt, trackAt);
   }
@@ -107,10 +122,13 @@ export class Protector {
     const { account } = this;
     const situation = new AccountSituation(account, broker, account.isLive ? this.#equity : null);
     const askAt = this.#ask(RULE_POLICIES, situation, startedMs);
-    this.#priceTriggers = priceTriggersOf(this.#askedAtPrices.splice(0));
     const followAt = this.#executor.follow(situation);
     this.#executorNeedsQuotes = this.#executor.needsQuotes;
     return Math.min(askAt, followAt);
+  }
+
+  get #wakeAbove(): number {
+    return Math.min(this.account.state.peaks.equityToBeat, this.#recoveryLevel);
   }
 
   #ask(policies: readonly Policy[], situation: Situation, startedMs: number): Instant {
