@@ -5,7 +5,7 @@ import { type Idea, commissionsPaid } from './ideas';
 type Marked = Pick<Position, 'id' | 'profit'>;
 
 /** What a position is down, with swap and commission; nothing for a winner. */
-export function presentLoss({ profit }: Pick<Position, 'profit'>, commissionPaid: Decimal): Big {
+function presentLoss({ profit }: Pick<Position, 'profit'>, commissionPaid: Decimal): Big {
   return greatest(ZERO, big(commissionPaid).minus(big(profit)));
 }
 

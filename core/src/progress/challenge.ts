@@ -35,7 +35,7 @@ export interface DayTally {
   bestDay: Big;
 }
 
-export const NO_DAYS: DayTally = { tradingDays: 0, bestDay: ZERO };
+const NO_DAYS: DayTally = { tradingDays: 0, bestDay: ZERO };
 
 /** Adds `days` to a tally, so that past days need be counted only once. */
 export function tallyDays(

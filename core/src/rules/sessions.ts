@@ -53,15 +53,19 @@ export function keepingSessionHours(rules: RuleSet, patch: RulePatch): RulePatch
   return followsReset && movesReset ? { ...patch, sessionTimezone: resetTimezone } : patch;
 }
 
+function placeInWeek(wall: number): { today: number; minute: number; minuteOfWeek: number } {
+  const today = Math.floor(wall / DAY_MS);
+  const minute = Math.floor((wall % DAY_MS) / MINUTE_MS);
+  return { today, minute, minuteOfWeek: (isoWeekday(today) - 1) * DAY_MINUTES + minute };
+}
+
 /** When trading is next allowed; null while it is. */
 export function sessionOpensAt(now: Instant, rules: RuleSet): Instant | null {
   const { sessions } = rules;
   if (sessions.length === 0) return null;
   const zone = sessionZoneOf(rules);
-  const wall = wallClock(now, zone);
-  const today = Math.floor(wall / DAY_MS);
-  const minute = Math.floor((wall % DAY_MS) / MINUTE_MS);
-  if (allows(sessions, (isoWeekday(today) - 1) * DAY_MINUTES + minute)) return null;
+  const { today, minute, minuteOfWeek } = placeInWeek(wallClock(now, zone));
+  if (allows(sessions, minuteOfWeek)) return null;
 
   for (let day = today; ; day += 1) {
     const [start] = sessions
@@ -79,9 +83,7 @@ export function sessionEndsAt(now: Instant, rules: RuleSet): Instant {
   if (sessions.length === 0) return Infinity;
   const zone = sessionZoneOf(rules);
   const wall = wallClock(now, zone);
-  const today = Math.floor(wall / DAY_MS);
-  const minute = Math.floor((wall % DAY_MS) / MINUTE_MS);
-  const minuteOfWeek = (isoWeekday(today) - 1) * DAY_MINUTES + minute;
+  const { today, minute, minuteOfWeek } = placeInWeek(wall);
   if (!allows(sessions, minuteOfWeek)) return now;
 
   const ends = sessions.flatMap((session) =>

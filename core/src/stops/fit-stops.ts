@@ -16,7 +16,7 @@ import { type Bound, type Exposed, boundsOf, distanceToBudget, exposed, takenAtS
 import type { FitReason, StopContext, StopLeg } from './stop-context';
 
 const FURTHEST_PCT = '20';
-/** Division rounds far below any tick, but must not cost a whole one. */
+/** Distances are rounded to this first, so that a division's error cannot cost a whole tick. */
 const DISTANCE_PLACES = 12;
 
 export interface FittedStop {
@@ -99,7 +99,7 @@ function fitWithin(bound: Bound, drafts: readonly Draft[], pendingRisks: readonl
   const movable = covered.filter(({ isMovable }) => isMovable);
   const own = movable.filter(({ leg }) => leg.standing === 'own');
   const rest = movable.filter(({ leg }) => leg.standing !== 'own');
-  // Stops that cannot be moved, and alone are too wide, would only have the others closed for nothing.
+  // If the stops that cannot be moved pass the line by themselves, cutting the others to nothing would not help.
   const isHopeless = takenAtStops(bound, fixed).gt(bound.toLine);
   const room = bound.toLine.minus(takenAtStops(bound, isHopeless ? atPresentPrice(fixed) : fixed));
   const left = room.minus(takenAtStops(bound, own));

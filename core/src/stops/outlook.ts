@@ -72,7 +72,7 @@ export function boundsOf({ rules, limits, equity, ideas }: StopContext): Bound[]
 }
 
 /** What a position takes of a bound once its stop is hit. */
-export function takenAtStop(bound: Bound, { leg, slope, distance }: Exposed): Big {
+function takenAtStop(bound: Bound, { leg, slope, distance }: Exposed): Big {
   return bound.covers(leg) ? greatest(ZERO, bound.takenNow(leg).plus(slope.times(distance))) : ZERO;
 }
 

@@ -13,7 +13,7 @@ import type { Account, BrokerState } from './account';
 import { ownEquity } from './equity';
 import { STALE_AFTER_MS } from './prices';
 
-/** A clock that is put back by less than this does not bring yesterday back. */
+/** If the clock is put back by less than this, the trading day stays. */
 const LONGEST_STEP_BACK_MS = MINUTE_MS;
 
 type Seen = NonNullable<DayOpening['seen']>;

@@ -95,7 +95,7 @@ function takeOutCredit({ state }: Account, { credit, deals }: Snapshot): void {
   state.peaks.set({ equity: greatest(big(closedBalance), big(equity).minus(credit)).toFixed() });
 }
 
-/** The rule editor reads the overall one when it begins to matter. This one is kept up, whatever is trailed. */
+/** Kept up whatever is trailed, unlike the overall end-of-day peak, which the rule editor reads when it is first needed. */
 export function* noteEndOfDayPeakSincePayout(
   account: Account,
   known: Deals,

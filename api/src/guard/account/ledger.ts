@@ -93,10 +93,6 @@ export class Ledger {
     return this.#index.hasEntry(orderId);
   }
 
-  entriesSince(from: Instant): TradeEntry[] {
-    return this.entries.slice(this.#index.countEntriesBefore(from));
-  }
-
   countEntries(from: Instant, until = Infinity): number {
     return this.#index.countEntriesBefore(until) - this.#index.countEntriesBefore(from);
   }

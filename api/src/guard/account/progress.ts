@@ -61,7 +61,7 @@ export function phaseTransfers({ ledger }: Account, history: AccountHistory): Tr
   return transfers.filter(({ at }) => isInPhase(history, at));
 }
 
-/** Closed, over the start balance. A later phase on the same login owes nothing to the one before. */
+/** Closed, over the start balance. A later phase on the same login counts only its own trades. */
 export function phaseProfit(account: Account): Big | null {
   const { broker, rules, ledger } = account;
   const { history } = account.state.archive;

@@ -5,7 +5,7 @@ import type { Account } from '../account/account';
 import { type Threshold, threshold } from '../state/excuses';
 import { type LimitTerms, THRESHOLDS, isOnEquity, levelOf, meets, originOf } from './thresholds';
 
-/** The level whose meeting is trading's doing: the earlier one, while the present one is excused. */
+/** The level that counts as reached by trading: the one from before an edit or payout, while the new one is excused. */
 export function tradingLevel(account: Account, name: Threshold, terms: LimitTerms = account): Big | null {
   const excuse = account.state.excuses.of(name);
   if (!excuse) return levelOf(name, terms);
@@ -87,7 +87,7 @@ export function excusePayout(account: Account): void {
   excuses.noteBeforePayout({ paidOut, line: drawdown?.line ?? null, floor: drawdown?.floor ?? null });
 }
 
-/** Drops a threshold's excuse once it is no longer met, and ends its lockout if an edit saw to that. */
+/** Drops a threshold's excuse once it is no longer met, and ends its lockout if an edit cleared it. */
 export function settleExcuse(account: Account, name: Threshold, value: Big): void {
   const { excuses, lockouts } = account.state;
   const excuse = excuses.of(name);

@@ -19,7 +19,7 @@ const OWN_STOP_REASON = 'Auto-protect stopped trading for today, at your own dai
 function settleExcuses(account: Account, equity: Big): void {
   excusePayout(account);
   const excused = account.state.excuses.thresholds.filter(isOnEquity);
-  // Those still met come first: one of them may hold the lockout that another has just let go.
+  // Thresholds that are still met go first, so that a lockout shared by two ends only when both are clear.
   const isMet = (name: (typeof excused)[number]): number =>
     Number(levelOf(name, account)?.gte(equity) ?? false);
   for (const name of excused.sort((first, second) => isMet(second) - isMet(first)))

@@ -2,7 +2,7 @@ import { type Lockout, lockoutReason } from '@risk-guardian/core/limits';
 import { MINUTE_MS } from '@risk-guardian/core/values';
 import type { Account } from '../account/account';
 
-/** Adds a lockout, or lengthens the one of its cause that it overlaps. Returns whether that is news to the trader. */
+/** Adds a lockout, or lengthens the one of its cause that it overlaps. Returns whether the trader should be told. */
 export function imposeLockout(account: Account, lockout: Lockout): boolean {
   const running = account.state.lockouts.overlapping(lockout);
   account.state.lockouts.impose(lockout);
@@ -34,7 +34,7 @@ export function hasLockout(account: Account, ...causes: Lockout['cause'][]): boo
   return account.state.lockouts.activeAt(account.now()).some(({ cause }) => causes.includes(cause));
 }
 
-/** Whether a lockout of these causes runs that this one would add nothing to. Trading's outranks an edit's. */
+/** Whether a running lockout of these causes makes a new one needless. One from an edit does not cover one from trading. */
 export function isCovered(
   account: Account,
   causedBy: Lockout['causedBy'],

@@ -9,7 +9,7 @@ import { unconfirmed, verdictOf } from './outcomes';
 import { recordVerdict } from './requests';
 
 const FIRST_READ_AFTER_MS = SECOND_MS;
-/** Past the bridge's own deadline: what a read asked for this late does not show, did not happen. */
+/** Longer than the bridge's own deadline, so a request that a later read does not show was never executed. */
 const GIVE_UP_AFTER_MS = 8 * SECOND_MS;
 
 const NOT_FOUND = 'The broker did not answer, and shows no sign of this.';
@@ -32,7 +32,7 @@ export function closeIntent(account: Account, intent: Intent, verdict: Verdict):
   return verdict;
 }
 
-/** Takes the broker's reply and gives the trader's answer. The stream may have settled the intent first, and knows better. */
+/** Takes the broker's reply and gives the trader's answer. If the stream has settled the intent first, that outcome stands. */
 export function takeReply(account: Account, intent: Intent, outcome: TradeOutcome): Verdict {
   const { intents } = account.state;
   if (outcome.status === 'refused') return closeIntent(account, intent, verdictOf(outcome, intent.placed));
@@ -63,7 +63,7 @@ function isExitShown({ positions }: BrokerState, intent: ExitIntent): boolean {
   return !position || big(position.volume).lte(intent.volumeAfter);
 }
 
-/** The answer for what a late enough read does not show whole. */
+/** The answer for a request that the broker shows only in part, or not at all, once the deadline has passed. */
 function verdictAtGivingUp(account: Account, broker: BrokerState, intent: Intent): Verdict {
   if (intent.kind === 'entry' && intent.filled !== '0') {
     const { filled, request } = intent;

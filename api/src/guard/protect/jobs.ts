@@ -7,7 +7,7 @@ import type { Job } from './retry-queue';
 
 /** What is left after a partial fill is a new job, to be sent at once. */
 export const closeKey = ({ id, volume }: Position): string => `close ${id} ${volume}`;
-export const cancelKey = (orderId: string): string => `cancel ${orderId}`;
+const cancelKey = (orderId: string): string => `cancel ${orderId}`;
 
 /** The share of its nearest limit that the account has used. */
 function urgencyOf({ limits, broker }: Account): number {

@@ -74,7 +74,7 @@ export function beginLiquidation(
   account.alert('autoClose', title, `${why} The guard is closing ${what}${after}.`, endsDay);
 }
 
-/** A line reached while everything is already being closed starts no second auto-close, but nothing may now hold that one up. */
+/** A line reached during an auto-close starts no second one. The running one may then close inside a blackout too. */
 export function widenLiquidations(account: Account, { isAtLine, endsDay }: Close): void {
   const { liquidations } = account.state;
   if (!endsDay) return;

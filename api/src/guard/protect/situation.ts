@@ -7,7 +7,7 @@ import { ideasNow } from '../orders/ideas';
 import { positionFinder } from './lineage';
 import { stopSituationOf } from './stop-situation';
 
-export function termsInForce({ rules, baseline, limits, today, state }: Account): Terms {
+function termsInForce({ rules, baseline, limits, today, state }: Account): Terms {
   return { rules, baseline, limits, today, lockouts: state.lockouts.all };
 }
 

@@ -41,7 +41,7 @@ function belowFloorText(account: Account): string | null {
   return null;
 }
 
-export function stillClosingText(account: Account): string | null {
+function stillClosingText(account: Account): string | null {
   const stuck = account.state.liquidations.all.filter(({ hasToldOfFailure }) => hasToldOfFailure);
   const open = stuck.flatMap((liquidation) => stillOpenText(account, liquidation) || []).join('; ');
   return open ? `Still closing: ${open}.` : null;

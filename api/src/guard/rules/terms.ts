@@ -64,7 +64,7 @@ async function highestAtReset(account: Account, rules: RuleSet, from: Instant): 
 /** End-of-day balances depend on the clock, so they are read from the broker's whole history when they begin to matter. */
 export async function endOfDayPeak(account: Account, rules: RuleSet): Promise<Decimal> {
   const { peaks } = account.state;
-  // A correction speaks for the peak that was being trailed, and for no other.
+  // A correction applies only to the peak that was being trailed.
   const wasTrailed = trailsEndOfDay(account.rules);
   const inHistory = await highestAtReset(
     account,

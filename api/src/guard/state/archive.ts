@@ -22,7 +22,7 @@ const archive = z.object({
 });
 type Archive = Readonly<z.output<typeof archive>>;
 
-export const EMPTY_ARCHIVE: Archive = {
+const EMPTY_ARCHIVE: Archive = {
   through: 0,
   habits: NO_HABITS,
   carriedPositionIds: [],

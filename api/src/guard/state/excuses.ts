@@ -16,7 +16,7 @@ export const threshold = z.enum([
 ]);
 export type Threshold = z.output<typeof threshold>;
 
-/** Says that a threshold came to the account, by an edit or a payout, and not the account to the threshold. */
+/** Marks a threshold that an edit or a payout brought within reach, so that meeting it is not counted as a loss. */
 const excuse = z.object({
   causedBy: z.enum(['edit', 'payout']),
   /** Where it stood before, which is still watched; null if it was off. A daily one counts from the day's start. */

@@ -28,7 +28,7 @@ export class PassingState extends StatePart<z.output<typeof passingFields>> {
     this.save({ pass: null });
   }
 
-  /** The next pass is news again. */
+  /** The next pass will be told again. */
   forget(): void {
     if (this.isTold) this.save({ pass: null, isPassTold: false });
   }

@@ -119,7 +119,7 @@ export class PeakState extends StatePart<z.output<typeof peakFields>> {
       this.setSincePayout(corrected(lastPayout.peaks, withoutSince(next.peaksSincePayout)));
   }
 
-  /** A new phase owes nothing to the last one's peaks and payouts. */
+  /** A new phase starts without the last one's peaks and payouts. */
   openPhase(balance: Decimal, at: Instant): void {
     this.save({ peaks: { since: at, ...peaksAt(balance) }, lastPayout: null, phaseOpenedAt: at });
   }
