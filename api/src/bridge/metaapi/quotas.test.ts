@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@risk-guardian/core/values';
 import { describe, expect, test } from 'vitest';
 import { BUY, OUTSIDE_BUY, providerWorld, until } from './testing/provider-world';
 import { tooManyRequests } from './testing/stand-in-quota';
+import { ok } from './testing/stand-in-routes';
 
 const TRADE = /POST .*trade$/;
 const RATE_LIMITED = { status: 'refused', cause: 'rateLimited' };
@@ -186,4 +187,46 @@ test('a close repeated while the quota is short takes the first one’s answer',
   expect(await repeat).toEqual(await first);
   expect(await world.awaited(other)).toMatchObject(DONE);
   expect(world.trades()).toHaveLength(3);
+});
+
+test.each([
+  ['done', 10009, 1],
+  ['partly done', 10010, 2],
+  ['requoted', 10004, 2],
+])(
+  'while the quota is short, a close that was %s (%i) and is repeated goes %i time(s)',
+  async (_how, numericCode, times) => {
+    const world = await providerWorld();
+    const [own, other] = await holders(world, 2, 1);
+    world.standIn.intercept(TRADE, () => tooManyRequests('perAccount', 60));
+    await other.api.send(other.closes[0]);
+    world.standIn.intercept(TRADE, () => ok({ numericCode }));
+    await own.api.send(own.closes[0]);
+    expect(await own.api.send(own.closes[0])).toMatchObject(DONE);
+    expect(world.trades()).toHaveLength(1 + times);
+
+    await world.clock.advanceBy(5000);
+    await own.api.send(own.closes[0]);
+    expect(own.account.positions()).toEqual([]);
+  },
+);
+
+test('no read or probe is paid for while a crash’s closes wait for their answers', async () => {
+  const world = await providerWorld();
+  const [first, second, reader] = await holders(world, 3, 70);
+  const answers = [];
+  world.standIn.intercept(
+    TRADE,
+    (_call, usual) => new Promise((resolve) => answers.push(() => resolve(usual()))),
+    140,
+  );
+  const closed = [first, second].flatMap(({ api, closes }) => closes.map((close) => api.send(close)));
+  const read = reader.api.account();
+  await until(() => expect(answers).toHaveLength(140));
+  expect(reader.api.payForProbe()).toBe(false);
+  expect(world.standIn.quota.spent).toBe(0);
+
+  for (const answer of answers) answer();
+  await Promise.all(closed);
+  expect(await world.awaited(read)).toMatchObject({ platform: 'mt5' });
 });

@@ -18,9 +18,10 @@ const USER_QUOTAS: Quota[] = [
   [HOUR_MS, 18_000],
   [6 * HOUR_MS, 43_200],
 ];
+const SERVER_CREDITS_A_SECOND = 2000;
 /** We cannot tell how many front servers our calls reach, so they are all counted against one. */
 const SERVER_QUOTAS: Quota[] = [
-  [SECOND_MS, 2000],
+  [SECOND_MS, SERVER_CREDITS_A_SECOND],
   [MINUTE_MS, 18_000],
 ];
 
@@ -70,6 +71,7 @@ export class Credits {
   readonly #server = metersFor(SERVER_QUOTAS);
   readonly #accounts = new Map<string, Meter[]>();
   readonly #terminalCount: () => number;
+  #reserved = 0;
 
   constructor(clock: Clock, terminalCount: () => number) {
     this.#clock = clock;
@@ -79,12 +81,19 @@ export class Credits {
   waitMs(terminalId: string, { purpose, credits }: Charge): number {
     const nowMs = this.#clock.stopwatchMs();
     const share = SHARES[purpose];
+    if (this.#reserved > SERVER_CREDITS_A_SECOND * share) return SECOND_MS;
     const own = [...(this.#accounts.get(terminalId) ?? []), ...this.#server];
     const userShare = share * Math.max(1, this.#terminalCount());
     return Math.max(
       ...own.map((meter) => meter.waitMs(credits, share, nowMs)),
       ...this.#user.map((meter) => meter.waitMs(credits, userShare, nowMs)),
     );
+  }
+
+  /** Keeps a close's credits for it until it is answered, so that nothing else goes while many are queued. */
+  reserveFor<Result>(close: Promise<Result>): Promise<Result> {
+    this.#reserved += COSTS.trade;
+    return close.finally(() => (this.#reserved -= COSTS.trade));
   }
 
   spend(terminalId: string, credits: number): void {

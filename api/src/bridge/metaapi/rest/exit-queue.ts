@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@risk-guardian/core/values';
 import type { Cancel, Clock } from '../../../time/clock';
+import { isDoneInFull } from '../translate/trades';
 import { heldBack, quotaScopeOf } from './answers';
 import { CLIENT_IDS, clientIdOf } from './client-ids';
 import { Holds } from './rate-limits';
@@ -13,6 +14,8 @@ const RETRY_EVERY_MS = SECOND_MS;
 const LEAST_ANSWER_MS = SECOND_MS;
 /** A close that waits for a handshake is overtaken by less urgent ones, which matters once the quota is short. */
 const CONNECTING_WHILE_THROTTLED = 16;
+/** The guard repeats a close until the stream shows it, which in a crash can lag this far behind the answer. */
+const DONE_REMEMBERED_MS = 10 * SECOND_MS;
 const EVERY_TERMINAL = '';
 
 export interface Exit extends Omit<Call, 'onLeft' | 'headers' | 'lane' | 'startWithinMs'> {
@@ -47,6 +50,10 @@ interface Queued {
 
 const requestOf = ({ path, body }: Exit): string => path + JSON.stringify(body);
 
+function unlist(byKey: Map<string, Queued>, queued: Queued): void {
+  if (queued.key !== null && byKey.get(queued.key) === queued) byKey.delete(queued.key);
+}
+
 /** Sends closes at once while it can. When connections or the provider's quota run short, the most urgent go first. */
 export class ExitQueue implements ExitSender {
   readonly #transport: Sender;
@@ -55,6 +62,8 @@ export class ExitQueue implements ExitSender {
   readonly #waiting: Queued[] = [];
   /** The repeatable ones that have not left yet. */
   readonly #unsent = new Map<string, Queued>();
+  /** The repeatable ones that are in flight, or were lately done. */
+  readonly #sent = new Map<string, Queued>();
   /** By terminal or client id: short waits, which are sat out. */
   readonly #holds: Holds;
   /** By client id: front servers whose quota is used up for longer. */
@@ -76,10 +85,13 @@ export class ExitQueue implements ExitSender {
     this.#turnedAway = new Holds(clock);
   }
 
-  /** One repeated while the first has yet to leave joins it, so that retries cannot lengthen the queue. */
+  /**
+   * A repeat joins the first while that has yet to leave, so that retries cannot lengthen the queue. While the quota is
+   * short it also joins one that has left, so that retries cannot use up other accounts' closes.
+   */
   send(exit: Exit, onThrottled: (answer: Answer) => void): Promise<Answer | NoAnswer> {
     const key = exit.isRepeatable ? requestOf(exit) : null;
-    const same = key !== null && this.#unsent.get(key);
+    const same = key !== null && (this.#unsent.get(key) ?? (this.#isThrottled() && this.#sent.get(key)));
     if (same) return same.result;
     let settle!: Queued['settle'];
     const result = new Promise<Answer | NoAnswer>((resolve) => (settle = resolve));
@@ -131,11 +143,14 @@ export class ExitQueue implements ExitSender {
     this.#cancelWake = wakeInMs === Infinity ? null : this.#clock.after(wakeInMs, () => this.#pump());
   }
 
+  #isThrottled(): boolean {
+    return this.#clock.stopwatchMs() < this.#throttledUntilMs;
+  }
+
   #hasRoom(): boolean {
-    const isThrottled = this.#clock.stopwatchMs() < this.#throttledUntilMs;
     return (
       this.#inFlight < EXIT_CONNECTIONS &&
-      !(isThrottled && this.#connecting.size >= CONNECTING_WHILE_THROTTLED)
+      !(this.#isThrottled() && this.#connecting.size >= CONNECTING_WHILE_THROTTLED)
     );
   }
 
@@ -163,7 +178,8 @@ export class ExitQueue implements ExitSender {
       deadlineMs: queued.endsAtMs - this.#clock.stopwatchMs(),
       onLeft: () => {
         this.#connecting.delete(queued);
-        this.#markSent(queued);
+        unlist(this.#unsent, queued);
+        if (queued.key !== null) this.#sent.set(queued.key, queued);
         this.#pump();
       },
     });
@@ -209,13 +225,12 @@ export class ExitQueue implements ExitSender {
     this.#finish(queued, answer);
   }
 
-  #markSent(queued: Queued): void {
-    if (queued.key !== null && this.#unsent.get(queued.key) === queued) this.#unsent.delete(queued.key);
-  }
-
   #finish(queued: Queued, result: Answer | NoAnswer): void {
     queued.cancelExpiry?.();
-    this.#markSent(queued);
+    unlist(this.#unsent, queued);
+    if (result.status === 200 && isDoneInFull(result.body))
+      this.#clock.after(DONE_REMEMBERED_MS, () => unlist(this.#sent, queued));
+    else unlist(this.#sent, queued);
     queued.settle(result);
   }
 }

@@ -78,7 +78,9 @@ export class ProviderApi {
   /** No count of ours holds a close back. */
   async exit(exit: Exit): Promise<Answer | NoAnswer> {
     const { terminalId } = exit;
-    const result = await this.#exits.send(exit, (answer) => this.#tradingLimits.note(terminalId, answer));
+    const result = await this.credits.reserveFor(
+      this.#exits.send(exit, (answer) => this.#tradingLimits.note(terminalId, answer)),
+    );
     const isCharged = result.status === null ? result.mayHaveArrived : result.status !== 429;
     if (isCharged) this.credits.spend(terminalId, COSTS.trade);
     return result;

@@ -24,7 +24,6 @@ export class StandInQuota {
   servers = 1;
   isEnforced = true;
   refusals = 0;
-  /** All that was ever charged. */
   spent = 0;
   readonly #clock: Clock;
   readonly #terminalCount: () => number;
@@ -61,6 +60,12 @@ export class StandInQuota {
     const reply = usual();
     if (isDeals && Array.isArray(reply.body)) this.#add(terminalId, clientId, reply.body.length * 0.65);
     return reply;
+  }
+
+  /** Forgets all that was spent. */
+  reset(): void {
+    this.#periods.clear();
+    this.spent = this.refusals = 0;
   }
 
   /** Null if it was paid. */

@@ -45,8 +45,10 @@ export function refusal(message: string, cause: Refusal['cause'] = 'other'): Ref
   return { status: 'refused', cause, message };
 }
 
-/** No error, placed, done, partly done. */
-const DONE = new Set([0, 10008, 10009, 10010]);
+/** MT4's "no error", and MT5's "done". */
+const DONE_IN_FULL = new Set([0, 10009]);
+/** Also "placed" and "partly done". */
+const DONE = new Set([...DONE_IN_FULL, 10008, 10010]);
 /** To a change these say that the stops are already as asked. To anything else, MT4's 1 means "result unknown". */
 const UNCHANGED = new Set([1, 10025]);
 
@@ -80,6 +82,10 @@ const REFUSALS: [codes: number[], refusal: Refusal][] = [
 ];
 
 const REFUSAL_BY_CODE = new Map(REFUSALS.flatMap(([codes, outcome]) => codes.map((code) => [code, outcome])));
+
+export function isDoneInFull(response: unknown): boolean {
+  return DONE_IN_FULL.has((response as Partial<MetatraderTradeResponse> | null)?.numericCode ?? NaN);
+}
 
 /** A code that is not known to mean "nothing happened" is unknown, and is settled from the account's state. */
 export function toTradeOutcome(
