@@ -1,8 +1,8 @@
-import type { ClosedTrade, DayResult } from '@risk-guardian/core/coach';
+import type { ClosedTrade, TradeDayResult } from '@risk-guardian/core/coach';
 import { CONDUCT_KINDS, type ConductEvent, type ConductKind } from '@risk-guardian/core/discipline';
 import type { ResetClock, TradingDay } from '@risk-guardian/core/limits';
 import type { Trade } from '@risk-guardian/core/market';
-import { type Decimal, type Instant, big } from '@risk-guardian/core/values';
+import { type Instant, big } from '@risk-guardian/core/values';
 import { type RawBuilder, sql } from 'kysely';
 import { pacer } from '../time/pacer';
 import { rememberedTradingDays } from '../time/trading-days';
@@ -59,39 +59,23 @@ export interface ClosePlace {
   part: number;
 }
 
-export interface StoredClose
-  extends ClosePlace, Pick<Trade, 'symbol' | 'side' | 'sl' | 'openAt' | 'closeAt'> {
-  volume: Decimal;
-  price: Decimal;
-  net: Decimal;
+/** One slice of the closing deals before a place, newest first. A long read costs by the column, so callers add their own. */
+export function closesBefore(db: Database, accountId: string, { at, tradeId, part }: ClosePlace) {
+  return db.read
+    .selectFrom('trade_closes as closes')
+    .innerJoin('trades', (join) =>
+      join.onRef('trades.account_id', '=', 'closes.account_id').onRef('trades.id', '=', 'trade_id'),
+    )
+    .select(['at', 'trade_id as tradeId', 'part', 'closes.net', 'symbol', 'close_at as closeAt'])
+    .where('closes.account_id', '=', accountId)
+    .where(sql<boolean>`(at, trade_id, part) < (${at}, ${tradeId}, ${part})`)
+    .orderBy('at', 'desc')
+    .orderBy('trade_id', 'desc')
+    .orderBy('part', 'desc')
+    .limit(SLICE_ROWS);
 }
 
-/** Closing deals before a place, newest first, each with its trade's particulars. */
-export function closesBefore(
-  db: Database,
-  accountId: string,
-  start: ClosePlace,
-  from = 0,
-): AsyncGenerator<StoredClose> {
-  return inSlices<StoredClose>((last) => {
-    const { at, tradeId, part } = last ?? start;
-    return db.read
-      .selectFrom('trade_closes as closes')
-      .innerJoin('trades', (join) =>
-        join.onRef('trades.account_id', '=', 'closes.account_id').onRef('trades.id', '=', 'trade_id'),
-      )
-      .select(['at', 'trade_id as tradeId', 'part', 'closes.volume', 'price', 'closes.net'])
-      .select(['symbol', 'side', 'sl', 'open_at as openAt', 'close_at as closeAt'])
-      .where('closes.account_id', '=', accountId)
-      .where('at', '>=', from)
-      .where(sql<boolean>`(at, trade_id, part) < (${at}, ${tradeId}, ${part})`)
-      .orderBy('at', 'desc')
-      .orderBy('trade_id', 'desc')
-      .orderBy('part', 'desc')
-      .limit(SLICE_ROWS)
-      .execute();
-  });
-}
+export type StoredClose = ClosePlace & Pick<Trade, 'net' | 'symbol' | 'closeAt'>;
 
 /** The days on which anything closed, newest first, each with one result a trade in order of closing. */
 export async function* resultsByDay(
@@ -99,11 +83,17 @@ export async function* resultsByDay(
   accountId: string,
   clock: ResetClock,
   { from = 0, until = Number.MAX_SAFE_INTEGER }: Span = {},
-): AsyncGenerator<{ day: TradingDay; results: DayResult[] }> {
+): AsyncGenerator<{ day: TradingDay; results: TradeDayResult[] }> {
+  const closes = inSlices<StoredClose & Pick<Trade, 'sl' | 'openAt'>>((last) =>
+    closesBefore(db, accountId, last ?? { at: until, tradeId: '', part: 0 })
+      .select(['sl', 'open_at as openAt'])
+      .where('at', '>=', from)
+      .execute(),
+  );
   const dayAt = rememberedTradingDays(clock);
   let day: TradingDay | undefined;
-  let byTrade = new Map<string, DayResult>();
-  for await (const close of closesBefore(db, accountId, { at: until, tradeId: '', part: 0 }, from)) {
+  let byTrade = new Map<string, TradeDayResult>();
+  for await (const close of closes) {
     if (!day || close.at < day.startsAt) {
       if (day) yield { day, results: [...byTrade.values()].reverse() };
       day = dayAt(close.at);

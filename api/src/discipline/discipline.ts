@@ -1,4 +1,4 @@
-import type { DayResult } from '@risk-guardian/core/coach';
+import type { TradeDayResult } from '@risk-guardian/core/coach';
 import { conductOf, dayRecordOf, disciplineOf } from '@risk-guardian/core/discipline';
 import { type ResetClock, tradingDayAt } from '@risk-guardian/core/limits';
 import type { Instant } from '@risk-guardian/core/values';
@@ -24,8 +24,8 @@ async function tradingSince(
   accountId: string,
   clock: ResetClock,
   { from, now }: { from: Instant; now: Instant },
-): Promise<{ byDate: Map<string, DayResult[]>; unwatched: Set<string> }> {
-  const byDate = new Map<string, DayResult[]>();
+): Promise<{ byDate: Map<string, TradeDayResult[]>; unwatched: Set<string> }> {
+  const byDate = new Map<string, TradeDayResult[]>();
   const unwatched = await UnwatchedDays.read(db, accountId, clock, now);
   const dayAt = rememberedTradingDays(clock);
   function countHeld(openAt: Instant, until: Instant): void {

@@ -12,6 +12,7 @@ import type { Database } from '../db/database';
 import {
   type ClosePlace,
   SLICE_ROWS,
+  type StoredClose,
   closedBefore,
   closesBefore,
   inSlices,
@@ -60,12 +61,17 @@ export async function journalPage(
   clock: ResetClock,
   { cursor, limit = PAGE_SIZE }: PageQuery,
 ): Promise<JournalPage> {
+  const closes = inSlices<StoredClose & Pick<PartialClose, 'side' | 'volume' | 'price'>>((last) =>
+    closesBefore(db, accountId, last ?? placeOf(cursor))
+      .select(['side', 'closes.volume', 'price'])
+      .execute(),
+  );
   const dayAt = tradingDayFinder(clock);
   const tradeIds: string[] = [];
   const partialCloses: PartialClose[] = [];
   const listed: ClosePlace[] = [];
   let hasMore = false;
-  for await (const close of closesBefore(db, accountId, placeOf(cursor))) {
+  for await (const close of closes) {
     const { tradeId, symbol, side, at, volume, price, net } = close;
     const isPartial = isOpenAfter(close, dayAt(at));
     if (!isPartial && (at !== close.closeAt || tradeIds.at(-1) === tradeId)) continue;

@@ -8,7 +8,7 @@ export interface ClosedTrade extends Pick<Trade, 'symbol' | 'openAt' | 'sl' | 'n
 }
 
 /** What one day's closes of a trade came to. `closeAt` is the last of them. */
-export interface DayResult extends ClosedTrade {
+export interface TradeDayResult extends ClosedTrade {
   /** Some of the trade was still open after them. */
   isPartial: boolean;
 }

@@ -1,7 +1,7 @@
 import type { Conduct } from '../discipline';
 import { type RuleSet, ruleValues } from '../rules';
 import { type Big, type Instant, MINUTE_MS, ZERO, countText, moneyText, sum } from '../values';
-import { type ClosedTrade, type DayResult, isLoss, openedSoonAfterLoss } from './closed-trades';
+import { type ClosedTrade, type TradeDayResult, isLoss, openedSoonAfterLoss } from './closed-trades';
 import type { SessionReview } from './findings';
 import { REVENGE_WINDOW_MS } from './tilt';
 
@@ -15,7 +15,7 @@ interface TradingSession {
   isOngoing: boolean;
   startsAt: Instant;
   /** In order of closing. */
-  results: readonly DayResult[];
+  results: readonly TradeDayResult[];
   conduct: Conduct;
 }
 
@@ -71,13 +71,17 @@ function stopRequired(trades: readonly ClosedTrade[], rules: RuleSet, money: Mon
   };
 }
 
-function closedText(results: readonly DayResult[]): string {
+function closedText(results: readonly TradeDayResult[]): string {
   const partly = results.filter(({ isPartial }) => isPartial).length;
   if (partly === results.length) return `${countText(partly, 'trade')} partly closed`;
   return `${countText(results.length - partly, 'trade')} closed${partly > 0 ? ` and ${partly} partly closed` : ''}`;
 }
 
-function tradeHighlights(trades: readonly DayResult[], rushed: number, money: Money): (string | false)[] {
+function tradeHighlights(
+  trades: readonly TradeDayResult[],
+  rushed: number,
+  money: Money,
+): (string | false)[] {
   const net = netOf(trades);
   const losses = trades.filter(isLoss).sort((first, second) => Number(first.net) - Number(second.net));
   const [worst] = losses;
