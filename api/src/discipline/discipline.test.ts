@@ -84,3 +84,23 @@ test('a day that was not watched is broken if history shows a break, and otherwi
     '2 of 3 trading days clean. 1 breach. Not counted: 1 day of trading that the guard did not watch.',
   );
 });
+
+test('a loss past the limit while the subscription had lapsed is no clean day after renewal', async () => {
+  const server = await startTestServer();
+  const trader = await server.signUp();
+  const account = await trader.connect({ rules: { dailyLossLimit: '500' } });
+  await trader.ok('DELETE', '/billing/local-subscription');
+  await server.moveTo('2027-01-13T10:00Z');
+  expect((await account.view()).protectionReasons).toMatchObject([{ code: 'lapsed' }]);
+  const position = await account.act('open', { symbol: 'EURUSD', side: 'buy', volume: '1' });
+  await account.quote('1.092');
+  await account.act('close', position);
+
+  await server.moveTo('2027-01-15T10:00Z');
+  await trader.ok('POST', '/billing/purchases', { planId: 'monthly' });
+  await server.advance(60_000);
+  expect(await trader.call(getDiscipline, { params: account.params })).toMatchObject({
+    days: [{ date: '2027-01-13', clean: false, netPnl: '-800' }],
+    reports: [{ grade: 'C' }],
+  });
+});

@@ -74,13 +74,16 @@ it('shows another user nothing on any route that names a thing', async () => {
   expect(await codesFor(await server.signUp(), entries)).toEqual(all(entries, 'notFound'));
 });
 
-it('refuses a lapsed trader every paid route, and no way out of a trade', async () => {
+it('refuses a lapsed trader every paid route, and neither a way out of a trade, their alerts nor removing their partner', async () => {
   const { owner, codesFor, lapse } = await setUp();
   await lapse();
   const [paid, exits] = [withAccess('entitled'), ENDPOINTS.filter(([, { isExit }]) => isExit)];
   expect(await codesFor(owner, paid)).toEqual(all(paid, 'entitlementRequired'));
   expect(namesOf(exits)).toEqual(['cancelOrder', 'closeAll', 'closePosition', 'moveStops']);
   expect(Object.values(await codesFor(owner, exits))).not.toContain('entitlementRequired');
+  expect((await owner.ok('GET', '/notifications')).notifications[0].kind).toBe('entitlementLapsed');
+  await owner.ok('DELETE', '/partner');
+  expect(await owner.ok('GET', '/partner')).toEqual({ partner: null });
 });
 
 it('lets only its owner into an account’s room, lapsed or not', async () => {
