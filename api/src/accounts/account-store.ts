@@ -102,11 +102,12 @@ export class AccountStore {
   }
 
   /** Ends the accounts in one short commit, and has their terminals removed. Follow it with `erase`. */
-  async remove(rows: readonly AccountRow[]): Promise<void> {
+  async remove(rows: readonly AccountRow[], alongside?: Effects['write']): Promise<void> {
     const stored = await this.#services.db.write(async (queries) => {
       const chores = rows.flatMap((row) => removalOf(row) ?? []);
       for (const chore of chores) await storeChore(queries, chore);
       for (const row of rows) await markRemoved(queries, row);
+      await alongside?.(queries);
       return chores;
     });
     for (const chore of stored) this.#chores.begin(chore);

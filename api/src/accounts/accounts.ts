@@ -12,7 +12,7 @@ import { type AccountRow, identityOf } from './account-row';
 import { type AccountEvents, AccountStore, type Effects } from './account-store';
 import { accountViewOf } from './account-view';
 import { checkFirm, checkRemovable, checkUnclaimed } from './admission';
-import { Attempts } from './attempts';
+import { ConnectionAttempts } from './attempts';
 import { Connector } from './connector';
 import { GuardOpener } from './guard-opener';
 import { KeyedMutex } from './keyed-mutex';
@@ -48,7 +48,7 @@ export class Accounts {
   readonly #chores: TerminalChores;
   readonly #store: AccountStore;
   readonly #connector: Connector;
-  readonly #attempts: Attempts;
+  readonly #attempts: ConnectionAttempts;
   readonly #opener: GuardOpener;
   readonly #lapses: Lapses;
   /** One user's changes run one at a time, so that a double tap makes one account and no limit is raced past. */
@@ -60,7 +60,7 @@ export class Accounts {
     this.#chores = new TerminalChores(services);
     this.#store = new AccountStore(services, this.#chores);
     this.#connector = new Connector(services, this.#store, this.#chores, vault);
-    this.#attempts = new Attempts(services, this.#store, this.#connector, vault);
+    this.#attempts = new ConnectionAttempts(services, this.#store, this.#connector, vault);
     this.#opener = new GuardOpener(services, this.#store, this.#connector);
     this.#lapses = new Lapses(services, this.#store, this.#connector);
     this.events = this.#store.events;
@@ -193,17 +193,14 @@ export class Accounts {
     });
   }
 
-  /** For deleting a user, which no lock prevents. `afterwards` runs before any other change of theirs can. */
-  removeAllOf(userId: string, afterwards?: Effects['write']): Promise<void> {
-    return this.#turns.runExclusive(userId, async () => {
-      await this.#delete(this.#store.ofUser(userId));
-      if (afterwards) await this.#services.db.write(afterwards);
-    });
+  /** For deleting a user, which no lock prevents. `alongside` is part of the same commit. */
+  removeAllOf(userId: string, alongside: Effects['write']): Promise<void> {
+    return this.#turns.runExclusive(userId, () => this.#delete(this.#store.ofUser(userId), alongside));
   }
 
   /** The guards go after the commit: without the database one could not be opened again, were the removal to fail. */
-  async #delete(rows: readonly AccountRow[]): Promise<void> {
-    await this.#store.remove(rows);
+  async #delete(rows: readonly AccountRow[], alongside?: Effects['write']): Promise<void> {
+    await this.#store.remove(rows, alongside);
     for (const row of rows) this.#services.guards.remove(row.id);
     for (const row of rows) void this.#store.erase(row);
   }

@@ -17,7 +17,7 @@ type NewAttempt = Pick<
 >;
 
 /** Decides whether a password may be tried, and hands it to the connector. */
-export class Attempts {
+export class ConnectionAttempts {
   readonly #services: AccountServices;
   readonly #store: AccountStore;
   readonly #connector: Connector;

@@ -41,7 +41,7 @@ export function userByEmail(queries: Queries, email: string): Promise<User | und
  * Requests that wait for a mailed code. One that cannot succeed, such as signing up with an address in use, is stored
  * and answered like any other, so only the mailbox's owner learns whether the address is registered.
  */
-export class Attempts {
+export class AuthAttempts {
   readonly #db: Database;
   readonly #clock: Clock;
   readonly #outbox: CodePost;

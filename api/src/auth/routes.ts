@@ -16,7 +16,7 @@ import type { Database, Queries } from '../db/database';
 import { rateCounter, type RateLimit } from '../http/rate-limit';
 import { route } from '../http/route';
 import type { Clock } from '../time/clock';
-import { Attempts, type CodeEntry, type CodePost, type User, userByEmail } from './attempts';
+import { AuthAttempts, type CodeEntry, type CodePost, type User, userByEmail } from './attempts';
 import type { Purpose } from './code-mail';
 import { hashPassword, isPassword } from './secrets';
 import type { Sessions } from './sessions';
@@ -55,7 +55,7 @@ const SHORT_CODE_LIMITS: Record<Purpose, RateLimit> = {
 
 export function registerAuthRoutes(app: FastifyInstance, services: AuthServices): void {
   const { db, clock, sessions } = services;
-  const attempts = new Attempts(services);
+  const attempts = new AuthAttempts(services);
 
   function addressCounter(purpose: Purpose): (request: FastifyRequest) => Promise<{ isOverLimit: boolean }> {
     const count = rateCounter(app, SHORT_CODE_LIMITS[purpose]);

@@ -40,7 +40,7 @@ export interface Credentials {
 
 export type Provisioned = { terminalId: string } | { failure: ConnectionFailure };
 
-/** The account as it stood at one moment: balance, holdings and deals agree with each other. */
+/** The account as it stood at one moment: balance, positions, orders and deals agree with each other. */
 export interface AccountReading {
   /** Rises with each reading and tick for the life of a link. A `read` is numbered when it is asked for. */
   sequence: number;

@@ -63,7 +63,7 @@ export async function assembleHttp(
     db,
     isPassword,
     guardsOf: (userId) => [...guards.all()].filter((guard) => guard.account.userId === userId),
-    removeAccounts: (userId, afterwards) => accounts.removeAllOf(userId, afterwards),
+    removeAccounts: (userId, alongside) => accounts.removeAllOf(userId, alongside),
     onEdited: (user) => outbox.contacts.setUser(user),
     forget(userId) {
       outbox.contacts.forgetUser(userId);

@@ -9,7 +9,7 @@ import { Undeliverable } from './mailer';
 export type OutboxRow = Tables['outbox'];
 export type Channel = OutboxRow['channel'];
 
-export interface Transport {
+export interface Carrier {
   channel: Channel;
   /** How many recipients are served at once. */
   lanes: number;
@@ -37,7 +37,7 @@ const CLOSING_PATIENCE_MS = 2 * SECOND_MS;
  * their own and retries get half the lanes at most, so recipients that hang delay nobody else.
  */
 export class Courier {
-  readonly #transport: Transport;
+  readonly #carrier: Carrier;
   readonly #services: CourierServices;
   /** By recipient. */
   readonly #lanes = new Map<string, { isRetry: boolean; ended: Promise<void> }>();
@@ -48,8 +48,8 @@ export class Courier {
   #isClosed = false;
   #cancelTimer: Cancel | undefined;
 
-  constructor(transport: Transport, services: CourierServices) {
-    this.#transport = transport;
+  constructor(carrier: Carrier, services: CourierServices) {
+    this.#carrier = carrier;
     this.#services = services;
   }
 
@@ -64,7 +64,7 @@ export class Courier {
   }
 
   async depth(): Promise<{ channel: Channel; count: number }> {
-    const { channel } = this.#transport;
+    const { channel } = this.#carrier;
     const { count } = await this.#services.db.read
       .selectFrom('outbox')
       .select(({ fn }) => fn.countAll<number>().as('count'))
@@ -89,7 +89,7 @@ export class Courier {
     const { clock, log } = this.#services;
     let waitMs: number;
     const retrySoon = (error: unknown): void => {
-      log.error({ err: error, channel: this.#transport.channel }, 'the outbox cannot use the database');
+      log.error({ err: error, channel: this.#carrier.channel }, 'the outbox cannot use the database');
       waitMs = FIRST_RETRY_MS;
     };
     do {
@@ -114,7 +114,7 @@ export class Courier {
     const tried = [...this.#outcomes.keys()].map(({ id }) => id);
     const waiting = db.read
       .selectFrom('outbox')
-      .where('channel', '=', this.#transport.channel)
+      .where('channel', '=', this.#carrier.channel)
       .$if(busy.length > 0, (rows) => rows.where('recipient', 'not in', busy))
       .$if(tried.length > 0, (rows) => rows.where('id', 'not in', tried))
       .$if(!this.#hasLaneFor(true), (rows) => rows.where('attempts', '=', 0));
@@ -142,7 +142,7 @@ export class Courier {
   }
 
   #hasLaneFor(isRetry: boolean): boolean {
-    const { lanes } = this.#transport;
+    const { lanes } = this.#carrier;
     const retrying = [...this.#lanes.values()].filter((lane) => lane.isRetry).length;
     return this.#lanes.size < lanes && (!isRetry || retrying < lanes / 2);
   }
@@ -159,7 +159,7 @@ export class Courier {
     const { clock, log } = this.#services;
     try {
       if (clock.now() >= row.expires_at) throw new Undeliverable('expired');
-      await this.#transport.deliver(row);
+      await this.#carrier.deliver(row);
       return 'delivered';
     } catch (error) {
       const isFinal = error instanceof Undeliverable;
@@ -180,7 +180,7 @@ export class Courier {
       const finished = outcomes.flatMap(([{ id }, outcome]) => (outcome === 'failed' ? [] : id));
       if (finished.length > 0) await queries.deleteFrom('outbox').where('id', 'in', finished).execute();
       for (const [row, outcome] of outcomes) {
-        if (outcome === 'dropped') await this.#transport.onDropped?.(queries, row);
+        if (outcome === 'dropped') await this.#carrier.onDropped?.(queries, row);
         if (outcome !== 'failed') continue;
         const dueAt = clock.now() + Math.min(FIRST_RETRY_MS * 2 ** row.attempts, LONGEST_RETRY_MS);
         await queries

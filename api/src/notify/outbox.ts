@@ -6,7 +6,7 @@ import type { Database, Queries } from '../db/database';
 import type { Clock } from '../time/clock';
 import { notificationOf, storeAlert, type UserAlert } from './alerts';
 import { type Contact, Contacts } from './contacts';
-import { type Channel, Courier, FIRST_RETRY_MS, type OutboxRow, type Transport } from './courier';
+import { type Carrier, type Channel, Courier, FIRST_RETRY_MS, type OutboxRow } from './courier';
 import { type Mail, type Mailer, SMTP_CONNECTIONS, Undeliverable } from './mailer';
 import type { PushGateway } from './push-gateway';
 
@@ -58,7 +58,7 @@ export class Outbox {
   constructor(services: OutboxServices) {
     this.#services = services;
     this.contacts = new Contacts(services.db);
-    const transports: Transport[] = [
+    const carriers: Carrier[] = [
       { channel: 'socket', lanes: PUSH_LANES, deliver: (row) => this.#announce(row) },
       {
         channel: 'push',
@@ -74,7 +74,7 @@ export class Outbox {
         },
       },
     ];
-    this.#couriers = transports.map((transport) => new Courier(transport, services));
+    this.#couriers = carriers.map((carrier) => new Courier(carrier, services));
   }
 
   async addAlert(queries: Queries, alert: UserAlert): Promise<void> {

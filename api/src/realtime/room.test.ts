@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { expect, test, vi } from 'vitest';
 import { ManualClock } from '../time/manual-clock';
-import { Room } from './room';
+import { AccountRoom } from './room';
 
 const quoteOf = (symbol: string, step: number) => ({
   symbol,
@@ -14,7 +14,7 @@ const quoteOf = (symbol: string, step: number) => ({
 test('a thousand ticks in a second become five updates, the last price of each symbol among them', async () => {
   const realClock = new ManualClock(0);
   const figuresOf = vi.fn(() => undefined);
-  const room = new Room('account', {
+  const room = new AccountRoom('account', {
     realClock,
     log: pino({ enabled: false }),
     viewOf: () => undefined,
@@ -42,7 +42,7 @@ test('a thousand ticks in a second become five updates, the last price of each s
 test('changes that cancel out between two updates still send the account', async () => {
   const realClock = new ManualClock(0);
   const view = { positions: [], orders: [], lockouts: [], nextBlackout: null };
-  const room = new Room('account', {
+  const room = new AccountRoom('account', {
     realClock,
     log: pino({ enabled: false }),
     viewOf: () => view,

@@ -43,7 +43,7 @@ function outlinesOf(view: AccountView): Record<Subject, string> {
 }
 
 /** Tells one account's listeners what has changed, numbered and thinned. It exists only while somebody listens. */
-export class Room {
+export class AccountRoom {
   readonly listeners = new Set<Listener>();
   readonly #accountId: string;
   readonly #services: RoomServices;

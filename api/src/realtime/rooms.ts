@@ -1,6 +1,6 @@
 import type { AccountView } from '@risk-guardian/core/wire';
 import type { Guards } from '../guard/guards';
-import { type Listener, Room, type RoomServices } from './room';
+import { AccountRoom, type Listener, type RoomServices } from './room';
 
 export interface RoomSources extends Pick<RoomServices, 'realClock' | 'log'> {
   guards: Pick<Guards, 'events' | 'get'>;
@@ -12,7 +12,7 @@ export interface RoomSources extends Pick<RoomServices, 'realClock' | 'log'> {
 
 /** The rooms that somebody is in. A tick on any other account costs one look-up. */
 export class Rooms {
-  readonly #open = new Map<string, Room>();
+  readonly #open = new Map<string, AccountRoom>();
   readonly #services: RoomServices;
 
   constructor({ realClock, log, guards, accounts }: RoomSources) {
@@ -36,7 +36,7 @@ export class Rooms {
 
   /** Returns the number of the room's last event. */
   join(accountId: string, listener: Listener): number {
-    const room = this.#open.get(accountId) ?? new Room(accountId, this.#services);
+    const room = this.#open.get(accountId) ?? new AccountRoom(accountId, this.#services);
     this.#open.set(accountId, room);
     return room.admit(listener);
   }

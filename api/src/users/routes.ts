@@ -21,8 +21,8 @@ interface UserServices {
   db: Database;
   isPassword(password: string, passwordHash: string): Promise<boolean>;
   guardsOf(userId: string): readonly ZonedGuard[];
-  /** Removes each of the user's accounts, locked or not, and then writes `afterwards`. */
-  removeAccounts(userId: string, afterwards: (queries: Queries) => Promise<void>): Promise<void>;
+  /** Removes each of the user's accounts, locked or not, and queues its terminal's removal, in one write with `alongside`. */
+  removeAccounts(userId: string, alongside: (queries: Queries) => Promise<void>): Promise<void>;
   onEdited(user: User): void;
   /** Drops what is held in memory about a deleted user. */
   forget(userId: string): void;

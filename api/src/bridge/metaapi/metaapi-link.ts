@@ -10,7 +10,7 @@ import { ProviderError } from './rest/answers';
 import type { TerminalApi } from './rest/terminal-api';
 import { AccountFeed } from './stream/account-feed';
 import type { Lease, SdkPool } from './stream/sdk-pool';
-import { Session } from './stream/session';
+import { StreamSession } from './stream/session';
 import { refusal } from './translate/trades';
 
 const REOPEN_DELAYS_MS = [0, 1000, 2000, 5000, 10_000, 20_000];
@@ -44,7 +44,7 @@ export class MetaApiLink implements BrokerLink {
   #watched: readonly string[] = [];
   /** A fresh read may know of an order that the stream does not. */
   #ordersRead: readonly PendingOrder[] = [];
-  #session: Session | null = null;
+  #session: StreamSession | null = null;
   #server: BrokerServer | null = null;
   #failures = 0;
   #liveRounds = 0;
@@ -136,7 +136,7 @@ export class MetaApiLink implements BrokerLink {
   }
 
   #order(orderId: string): PendingOrder | undefined {
-    return [...this.#feed.holdings.orders, ...this.#ordersRead].find(({ id }) => id === orderId);
+    return [...this.#feed.openTrades.orders, ...this.#ordersRead].find(({ id }) => id === orderId);
   }
 
   /** For a short time at most, and not at all while the stream is down. */
@@ -177,7 +177,7 @@ export class MetaApiLink implements BrokerLink {
       const server = (this.#server = this.#services.serverNamed(account.server));
       await server.checkOffset(() => api.serverTime());
       if (this.#isClosed) return;
-      this.#session = new Session(pool.sdk, lease, account, server, {
+      this.#session = new StreamSession(pool.sdk, lease, account, server, {
         clock,
         log,
         api,

@@ -18,7 +18,7 @@ interface Quoted {
 type MarginPerLot = (price: ProviderPrice) => Decimal | undefined;
 type PositionsAndOrders = Pick<AccountReading, 'positions' | 'orders'>;
 
-/** Everything about the holdings that a price cannot change. */
+/** Everything about the open trades that a price cannot change. */
 function termsOf({ positions, orders }: PositionsAndOrders): string {
   const held = positions.map(({ id, volume, openPrice, sl, tp, costs }) => [
     id,
@@ -46,7 +46,7 @@ function termsOf({ positions, orders }: PositionsAndOrders): string {
 export class AccountFeed {
   leader: Replica | null = null;
   symbols: ReadonlyMap<string, SymbolSpec> = new Map();
-  holdings: PositionsAndOrders = { positions: [], orders: [] };
+  openTrades: PositionsAndOrders = { positions: [], orders: [] };
   /** As of the last snapshot. */
   announced: Pick<AccountState, 'mode'> & { symbols: unknown } = { mode: 'monitor', symbols: null };
 
@@ -137,7 +137,8 @@ export class AccountFeed {
 
   /** For a change with no deal, such as a moved stop, that a quiet leader has missed. */
   preferIfNewer(replica: Replica): void {
-    if (this.#isInStep(replica) && termsOf(this.#holdingsOf(replica)) !== this.#terms) this.#follow(replica);
+    if (this.#isInStep(replica) && termsOf(this.#openTradesOf(replica)) !== this.#terms)
+      this.#follow(replica);
   }
 
   lose(failure: ConnectionFailure | null): void {
@@ -224,26 +225,26 @@ export class AccountFeed {
     return deals;
   }
 
-  #holdingsOf(replica: Replica): PositionsAndOrders {
+  #openTradesOf(replica: Replica): PositionsAndOrders {
     return this.withoutGone({ positions: replica.positions(this.symbols), orders: replica.orders() });
   }
 
   #read(replica: Replica, deals: readonly Deal[]): Omit<AccountReading, 'sequence'> {
     this.#closedPositions.take(replica.closedPositionIds);
     this.#endedOrders.take(replica.endedOrderIds);
-    const holdings = this.#holdingsOf(replica);
+    const openTrades = this.#openTradesOf(replica);
     // A position that closed while the stream was down is only missing from the list, but has its deal.
-    for (const { id } of this.holdings.positions) {
+    for (const { id } of this.openTrades.positions) {
       const isExit = (deal: Deal): boolean =>
         deal.kind === 'trade' && deal.entry === 'out' && deal.positionId === id;
-      if (!holdings.positions.some((held) => held.id === id) && deals.some(isExit))
+      if (!openTrades.positions.some((held) => held.id === id) && deals.some(isExit))
         this.#closedPositions.add(id);
     }
-    this.holdings = holdings;
+    this.openTrades = openTrades;
     this.#footing = replica.footing;
-    this.#terms = termsOf(holdings);
+    this.#terms = termsOf(openTrades);
     this.#equity = replica.equity(this.symbols);
     const { balance = '0', credit = '0', usedMargin } = replica.account ?? {};
-    return { balance, credit, equity: this.#equity, usedMargin, ...holdings, deals };
+    return { balance, credit, equity: this.#equity, usedMargin, ...openTrades, deals };
   }
 }

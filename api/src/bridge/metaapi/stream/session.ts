@@ -27,7 +27,7 @@ interface SessionOwner {
 }
 
 /** Runs one stream for a link: feeds its events through, and keeps its subscriptions and symbols current. */
-export class Session {
+export class StreamSession {
   readonly stream: Stream;
   readonly watchdog: Watchdog;
   readonly #owner: SessionOwner;
@@ -67,7 +67,7 @@ export class Session {
   subscribe(): void {
     const { feed } = this.#owner;
     if (!feed.leader) return;
-    const held = [...feed.holdings.positions, ...feed.holdings.orders].map(({ symbol }) => symbol);
+    const held = [...feed.openTrades.positions, ...feed.openTrades.orders].map(({ symbol }) => symbol);
     const wanted = [...held, ...this.#owner.watched()].filter((symbol) => feed.symbols.has(symbol));
     for (const symbol of this.stream.streamed.set(new Set(wanted))) feed.forgetQuote(symbol);
   }

@@ -1,7 +1,7 @@
 import type { Server as HttpsServer } from 'node:https';
 import { Server, type Socket } from 'socket.io';
 import type { StandInQuota } from './stand-in-quota';
-import { Instance, type Session, type StandInTerminal, type SyncRequest } from './stand-in-terminal';
+import { Instance, type Subscriber, type StandInTerminal, type SyncRequest } from './stand-in-terminal';
 
 interface SocketRequest extends SyncRequest {
   type: string;
@@ -86,7 +86,7 @@ export class StandInSockets {
     });
   }
 
-  #act(terminal: StandInTerminal, request: SocketRequest, session: Session): void {
+  #act(terminal: StandInTerminal, request: SocketRequest, session: Subscriber): void {
     const index = request.instanceIndex ?? 0;
     if (request.type === 'subscribe') {
       const fresh = new Instance(terminal.id, index, session);

@@ -11,7 +11,7 @@ let lastSequenceTimestamp = 0;
 
 type Packet = { type: string } & Record<string, unknown>;
 
-export interface Session {
+export interface Subscriber {
   id: string;
   emit(event: string, data: object): void;
 }
@@ -34,7 +34,7 @@ export class Instance {
   constructor(
     readonly accountId: string,
     readonly index: number,
-    readonly session: Session,
+    readonly session: Subscriber,
   ) {}
 
   push(packet: Packet): void {

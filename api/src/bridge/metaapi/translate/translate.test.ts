@@ -89,7 +89,7 @@ describe('trading hours', () => {
   });
 });
 
-describe('holdings', () => {
+describe('positions and orders', () => {
   const partlyClosed = {
     id: 46_214_692,
     type: 'POSITION_TYPE_SELL',
