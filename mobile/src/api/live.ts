@@ -5,7 +5,7 @@ import {
   listNotifications,
   type SocketEventName,
 } from '@risk-guardian/core/wire';
-import { notifyManager, useIsRestoring } from '@tanstack/react-query';
+import { matchQuery, notifyManager, useIsRestoring, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { noteServerTime } from '@/lib/server-clock';
@@ -19,6 +19,16 @@ import { endSession, useSignInState } from './sign-in-state';
 import { openLink, type Heard, type LiveLink, type SocketListener } from './socket';
 
 const subscribers = new Set<(event: Heard) => void>();
+
+/** It waits in the cache's own queue, so that the old figures are never drawn as current. */
+function noteCaughtUp(): void {
+  notifyManager.schedule(() => useReachability.setState({ isCaughtUp: true }));
+}
+
+function noteAccountsRead(change: QueryCacheNotifyEvent): void {
+  const isAnswer = change.type === 'updated' && change.action.type === 'success' && !change.action.manual;
+  if (isAnswer && matchQuery({ queryKey: keyOf(listAccounts) }, change.query)) noteCaughtUp();
+}
 
 function applyToCache(event: Heard): void {
   switch (event.name) {
@@ -36,6 +46,7 @@ function applyToCache(event: Heard): void {
     case 'account':
       noteServerTime(event.account.serverTime);
       patchAccount(event.accountId, event.account);
+      noteCaughtUp();
       break;
     case 'position':
       patchAccount(event.accountId, { positions: event.positions, orders: event.orders });
@@ -62,7 +73,7 @@ const listener: SocketListener = {
     void queryClient.invalidateQueries();
   },
   onLink: (isUp) =>
-    useReachability.setState(isUp ? { socketDown: false, hasLinked: true } : { socketDown: true }),
+    useReachability.setState(isUp ? { socketDown: false } : { socketDown: true, isCaughtUp: false }),
   onUnauthorized: () => endSession({ expired: true }),
 };
 
@@ -77,9 +88,11 @@ export function useLiveUpdates(): void {
     if (token === null) return;
     const opened = openLink(token, listener);
     link.current = opened;
+    const stopWatching = queryClient.getQueryCache().subscribe(noteAccountsRead);
     return () => {
+      stopWatching();
       opened.close();
-      useReachability.setState({ socketDown: false, hasLinked: false });
+      useReachability.setState({ socketDown: false, isCaughtUp: false });
     };
   }, [token]);
 

@@ -3,8 +3,8 @@ import { create } from 'zustand';
 export const useReachability = create(() => ({
   requestsFail: false,
   socketDown: false,
-  /** False from launch until the socket first connects, while only the last launch's data is at hand. */
-  hasLinked: false,
+  /** False from a launch or a lost socket until the server has next said how the account stands. */
+  isCaughtUp: false,
 }));
 
 /** False while our server does not answer. What is on screen is then stale, and no order may be sent. */

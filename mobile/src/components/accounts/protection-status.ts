@@ -58,8 +58,8 @@ export function lastKnownProtection(account: AccountView): string {
 
 /** Whether the account's figures are only the last ones known, for want of the server or of the broker. */
 export function useIsStale({ isLive }: Pick<AccountView, 'isLive'>): boolean {
-  const hasLinked = useReachability((state) => state.hasLinked);
-  return !(useOnline() && hasLinked && isLive);
+  const isCaughtUp = useReachability((state) => state.isCaughtUp);
+  return !(useOnline() && isCaughtUp && isLive);
 }
 
 interface ProtectionStatus extends ProtectionWord {
@@ -71,8 +71,8 @@ interface ProtectionStatus extends ProtectionWord {
 /** The answer to "am I protected?". Out of touch with the server, the app does not claim to know. */
 export function useProtectionStatus(account: AccountView): ProtectionStatus {
   const isOnline = useOnline();
-  const hasLinked = useReachability((state) => state.hasLinked);
-  if (!isOnline || !hasLinked) {
+  const isCaughtUp = useReachability((state) => state.isCaughtUp);
+  if (!isOnline || !isCaughtUp) {
     const title = isOnline ? t`Checking` : t`Status unknown`;
     return { title, tone: 'muted', detail: lastKnownProtection(account), isCurrent: false };
   }

@@ -27,10 +27,12 @@ export function TimeframeBar(): ReactElement {
 interface CandlePanelProps {
   picker: ReactNode;
   context: OrderContext | undefined;
+  isStale: boolean;
   children: ReactNode;
 }
 
-export function CandlePanel({ picker, context, children }: CandlePanelProps): ReactElement {
+export function CandlePanel({ picker, context, isStale, children }: CandlePanelProps): ReactElement {
+  const isLive = context?.quote && !isStale;
   return (
     <Card className="pt-3">
       <View className="flex-row items-center gap-3">
@@ -40,8 +42,8 @@ export function CandlePanel({ picker, context, children }: CandlePanelProps): Re
             <Text variant="figure">
               {context.quote ? formatPrice(context.quote.bid, context.symbol.digits) : '–'}
             </Text>
-            <Text variant="caption" tone={context.quote ? 'muted' : 'warning'}>
-              {context.quote ? t`Bid` : t`No live price`}
+            <Text variant="caption" tone={isLive ? 'muted' : 'warning'}>
+              {isLive ? t`Bid` : t`No live price`}
             </Text>
           </View>
         )}

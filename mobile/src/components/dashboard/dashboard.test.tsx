@@ -15,6 +15,7 @@ import { anAccount, NOW } from '@/testing/fixtures';
 import { aPosition } from '@/testing/market-fixtures';
 import { renderApp, settle, tap } from '@/testing/render-app';
 import { acceptRuleEdits } from '@/testing/rule-fixtures';
+import { delayAnswers } from '@/testing/trade-screen';
 
 import { gaugeOf } from './limit-gauge';
 import { remedyFor } from './remedies';
@@ -60,6 +61,20 @@ test('offline it keeps the figures, marks them stale, and refetches on return', 
   await settle();
   expect(screen.queryByTestId('stale-banner')).toBeNull();
   expect(screen.getByTestId('left-today')).toHaveTextContent('$120.00');
+});
+
+test('a socket that is back is not yet word that the account is protected', async () => {
+  await renderApp('/');
+  act(() => fakeSocket().disconnect());
+  delayAnswers(3000);
+  act(() => fakeSocket().connect());
+  await settle();
+  expect(screen.getByText('Checking')).toBeTruthy();
+  expect(screen.getByText('As of Wed 11:00')).toBeTruthy();
+
+  act(() => fakeSocket().deliver('account', { accountId, account: anAccount() }));
+  await settle();
+  expect(screen.getByText('Protected')).toBeTruthy();
 });
 
 test('disarming asks first', async () => {

@@ -7,7 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useRead } from '@/api';
 import { useCandles, useLiveContext } from '@/api/market';
-import type { KnownAccount } from '@/components/accounts';
+import { useIsStale, type KnownAccount } from '@/components/accounts';
 import { CandlePanel } from '@/components/chart/candle-panel';
 import { Button, IconButton, Text } from '@/components/ui';
 import { clamp } from '@/lib/chart/geometry';
@@ -53,6 +53,7 @@ interface SymbolPanelProps {
 /** One symbol's chart, its two buttons and its ticket. Give it a `key` per symbol: a draft's prices fit no other. */
 export function SymbolPanel({ account, symbol, picker }: SymbolPanelProps): ReactElement {
   const isFocused = useIsFocused();
+  const isStale = useIsStale(account);
   const timeframe = useChartChoices((choices) => choices.timeframe);
   const draft = useTicket((ticket) => (ticket.isOpen ? null : ticket.draft));
   const reading = useLiveContext(account, symbol, isFocused);
@@ -76,7 +77,7 @@ export function SymbolPanel({ account, symbol, picker }: SymbolPanelProps): Reac
   return (
     <>
       <UnderTicket>
-        <CandlePanel picker={picker} context={context}>
+        <CandlePanel picker={picker} context={context} isStale={isStale}>
           <ChartOrPlaceholder
             account={account}
             context={reading}

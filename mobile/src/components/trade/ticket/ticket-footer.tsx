@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
+import { useReachability } from '@/api/reachability';
 import { Button } from '@/components/ui';
 import { whatIsMissing } from '@/lib/trade/draft';
 import { orderLabel, sideLabel } from '@/lib/trade/labels';
@@ -39,6 +40,8 @@ function draftNotice(view: TicketView): NoticeProps {
 function DraftVerdict(): ReactElement | null {
   const notice = useTicketView(useShallow(draftNotice));
   const isKeyboardUp = useKeyboardUp();
+  const isCaughtUp = useReachability((state) => state.isCaughtUp);
+  if (!isCaughtUp) return <Notice tone="muted" message={t`Waiting for live figures…`} />;
   return notice ? <Notice {...notice} isBrief={isKeyboardUp} /> : null;
 }
 
