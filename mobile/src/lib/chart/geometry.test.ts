@@ -87,3 +87,12 @@ test('positions opened at one price share a line that gives their volume togethe
   );
   expect(entries.map(({ label }) => label)).toEqual(['Buy 2.50 @']);
 });
+
+test.each([
+  ['a cap closes sooner', { rules: { ...aContext().rules, maxFloatingLoss: '100' } }, false],
+  ['a cap closes later', { rules: { ...aContext().rules, maxIdeaLoss: '1000' } }, true],
+  ['the account is only watched', { mode: 'monitor' }, false],
+])('the auto-protect line is drawn only where it would fire: %s', (_, changes, isDrawn) => {
+  const lines = priceLines({ positions: [aPosition()], orders: [] }, null, aContext(changes));
+  expect(lines.some(({ kind }) => kind === 'autoProtect')).toBe(isDrawn);
+});

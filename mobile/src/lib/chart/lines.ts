@@ -1,7 +1,9 @@
 import { t } from '@lingui/core/macro';
+import { capsOf } from '@risk-guardian/core/caps';
+import { firstLine } from '@risk-guardian/core/limits';
 import type { PendingOrder, Position } from '@risk-guardian/core/market';
 import { autoProtectPrice, type OrderContext } from '@risk-guardian/core/orders';
-import { sum, type Decimal } from '@risk-guardian/core/values';
+import { big, sum, type Decimal } from '@risk-guardian/core/values';
 
 import type { DraftReading } from '../trade/draft';
 import { sideLabel } from '../trade/labels';
@@ -45,6 +47,17 @@ function heldLines(holdings: readonly (Position | PendingOrder)[]): PriceLine[] 
   });
 }
 
+/** A cap may close these positions long before equity falls to a line, whose price would then promise too much room. */
+function doesCapActFirst(positions: readonly Position[], { rules, limits, equity }: OrderContext): boolean {
+  const first = firstLine(limits);
+  if (!first) return false;
+  const lossAtLine = big(equity)
+    .minus(first.line)
+    .minus(sum(positions.map(({ profit }) => profit)));
+  const { ideaLoss, floatingLoss } = capsOf(rules);
+  return [ideaLoss, floatingLoss].some((cap) => cap && lossAtLine.gt(cap.line));
+}
+
 /** What is drawn across one symbol's chart: what is held, what is being typed, and where auto-protect would fire. */
 export function priceLines(
   { positions, orders }: Held,
@@ -60,7 +73,7 @@ export function priceLines(
     lines.push(...linesOf('draft', t`Entry`, { entry: basis.entry, sl: sl.value, tp: tp.value }, 'typed'));
   }
   const firesAt = autoProtectPrice(positions, draft?.order ?? null, context);
-  if (firesAt) {
+  if (firesAt && context.mode === 'trade' && !doesCapActFirst(positions.filter(isHere), context)) {
     lines.push({
       id: 'autoProtect',
       kind: 'autoProtect',
