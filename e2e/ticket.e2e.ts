@@ -103,6 +103,20 @@ test('check 9: after closing a loser, a new order is refused with a countdown', 
   expect(await blocks(world)).toEqual(['lockout']);
 });
 
+test('a last slot that only a pending order holds is refused without a countdown', async ({
+  page,
+  world,
+}) => {
+  await world.trader({ rules: { armed: true, maxTradesPerDay: 1 } });
+  await world.order({ type: 'limit', price: '1.09' });
+  await world.open('/trade');
+  const ticket = await fillTicket(page);
+  await button(ticket, 'Buy 0.01 EURUSD').tap();
+  await expect(ticket.getByText('Order refused')).toBeVisible();
+  await expect(ticket.getByRole('alert')).toContainText(/pending/i);
+  await expect(ticket.getByRole('timer')).toHaveCount(0);
+});
+
 test('a decimal comma is a decimal point, and a double tap is one order', async ({ page, world }) => {
   await world.trader({ rules: { armed: true } });
   await world.open('/trade');

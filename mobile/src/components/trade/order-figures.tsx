@@ -59,7 +59,11 @@ export function OrderFigures({ word, reason, offer }: OrderFiguresProps): ReactE
       <Figure label={t`Reward:risk`} isAtFault={reason === 'rr'}>
         {word(ratio)}
       </Figure>
-      {offer || <Figure label={t`Largest size`}>{word(largest)}</Figure>}
+      {offer || (
+        <Figure isWide label={t`Largest size`}>
+          {word(largest)}
+        </Figure>
+      )}
     </View>
   );
 }

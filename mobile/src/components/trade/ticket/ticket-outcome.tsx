@@ -175,7 +175,7 @@ export function Unsettled({ order }: { order: SentOrder }): ReactElement {
       message={
         hasExpired
           ? t`This order may or may not have been placed. Asking again only finds out: it is too old to be sent now.`
-          : t`This order may or may not have been placed. Asking again cannot double it. If it never arrived, it is judged and sent now, while it is still fresh.`
+          : t`This order may or may not have been placed. Asking again cannot double it. If it never arrived, asking now sends it.`
       }
     />
   );

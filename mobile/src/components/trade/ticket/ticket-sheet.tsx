@@ -102,11 +102,11 @@ function Plans(): ReactElement {
   return <LockoutPlans lockouts={lockouts.filter(({ until }) => now < until)} />;
 }
 
-/** Drawn in the gaps between keystrokes. */
-function DraftChart({ height }: { height: number }): ReactElement | null {
+/** Drawn in the gaps between keystrokes. Its place is kept, so that late candles move no field under a finger. */
+function DraftChart({ height }: { height: number }): ReactElement {
   const timeframe = useChartChoices((choices) => choices.timeframe);
   const { draft, market } = useDeferredValue(useTicket((ticket) => ticket.drawn));
-  if (!market?.context || !market.candles?.length) return null;
+  if (!market?.context || !market.candles?.length) return <Skeleton isStill count={1} height={height} />;
   const { account, context, candles } = market;
   return (
     <TradeChart
