@@ -13,6 +13,8 @@ test('a newcomer trades as in MetaTrader, and sees auto-protect close it', async
   const { balance } = await world.brokerView();
   expect(Number(balance)).toBeGreaterThan(9500);
   expect(Number(balance)).toBeLessThanOrEqual(9550);
+  await button(page, 'Go on with a new account').tap();
+  await expect(page).toHaveURL('/connect');
 });
 
 test('with the link cut, the stop at the broker still closes the trade', async ({ page, world }) => {
