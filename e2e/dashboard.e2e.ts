@@ -47,3 +47,13 @@ test('on a small phone, protection and the room show without scrolling', async (
   await expect(page.getByText(/\$\d/)).toHaveCount(0);
   await Promise.all([page.waitForResponse(/\/accounts$/), pullDown(page)]);
 });
+
+test('millions in a currency without a sign are not cut off on a small phone', async ({ page, world }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await world.trader({ broker: { currency: 'CZK', deposit: '12000000' }, rules: { maxDrawdown: '1200000' } });
+  await world.open();
+  for (const amount of [page.getByTestId('equity'), page.getByTestId('left-today')]) {
+    await expect(amount).toContainText('0,000.00 CZK');
+    expect(await amount.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+  }
+});

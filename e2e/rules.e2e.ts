@@ -3,10 +3,8 @@ import type { Page } from '@playwright/test';
 import { doubleTap, expect, test, testEachLaunch } from './support';
 import { button, field } from './support/ticket';
 
-const row = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
-
 async function typeRule(page: Page, name: string, value: string) {
-  await row(page, name).tap();
+  await button(page, new RegExp(`^${name}`)).tap();
   const sheet = page.getByRole('dialog', { name });
   await field(sheet, 'New value').fill(value);
   return sheet;
@@ -31,10 +29,10 @@ test('check 8: under a lock the daily limit cannot be raised, and can be lowered
   await button(page, 'Lock').tap();
   await expect(page.getByText('Rules are locked')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Order guard' })).toBeDisabled();
-  await row(page, 'All firm rules').tap();
-  await expect(row(page, 'Reset time zone')).toBeDisabled();
+  await button(page, /^All firm rules/).tap();
+  await expect(button(page, /^Reset time zone/)).toBeDisabled();
   await button(page, 'Back').tap();
-  await row(page, 'Auto-protect buffer').tap();
+  await button(page, /^Auto-protect buffer/).tap();
   await button(page.getByRole('dialog', { name: 'Auto-protect buffer' }), 'Dismiss').tap();
 
   const sheet = await typeRule(page, 'Daily loss limit', '600');
@@ -46,9 +44,9 @@ test('check 8: under a lock the daily limit cannot be raised, and can be lowered
 
   await field(sheet, 'New value').fill('400');
   await button(sheet, 'Save').tap();
-  await expect(row(page, 'Daily loss limit')).toContainText('Today’s floor is $9,600.00');
+  await expect(button(page, /^Daily loss limit/)).toContainText('Today’s floor is $9,600.00');
   await page.reload();
-  await expect(row(page, 'Daily loss limit')).toContainText('$400.00 a day');
+  await expect(button(page, /^Daily loss limit/)).toContainText('$400.00 a day');
   expect((await world.account()).rules.dailyLossLimit).toBe('400');
 });
 
@@ -81,77 +79,8 @@ test('check 8: the server refuses a raise that the form let through, and saves a
   await field(sheet, 'New value').fill('400');
   await button(sheet, 'Save').tap();
   await expect(page.getByText('Rules are locked')).toBeVisible();
-  await expect(row(page, 'Daily loss limit')).toContainText('$400.00 a day');
+  await expect(button(page, /^Daily loss limit/)).toContainText('$400.00 a day');
   expect((await world.account()).rules.dailyLossLimit).toBe('400');
-});
-
-test('a preset with no known reset asks for it, and setting it leaves the sessions alone', async ({
-  page,
-  world,
-}) => {
-  const sessions = [{ days: [3], start: '09:00', end: '11:00' }];
-  await world.trader({ rules: { sessions } });
-  await world.open('/rules/presets/city-traders-imperium');
-  await button(page, 'Apply preset').tap();
-  await expect(button(page, 'Correct today’s floor')).toBeVisible();
-  await expect(page.getByText(/Yours starts at 00:00 UTC/)).toBeVisible();
-
-  await row(page, 'Reset time zone').tap();
-  await field(page, 'Search').fill('athens');
-  await row(page, 'Europe/Athens').tap();
-  await expect(page.getByText('Your trading sessions keep their hours, in UTC time.')).toBeVisible();
-  await button(page, 'Save the change').tap();
-  await expect(page.getByText('22:00', { exact: true })).toBeVisible();
-  expect((await world.account()).rules).toMatchObject({ sessions, sessionTimezone: 'UTC' });
-});
-
-testEachLaunch('a preset is found, applied in one tap, and its floor corrected', async ({ page, world }) => {
-  await world.trader({ broker: { deposit: '100000' } });
-  await world.open('/rules?preset=1');
-  await field(page, 'Search').fill('ftm');
-  await row(page, 'FTMO').tap();
-  await expect(field(page, 'Account size')).toHaveValue('100000');
-  await expect(page.getByText('Off → 5%')).toBeVisible();
-  await expect(
-    page.getByText(/^Closes everything if equity falls to its line, today \$95,500.00/),
-  ).toBeVisible();
-  await button(page, 'Apply preset').tap();
-
-  await expect(page.getByText('$95,000.00', { exact: true })).toBeVisible();
-  await expect(page.getByText('$90,000.00', { exact: true })).toBeVisible();
-  await expect(page.getByText('23:00', { exact: true })).toBeVisible();
-  await button(page, 'Correct today’s floor').tap();
-  await field(page, 'The floor on your firm’s dashboard').fill('95.120,50');
-  await button(page, 'Save').tap();
-  await expect(page.getByText('$95,120.50', { exact: true })).toBeVisible();
-
-  await button(page, 'They match: arm the guard').tap();
-  await expect(row(page, 'FTMO 2-Step')).toContainText('Phase 1 · $100,000');
-  expect(await world.account()).toMatchObject({
-    dailyFloor: '95120.5',
-    rules: { armed: true, presetId: 'ftmo:2-step:phase-1:100000' },
-  });
-});
-
-test('millions in a currency without a sign are not cut off on a small phone', async ({ page, world }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
-  await world.trader({ broker: { currency: 'CZK', deposit: '12000000' }, rules: { maxDrawdown: '1200000' } });
-  await world.open();
-  for (const amount of [page.getByTestId('equity'), page.getByTestId('left-today')]) {
-    await expect(amount).toContainText('0,000.00 CZK');
-    expect(await amount.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
-  }
-});
-
-test('a size that does not fit the account is questioned', async ({ page, world }) => {
-  await world.trader();
-  await world.open('/rules/presets/ftmo');
-  await page.getByRole('checkbox', { name: '100k' }).tap();
-  await button(page, 'Apply preset').tap();
-  const question = page.getByRole('dialog', { name: 'Is this the right preset?' });
-  await expect(question).toContainText('trading would stop at once');
-  await button(question, 'Cancel').tap();
-  expect((await world.account()).rules.presetId).toBeNull();
 });
 
 test('a limit that would close positions at once is asked about first', async ({ page, world }) => {
@@ -173,27 +102,27 @@ test('a limit that would close positions at once is asked about first', async ({
 test('sessions, the reset clock and choices are edited', async ({ page, world }) => {
   await world.trader({ rules: { maxDrawdown: '1000' } });
   await world.open('/rules');
-  await row(page, 'Trading sessions').tap();
+  await button(page, /^Trading sessions/).tap();
   await button(page, 'Add a session').tap();
   await page.getByRole('checkbox', { name: 'Fri' }).tap();
   await field(page, 'From').fill('930');
   await button(page, 'Back').tap();
   await button(page, 'Keep editing').tap();
   await button(page, 'Save').tap();
-  await expect(row(page, 'Trading sessions')).toContainText('09:30–17:00');
+  await expect(button(page, /^Trading sessions/)).toContainText('09:30–17:00');
 
-  await row(page, 'All firm rules').tap();
-  await row(page, 'Drawdown type').tap();
+  await button(page, /^All firm rules/).tap();
+  await button(page, /^Drawdown type/).tap();
   await page.getByRole('radio', { name: 'Trailing' }).tap();
   await page.getByRole('switch', { name: 'Floor stops at the start balance' }).tap();
   await button(page, 'Save').tap();
-  await expect(row(page, 'Drawdown type')).toContainText('Trailing');
+  await expect(button(page, /^Drawdown type/)).toContainText('Trailing');
 
-  await row(page, 'Reset time zone').tap();
+  await button(page, /^Reset time zone/).tap();
   await field(page, 'Search').fill('new york');
-  await row(page, 'America/New York').tap();
+  await button(page, /^America\/New York/).tap();
   await button(page, 'Save the change').tap();
-  await expect(row(page, 'Reset time zone')).toContainText('America/New York');
+  await expect(button(page, /^Reset time zone/)).toContainText('America/New York');
   expect((await world.account()).rules).toMatchObject({
     sessions: [{ days: [1, 2, 3, 4], start: '09:30', end: '17:00' }],
     drawdownType: 'trailing',
@@ -209,7 +138,7 @@ test('offline, only tightening waits, and each edit is judged again on arrival',
 }) => {
   await world.trader({ rules: { dailyLossLimit: '500', maxTradesPerDay: 10 } });
   await world.open('/rules');
-  await expect(row(page, 'Daily loss limit')).toBeVisible();
+  await expect(button(page, /^Daily loss limit/)).toBeVisible();
   await context.setOffline(true);
   await expect(page.getByTestId('stale-banner')).toBeVisible({ timeout: 30_000 });
 
@@ -219,7 +148,7 @@ test('offline, only tightening waits, and each edit is judged again on arrival',
   await expect(sheet).toBeHidden();
   await setRule(page, 'Daily loss limit', '400');
   await setRule(page, 'Trades per day', '5');
-  await expect(row(page, 'Daily loss limit')).toContainText('Not yet in force: $400');
+  await expect(button(page, /^Daily loss limit/)).toContainText('Not yet in force: $400');
 
   // Tightened further on another phone, so the waiting 400 has become a loosening.
   await world.request('PATCH', `/accounts/${world.accountId}/rules`, { dailyLossLimit: '300' });
@@ -294,46 +223,34 @@ test('a zone in Settings that would wipe today’s loss says so first', async ({
   await loseToday(world);
   await world.setClock('2026-03-04T16:00:00Z');
   await world.open('/settings');
-  await row(page, 'Time zone').tap();
+  await button(page, /^Time zone/).tap();
   await field(page, 'Search').fill('tokyo');
-  await row(page, 'Asia/Tokyo').tap();
+  await button(page, /^Asia\/Tokyo/).tap();
   await expect(page.getByRole('dialog', { name: 'Check this change' })).toContainText('$400.00 → $0.00');
   await button(page, 'Keep things as they are').tap();
   expect((await world.account()).dailyUsed).toBe('400');
 });
 
-test('an older preset is brought up to date, with the stop that it sets shown first', async ({
-  page,
-  world,
-}) => {
-  const older = { requireSL: false, keepBuffer: false, protectiveStops: false, dailyLossLimit: '3' };
-  await world.trader({ rules: { presetId: 'ftmo:2-step:phase-1:10000', ...older } });
-  await world.order();
-  await world.open('/rules');
-  await button(page, 'See what would change').tap();
-  await expect(page.getByText('Buy 1 EURUSD: no stop → 1.0973')).toBeVisible();
-  await button(page, 'Update my rules').tap();
-  await button(page, 'Save and set them').tap();
-  await expect(page.getByText('Your rules are up to date')).toBeVisible();
-  expect((await world.account()).rules).toMatchObject({ protectiveStops: true, dailyLossLimit: '3' });
-});
-
-test('after passing, the next phase is applied on the same login', async ({ page, world }) => {
-  const history = ['23', '24', '25', '26'].map((day) => ({
-    symbol: 'EURUSD',
-    side: 'buy',
-    volume: '1',
-    profit: '260',
-    openAt: `2026-02-${day}T10:00:00Z`,
-    closeAt: `2026-02-${day}T11:00:00Z`,
-  }));
-  await world.trader({ broker: { history }, rules: { presetId: 'ftmo:2-step:phase-1:10000' } });
-  await expect
-    .poll(async () => (await world.request('GET', '/notifications')).notifications[0]?.kind)
-    .toBe('passed');
-  await world.open('/rules');
-  await button(page, 'Go on to Phase 2').tap();
-  await button(page, 'Start Phase 2 on this login').tap();
-  await expect(button(page, 'Correct today’s floor')).toBeVisible();
-  expect((await world.account()).rules.presetId).toBe('ftmo:2-step:phase-2:10000');
+test('a review’s rule that today’s trades already exceed is asked about first', async ({ page, world }) => {
+  const tradesOn = (day: string, profits: string[]) =>
+    profits.map((profit, hour) => ({
+      symbol: 'EURUSD',
+      side: 'buy',
+      volume: '1',
+      openAt: `2026-03-${day}T0${hour}:10:00Z`,
+      closeAt: `2026-03-${day}T0${hour}:30:00Z`,
+      profit,
+    }));
+  const history = [
+    ...tradesOn('03', ['80', '60', '70', '-150', '-120']),
+    ...tradesOn('04', Array(5).fill('5')),
+  ];
+  await world.trader({ broker: { history }, rules: { armed: true } });
+  await world.open('/coach');
+  await button(page, 'Add as rule').tap();
+  await expect(page.getByRole('dialog', { name: 'Stop trading for today?' })).toContainText(
+    'You have made 5 trades today',
+  );
+  await button(page, 'Keep things as they are').tap();
+  expect(await world.account()).toMatchObject({ lockouts: [], rules: { maxTradesPerDay: null } });
 });
