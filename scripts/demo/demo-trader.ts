@@ -19,6 +19,8 @@ const SETUPS: readonly [Setup, ...Setup[]] = [
 ];
 
 const WIN_CHANCE = 0.6;
+/** A good run, so that the challenge has progress to show. */
+const EARLY_WIN_CHANCE = 0.85;
 const TILT_CHANCE = 0.12;
 const PRICE_STEP_MS = 10 * MINUTE_MS;
 
@@ -48,7 +50,7 @@ export class DemoTrader {
   async tradeEarly(midnight: Instant): Promise<void> {
     await this.#sandbox.moveTo(midnight + 5 * HOUR_MS + this.#minutes(0, 45));
     const setup = this.#setup();
-    await this.#trade({ ...setup, lots: setup.lots * 2 }, this.#random() < WIN_CHANCE);
+    await this.#trade({ ...setup, lots: setup.lots * 2 }, this.#random() < EARLY_WIN_CHANCE);
   }
 
   async #chaseLosses(): Promise<void> {
