@@ -10,7 +10,7 @@ export const PASSWORD = 'correct horse battery';
 export const BROKER = { platform: 'MT5', server: 'Sandbox', login: '100001', password: 'master-secret' };
 export const INVESTOR_PASSWORD = 'investor-secret';
 
-const SAVED_CACHE = 'risk-guardian\\REACT_QUERY_OFFLINE_CACHE';
+export const SAVED_CACHE = 'risk-guardian\\REACT_QUERY_OFFLINE_CACHE';
 /** A little longer than the app waits between two saves. */
 const SAVE_INTERVAL_MS = 2200;
 
@@ -110,6 +110,14 @@ export class World {
       await this.quit();
     }
     await this.page.goto(this.url + path);
+  }
+
+  /** The page still loads, as an installed app would, but none of its calls is answered. */
+  async silenceServer(): Promise<void> {
+    await this.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+    await this.page.route('**/*', (route) =>
+      route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
+    );
   }
 
   /** Closes the app once it has saved what it shows. */

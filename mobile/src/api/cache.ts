@@ -10,9 +10,9 @@ import {
 } from '@tanstack/react-query';
 import { WEEK_MS } from '@risk-guardian/core/values';
 import { getMe } from '@risk-guardian/core/wire';
-import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 
+import { RELEASE } from '@/lib/release';
 import { deviceStorage, eraseDeviceStorage } from '@/storage';
 
 import { hasErrorCode } from './errors';
@@ -20,8 +20,6 @@ import { onSessionEnd } from './sign-in-state';
 import { upgradeCache } from './upgrade-cache';
 
 const SAVED_KEY = 'REACT_QUERY_OFFLINE_CACHE';
-/** Another release may have saved answers of another shape. */
-const RELEASE = Constants.expoConfig?.version ?? '';
 
 /** Reading the user again is what sends a lapsed subscriber to the Paywall. */
 function noticeLapse(error: Error): void {

@@ -16,6 +16,7 @@ import { useSyncExternalStore } from 'react';
 
 import { firstPageOf, queryClient } from './cache';
 import { call, type InputArgs } from './call';
+import { isOutcomeUnknown } from './errors';
 
 export function keyOf(endpoint: Endpoint, input: object = {}): QueryKey {
   return [endpoint.path, input];
@@ -58,17 +59,17 @@ export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>> & {
   restart: () => Promise<unknown>;
 };
 
-/** Reads a list whose answers carry `nextCursor`. */
+/** Reads a list whose answers carry `nextCursor`. `limit` is left out of its key, so saved rows outlast a change of it. */
 export function usePages<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E> & { query: object },
-  { persist = true } = {},
+  { persist = true, limit }: { persist?: boolean; limit?: number } = {},
 ): Pages<AnswerOf<E>> {
   const queryKey = pagesKeyOf(endpoint, input);
   const pages = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
-      callWith(endpoint, { ...input, query: { ...input.query, cursor: pageParam ?? undefined } }),
+      callWith(endpoint, { ...input, query: { ...input.query, limit, cursor: pageParam ?? undefined } }),
     // Null is what the saved cache would make of undefined.
     initialPageParam: null as string | null,
     getNextPageParam: (page) => (page as { nextCursor: string | null }).nextCursor,
@@ -120,7 +121,7 @@ export function patchAnswer<E extends Endpoint>(
 }
 
 interface WriteOptions<E extends Endpoint> {
-  /** What the write changes. It stays pending until these are read again. */
+  /** What the write changes. It stays pending until these are read again. A lost reply has them read too. */
   refreshes?: Endpoint[];
   onSuccess?: (answer: AnswerOf<E>, input: InputOf<E>) => void;
   onError?: (error: Error) => void;
@@ -136,6 +137,9 @@ export function useWrite<E extends Endpoint>(
       await refresh(...refreshes);
       onSuccess?.(answer, input);
     },
-    onError,
+    onError: (error) => {
+      if (isOutcomeUnknown(error)) void refresh(...refreshes);
+      onError?.(error);
+    },
   });
 }

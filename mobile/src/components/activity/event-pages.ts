@@ -6,7 +6,7 @@ import { usePages, type Pages } from '@/api';
 const EVENTS_A_PAGE = 25;
 
 export function useEventPages(accountId: string, kind?: EventKind): Pages<AnswerOf<typeof listEvents>> {
-  return usePages(listEvents, { params: { accountId }, query: { kind, limit: EVENTS_A_PAGE } });
+  return usePages(listEvents, { params: { accountId }, query: { kind } }, { limit: EVENTS_A_PAGE });
 }
 
 /** Keeps the log read, so that Activity opens with its rows and has them offline. */

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { getMe, listAccounts } from '@risk-guardian/core/wire';
-import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useOnline, useProfile } from '@/api';
 import { LegalLinks } from '@/components/paywall/legal-links';
 import { Row, RowGroup, Screen, Text } from '@/components/ui';
+import { RELEASE } from '@/lib/release';
 
 import { AccountRows } from './account-rows';
 import { DisplayRows } from './display-rows';
@@ -21,7 +21,6 @@ export function SettingsScreen(): ReactElement | null {
   const me = useProfile().data;
   const isOnline = useOnline();
   if (!me) return null;
-  const version = Constants.expoConfig?.version ?? '';
   return (
     <Screen title={t`Settings`} subtitle={me.email} reads={[getMe, listAccounts]}>
       <AccountRows />
@@ -39,7 +38,7 @@ export function SettingsScreen(): ReactElement | null {
         />
       </RowGroup>
       <Text variant="caption" className="px-4 pt-2 text-center">
-        {t`Trading Risk Guardian ${version} is a risk and discipline tool. It gives no advice or signals, is not a broker and holds no funds.`}
+        {t`Trading Risk Guardian ${RELEASE} is a risk and discipline tool. It gives no advice or signals, is not a broker and holds no funds.`}
       </Text>
       <LegalLinks />
     </Screen>
