@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { t } from '@lingui/core/macro';
 import { timeZone } from '@risk-guardian/core/values';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 
@@ -46,7 +47,7 @@ export function formatInstant(at: number, pattern: string, zone = deviceTimezone
 
 /** A calendar date (YYYY-MM-DD), which belongs to no zone, in a date-fns pattern. */
 export function formatDate(date: string, pattern = 'EEE d MMM yyyy'): string {
-  return formatInstant(Date.parse(date), pattern, 'UTC');
+  return format(parseISO(date), pattern);
 }
 
 /** 14:05 */

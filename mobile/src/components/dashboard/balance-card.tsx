@@ -49,7 +49,7 @@ export function BalanceCard({ accountId, currency, balance, mark }: BalanceCardP
           action={{ label: t`Try again`, onPress: refetch }}
         />
       ) : (
-        <Skeleton isStill count={1} height={CURVE_HEIGHT} />
+        <Skeleton count={1} height={CURVE_HEIGHT} />
       )}
       <ChoiceBar
         label={t`Range`}

@@ -43,7 +43,7 @@ export function PagedList<Item>({
     if (pages.error) return <LoadFailure error={pages.error} onRetry={pages.restart} />;
     return (
       <View className="p-4">
-        <Skeleton isStill count={5} height={rowHeight} />
+        <Skeleton count={5} height={rowHeight} />
       </View>
     );
   }
@@ -55,7 +55,7 @@ export function PagedList<Item>({
       action={{ label: t`Load older entries`, onPress: () => pages.fetchNextPage() }}
     />
   ) : pages.hasNextPage ? (
-    <Skeleton isStill count={1} height={rowHeight} />
+    <Skeleton count={1} height={rowHeight} />
   ) : (
     items.length > 0 && ending
   );

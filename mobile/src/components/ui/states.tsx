@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { Skeleton as HeroSkeleton } from 'heroui-native/skeleton';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,21 +14,14 @@ import type { Tone } from './theme';
 interface SkeletonProps {
   count?: number;
   height?: number;
-  /** At the far end of a list it is seldom seen, and a pulse would cost time in every frame. */
-  isStill?: boolean;
 }
 
-/** Grey cards in place of content that is on its way. */
-export function Skeleton({ count = 3, height = 88, isStill }: SkeletonProps): ReactElement {
+/** Grey cards in place of content that is on its way. They are still, since a pulse would hold that content up. */
+export function Skeleton({ count = 3, height = 88 }: SkeletonProps): ReactElement {
   return (
     <View accessible aria-label={t`Loading`} aria-busy className="gap-3">
       {Array.from({ length: count }, (_, index) => (
-        <HeroSkeleton
-          key={index}
-          variant={isStill ? 'none' : 'pulse'}
-          className="w-full rounded-card bg-default"
-          style={{ height }}
-        />
+        <View key={index} className="w-full rounded-card bg-default" style={{ height }} />
       ))}
     </View>
   );

@@ -106,7 +106,7 @@ function Plans(): ReactElement {
 function DraftChart({ height }: { height: number }): ReactElement {
   const timeframe = useChartChoices((choices) => choices.timeframe);
   const { draft, market } = useDeferredValue(useTicket((ticket) => ticket.drawn));
-  if (!market?.context || !market.candles?.length) return <Skeleton isStill count={1} height={height} />;
+  if (!market?.context || !market.candles?.length) return <Skeleton count={1} height={height} />;
   const { account, context, candles } = market;
   return (
     <TradeChart
