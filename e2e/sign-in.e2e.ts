@@ -6,8 +6,9 @@ test('a forgotten password is replaced with a mailed code', async ({ page, world
   await page.getByRole('button', { name: 'Sign in' }).tap();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(EMAIL);
   await page.getByRole('textbox', { name: 'Password' }).fill(`not ${PASSWORD}`);
-  await page.getByRole('button', { name: 'Continue' }).tap();
+  await doubleTap(page.getByRole('button', { name: 'Continue' }));
   await expect(page.getByRole('alert')).toContainText(/password/);
+  expect(await page.evaluate(() => getSelection().toString())).toBe('');
 
   await page.getByRole('button', { name: 'I forgot my password' }).tap();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(EMAIL);

@@ -2,6 +2,7 @@ import { getTrade, listTrades } from '@risk-guardian/core/wire';
 import { act, screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/cache';
+import { confirm, DOUBLE_TAP_MS } from '@/components/ui';
 import { fakeServer } from '@/testing/fake-server';
 import { fakeSocket } from '@/testing/fake-socket';
 import { aPage, aTrade } from '@/testing/journal-fixtures';
@@ -49,6 +50,16 @@ describe('an answer that a screen cannot draw', () => {
     await tap('Go back');
     expect(app.getPathname()).toBe('/');
   });
+});
+
+test('a fault in a question, which lies over every route, does not blank the app', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await renderApp('/settings');
+  act(() => void confirm({ title: {}, message: '', confirmLabel: '' }));
+  expect(screen.getByText('The app hit a fault')).toBeOnTheScreen();
+  await settle(DOUBLE_TAP_MS);
+  await tap('Reload');
+  expect(screen.getByRole('tab', { name: 'Trade' })).toBeOnTheScreen();
 });
 
 test('offline, the strip says what was last known and when, and promises nothing', async () => {

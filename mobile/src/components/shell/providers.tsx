@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AlertBanner } from '@/components/alerts/alert-banner';
-import { ConfirmHost, ToastHost } from '@/components/ui';
+import { ConfirmHost, FaultBoundary, ToastHost } from '@/components/ui';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { TapShield } from '@/components/ui/tap-shield';
 
@@ -21,14 +21,16 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
           <HeroUINativeProviderRaw config={{ devInfo: { stylingPrinciples: false } }}>
             <View className="flex-1 items-center bg-background">
               <View className="w-full max-w-xl flex-1 overflow-hidden">
-                <AmountHidingProvider>
-                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-                  <ConfirmHost />
-                  <PortalHost />
-                  <ToastHost>
-                    <AlertBanner />
-                  </ToastHost>
-                </AmountHidingProvider>
+                <FaultBoundary>
+                  <AmountHidingProvider>
+                    <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                    <ConfirmHost />
+                    <PortalHost />
+                    <ToastHost>
+                      <AlertBanner />
+                    </ToastHost>
+                  </AmountHidingProvider>
+                </FaultBoundary>
               </View>
             </View>
           </HeroUINativeProviderRaw>

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHeartbeat } from '@/api/heartbeat';
 import { useSignInState } from '@/api/sign-in-state';
-import { FaultBoundary } from '@/components/ui';
 import { Palette, useColor, usePalette } from '@/components/ui/theme';
 
 import { catchFaults } from './fallbacks';
@@ -18,9 +17,7 @@ export function RootLayout(): ReactElement {
     <Palette value={usePalette()}>
       <Providers>
         <StatusBar style="auto" />
-        <FaultBoundary>
-          <RootStack />
-        </FaultBoundary>
+        <RootStack />
       </Providers>
     </Palette>
   );

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { Dialog } from 'heroui-native/dialog';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
@@ -34,6 +34,8 @@ export function confirm(question: Question): Promise<boolean> {
 
 export function ConfirmHost(): ReactElement | null {
   const asked = useAsked((state) => state.asked);
+  // A question that could not be drawn must not come back with the app.
+  useEffect(() => () => answer(false), []);
   if (!asked) return null;
   return (
     <Dialog isOpen onOpenChange={(open) => !open && answer(false)} animation="disable-all">

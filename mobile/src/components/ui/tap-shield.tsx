@@ -60,6 +60,8 @@ export function TapShield(): ReactElement | null {
       aria-hidden
       testID="tap-shield"
       onStartShouldSetResponder={() => true}
+      // A browser would take the second tap as a wish to select text.
+      className="select-none"
       style={[{ position: 'absolute', backgroundColor: NEARLY_CLEAR }, area]}
     />
   );
