@@ -1,4 +1,4 @@
-import { doubleTap, expect, test } from './support';
+import { doubleTap, expect, test, testEachLaunch } from './support';
 
 /** Three winners, then two losers, on the morning before the tests' day. */
 const history = ['80', '60', '70', '-150', '-120'].map((profit, index) => ({
@@ -10,7 +10,7 @@ const history = ['80', '60', '70', '-150', '-120'].map((profit, index) => ({
   profit,
 }));
 
-test('check 12: Add as rule sets the maximum to 3 trades, and logs it', async ({ page, world }) => {
+testEachLaunch('check 12: Add as rule sets the maximum to 3 trades, and logs it', async ({ page, world }) => {
   await world.trader({ broker: { history } });
   await world.open();
   await page.getByRole('tab', { name: 'Coach' }).tap();

@@ -8,10 +8,11 @@ test('a clean day starts the streak, and its certificate downloads as a picture'
   await world.trader({ rules: { armed: true, dailyLossLimit: '500' } });
   await world.order({ sl: '1.09900', tp: '1.10100' });
   await world.quote('1.10100');
-  await world.setClock('2026-03-05T10:00:00Z');
   await world.open();
   await page.getByRole('button', { name: /Discipline/ }).tap();
-  await expect(page.getByRole('button', { name: '4 March: Clean' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '4 March: Clean so far' })).toBeVisible();
+  await world.relaunch(() => world.setClock('2026-03-05T10:00:00Z'));
+  await expect(page.getByRole('button', { name: '4 March: Clean', exact: true })).toBeVisible();
   await expect(page.getByLabel('Grade A')).toBeVisible();
 
   await page.getByRole('button', { name: 'Share certificate' }).tap();

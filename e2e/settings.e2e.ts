@@ -7,6 +7,10 @@ test('alerts and the reset timezone are saved', async ({ page, world }) => {
   await page.getByRole('button', { name: /Time zone/ }).tap();
   await page.getByLabel('Search').fill('new york');
   await page.getByRole('button', { name: 'America/New York' }).tap();
+  await expect(page.getByRole('dialog', { name: 'Check this change' })).toContainText(
+    'Thu 00:00 → Thu 05:00',
+  );
+  await page.getByRole('button', { name: 'Save the change' }).tap();
   await expect(page.getByRole('button', { name: /Time zone.*America\/New York/ })).toBeVisible();
 
   expect(await world.request('GET', '/me')).toMatchObject({
@@ -19,7 +23,7 @@ test('alerts and the reset timezone are saved', async ({ page, world }) => {
 test('a broker account is removed from Settings', async ({ page, world }) => {
   await world.trader();
   await world.open('/settings');
-  const row = page.getByRole('button', { name: `Sandbox · ${BROKER.login}` });
+  const row = page.getByRole('button', { name: `MT5 ${BROKER.login} No limits set` });
   await row.tap();
   await page.getByRole('button', { name: /^Remove/ }).tap();
   await page.getByRole('button', { name: 'Remove', exact: true }).tap();

@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, test, testEachLaunch } from './support';
 
 test('check 11: without an entitlement, Journal opens the Paywall', async ({ page, world }) => {
   await world.signUp({ entitled: false });
@@ -32,24 +32,25 @@ test('Restore finds nothing, and the trial then opens the app', async ({ page, w
   await expect(page.getByText('Free trial until 11 Mar 2026')).toBeVisible();
 });
 
-test('a trader whose trial has ended can close a position, and is told when the guard has left', async ({
-  page,
-  world,
-}) => {
-  await world.trader({ rules: { armed: true, dailyLossLimit: '2000' } });
-  await world.order({ volume: '0.1' });
-  await world.open('/settings');
-  await page.getByRole('button', { name: /End the trial now/ }).tap();
-  await page.getByRole('button', { name: 'End now' }).tap();
-  await expect(page.getByText('The guard leaves each account at')).toBeVisible();
-  await expect(page.getByRole('heading', { name: /^Open on / })).toBeVisible();
+testEachLaunch(
+  'a trader whose trial has ended can close a position, and is told when the guard has left',
+  async ({ page, world }) => {
+    await world.trader({ rules: { armed: true, dailyLossLimit: '2000' } });
+    await world.order({ volume: '0.1' });
+    await world.open('/settings');
+    await page.getByRole('button', { name: /End the trial now/ }).tap();
+    await page.getByRole('button', { name: 'End now' }).tap();
+    await expect(page.getByText('The guard leaves each account at')).toBeVisible();
+    await expect(page.getByRole('heading', { name: /^Open on / })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Close', exact: true }).tap();
-  await page.getByRole('button', { name: 'Close 0.10 lots' }).tap();
-  await expect.poll(async () => (await world.account()).positions).toEqual([]);
+    await page.getByRole('button', { name: 'Close', exact: true }).tap();
+    await page.getByRole('button', { name: 'Close 0.10 lots' }).tap();
+    await expect.poll(async () => (await world.account()).positions).toEqual([]);
 
-  await world.setClock('2026-03-05T10:00:00.000Z');
-  await expect(page.getByText('Your accounts are not protected.')).toBeVisible();
-  await expect(page.getByText('Not protected', { exact: true })).toBeVisible();
-  await expect(page.getByText(/link is down/)).toBeHidden();
-});
+    await world.setClock('2026-03-05T10:00:00.000Z');
+    await expect(page.getByText('Your accounts are not protected.')).toBeVisible();
+    const accounts = page.getByRole('heading', { name: 'Your accounts' }).locator('..');
+    await expect(accounts.getByText('Not protected', { exact: true })).toBeVisible();
+    await expect(page.getByText(/link is down/)).toBeHidden();
+  },
+);

@@ -97,6 +97,16 @@ test.each([
   expect(screen.queryByText(/Still (open|closing)/)).toBeNull();
 });
 
+test.each([
+  ['risk', 1],
+  ['coolOff', 0],
+])('an order blocked for %s names the largest size %i times', async (reason, times) => {
+  const order = { symbol: 'EURUSD', side: 'buy', type: 'market', volume: '5' };
+  await openOnly({ ...blocked, reason, detail: { order, maxAllowedVolume: '4.02' } });
+  expect(screen.getByText('5 EURUSD')).toBeTruthy();
+  expect(screen.queryAllByText('4.02')).toHaveLength(times);
+});
+
 test('a stop that the guard set shows the old one and the new', async () => {
   const stop = { positionId: '9', symbol: 'EURUSD', from: null, to: '1.0955' };
   await openOnly({

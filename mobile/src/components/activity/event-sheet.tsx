@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { isSizeRefusal, type VerdictReason } from '@risk-guardian/core/orders';
 import type { GuardEvent } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 
@@ -28,7 +29,7 @@ export function EventSheet({ event, currency, ...sheet }: EventSheetProps): Reac
           <Detail label={t`Price`}>{order.price ?? t`Market`}</Detail>
           <Detail label={t`Stop-loss`}>{order.sl ?? t`None`}</Detail>
           <Detail label={t`Take-profit`}>{order.tp ?? t`None`}</Detail>
-          {typeof maxAllowedVolume === 'string' && (
+          {maxAllowedVolume && isSizeRefusal(event.reason as VerdictReason) && (
             <Detail label={t`Largest size, in lots`}>{maxAllowedVolume}</Detail>
           )}
         </Card>

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Compass from 'lucide-react-native/icons/compass';
-import Play from 'lucide-react-native/icons/play';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
@@ -35,7 +34,6 @@ export function WelcomeScreen(): ReactElement {
             <Button
               label={t`Watch demo`}
               variant="secondary"
-              icon={Play}
               className="flex-1 px-2"
               onPress={() => router.push('/demo')}
             />

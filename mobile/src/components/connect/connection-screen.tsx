@@ -6,9 +6,9 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
-import { accountLabel, call, failureMessage, refresh, useAccount, useOnline } from '@/api';
+import { accountLabel, call, refresh, useAccount, useOnline } from '@/api';
 import { WithAccount } from '@/components/accounts';
-import { Button, confirm, goBack, Row, RowGroup, Screen, toast } from '@/components/ui';
+import { Button, confirm, goBack, Row, RowGroup, Screen, toast, toastFailure } from '@/components/ui';
 
 import { DetailRows } from './detail-rows';
 import { FailureHelp } from './failure-help';
@@ -42,7 +42,7 @@ async function askToRemove(account: AccountView): Promise<void> {
     await refresh(listAccounts);
     toast({ title: t`Account removed` });
   } catch (error) {
-    toast({ tone: 'danger', title: t`The account was not removed`, message: failureMessage(error) });
+    toastFailure(t`The account was not removed`, error);
   }
 }
 

@@ -58,7 +58,7 @@ it('goes back as far as the first day, and says why a day was not clean', async 
   expect(screen.getByRole('button', { name: '3 March: Clean' })).toBeOnTheScreen();
   expect(screen.getByLabelText('2 March: Not watched')).toBeOnTheScreen();
   await tap('Previous month');
-  await tap('27 February: Rule broken');
+  await tap('27 February: Not clean');
   expect(screen.getByText('2 trades closed · 2 blocked orders')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
 });

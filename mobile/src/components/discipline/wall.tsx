@@ -15,7 +15,7 @@ import { formatDate } from '@/lib/format';
 import { monthOf, shiftMonth, weeksOf } from './month';
 
 function conductText({ clean, isOngoing }: DayRecord): string {
-  if (!clean) return t`Rule broken`;
+  if (!clean) return t`Not clean`;
   return isOngoing ? t`Clean so far` : t`Clean`;
 }
 
@@ -47,6 +47,7 @@ export function Wall({
         <IconButton
           icon={ChevronLeft}
           label={t`Previous month`}
+          repeats
           className="bg-transparent"
           disabled={month <= monthOf(earliest)}
           onPress={() => setMonth(shiftMonth(month, -1))}
@@ -54,6 +55,7 @@ export function Wall({
         <IconButton
           icon={ChevronRight}
           label={t`Next month`}
+          repeats
           className="bg-transparent"
           disabled={month >= monthOf(today)}
           onPress={() => setMonth(shiftMonth(month, 1))}

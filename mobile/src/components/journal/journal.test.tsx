@@ -68,7 +68,7 @@ it('keeps a note through a failed save and going back, then saves it with a tag 
   fireEvent.changeText(screen.getByLabelText('Tags'), 'fomo');
   fakeServer.isReachable = false;
   await tap('Save');
-  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  expect(screen.getByText(/The server did not answer/)).toBeOnTheScreen();
   await tap('Back');
   await tap(/Note not saved yet/);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Chased it');

@@ -108,9 +108,7 @@ export function NotesCard({ accountId, trade }: { accountId: string; trade: Jour
           ))}
         </View>
       )}
-      {draft && write.error && (
-        <Banner tone="danger" title={t`Not saved`} message={failureMessage(write.error)} />
-      )}
+      {draft && write.error && <Banner tone="danger" message={failureMessage(write.error)} />}
       <View className="flex-row gap-2">
         {draft && <Button label={t`Discard`} variant="secondary" className="flex-1" onPress={discard} />}
         <Button

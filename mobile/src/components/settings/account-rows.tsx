@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
+import type { AccountView } from '@risk-guardian/core/wire';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { accountLabel, failureMessage, selectAccount, useAccountList } from '@/api';
-import { describeStatus } from '@/components/accounts';
+import { describeStatus, useProtectionStatus } from '@/components/accounts';
 import { Row, RowGroup } from '@/components/ui';
 
 export function AccountRows(): ReactElement {
@@ -15,21 +16,7 @@ export function AccountRows(): ReactElement {
         <Row title={t`Try again`} subtitle={failureMessage(error)} onPress={() => void refetch()} />
       )}
       {accounts?.map((account) => (
-        <Row
-          key={account.id}
-          title={accountLabel(account)}
-          subtitle={[
-            `${account.platform} ${account.login}`,
-            describeStatus(account.status).label,
-            account.mode === 'monitor' && t`Monitor only`,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          onPress={() => {
-            selectAccount(account.id);
-            router.push('/connection');
-          }}
-        />
+        <AccountRow key={account.id} account={account} />
       ))}
       <Row
         icon={Plus}
@@ -39,5 +26,19 @@ export function AccountRows(): ReactElement {
         onPress={() => router.push('/connect')}
       />
     </RowGroup>
+  );
+}
+
+function AccountRow({ account }: { account: AccountView }): ReactElement {
+  const protection = useProtectionStatus(account);
+  return (
+    <Row
+      title={accountLabel(account)}
+      subtitle={account.connectedAt === null ? describeStatus(account.status).label : protection.title}
+      onPress={() => {
+        selectAccount(account.id);
+        router.push('/connection');
+      }}
+    />
   );
 }

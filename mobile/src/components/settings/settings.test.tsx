@@ -1,10 +1,19 @@
 import { pendingOrder } from '@risk-guardian/core/market';
-import { deleteMe, editMe, getEntitlement, getMe, listPlans, RequestError } from '@risk-guardian/core/wire';
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  deleteMe,
+  editMe,
+  getEntitlement,
+  getMe,
+  listPlans,
+  previewResetZone,
+  RequestError,
+} from '@risk-guardian/core/wire';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useSignInState } from '@/api/sign-in-state';
 import { anEntitlement, localCatalogue } from '@/lib/billing/testing/fixtures';
 import { fakeServer } from '@/testing/fake-server';
+import { fakeSocket } from '@/testing/fake-socket';
 import { anAccount, aUser } from '@/testing/fixtures';
 import { renderApp, tap } from '@/testing/render-app';
 
@@ -21,6 +30,7 @@ it('shows the subscription', async () => {
 
 it('offers the phone’s zone, and names an account whose reset did not move', async () => {
   await renderApp('/settings');
+  fakeServer.on(previewResetZone, () => ({ accounts: [] }));
   fakeServer.on(editMe, ({ body }) => {
     fakeServer.on(getMe, () => aUser(body));
     return {
@@ -31,15 +41,37 @@ it('offers the phone’s zone, and names an account whose reset did not move', a
   await tap(/Time zone/);
   await tap(/This phone’s time zone/);
   expect(screen.getByText('Europe/Berlin')).toBeOnTheScreen();
-  expect(screen.getByText('100001 keeps its reset, because its rules are locked.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('100001 keeps its reset while its rules are locked, and follows afterwards.'),
+  ).toBeOnTheScreen();
 });
 
-it('puts a switch back, and says so, when its change is not saved', async () => {
+it('puts a switch back, and says so, when its change is refused', async () => {
+  fakeServer.on(editMe, () => {
+    throw new RequestError('unavailable', 'The database is down.');
+  });
   await renderApp('/settings');
-  fakeServer.isReachable = false;
   await tap('E-mail alerts', 'switch');
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'E-mail alerts' })).toBeChecked();
+});
+
+it('reads a setting again when its change may have been made', async () => {
+  await renderApp('/settings');
+  fakeServer.on(editMe, ({ body }) => {
+    fakeServer.on(getMe, () => aUser(body));
+    throw new RequestError('internal', 'Failed after saving.');
+  });
+  await tap('E-mail alerts', 'switch');
+  expect(screen.getByText('Not confirmed')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'E-mail alerts' })).not.toBeChecked();
+});
+
+it('says how protected each account is, and offline that this is not known', async () => {
+  await renderApp('/settings');
+  expect(screen.getByText('Protected')).toBeOnTheScreen();
+  act(() => fakeSocket().disconnect());
+  expect(screen.getByText('Status unknown')).toBeOnTheScreen();
 });
 
 it('deletes the user only with the right password', async () => {

@@ -5,10 +5,10 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
-import { failureMessage, useEntitled, useWrite } from '@/api';
+import { useEntitled, useWrite } from '@/api';
 import { planName } from '@/components/paywall/plan-text';
 import { applyEntitlement, useEntitlement } from '@/components/paywall/use-subscription';
-import { Badge, confirm, Icon, Row, RowGroup, toast } from '@/components/ui';
+import { Badge, confirm, Icon, Row, RowGroup, toastFailure } from '@/components/ui';
 import { managePage } from '@/lib/billing';
 import { formatInstant } from '@/lib/format';
 
@@ -56,7 +56,7 @@ function EndSimulatedRow({ isTrial }: { isTrial: boolean }): ReactElement {
       applyEntitlement(entitlement);
       router.navigate('/paywall');
     },
-    onError: (error) => toast({ tone: 'danger', title: t`Not ended`, message: failureMessage(error) }),
+    onError: (error) => toastFailure(t`Not ended`, error),
   });
 
   async function askToEnd(): Promise<void> {

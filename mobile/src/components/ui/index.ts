@@ -27,5 +27,6 @@ export { TapTarget } from './tap-target';
 export { Text } from './text';
 export { useColor, type Tone } from './theme';
 export { toast, ToastCard, ToastHost } from './toast';
+export { toastFailure } from './toast-failure';
 export { useLeaveGuard } from './leave-guard';
 export { ZoneField, ZoneSheet } from './zone-picker';
