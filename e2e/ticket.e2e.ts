@@ -251,3 +251,24 @@ test('a symbol is found by search, remembered, and starts with a clean ticket', 
   await button(page, 'Symbol: GBPUSD.r').tap();
   await expect(page.getByText('Recent')).toBeVisible();
 });
+
+test('a chart that is dragged into the past stays there as new candles begin', async ({ page, world }) => {
+  await world.trader();
+  await world.quote('1.10000');
+  await world.open('/trade');
+  const hour = page.getByRole('img', { name: 'EURUSD chart' }).getByText('07:00');
+  await expect(hour).toBeVisible();
+  await expect(async () => {
+    await page.mouse.move(100, 250);
+    await page.mouse.down();
+    await page.mouse.move(160, 250, { steps: 6 });
+    await page.mouse.up();
+    await expect(button(page, 'Back to now')).toBeVisible({ timeout: 3000 });
+  }).toPass();
+  const dragged = await hour.boundingBox();
+
+  await world.setClock('2026-03-04T10:05:01.000Z');
+  await world.quote('1.10020');
+  await expect(button(page, 'Buy 1.10020')).toBeVisible();
+  expect((await hour.boundingBox()).x).toBeCloseTo(dragged.x);
+});

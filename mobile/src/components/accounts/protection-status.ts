@@ -45,7 +45,7 @@ function wordFor(protection: Protection, reasons: readonly ProtectionReason[]): 
 }
 
 /** How protected the account was when the server last said. Every screen takes its word from here. */
-export function protectionWord(account: AccountView): ProtectionWord {
+function protectionWord(account: AccountView): ProtectionWord {
   const reasons = reasonsOf(account);
   return wordFor(reasons === account.protectionReasons ? account.protection : protectionOf(reasons), reasons);
 }

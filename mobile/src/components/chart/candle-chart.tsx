@@ -1,9 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { Candle, SymbolSpec, Timeframe } from '@risk-guardian/core/market';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import { IconButton, useColor } from '@/components/ui';
@@ -22,6 +21,7 @@ import { formatPrice } from '@/lib/trade/levels';
 import { LastPrice, PriceGrid, TimeAxis } from './chart-axes';
 import { ChartLines } from './chart-lines';
 import { tagWidth } from './price-tag';
+import { TouchLayer } from './touch-layer';
 import { useViewport } from './use-viewport';
 
 const TIME_STRIP = 18;
@@ -47,7 +47,9 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
     () => ({ width: width - axisWidth, height: height - TIME_STRIP }),
     [width, axisWidth, height],
   );
-  const { viewport, gesture, showLatest } = useViewport(candles, plot.width);
+  const { viewport, move, showLatest } = useViewport(candles, plot.width);
+  // Loading the gestures is slow, and no finger needs them before the first paint.
+  const isPainted = useDeferredValue(true, false);
   const spoken = lines.map(({ label, price }) => `${label} ${formatPrice(price, digits)}`);
 
   return (
@@ -71,7 +73,7 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
           </Svg>
         )}
       </View>
-      <TouchLayer gesture={gesture} />
+      {isPainted && <TouchLayer onMove={move} />}
       {viewport.back > 0 && (
         <View className="absolute" style={{ right: axisWidth + 4, bottom: TIME_STRIP + 4 }}>
           <IconButton
@@ -83,15 +85,6 @@ export function CandleChart({ candles, timeframe, symbol, lines, height }: Candl
         </View>
       )}
     </View>
-  );
-}
-
-/** Over the drawing and not around it, since a detector sets its gestures up again whenever it is drawn. */
-function TouchLayer({ gesture }: { gesture: ComposedGesture }): ReactElement {
-  return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} className="absolute inset-0" />
-    </GestureDetector>
   );
 }
 
