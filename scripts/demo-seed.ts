@@ -17,6 +17,7 @@ const PASSWORD = 'three months of trading';
 
 const CHALLENGE_DAYS = 21;
 
+const FIRM = { firmId: 'ftmo', acknowledgesHostedAccess: true };
 const FUNDED_PRESET = 'ftmo:2-step:funded:100000';
 const CHALLENGE_PRESET = 'ftmo:2-step:phase-1:100000';
 const OWN_RULES = { armed: true, riskPerTradePct: '1', minRR: '1.5' };
@@ -35,7 +36,9 @@ async function signUp(sandbox: PastSandbox): Promise<void> {
 
 async function openAccount(sandbox: PastSandbox, presetId: string): Promise<string> {
   const { platform, server, login, password } = await sandbox.call(wire.createSimulatedAccount, {});
-  const { id } = await sandbox.call(wire.connectAccount, { body: { platform, server, login, password } });
+  const { id } = await sandbox.call(wire.connectAccount, {
+    body: { platform, server, login, password, ...FIRM },
+  });
   await sandbox.moveTo(sandbox.now());
   await sandbox.call(wire.editRules, { params: { accountId: id }, body: { presetId, ...OWN_RULES } });
   return id;

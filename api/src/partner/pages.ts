@@ -61,9 +61,9 @@ export function summaryPage({ traderEmail, path }: Visit, accounts: readonly Sha
       </p>
       ${cards.length > 0 ? cards : html`<section><p>No trading account is connected yet.</p></section>`}
       <p class="muted">
-        A clean day is a trading day that the guard watched and on which it recorded no break of their own
-        rules. Most rules are checked only while they have the guard armed. A week starts at 100 and loses 10
-        for each blocked order, 25 for each breach and 5 for each cool-off.
+        A clean day is a trading day that the guard watched and on which it recorded none of their own rules
+        as broken. Most rules are checked only while they have the guard armed. A week starts at 100 and loses
+        10 for each blocked order, 25 for each breach and 5 for each cool-off.
       </p>
       <a href="${path}/decline">Stop these e-mails</a>`,
   );

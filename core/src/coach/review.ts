@@ -104,7 +104,7 @@ function conductHighlights(conduct: Conduct): (string | false)[] {
     limitsBreached > 0 && 'Equity reached one of your loss limits.',
     autoCloses > 0 && 'Auto-protect closed positions.',
     blocks > 0 && `The guard refused ${countText(blocks, 'order')}.`,
-    ruleBreaks > 0 && `You went round your rules ${countText(ruleBreaks, 'time')}.`,
+    ruleBreaks > 0 && `You went round your rules ${ruleBreaks === 1 ? 'once' : `${ruleBreaks} times`}.`,
     coolOffs > 0 && `The coach started ${countText(coolOffs, 'cooling-off period')}.`,
   ];
 }

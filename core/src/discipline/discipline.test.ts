@@ -57,7 +57,7 @@ test('each day with an auto-close is a breach, and a week without trading has no
     {
       weekStart: '2027-01-18',
       isOngoing: true,
-      summary: '1 of 1 trading day clean. The guard recorded no break.',
+      summary: '1 of 1 trading day clean. The guard recorded no broken rule.',
     },
     {
       weekStart: '2026-12-28',

@@ -43,7 +43,7 @@ function weeklyReportOf(
   const sentences = [
     `${cleanDays} of ${countText(days.length, 'trading day')} clean.`,
     // Some rules are checked only while armed, so "no rule was broken" would claim too much.
-    `${slips.join(', ') || 'The guard recorded no break'}.`,
+    `${slips.join(', ') || 'The guard recorded no broken rule'}.`,
     ...(unwatchedDays > 0 ? [unwatchedText(unwatchedDays)] : []),
   ];
   return {
