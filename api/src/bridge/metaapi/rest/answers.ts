@@ -38,7 +38,7 @@ export function bodyOf<Body>(doing: string, result: Answer | NoAnswer): Body {
   return result.body as Body;
 }
 
-export type QuotaScope = 'account' | 'server' | 'user';
+type QuotaScope = 'account' | 'server' | 'user';
 
 /** Which quota a 429 ran into. REST names it in `exceededConfig`, and the limits on subscriptions in `type`. */
 export function quotaScopeOf(answer: Answer): QuotaScope {

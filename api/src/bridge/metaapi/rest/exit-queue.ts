@@ -3,7 +3,7 @@ import type { Cancel, Clock } from '../../../time/clock';
 import { isDoneInFull } from '../translate/trades';
 import { heldBack, quotaScopeOf } from './answers';
 import { CLIENT_IDS, clientIdOf } from './client-ids';
-import { Holds } from './rate-limits';
+import { EVERY_TERMINAL, Holds } from './rate-limits';
 import { type Answer, type Call, EXIT_CONNECTIONS, type NoAnswer, type Sender } from './transport';
 
 /** A longer wait holds no close back untried, since the quota may have been raised or miscounted. */
@@ -16,7 +16,6 @@ const LEAST_ANSWER_MS = SECOND_MS;
 const CONNECTING_WHILE_THROTTLED = 16;
 /** The guard repeats a close until the stream shows it, which in a crash can lag this far behind the answer. */
 const DONE_REMEMBERED_MS = 10 * SECOND_MS;
-const EVERY_TERMINAL = '';
 
 export interface Exit extends Omit<Call, 'onLeft' | 'headers' | 'lane' | 'startWithinMs'> {
   terminalId: string;

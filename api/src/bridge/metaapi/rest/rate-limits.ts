@@ -2,7 +2,8 @@ import type { Clock } from '../../../time/clock';
 import { quotaScopeOf } from './answers';
 import type { Answer } from './transport';
 
-const EVERY_TERMINAL = '';
+/** The key of a hold that applies to all terminals. */
+export const EVERY_TERMINAL = '';
 /** What closes have to themselves when a wait ends. */
 const HEAD_START_MS = 250;
 

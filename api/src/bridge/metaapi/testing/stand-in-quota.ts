@@ -22,7 +22,6 @@ export function tooManyRequests(exceededConfig: string, seconds: number, more = 
 export class StandInQuota {
   /** How many front servers there are. The real number is not published. */
   servers = 1;
-  isEnforced = true;
   refusals = 0;
   spent = 0;
   readonly #clock: Clock;
@@ -73,7 +72,7 @@ export class StandInQuota {
     const exceeded = this.#meters(terminalId, clientId).findLast(
       ({ period, total }) => period.used + needed > total,
     );
-    if (!exceeded || !this.isEnforced) return this.#add(terminalId, clientId, needed);
+    if (!exceeded) return this.#add(terminalId, clientId, needed);
     this.refusals += 1;
     const { config, exceededPeriod, period, total } = exceeded;
     return tooManyRequests(config, Math.ceil((period.endsAt - this.#clock.now()) / 1000), {
