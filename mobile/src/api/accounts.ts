@@ -18,9 +18,9 @@ export function selectAccount(accountId: string | null): void {
 
 onSessionEnd(() => selectAccount(null));
 
-/** Every account of the user. The socket keeps the selected one live, which redraws a caller that is `subscribed`. */
-export function useAccountList({ subscribed = true } = {}): UseQueryResult<AccountView[]> {
-  return useRead(listAccounts, {}, { subscribed, select: ({ accounts }) => accounts });
+/** Every account of the user. The socket keeps the selected one live, so the caller is redrawn as prices move. */
+export function useAccountList(): UseQueryResult<AccountView[]> {
+  return useRead(listAccounts, {}, { select: ({ accounts }) => accounts });
 }
 
 /** A part of the selected account, for what need not be drawn again on every price. */
@@ -51,4 +51,9 @@ export function patchAccount(accountId: string, change: Partial<AccountView>): v
 /** How an account is named wherever it is listed. One saved by release 0.2.0 has no name until it is read again. */
 export function accountLabel({ name, login }: AccountView): string {
   return name || login;
+}
+
+/** Whether the guard has left the account, because the subscription ended. */
+export function hasLapsed({ protectionReasons }: AccountView): boolean {
+  return protectionReasons.some(({ code }) => code === 'lapsed');
 }

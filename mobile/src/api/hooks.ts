@@ -50,10 +50,6 @@ export function useRead<E extends Endpoint, Data = AnswerOf<E>>(
   });
 }
 
-export function pagesKeyOf(endpoint: Endpoint, input: object): QueryKey {
-  return [...keyOf(endpoint, input), 'pages'];
-}
-
 export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>> & {
   /** Reads the list again from its top. A plain refresh reads every page that has been scrolled through. */
   restart: () => Promise<unknown>;
@@ -65,7 +61,7 @@ export function usePages<E extends Endpoint>(
   input: InputOf<E> & { query: object },
   { persist = true, limit }: { persist?: boolean; limit?: number } = {},
 ): Pages<AnswerOf<E>> {
-  const queryKey = pagesKeyOf(endpoint, input);
+  const queryKey = [...keyOf(endpoint, input), 'pages'];
   const pages = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>

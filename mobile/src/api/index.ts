@@ -1,5 +1,6 @@
 export {
   accountLabel,
+  hasLapsed,
   patchAccount,
   selectAccount,
   useAccount,

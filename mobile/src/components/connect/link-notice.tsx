@@ -3,6 +3,7 @@ import type { AccountView } from '@risk-guardian/core/wire';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 
+import { hasLapsed } from '@/api';
 import { Banner } from '@/components/ui';
 
 interface LinkNoticeProps {
@@ -12,8 +13,8 @@ interface LinkNoticeProps {
 
 /** What stands between a connected account and full access, if anything does. */
 export function LinkNotice({ account, onNewPassword }: LinkNoticeProps): ReactElement | null {
-  const { status, mode, newPassword, protectionReasons } = account;
-  if (protectionReasons.some(({ code }) => code === 'lapsed')) {
+  const { status, mode, newPassword } = account;
+  if (hasLapsed(account)) {
     return (
       <Banner
         tone="danger"

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { Entitlement } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 
-import { useAccountList } from '@/api';
+import { hasLapsed, useAccountList } from '@/api';
 import { Banner } from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
 import { useServerNow } from '@/lib/server-clock';
@@ -11,9 +11,7 @@ import { useServerNow } from '@/lib/server-clock';
 export function LapseNotice({ entitlement }: { entitlement: Entitlement }): ReactElement {
   const { protectionEndsBy, isOnHold } = entitlement;
   const now = useServerNow();
-  const isAnyWatched = useAccountList().data?.some(
-    ({ isLive, protectionReasons }) => isLive && protectionReasons.every(({ code }) => code !== 'lapsed'),
-  );
+  const isAnyWatched = useAccountList().data?.some((account) => account.isLive && !hasLapsed(account));
   const latest =
     isAnyWatched && protectionEndsBy !== null && now < protectionEndsBy
       ? formatDateTime(protectionEndsBy)
@@ -24,7 +22,7 @@ export function LapseNotice({ entitlement }: { entitlement: Entitlement }): Reac
       title={isOnHold ? t`Your subscription is on hold` : t`Your subscription has ended`}
       message={
         latest
-          ? t`The guard leaves each account at its first daily reset with nothing open, and ${latest} at the latest.`
+          ? t`The guard leaves each account at its first daily reset with nothing open, and by ${latest} at the latest.`
           : t`Your accounts are not protected. Your rules and journal are kept.`
       }
     />

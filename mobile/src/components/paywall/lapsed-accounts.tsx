@@ -2,10 +2,11 @@ import { t } from '@lingui/core/macro';
 import type { AccountView } from '@risk-guardian/core/wire';
 import type { ReactElement } from 'react';
 
-import { accountLabel, selectAccount, useAccountId, useAccountList } from '@/api';
+import { accountLabel, hasLapsed, selectAccount, useAccountId, useAccountList } from '@/api';
 import { useProtectionStatus } from '@/components/accounts';
 import { OpenPositions } from '@/components/trade';
-import { Badge, Banner, Row, RowGroup, Text } from '@/components/ui';
+import { Badge, Row, RowGroup, Text } from '@/components/ui';
+import { orderLabel } from '@/lib/trade/labels';
 
 const holdsAnything = ({ positions, orders }: AccountView): boolean => positions.length + orders.length > 0;
 
@@ -48,19 +49,24 @@ function AccountStatusRow({
 }
 
 function OpenTrades({ account }: { account: AccountView }): ReactElement | null {
-  const { currency } = account;
+  const { currency, positions, orders } = account;
   const name = accountLabel(account);
   if (currency === null) return null;
+  if (hasLapsed(account)) {
+    return (
+      <RowGroup
+        label={t`Last seen open on ${name}`}
+        footnote={t`The app can no longer watch or close these. Manage them in MetaTrader.`}
+      >
+        {[...positions, ...orders].map((held) => (
+          <Row key={held.id} title={orderLabel(held)} />
+        ))}
+      </RowGroup>
+    );
+  }
   return (
     <>
       <Text variant="label" role="heading" className="px-1 pt-2">{t`Open on ${name}`}</Text>
-      {!account.isLive && (
-        <Banner
-          tone="danger"
-          title={t`These trades are not being watched`}
-          message={t`This is what was open when the broker was last read. See MetaTrader for what they stand at now.`}
-        />
-      )}
       <OpenPositions closeOnly account={{ ...account, currency }} />
     </>
   );

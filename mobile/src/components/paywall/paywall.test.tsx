@@ -13,6 +13,7 @@ import { Linking } from 'react-native';
 import { anEntitlement, localCatalogue, NO_ENTITLEMENT } from '@/lib/billing/testing/fixtures';
 import { fakeServer } from '@/testing/fake-server';
 import { anAccount, aUser, NOW } from '@/testing/fixtures';
+import { aPosition } from '@/testing/market-fixtures';
 import { renderApp, tap } from '@/testing/render-app';
 
 const user = aUser({ entitlementActive: false });
@@ -70,13 +71,23 @@ it('links to the pages that the build names, and to no others', async () => {
 
 it('promises nothing for an account that the guard has left, and keeps Alerts and the partner in reach', async () => {
   const protectionReasons = [{ code: 'lapsed', message: 'The subscription has ended.' }];
-  const accounts = [anAccount({ isLive: false, protection: 'unprotected', protectionReasons })];
+  const accounts = [
+    anAccount({
+      isLive: false,
+      protection: 'unprotected',
+      protectionReasons,
+      positions: [aPosition({ volume: '2' })],
+    }),
+  ];
   const partner = { email: 'mate@example.com', status: 'accepted', invitedAt: NOW, lastCheckInAt: null };
   fakeServer.on(getPartner, () => ({ partner }));
   fakeServer.on(getEntitlement, () => anEntitlement({ active: false, protectionEndsBy: NOW + 86_400_000 }));
   await renderApp('/paywall', { user, accounts });
   expect(screen.getByText(/Your accounts are not protected/)).toBeOnTheScreen();
   expect(screen.getByText('The subscription has ended.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Last seen open on/)).toBeOnTheScreen();
+  expect(screen.getByText('Buy 2.00 EURUSD')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /^Close/ })).toEqual([]);
 
   await tap('Alerts');
   expect(screen.getByText('No alerts')).toBeOnTheScreen();
