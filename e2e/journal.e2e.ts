@@ -50,7 +50,7 @@ test('a note outlasts a reload before it is saved, and reaches the list after', 
   await page.getByRole('button', { name: /Note not saved yet/ }).tap();
   await expect(page.getByLabel('Note', { exact: true })).toHaveValue('Chased the move');
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
-  await page.getByText('Note saved').tap();
+  await expect(page.getByText('Note saved')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).tap();
   await expect(page.getByText('fomo · Chased the move')).toBeVisible();
 
@@ -98,7 +98,7 @@ test('the journal keeps its place on Back, and finds a trade by its tag', async 
   await trade.tap();
   await page.getByLabel('Tags').fill('breakout');
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
-  await page.getByText('Note saved').tap();
+  await expect(page.getByText('Note saved')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).tap();
   await expect(trade).toBeInViewport();
 

@@ -43,7 +43,7 @@ export function SignInScreen(): ReactElement {
     <CredentialsFlow
       way="/sign-in"
       title={t`Sign in`}
-      subtitle={t`Your password first, then a code by e-mail.`}
+      subtitle={t`Your password, then a mailed code.`}
       passwordLabel={t`Password`}
       isNewPassword={false}
       submitLabel={t`Continue`}

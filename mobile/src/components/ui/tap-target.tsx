@@ -3,7 +3,7 @@ import { Pressable, type GestureResponderEvent, type PressableProps } from 'reac
 
 import { shieldTap, isSecondTap, type Tap } from './tap-shield';
 
-export interface TapTargetProps extends Omit<PressableProps, 'onPress'> {
+interface TapTargetProps extends Omit<PressableProps, 'onPress'> {
   /** An action that returns a promise is not run again until that has settled. */
   onPress: () => unknown;
   /** For a control that is meant to be tapped several times in a row, such as a stepper. */

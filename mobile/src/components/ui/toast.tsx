@@ -46,13 +46,16 @@ export function ToastHost({ children }: { children?: ReactNode }): ReactElement 
     <View pointerEvents="box-none" className="absolute inset-x-3 gap-2" style={{ top: insets.top + 6 }}>
       {children}
       {shown && (
-        <ToastCard
-          {...shown}
-          onPress={() => {
-            hide();
-            shown.onPress?.();
-          }}
-        />
+        // A short one leaves Back uncovered.
+        <View className={shown.message === undefined ? 'mx-14' : undefined}>
+          <ToastCard
+            {...shown}
+            onPress={() => {
+              hide();
+              shown.onPress?.();
+            }}
+          />
+        </View>
       )}
     </View>
   );
