@@ -1,12 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Fragment, useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Pages } from '@/api';
 import { IconDisc, PagedList, TapTarget, Text, type Tone } from '@/components/ui';
 import { formatDay, formatTime } from '@/lib/format';
-
-const FIRST_SCREENFUL = 6;
 
 interface TimelineProps<Entry> {
   /** Newest first; undefined until the first page is in. */
@@ -25,8 +23,6 @@ export function Timeline<Entry extends { id: string; at: number }>({
   onShown,
   ...list
 }: TimelineProps<Entry>): ReactElement {
-  const isPainted = useDeferredValue(true, false);
-
   const renderRow = ({ item, index }: { item: Entry; index: number }): ReactElement => {
     const day = formatDay(item.at);
     const newer = entries?.[index - 1];
@@ -42,16 +38,6 @@ export function Timeline<Entry extends { id: string; at: number }>({
     );
   };
 
-  // The list measures itself several times before it shows a row, so plain rows stand in for the first frame.
-  if (!isPainted && entries?.length) {
-    return (
-      <View className="flex-1 overflow-hidden px-4">
-        {entries.slice(0, FIRST_SCREENFUL).map((item, index) => (
-          <Fragment key={item.id}>{renderRow({ item, index })}</Fragment>
-        ))}
-      </View>
-    );
-  }
   return (
     <PagedList
       {...list}

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { getDiscipline, getPartner, listAccounts } from '@risk-guardian/core/wire';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { refresh, useRead, useRefreshOnChange, useSocketEvent } from '@/api';
@@ -22,7 +22,6 @@ export function DisciplineScreen(): ReactElement {
           <Record accountId={id} currency={currency} mark={[balance, tradesToday, resetsAt].join()} />
         )}
       </WithAccount>
-      <PartnerCard />
     </Screen>
   );
 }
@@ -39,6 +38,8 @@ function Record({
   const { data, error, refetch } = useRead(getDiscipline, { params: { accountId } }, { staleTime: 0 });
   useRefreshOnChange(mark, getDiscipline);
   useSocketEvent('guardEvent', () => void refresh(getDiscipline));
+  // What lies below the first screen waits for the first paint.
+  const isPainted = useDeferredValue(data !== undefined, false);
   if (!data) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton height={160} />;
 
   const { streak, bestStreak, days, unwatchedDays, today, reports, certificate } = data;
@@ -55,6 +56,7 @@ function Record({
       </Card>
       <Wall days={days} unwatchedDays={unwatchedDays} today={today} currency={currency} />
       <WeeklyReports reports={reports} />
+      {isPainted && <PartnerCard />}
     </>
   );
 }

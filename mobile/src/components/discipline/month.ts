@@ -3,7 +3,7 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 /** Months are YYYY-MM, and dates YYYY-MM-DD. */
@@ -12,13 +12,15 @@ export function monthOf(date: string): string {
 }
 
 export function shiftMonth(month: string, by: number): string {
-  return format(addMonths(parseISO(month), by), 'yyyy-MM');
+  return lightFormat(addMonths(parseISO(month), by), 'yyyy-MM');
 }
 
 /** Every week, Monday first, that has a day in the month. */
 export function weeksOf(month: string): string[][] {
   const start = parseISO(month);
   return eachWeekOfInterval({ start, end: endOfMonth(start) }, { weekStartsOn: 1 }).map((monday) =>
-    eachDayOfInterval({ start: monday, end: endOfISOWeek(monday) }).map((day) => format(day, 'yyyy-MM-dd')),
+    eachDayOfInterval({ start: monday, end: endOfISOWeek(monday) }).map((day) =>
+      lightFormat(day, 'yyyy-MM-dd'),
+    ),
   );
 }

@@ -127,20 +127,20 @@ function Day({ date, record, isUnwatched, isToday, isShown, onPress }: DayProps)
         maxFontSizeMultiplier={1.3}
         className={record || isToday ? 'font-semibold' : ''}
       >
-        {formatDate(date, 'd')}
+        {Number(date.slice(-2))}
       </Text>
       {record && <Icon icon={record.clean ? Check : X} tone={tone} size={14} />}
       {isUnwatched && <Icon icon={EyeOff} tone="muted" size={14} />}
     </View>
   );
+  if (!record && !isUnwatched) return face;
   const day = formatDate(date, 'd MMMM');
-  if (isUnwatched)
+  if (isUnwatched || !record)
     return (
       <View accessible aria-label={t`${day}: Not watched`}>
         {face}
       </View>
     );
-  if (!record) return face;
   return (
     <TapTarget
       role="button"

@@ -1,6 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Fragment,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 
 import { failureMessage } from '@/api/errors';
@@ -10,9 +18,11 @@ import { Banner } from './banner';
 import { RefreshFailure, usePullToRefresh } from './refresh';
 import { LoadFailure, Skeleton } from './states';
 
+const FIRST_SCREENFUL = 8;
+
 type ListProps<Item> = Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'testID' | 'onViewableItemsChanged' | 'drawDistance'
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'testID' | 'onViewableItemsChanged'
 >;
 
 interface PagedListProps<Item> extends ListProps<Item> {
@@ -38,12 +48,24 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const refreshControl = usePullToRefresh(pages.restart);
   const onEndReached = useNextPage(pages, items?.length);
+  const isPainted = useDeferredValue(items !== undefined, false);
 
   if (!items) {
     if (pages.error) return <LoadFailure error={pages.error} onRetry={pages.restart} />;
     return (
       <View className="p-4">
         <Skeleton count={5} height={rowHeight} />
+      </View>
+    );
+  }
+
+  // The list measures itself several times before it shows a row, so plain rows stand in for the first frame.
+  if (!isPainted && items.length > 0) {
+    return (
+      <View className="flex-1 overflow-hidden px-4">
+        {items.slice(0, FIRST_SCREENFUL).map((item, index) => (
+          <Fragment key={index}>{list.renderItem?.({ item, index, target: 'Cell' })}</Fragment>
+        ))}
       </View>
     );
   }
