@@ -1,6 +1,7 @@
 import { copyFileSync, existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import Sqlite from 'better-sqlite3';
 import { expect, it, onTestFinished } from 'vitest';
 import { ApiClient, codeIn, eventually, PASSWORD } from '../testing/api-client';
 import { busyTrader } from '../testing/busy-trader';
@@ -29,12 +30,33 @@ it('has a fixture of the current format, and writes one to commit if not', async
   expect(wasThere).toBe(true);
 });
 
-it.each(readdirSync(FIXTURES))('opens %s with everything in it', async (name) => {
-  const server = await startTestServer({ databaseUrl: await copyOfFixture(join(FIXTURES, name)) });
+async function signedInTo(fixture) {
+  const server = await startTestServer({ databaseUrl: await copyOfFixture(fixture) });
   await server.ok('POST', '/auth/login', { email, password: PASSWORD });
   const { token } = await server.ok('POST', '/auth/verify', { email, code: await server.lastCode(email) });
-  const get = (path) => new ApiClient(server.url, token).ok('GET', path);
+  return { server, get: (path) => new ApiClient(server.url, token).ok('GET', path) };
+}
 
+it('keeps the last breach that format 6 logged on show', async () => {
+  const fixture = join(scratchFolder(), 'breached.sqlite');
+  copyFileSync(join(FIXTURES, 'format-6.sqlite'), fixture);
+  new Sqlite(fixture)
+    .exec(
+      `insert into guard_events select account_id, 900 + day, 'breach', 'dailyLoss', 'Breach ' || day, '{}', day
+      from guards, (select 1 as day union select 2)`,
+    )
+    .close();
+  const { get } = await signedInTo(fixture);
+  const account = (await get('/accounts')).accounts.find(({ connectedAt }) => connectedAt);
+  expect(account.protection).toBe('breached');
+  expect(account.protectionReasons[0]).toMatchObject({
+    code: 'breach',
+    message: expect.stringContaining('Breach 2'),
+  });
+});
+
+it.each(readdirSync(FIXTURES))('opens %s with everything in it', async (name) => {
+  const { server, get } = await signedInTo(join(FIXTURES, name));
   const account = (await get('/accounts')).accounts.find(({ connectedAt }) => connectedAt);
   expect(account).toMatchObject({
     rules: { armed: true, dailyLossLimit: '500', lockedUntil: '2027-01-13T00:00:00.000Z' },

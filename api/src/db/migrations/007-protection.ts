@@ -95,8 +95,23 @@ async function moveInvitationLimits(db: Kysely<unknown>): Promise<void> {
   await db.schema.alterTable('partners').dropColumn('declined_at').execute();
 }
 
+/** A breach now stands until the trader dismisses it, so an account with one on record must not read as protected. */
+async function carryLastBreaches(db: Kysely<unknown>): Promise<void> {
+  const { rows } = await sql<{ account_id: string; state: string | null; message: string }>`
+    select account_id, state, message from guards join guard_events using (account_id)
+    where (account_id, serial) in
+      (select account_id, max(serial) from guard_events where kind = 'breach' group by account_id)`.execute(
+    db,
+  );
+  for (const { account_id: id, state, message } of rows) {
+    const carried = JSON.stringify({ ...JSON.parse(state ?? '{}'), breach: message });
+    await sql`update guards set state = ${carried} where account_id = ${id}`.execute(db);
+  }
+}
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await extendGuardRecords(db);
+  await carryLastBreaches(db);
   await extendMessages(db);
   await moveInvitationLimits(db);
   await db.schema.alterTable('news_events').addColumn('source_id', 'text').execute();
