@@ -128,11 +128,12 @@ test('a reset that was missed is estimated, and under a lock can only be correct
   expect(view.warnings.map(({ code }) => code)).not.toContain('dayStartEstimated');
 });
 
-test('a peak corrected downwards stays so after a resync', async () => {
+test('a peak corrected downwards, though not under the start balance, stays so after a resync', async () => {
   const account = await guardedAccount(
     { maxDrawdown: '2000', drawdownType: 'trailing' },
     { history: [pastTrade('900', 3), pastTrade('-800', 2)] },
   );
+  await expect(correct(account, { peak: '9200' })).rejects.toThrow('under the start balance of $10,000.00');
   await correct(account, { peak: '10500' });
   await account.server.restart();
   expect((await account.view()).drawdownFloor).toBe('8500');

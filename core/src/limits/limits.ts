@@ -75,17 +75,18 @@ export function trailedPeaksOf({ afterPayout }: RuleSet, from: Baseline): 'peaks
 
 /** The peak that a trailing floor follows, also once the floor has stopped at the start balance. */
 export function trailingPeakOf(rules: RuleSet, from: Baseline): Decimal {
-  return (from[trailedPeaksOf(rules, from)] ?? from.peaks)[rules.trailOn];
+  const trailed = trailedPeaksOf(rules, from);
+  const peak = (from[trailed] ?? from.peaks)[rules.trailOn];
+  const start = rules.startBalance ?? from.dayBalance;
+  // Only a payout can start a peak again from under the start balance.
+  return trailed === 'peaks' && big(peak).lt(big(start)) ? start : peak;
 }
 
 function drawdownLimit(rules: RuleSet, from: Baseline): Limit | null {
   if (rules.maxDrawdown === null) return null;
   const amount = big(rules.maxDrawdown);
   const start = big(rules.startBalance ?? from.dayBalance);
-  const peak = big(trailingPeakOf(rules, from));
-  // Only a payout can start a peak again from under the start balance.
-  const trailed = trailedPeaksOf(rules, from) === 'peaks' ? greatest(start, peak) : peak;
-  let top = rules.drawdownType === 'trailing' ? trailed : start;
+  let top = rules.drawdownType === 'trailing' ? big(trailingPeakOf(rules, from)) : start;
   if (rules.trailStopsAtStart) top = least(top, start.plus(amount));
   if (rules.afterPayout === 'floorToStart' && from.peaksSincePayout) top = greatest(top, start.plus(amount));
   return limitBelow(top, amount, rules.autoProtectBufferPct);

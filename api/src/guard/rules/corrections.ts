@@ -62,7 +62,15 @@ export function proposeCorrection(
   }
 
   let next = dayStart ? withDayStart(rules, baseline, dayStart) : baseline;
-  if (peak) next = withTrailingPeak(rules, next, peak);
+  if (peak) {
+    next = withTrailingPeak(rules, next, peak);
+    const least = trailingPeakOf(rules, next);
+    if (big(peak).lt(least))
+      throw new RequestError(
+        'invalid',
+        `The peak cannot be under the start balance of ${account.money(least)}.`,
+      );
+  }
   return {
     rules,
     terms: { rules, baseline: next, limits: limitsOf(rules, next), today },

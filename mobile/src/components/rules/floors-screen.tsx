@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { trailingPeakOf, type Limit, type LimitName } from '@risk-guardian/core/limits';
-import { big, greatest, type Decimal } from '@risk-guardian/core/values';
+import { big, type Decimal } from '@risk-guardian/core/values';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -31,7 +31,7 @@ function OverallFloorSum({ account, drawdown }: { account: KnownAccount; drawdow
   const top = big(drawdown.floor).plus(drawdown.amount);
   const start = rules.startBalance ? big(rules.startBalance) : top;
   const isTrailing = rules.drawdownType === 'trailing';
-  const peak = baseline ? greatest(start, big(trailingPeakOf(rules, baseline))) : top;
+  const peak = baseline ? big(trailingPeakOf(rules, baseline)) : top;
   const from = isTrailing ? peak : start;
   return (
     <View className="gap-1">

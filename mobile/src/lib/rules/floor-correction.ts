@@ -15,9 +15,10 @@ export function dayStartForFloor(floor: Decimal, amount: Decimal, rules: RuleSet
 export function peakForFloor(
   floor: Decimal,
   amount: Decimal,
-  { startBalance, trailStopsAtStart }: RuleSet,
+  { startBalance, trailStopsAtStart, afterPayout }: RuleSet,
 ): Decimal | null {
   const peak = big(floor).plus(amount);
   if (startBalance === null) return peak.toFixed();
-  return peak.lt(startBalance) || (trailStopsAtStart && big(floor).gt(startBalance)) ? null : peak.toFixed();
+  const isTooLow = afterPayout !== 'trailRestarts' && peak.lt(startBalance);
+  return isTooLow || (trailStopsAtStart && big(floor).gt(startBalance)) ? null : peak.toFixed();
 }

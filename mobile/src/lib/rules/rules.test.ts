@@ -143,5 +143,6 @@ test.each(['startBalance', 'dayStart'])(
 test('a trailing floor that no peak can give is turned down', () => {
   expect(peakForFloor('9250', '1000', account.rules)).toBe('10250');
   expect(peakForFloor('8900', '1000', account.rules)).toBeNull();
+  expect(peakForFloor('8900', '1000', rulesWith({ afterPayout: 'trailRestarts' }))).toBe('9900');
   expect(peakForFloor('10100', '1000', rulesWith({ trailStopsAtStart: true }))).toBeNull();
 });
