@@ -51,6 +51,16 @@ test('a firm’s ban is acknowledged before any password, and each failure leads
 
   await expect(page.getByRole('alert')).toContainText(/password/);
   await button(page, 'Check the details and retry').tap();
+  // The socket says Connected before this answer says Deploying.
+  await page.route(
+    '**/accounts',
+    async (route) => {
+      const response = await route.fetch();
+      await page.waitForTimeout(500);
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
   await connectWith(page, { Password: BROKER.password });
 
   await expect(button(page, 'Choose your rules')).toBeVisible();

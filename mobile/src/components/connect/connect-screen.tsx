@@ -9,7 +9,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { call, patchAnswer, selectAccount, useAccountList } from '@/api';
+import { call, patchAnswer, refresh, selectAccount, useAccountList } from '@/api';
 import { goBack, Screen } from '@/components/ui';
 
 import { FirmStep, type FirmChoice } from './firm-step';
@@ -20,6 +20,8 @@ async function startConnecting(body: ConnectionRequest): Promise<void> {
   const account = await call(connectAccount, { body });
   const stays = ({ id }: AccountView): boolean => id !== account.id && id !== body.replaces;
   patchAnswer(listAccounts, {}, ({ accounts }) => ({ accounts: [...accounts.filter(stays), account] }));
+  // On a retry the socket may have told of a later status already, which this answer has just undone.
+  void refresh(listAccounts);
   selectAccount(account.id);
   router.replace('/connection');
 }
