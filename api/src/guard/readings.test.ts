@@ -40,6 +40,20 @@ test('every close leaves inside the tick, the largest loser first, and again eac
   expect(closes).toHaveLength(15);
 });
 
+test('a position that joins an auto-close late has its own five seconds before it counts as stuck', async () => {
+  const { clock, guard, listener, snapshot, alerts, tick } = await guarded();
+  tick(1, '99100', { AUDUSD: '0.991' });
+  const flat = { ...snapshot, balance: '99100', equity: '99100', positions: [], deals: [] };
+  listener.updated({ ...flat, sequence: 2 });
+  await clock.advanceBy(7000);
+  const opened = { ...snapshot.positions[0], id: '40000009', openAt: clock.now() };
+  listener.updated({ ...flat, sequence: 3, positions: [opened] });
+  await clock.advanceBy(4999).then(() => guard.flush());
+  expect(alerts).not.toContain('closeFailing');
+  await clock.advanceBy(1).then(() => guard.flush());
+  expect(alerts).toContain('closeFailing');
+});
+
 const refusedFor = (cause) => Promise.resolve({ status: 'refused', cause, message: 'No.' });
 
 test('a close that a shut market refused waits, and leaves again with that symbol’s next tick', async () => {

@@ -168,8 +168,13 @@ function conclude(
 ): Instant {
   const { receipt, trippedAt, serial, hasToldOfFailure } = liquidation;
   const { now } = situation;
-  if (receipt.closes.some(isOpen) || ordersOf(account, liquidation).length > 0) {
-    const tellAt = hasToldOfFailure ? Infinity : trippedAt + TELL_OF_FAILURE_AFTER_MS;
+  const askedAfterMs = [
+    ...receipt.closes.filter(isOpen).map(({ sentAfterMs }) => sentAfterMs),
+    ...ordersOf(account, liquidation).map(() => 0),
+  ];
+  if (askedAfterMs.length > 0) {
+    const firstAskedAt = trippedAt + Math.floor(Math.min(...askedAfterMs));
+    const tellAt = hasToldOfFailure ? Infinity : firstAskedAt + TELL_OF_FAILURE_AFTER_MS;
     if (now < tellAt) return tellAt;
     account.state.liquidations.update(serial, { hasToldOfFailure: true });
     const body = `The guard keeps trying to close: ${stillOpenText(account, liquidation)}. Check MetaTrader now.`;
