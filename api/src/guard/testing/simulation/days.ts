@@ -160,8 +160,17 @@ export class Days {
     if (weather.strikes('halt', 0.04)) {
       const symbol = dice.pick(SYMBOLS);
       account.market.setHalted(symbol, true);
-      clock.after(lengthMs(), () => account.market.setHalted(symbol, false));
+      clock.after(lengthMs(), () => this.#reopen(symbol));
     }
+  }
+
+  /** Trading shows as a new price. The same one again is only the feed's heartbeat. */
+  #reopen(symbol: string): void {
+    const { market } = this.#world.account;
+    const { mark, instrument } = market.listing(symbol);
+    const tickUp = (price: string): string => big(price).plus(instrument.spec.tickSize).toFixed();
+    market.setHalted(symbol, false);
+    market.setPrices([{ symbol, bid: tickUp(mark.bid), ask: tickUp(mark.ask) }]);
   }
 
   async #waitUntil(until: Instant): Promise<void> {
