@@ -1,7 +1,8 @@
 const expo = require('eslint-config-expo/flat');
-const { defineConfig } = require('eslint/config');
+const { defineConfig, globalIgnores } = require('eslint/config');
 
 module.exports = defineConfig([
+  globalIgnores(['src/i18n/locales']),
   expo,
   {
     rules: {
