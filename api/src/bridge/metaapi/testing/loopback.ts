@@ -37,8 +37,8 @@ export function makeCertificate(): Certificate {
 }
 
 /**
- * For the rest of this process, only the stand-in's hosts resolve and only its certificate is trusted. A look-up of
- * any other host reaches no resolver, and is thrown uncaught so that no retry loop can hide it.
+ * For the rest of this process, only the stand-in's hosts resolve, and its certificate replaces the system's. A
+ * look-up of any other host reaches no resolver, and is thrown uncaught so that no retry loop can hide it.
  */
 export function confineToLoopback(cert: string): void {
   // The SDK's HTTP client would otherwise hand its requests to a proxy named in the environment.
@@ -53,5 +53,5 @@ export function confineToLoopback(cert: string): void {
       throw new Error(`A test tried to look up ${host}`);
     });
   }) as typeof dns.lookup;
-  tls.createSecureContext = (options) => createSecureContext({ ...options, ca: cert });
+  tls.createSecureContext = (options) => createSecureContext({ ...options, ca: options?.ca ?? cert });
 }
