@@ -36,7 +36,9 @@ build: $(SERVER) $(WEB) ## Build the server and the web app into dist/
 
 web: $(WEB)
 
-test: check test-api test-app test-e2e ## Run every check and test
+test: ## Run every check and test
+	@$(MAKE) -s -j2 build
+	@$(MAKE) check test-api test-app test-e2e
 
 check: $(SERVER_PACKAGES) $(APP_PACKAGES) ## Check format, lint and types
 	$(call step,"Checking the code")

@@ -62,7 +62,7 @@ test('a trade made while the app was closed is in the Journal and the log', asyn
   await world.trader({ broker: { history: history.slice(-1) }, rules: { armed: true, requireSL: true } });
   await world.open('/activity');
   await world.relaunch(() => world.order());
-  await expect(page.getByText(/Stop-loss required/)).toBeVisible();
+  await expect(page.getByText('Buy 1 EURUSD was refused. Stop-loss required')).toBeVisible();
 
   await page.goto('/journal');
   await world.relaunch(async () => {
