@@ -185,6 +185,18 @@ test.each([
   },
 );
 
+test('credit given before the reset and seen after it is no part of the day’s start', async () => {
+  const { guard, account, open, price, holdBack, wait } = await laggingGuard({ dailyLossLimit: '2000' });
+  open();
+  await wait(MINUTE_MS - 10);
+  const [update] = holdBack(() => account.grantCredit('3000'));
+  price('1.098');
+  await wait(15);
+  update();
+  await wait(3 * SECOND_MS);
+  expect(guard.view()).toMatchObject({ dayStart: '99800', lockouts: [] });
+});
+
 test('a day that opens while a held symbol is quoted at zero starts from the broker’s last equity', async () => {
   const { guard, open, price, wait } = await laggingGuard({ dailyLossLimit: '2000' });
   open();

@@ -61,6 +61,24 @@ function reopen({ state: { day, peaks } }: Account, wrong: DayOpening, opening: 
     peaks.raiseSincePayout('endOfDayBalance', opening.balance);
 }
 
+function isSmallBeside(value: Big, amount: Big): boolean {
+  return value.abs().times(4).lt(amount.abs());
+}
+
+/** Ticks count credit before its deal is seen, so the day may have opened on an equity that had it. */
+export function takeLateCredit({ state, ledger, today }: Account): void {
+  const day = state.day.opening;
+  if (!day?.seen?.equityGap || day.startsAt !== today.startsAt) return;
+  const gap = big(day.seen.equityGap);
+  const amount = ledger
+    .dealsSince(day.startsAt - HOUR_MS, day.startsAt)
+    .flatMap((deal) => (deal.kind === 'credit' ? dealNet(deal) : []))
+    .find((credit) => isSmallBeside(gap.minus(credit), credit));
+  if (!amount) return;
+  const seen = { ...day.seen, equityGap: gap.minus(amount).toFixed() };
+  state.day.open({ ...day, equity: big(day.equity).minus(amount).toFixed(), seen });
+}
+
 /**
  * Money that moved before the reset and shows up after it is mended at once, since until then a payout looks like a loss.
  * The opening equity may have had it already: a tick can overtake the deal.
@@ -75,10 +93,10 @@ export function takeLateTransfers(account: Account, fresh: readonly Deal[]): voi
 
   const balance = amount.plus(day.balance).toFixed();
   const gap = day.seen.equityGap === null ? null : big(day.seen.equityGap);
-  const isNear = (value: Big | undefined): boolean => value?.abs().times(4).lt(amount.abs()) ?? false;
-  const [hadIt, lackedIt] = [isNear(gap?.minus(amount)), isNear(gap ?? undefined)];
+  const hadIt = gap !== null && isSmallBeside(gap.minus(amount), amount);
+  const lackedIt = gap !== null && isSmallBeside(gap, amount);
   const equity = hadIt ? day.equity : lackedIt ? amount.plus(day.equity).toFixed() : balance;
-  const equityGap = hadIt ? (gap?.minus(amount).toFixed() ?? null) : lackedIt ? day.seen.equityGap : null;
+  const equityGap = hadIt ? gap.minus(amount).toFixed() : lackedIt ? day.seen.equityGap : null;
   reopen(account, day, {
     startsAt: day.startsAt,
     balance,
@@ -90,6 +108,7 @@ export function takeLateTransfers(account: Account, fresh: readonly Deal[]): voi
 
 /** With a complete history in hand: the day opened on a wrong balance if a deal from before the reset came late. */
 export function checkOpening(account: Account, broker: BrokerState): void {
+  takeLateCredit(account);
   const { state, today } = account;
   const day = state.day.opening;
   if (day?.startsAt !== today.startsAt || !day.seen || bookedInLastHour(account).eq(day.seen.lastHour))

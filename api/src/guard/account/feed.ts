@@ -4,7 +4,7 @@ import { type Deal, isPayout, isPnl } from '@risk-guardian/core/market';
 import { type Decimal, type Instant, ZERO, big } from '@risk-guardian/core/values';
 import type { AccountReading, Snapshot, Tick } from '../../bridge/bridge';
 import type { Account, BrokerState } from './account';
-import { checkOpening, refreshLimits, takeLateTransfers } from './day';
+import { checkOpening, refreshLimits, takeLateCredit, takeLateTransfers } from './day';
 import { lessCredit, ownEquity } from './equity';
 import { type HistoryReader, takeHistory } from './history';
 import { notePeaks } from './peaks';
@@ -181,6 +181,7 @@ export class Feed {
     // A deal from before the reset that shows up after it means that the day opened on a wrong balance.
     const day = account.state.day.opening;
     if (day && fresh.some(({ at }) => at < day.startsAt)) {
+      takeLateCredit(account);
       takeLateTransfers(account, fresh);
       this.#isDayInDoubt = true;
     }
