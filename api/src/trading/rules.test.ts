@@ -161,6 +161,7 @@ test('a correction made in an outage hides no peak that was reached in it', asyn
   }
   await account.server.advance(1000);
   await correct(account, { peak: '10000' });
+  await expect(correct(account, { dayStart: '10200' })).rejects.toMatchObject({ code: 'unavailable' });
   await account.act('link', { up: true });
   expect(await account.view()).toMatchObject({ balance: '10100', drawdownFloor: '8900' });
 });

@@ -42,6 +42,12 @@ export function proposeCorrection(
   const { rules, baseline, state, today } = account;
   if (!baseline || state.day.opening?.startsAt !== today.startsAt)
     throw new RequestError('unavailable', 'Today’s figures are not known until the broker has been read.');
+  // The firm's figure may count a payout that we have not seen, which would then be taken off twice.
+  if (dayStart && !account.isLive)
+    throw new RequestError(
+      'unavailable',
+      'Today’s start can be corrected once the link to your broker is back.',
+    );
   const changes = [
     { field: 'dayStart', label: 'Today’s start', from: dayStartOf(rules, baseline), to: dayStart },
     { field: 'peak', label: 'Trailing peak', from: trailingPeakOf(rules, baseline), to: peak },

@@ -119,7 +119,7 @@ export class ExitAudit {
     );
     if (volume !== null) {
       const [, state] =
-        wishes.find(([wish, { isSent }]) => !isSent && Number(wish.volume) === Number(volume)) ?? [];
+        wishes.findLast(([wish, { isSent }]) => !isSent && Number(wish.volume) === Number(volume)) ?? [];
       if (state) state.isSent = true;
       else this.#violation(`Part of ${ticket} was closed unasked, or twice`);
       return;
