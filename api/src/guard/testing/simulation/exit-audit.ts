@@ -119,7 +119,7 @@ export class ExitAudit {
     );
     if (volume !== null) {
       const [, state] =
-        wishes.findLast(([wish, { isSent }]) => !isSent && Number(wish.volume) === Number(volume)) ?? [];
+        wishes.find(([wish, { isSent }]) => !isSent && Number(wish.volume) === Number(volume)) ?? [];
       if (state) state.isSent = true;
       else this.#violation(`Part of ${ticket} was closed unasked, or twice`);
       return;
@@ -146,7 +146,7 @@ export class ExitAudit {
 
   /** A close never waits for the database, so one that was not stored before a crash may be sent again if asked for again. */
   recordsLost(): void {
-    for (const wish of this.#wishes.keys()) this.refused(wish);
+    this.forgetWishes();
   }
 
   forgetWishes(): void {
