@@ -17,6 +17,16 @@ async function withFittedStop(rules = {}, broker = {}) {
   return Object.assign(account, { positionId: id });
 }
 
+test('a stop set at the nearest allowed is tightened once the price has moved away', async () => {
+  const account = await withFittedStop({}, { symbols: [{ ...EURUSD, stopsLevel: 400 }] });
+  expect(await stopsAtBroker(account)).toEqual(['1.096']);
+  await account.quote('1.099');
+  await account.server.advance(GRACE_MS);
+  await account.quote('1.102');
+  await account.server.advance(HOUR_MS);
+  expect(await account.atBroker()).toMatchObject({ positions: [{ sl: '1.097' }], requests: 2 });
+});
+
 test('a missing stop is counted down, shown beforehand, set once and told', async () => {
   const account = await guardedAccount(STOPS);
   await account.openElsewhere();

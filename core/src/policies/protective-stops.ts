@@ -1,4 +1,4 @@
-import { type StopContext, fitStops } from '../stops';
+import { STOP_GRACE_MS, type StopContext, fitStops } from '../stops';
 import { heldByNewsUntil } from './flat-before-news';
 import { type Action, NOTHING, type Policy, type Situation, atNextTick, nextAfter } from './policy';
 
@@ -23,5 +23,7 @@ export const protectiveStops: Policy = (situation) => {
   const positions = situation.positions.filter(({ id }) => pastRisk.includes(id));
   const why = `A position had no stop within your ${rules.riskPerTradePct}% risk per trade, and had already lost more than that.`;
   actions.push({ type: 'close', reason: 'risk', why, positions, isAtLine: false });
-  return { actions, askAt, askAtPrices: unquoted.map(atNextTick) };
+  // A stop at the nearest that the broker allows can be tightened once the price has moved away.
+  const againAt = unquoted.length > 0 ? askAt : Math.min(askAt, now + STOP_GRACE_MS);
+  return { actions, askAt: againAt, askAtPrices: unquoted.map(atNextTick) };
 };
